@@ -1,0 +1,28 @@
+const MEGABYTE = 1024 * 1024;
+
+export const LIMITS = {
+  jsonBodyBytes: MEGABYTE,
+  importBodyBytes: 5 * MEGABYTE,
+  imageBytes: 5 * MEGABYTE,
+  imagePixels: 50_000_000,
+  spreadsheetBytes: 5 * MEGABYTE,
+  spreadsheetRows: 10_000,
+  eventsPerBatch: 200,
+  eventsPerMatch: 1000,
+  teamsPerLeague: 128,
+  shirtNumber: 99,
+  minute: 130,
+  addedMinute: 99,
+  score: 999,
+  round: 999,
+  nameLength: 80,
+  reasonLength: 500,
+  reportNotesLength: 2000,
+  postLength: 1000,
+  commentLength: 500,
+  signInCodeMinutes: 10,
+  signInAttemptsPerCode: 5,
+  signInCodesPerHour: 5,
+  inviteUses: 30,
+  unknownInviteCodesPerHour: 20,
+} as const;
