@@ -1,0 +1,58 @@
+import { LEAGUE_ROLES, STAGE_TYPES } from '@league/domain';
+import * as z from 'zod';
+import { defineEndpoint } from '../endpoint';
+import { emailSchema, idParamsSchema, idResponseSchema, nameSchema } from '../schemas/fields';
+import {
+  currencySchema,
+  leagueDetailsSchema,
+  leagueRulesSchema,
+  leagueSummarySchema,
+} from '../schemas/league';
+import { teamSummarySchema } from '../schemas/team';
+
+const leagueSchema = leagueSummarySchema.extend({
+  ...leagueRulesSchema.shape,
+  currency: z.string(),
+  rosterDeadlineAt: z.string().nullable(),
+  stages: z.array(z.object({ id: z.string(), type: z.enum(STAGE_TYPES) })),
+  teams: z.array(
+    teamSummarySchema.extend({ groupId: z.string().nullable(), isWithdrawn: z.boolean() }),
+  ),
+});
+export type League = z.infer<typeof leagueSchema>;
+
+export const createLeagueEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/leagues',
+  summary: 'Create a league with the caller as its organizer',
+  authentication: 'required',
+  body: leagueDetailsSchema.extend({
+    ...leagueRulesSchema.partial().shape,
+    currency: currencySchema.default('EUR'),
+  }),
+  response: idResponseSchema,
+});
+
+export const getLeagueEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/leagues/:id',
+  summary: 'Read a league with its rules and teams',
+  authentication: 'optional',
+  params: idParamsSchema,
+  response: leagueSchema,
+});
+
+export const addLeagueRoleEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/leagues/:id/roles',
+  summary: 'Add a referee or organizer by email, whether or not they have signed in before',
+  authentication: 'required',
+  params: idParamsSchema,
+  body: z.object({
+    email: emailSchema,
+    role: z.enum(LEAGUE_ROLES),
+    /** Shown in this league while the account has no name of its own. */
+    displayName: nameSchema.optional(),
+  }),
+  response: z.object({ userId: z.string() }),
+});

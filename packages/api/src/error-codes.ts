@@ -1,0 +1,44 @@
+/** Every `code` that the server answers with, and its HTTP status. Clients translate the code. */
+export const ERROR_STATUSES = {
+  // Any route
+  invalid_input: 400,
+  unauthenticated: 401,
+  forbidden: 403,
+  not_found: 404,
+  payload_too_large: 413,
+  rate_limited: 429,
+  internal_error: 500,
+  service_unavailable: 503,
+
+  // Sign-in
+  code_incorrect: 401,
+  code_expired: 401,
+  code_locked: 429,
+  too_many_codes: 429,
+
+  // Leagues and teams
+  last_organizer: 409,
+  team_name_taken: 409,
+  team_not_in_league: 400,
+  too_many_teams: 409,
+
+  // Players
+  roster_closed: 403,
+  shirt_number_taken: 409,
+
+  // Matches
+  invalid_match_status: 409,
+  match_changed: 409,
+  match_has_conflict: 409,
+  referee_not_in_league: 400,
+
+  // Sync items
+  id_reused: 409,
+  player_not_in_league: 400,
+  team_not_in_match: 400,
+  too_many_events: 409,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+export const ERROR_CODES = Object.keys(ERROR_STATUSES) as ErrorCode[];

@@ -1,0 +1,10 @@
+import { createContext, useContext } from 'react';
+import type { ApiClient } from '../client/api-client';
+
+export const ApiContext = createContext<ApiClient | null>(null);
+
+export function useApi(): ApiClient {
+  const api = useContext(ApiContext);
+  if (!api) throw new Error('useApi requires an ApiContext provider');
+  return api;
+}

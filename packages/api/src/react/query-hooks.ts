@@ -1,0 +1,86 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+  type UseMutationOptions,
+  type UseMutationResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type * as z from 'zod';
+import type { ApiClient } from '../client/api-client';
+import type { ApiError } from '../client/api-error';
+import type { Endpoint, EndpointRequest, EndpointResponse } from '../endpoint';
+import type { Page } from '../schemas/page';
+import { useApi } from './api-context';
+
+type ApiQueryOptions<E extends Endpoint> = UseQueryOptions<EndpointResponse<E>, ApiError>;
+type PagedEndpoint = Endpoint & { response: z.ZodType<Page<unknown>> };
+type PageItem<E extends PagedEndpoint> = EndpointResponse<E>['items'][number];
+
+export function getQueryKey<E extends Endpoint>(
+  endpoint: E,
+  request: EndpointRequest<E>,
+): QueryKey {
+  return [endpoint.path, request];
+}
+
+export function getQueryOptions<E extends Endpoint>(
+  api: ApiClient,
+  endpoint: E,
+  request: EndpointRequest<E>,
+): ApiQueryOptions<E> {
+  return {
+    queryKey: getQueryKey(endpoint, request),
+    queryFn: () => api.request(endpoint, request),
+  };
+}
+
+export function useApiQuery<E extends Endpoint>(
+  endpoint: E,
+  request: EndpointRequest<E>,
+  options?: Omit<ApiQueryOptions<E>, 'queryKey' | 'queryFn'>,
+): UseQueryResult<EndpointResponse<E>, ApiError> {
+  return useQuery({ ...getQueryOptions(useApi(), endpoint, request), ...options });
+}
+
+/** Follows `nextCursor`. `data` holds the items of every loaded page. */
+export function useApiPagedQuery<E extends PagedEndpoint>(
+  endpoint: E,
+  request: EndpointRequest<E> & { query?: object },
+  options?: { enabled?: boolean },
+): UseInfiniteQueryResult<PageItem<E>[], ApiError> {
+  const api = useApi();
+  return useInfiniteQuery({
+    queryKey: [...getQueryKey(endpoint, request), 'paged'],
+    queryFn: ({ pageParam }): Promise<Page<PageItem<E>>> =>
+      api.request(endpoint, { ...request, query: { ...request.query, cursor: pageParam } }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    select: (data) => data.pages.flatMap((page) => page.items),
+    ...options,
+  });
+}
+
+/** A successful mutation marks every query stale, so each list shows the change. */
+export function useApiMutation<E extends Endpoint>(
+  endpoint: E,
+  options?: Omit<
+    UseMutationOptions<EndpointResponse<E>, ApiError, EndpointRequest<E>>,
+    'mutationFn'
+  >,
+): UseMutationResult<EndpointResponse<E>, ApiError, EndpointRequest<E>> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async (request) => {
+      const response = await api.request(endpoint, request);
+      void queryClient.invalidateQueries();
+      return response;
+    },
+    ...options,
+  });
+}

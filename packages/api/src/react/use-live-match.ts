@@ -1,0 +1,70 @@
+import {
+  focusManager,
+  onlineManager,
+  replaceEqualDeep,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import type { ApiError } from '../client/api-error';
+import { getMatchEndpoint } from '../endpoints/matches';
+import { subscribeToMatch } from '../live/subscribe-to-match';
+import type { MatchDetail } from '../schemas/match';
+import { useApi } from './api-context';
+import { getQueryKey, useApiQuery } from './query-hooks';
+
+const POLL_INTERVAL_MS = 15_000;
+
+export interface LiveMatch {
+  query: UseQueryResult<MatchDetail, ApiError>;
+  /** True from a lost socket until the next message; the match is polled meanwhile. */
+  isDisconnected: boolean;
+}
+
+// A slow HTTP response can arrive after a newer socket message.
+function keepNewerMatch(cached: unknown, received: unknown): unknown {
+  const isCachedNewer =
+    cached && (cached as MatchDetail).version > (received as MatchDetail).version;
+  return isCachedNewer ? cached : replaceEqualDeep(cached, received);
+}
+
+/** The cached match, kept current by its socket. */
+export function useLiveMatch(matchId: string): LiveMatch {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const [isDisconnected, setIsDisconnected] = useState(false);
+  const query = useApiQuery(
+    getMatchEndpoint,
+    { params: { id: matchId } },
+    { refetchInterval: isDisconnected && POLL_INTERVAL_MS, structuralSharing: keepNewerMatch },
+  );
+
+  useEffect(() => {
+    const queryKey = getQueryKey(getMatchEndpoint, { params: { id: matchId } });
+    const subscription = subscribeToMatch(api, matchId, {
+      onMatch(match) {
+        queryClient.setQueryData(queryKey, match);
+        setIsDisconnected(false);
+      },
+      onDisconnect: () => setIsDisconnected(true),
+    });
+    const reconnectIfTrue = (condition: boolean): void => {
+      if (condition) subscription.reconnect();
+    };
+    const removeFocusListener = focusManager.subscribe(reconnectIfTrue);
+    const removeOnlineListener = onlineManager.subscribe(reconnectIfTrue);
+    return () => {
+      removeFocusListener();
+      removeOnlineListener();
+      subscription.close();
+    };
+  }, [api, matchId, queryClient]);
+
+  // The request also renews an expired access token for the next socket.
+  const { refetch } = query;
+  useEffect(() => {
+    if (isDisconnected) void refetch();
+  }, [isDisconnected, refetch]);
+
+  return { query, isDisconnected };
+}

@@ -1,0 +1,45 @@
+import { LIMITS } from '@league/domain';
+import * as z from 'zod';
+import { ERROR_CODES } from '../error-codes';
+
+// PostgreSQL stores neither NUL nor an unpaired surrogate.
+const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;
+
+/** Trimmed user text of `minLength` to `maxLength` characters. */
+export function createTextSchema(minLength: number, maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .min(minLength)
+    .max(maxLength)
+    .refine((text) => !UNSTORABLE_CHARACTER.test(text), 'must be valid Unicode without NUL');
+}
+
+/** Lower case, as PostgreSQL returns it, so that ids compare as strings. */
+export const idSchema = z.guid().toLowerCase();
+export const idParamsSchema = z.object({ id: idSchema });
+export const idResponseSchema = z.object({ id: z.string() });
+export const emptyResponseSchema = z.object({});
+
+export const nameSchema = createTextSchema(1, LIMITS.nameLength);
+export const reasonSchema = createTextSchema(1, LIMITS.reasonLength);
+export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
+export const shirtNumberSchema = z.int().min(1).max(LIMITS.shirtNumber);
+export const scoreSchema = z.int().min(0).max(LIMITS.score);
+export const roundSchema = z.int().min(1).max(LIMITS.round);
+export const versionSchema = z.int32().min(0);
+
+/** An ISO 8601 instant in a request. */
+export const instantSchema = z.iso
+  .datetime({ offset: true })
+  .regex(
+    /^(19|2\d)\d\d-.*(Z|[+-](0\d|1[0-4]):\d\d)$/,
+    'must be in the years 1900 to 2999, with an offset under 15 hours',
+  );
+
+/** A code that a newer server added reads as `internal_error`. */
+export const errorCodeSchema = z.enum(ERROR_CODES).catch('internal_error');
+export const errorBodySchema = z.object({
+  code: z.string().transform((code) => errorCodeSchema.parse(code)),
+  message: z.string(),
+});

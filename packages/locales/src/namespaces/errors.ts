@@ -1,0 +1,79 @@
+import type { ApiErrorCode } from '@league/api';
+import { defineNamespace } from '../define-namespace';
+
+export const errors = defineNamespace<Record<ApiErrorCode, string>>({
+  en: {
+    network_error: 'This needs a connection. Check your signal and try again.',
+    timeout: 'The server took too long to answer. Try again.',
+    invalid_response:
+      'The server can’t be reached. If this Wi-Fi has a sign-in page, open it first.',
+    invalid_input: 'Something you entered isn’t valid. Check it and try again.',
+    unauthenticated: 'Sign in to continue.',
+    forbidden: 'You don’t have permission to do this.',
+    not_found: 'It was deleted, or it belongs to a private league.',
+    payload_too_large: 'That is too large to send.',
+    rate_limited: 'Too many attempts. Wait a moment and try again.',
+    internal_error: 'Something went wrong on our side. Try again.',
+    service_unavailable: 'The service is unavailable right now. Try again in a moment.',
+
+    code_incorrect: 'That code isn’t right. Check the latest email.',
+    code_expired: 'That code has expired. Ask for a new one.',
+    code_locked: 'Too many wrong attempts. Ask for a new code.',
+    too_many_codes: 'Too many codes for this address. Try again in an hour.',
+
+    last_organizer: 'A league needs an organizer. Add another one first, or delete the league.',
+    team_name_taken: 'This league already has a team with that name.',
+    team_not_in_league: 'That team isn’t in this league.',
+    too_many_teams: 'A league can have up to 128 teams.',
+
+    roster_closed: 'The squad deadline has passed. Ask an organizer to make this change.',
+    shirt_number_taken: 'Number already taken',
+
+    invalid_match_status: 'That can’t be done at this point of the match.',
+    match_changed: 'The match changed while you were looking. Check it again.',
+    match_has_conflict: 'Review the conflict before you confirm.',
+    referee_not_in_league: 'That person isn’t a referee in this league.',
+
+    id_reused: 'A different version of this entry is already saved.',
+    player_not_in_league: 'That player isn’t in this team.',
+    team_not_in_match: 'That team isn’t playing this match.',
+    too_many_events: 'A match can have up to 1,000 entries.',
+  },
+  es: {
+    network_error: 'Hace falta conexión. Comprueba la cobertura y vuelve a intentarlo.',
+    timeout: 'El servidor ha tardado demasiado. Vuelve a intentarlo.',
+    invalid_response:
+      'No se llega al servidor. Si esta wifi tiene página de acceso, ábrela primero.',
+    invalid_input: 'Algún dato no es válido. Revísalo y vuelve a intentarlo.',
+    unauthenticated: 'Inicia sesión para continuar.',
+    forbidden: 'No tienes permiso para hacer esto.',
+    not_found: 'Se ha eliminado o pertenece a una liga privada.',
+    payload_too_large: 'Es demasiado grande para enviarlo.',
+    rate_limited: 'Demasiados intentos. Espera un momento y vuelve a probar.',
+    internal_error: 'Algo ha fallado por nuestra parte. Vuelve a intentarlo.',
+    service_unavailable: 'El servicio no está disponible. Prueba dentro de un momento.',
+
+    code_incorrect: 'El código no es correcto. Mira el último correo.',
+    code_expired: 'El código ha caducado. Pide uno nuevo.',
+    code_locked: 'Demasiados intentos fallidos. Pide un código nuevo.',
+    too_many_codes: 'Demasiados códigos para esta dirección. Prueba dentro de una hora.',
+
+    last_organizer: 'La liga necesita un organizador. Añade otro antes o elimina la liga.',
+    team_name_taken: 'Ya hay un equipo con ese nombre en esta liga.',
+    team_not_in_league: 'Ese equipo no está en esta liga.',
+    too_many_teams: 'Una liga puede tener hasta 128 equipos.',
+
+    roster_closed: 'El plazo de fichas ha terminado. Pide el cambio a la organización.',
+    shirt_number_taken: 'Ese dorsal ya está ocupado',
+
+    invalid_match_status: 'No se puede hacer en este momento del partido.',
+    match_changed: 'El partido ha cambiado mientras lo mirabas. Revísalo de nuevo.',
+    match_has_conflict: 'Revisa el conflicto antes de confirmar.',
+    referee_not_in_league: 'Esa persona no arbitra en esta liga.',
+
+    id_reused: 'Ya hay guardada otra versión de esta anotación.',
+    player_not_in_league: 'Ese jugador no está en este equipo.',
+    team_not_in_match: 'Ese equipo no juega este partido.',
+    too_many_events: 'Un partido puede tener hasta 1000 anotaciones.',
+  },
+});

@@ -1,0 +1,4 @@
+export { common } from './common';
+export { errors } from './errors';
+export { mail } from './mail';
+export { match } from './match';
