@@ -1,0 +1,47 @@
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type Transaction as KyselyTransaction,
+} from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { DB } from './generated-types';
+
+/** A connection pool or an open transaction. Query functions accept either. */
+export type Database = Kysely<DB>;
+export type Transaction = KyselyTransaction<DB>;
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+function createTypeParsers(): pg.CustomTypesConfig {
+  const { builtins } = pg.types;
+  const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(builtins.TIMESTAMPTZ);
+  const parsers = new pg.TypeOverrides();
+  parsers.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+  parsers.setTypeParser(builtins.DATE, String);
+  parsers.setTypeParser(builtins.INT8, Number);
+  return parsers;
+}
+
+/** Rows hold instants as ISO 8601 strings, dates as YYYY-MM-DD and bigints as numbers. */
+export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    types: createTypeParsers(),
+  });
+  // Without these listeners, a lost connection would end the process.
+  const logError = (error: Error): void => logger.warn({ err: error }, 'database connection lost');
+  pool.on('error', logError);
+  pool.on('connect', (client) => client.on('error', logError));
+  return pool;
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  return new Kysely<DB>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin()],
+  });
+}

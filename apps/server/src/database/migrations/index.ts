@@ -1,0 +1,12 @@
+import { accounts } from './0010-accounts';
+import { leagues } from './0020-leagues';
+import { knockout } from './0030-knockout';
+import { matches } from './0040-matches';
+
+/** SQL by migration name. Names sort in execution order, and a released migration never changes. */
+export const MIGRATIONS: Record<string, string> = {
+  '0010-accounts': accounts,
+  '0020-leagues': leagues,
+  '0030-knockout': knockout,
+  '0040-matches': matches,
+};

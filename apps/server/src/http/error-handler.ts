@@ -1,0 +1,52 @@
+import { ERROR_STATUSES, type ErrorCode } from '@league/api';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import pg from 'pg';
+import { RequestError } from './request-error';
+
+interface ErrorBody {
+  code: ErrorCode;
+  message: string;
+}
+
+/** Constraints that a well-formed request can violate. */
+const CONSTRAINT_ERRORS: Record<string, ErrorBody> = {
+  leagues_walkover_score_check: {
+    code: 'invalid_input',
+    message: 'walkoverWinnerScore must be greater than walkoverLoserScore',
+  },
+  matches_shootout_check: {
+    code: 'invalid_input',
+    message: 'homeShootoutScore and awayShootoutScore must both be set and differ',
+  },
+  memberships_shirt_number_key: {
+    code: 'shirt_number_taken',
+    message: 'shirtNumber is held by another active player of the team',
+  },
+  teams_name_key: {
+    code: 'team_name_taken',
+    message: 'name is used by another team of the league',
+  },
+};
+
+function describeError(error: FastifyError): ErrorBody {
+  if (error instanceof RequestError) return { code: error.code, message: error.message };
+  const constraintError =
+    error instanceof pg.DatabaseError && CONSTRAINT_ERRORS[error.constraint ?? ''];
+  if (constraintError) return constraintError;
+  const { statusCode = 500, message } = error;
+  if (statusCode === 413) return { code: 'payload_too_large', message };
+  if (statusCode === 429) return { code: 'rate_limited', message };
+  if (statusCode < 500) return { code: 'invalid_input', message };
+  return { code: 'internal_error', message: 'the request failed; the server log has the cause' };
+}
+
+export function handleError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const body = describeError(error);
+  if (body.code === 'internal_error')
+    request.log.error({ req: request, err: error }, 'request failed');
+  void reply.status(ERROR_STATUSES[body.code]).type('application/json').send(body);
+}

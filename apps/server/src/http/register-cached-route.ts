@@ -1,0 +1,63 @@
+import { createHash } from 'node:crypto';
+import type { Endpoint, EndpointInput, EndpointResponse } from '@league/api';
+import type { FastifyInstance } from 'fastify';
+import { LRUCache } from 'lru-cache';
+import { getRouteInput, getRouteOptions, type RouteInput } from './register-route';
+
+const RESPONSES_PER_ROUTE = 1000;
+
+interface CachedRoute<E extends Endpoint> {
+  /** Checks access, and reads a value from the database that changes with the response. */
+  getVersion(input: RouteInput<E>): Promise<string | number>;
+  /** Receives no `userId`, because every permitted caller shares the response. */
+  loadResponse(input: EndpointInput<E>): Promise<EndpointResponse<E>>;
+}
+
+interface SerializedResponse {
+  body: Buffer;
+  etag: string;
+}
+
+interface CacheEntry {
+  version: string | number;
+  /** A promise, so that concurrent requests share one load. */
+  response: Promise<SerializedResponse>;
+}
+
+/** A GET route with ETags that reuses its response until the version changes. It is never stale. */
+export function registerCachedRoute<E extends Endpoint>(
+  app: FastifyInstance,
+  endpoint: E,
+  route: CachedRoute<E>,
+): void {
+  const cache = new LRUCache<string, CacheEntry>({ max: RESPONSES_PER_ROUTE });
+
+  async function serializeResponse(input: RouteInput<E>): Promise<SerializedResponse> {
+    const response = endpoint.response.parse(await route.loadResponse(input));
+    const body = Buffer.from(JSON.stringify(response));
+    return { body, etag: `"${createHash('sha1').update(body).digest('base64url')}"` };
+  }
+
+  async function getResponse(input: RouteInput<E>): Promise<SerializedResponse> {
+    const key = JSON.stringify([input.params, endpoint.query && input.query]);
+    const version = await route.getVersion(input);
+    const entry = cache.get(key);
+    if (entry?.version === version) return entry.response;
+    const response = serializeResponse(input);
+    cache.set(key, { version, response });
+    response.catch(() => cache.delete(key));
+    return response;
+  }
+
+  app.route({
+    ...getRouteOptions(endpoint),
+    // A crowd behind one address makes these requests together, and they are cheap.
+    config: { authentication: endpoint.authentication, rateLimit: false },
+    async handler(request, reply) {
+      const { body, etag } = await getResponse(getRouteInput(request, reply));
+      reply.header('etag', etag).header('cache-control', 'private, no-cache');
+      if (request.headers['if-none-match']?.includes(etag)) return reply.status(304).send();
+      return reply.type('application/json; charset=utf-8').send(body);
+    },
+  });
+}

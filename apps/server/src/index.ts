@@ -1,0 +1,10 @@
+export type { Mailer, MailMessage } from './adapters/mailer';
+export { createDirectoryMediaStore } from './adapters/media-store';
+export { systemClock, type Clock, type Context, type Dependencies } from './context';
+export { createDatabase, createPool } from './database/database';
+export { migrateDatabase } from './database/migrate';
+export { runDueJobs, startWorker } from './jobs/worker';
+export { createLogger } from './logger';
+export { parseEnvironment, type Settings } from './settings';
+export { createUnreachableDatabaseError, startServer, type RunningServer } from './start-server';
+export { exitOnStartupError, StartupError } from './startup-error';

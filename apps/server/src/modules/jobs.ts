@@ -1,0 +1,7 @@
+import type { Job } from '../jobs/job';
+import { deleteExpiredCredentialsJob } from './auth/delete-expired-credentials';
+
+export const MODULE_JOBS: Job<unknown>[] = [
+  // One line per job.
+  deleteExpiredCredentialsJob,
+];

@@ -1,0 +1,33 @@
+import type { League } from '@league/api';
+import type { Database } from '../../database/database';
+import { createNotFoundError } from '../../http/request-error';
+import { listTeams } from '../teams/team-queries';
+
+export async function getLeague(database: Database, leagueId: string): Promise<League> {
+  const [league, stages, teams] = await Promise.all([
+    database
+      .selectFrom('leagues')
+      .selectAll()
+      .where('id', '=', leagueId)
+      .executeTakeFirstOrThrow(createNotFoundError),
+    database
+      .selectFrom('stages')
+      .select(['id', 'type'])
+      .where('leagueId', '=', leagueId)
+      .orderBy('type')
+      .execute(),
+    listTeams(database, leagueId),
+  ]);
+  return { ...league, stages, teams };
+}
+
+/** Every league has this stage. In a knockout-only cup it has no matches. */
+export async function getRoundRobinStageId(database: Database, leagueId: string): Promise<string> {
+  const stage = await database
+    .selectFrom('stages')
+    .select('id')
+    .where('leagueId', '=', leagueId)
+    .where('type', '=', 'round_robin')
+    .executeTakeFirstOrThrow(createNotFoundError);
+  return stage.id;
+}

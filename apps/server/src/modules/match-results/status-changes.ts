@@ -1,0 +1,52 @@
+import { RequestError } from '../../http/request-error';
+import type { LockedMatch } from '../matches/locked-match';
+import { applyMatchAction, type OrganizerChange } from './organizer-change';
+
+export function requireMatchVersion(match: LockedMatch, expectedVersion: number): void {
+  if (match.version !== expectedVersion) {
+    throw new RequestError(
+      'match_changed',
+      `expectedVersion is ${expectedVersion}, version is ${match.version}`,
+    );
+  }
+}
+
+export function createConfirmChange(expectedVersion: number): OrganizerChange {
+  return {
+    action: 'match_confirmed',
+    getNextMatch(match) {
+      requireMatchVersion(match, expectedVersion);
+      if (match.hasConflict) {
+        throw new RequestError(
+          'match_has_conflict',
+          `match ${match.id} has an unresolved conflict`,
+        );
+      }
+      return { ...applyMatchAction(match, 'confirm'), reopenReason: null };
+    },
+  };
+}
+
+export function createReopenChange(reason: string): OrganizerChange {
+  return {
+    action: 'match_reopened',
+    reason,
+    getNextMatch: (match) => ({ ...applyMatchAction(match, 'reopen'), reopenReason: reason }),
+  };
+}
+
+export function createPostponeChange(reason: string): OrganizerChange {
+  return {
+    action: 'match_postponed',
+    reason,
+    getNextMatch: (match) => applyMatchAction(match, 'postpone'),
+  };
+}
+
+export function createCancelChange(reason: string): OrganizerChange {
+  return {
+    action: 'match_cancelled',
+    reason,
+    getNextMatch: (match) => applyMatchAction(match, 'cancel'),
+  };
+}

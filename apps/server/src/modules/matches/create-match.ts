@@ -1,0 +1,45 @@
+import type { createMatchEndpoint, EndpointBody } from '@league/api';
+import type { Context } from '../../context';
+import type { Database } from '../../database/database';
+import { RequestError } from '../../http/request-error';
+import { hasLeagueRole, requireOrganizer } from '../access/league-access';
+import { getRoundRobinStageId } from '../leagues/get-league';
+import { runLeagueTransaction } from '../leagues/league-transaction';
+import { requireTeamsInLeague } from '../teams/team-queries';
+import { upsertVenue } from '../venues/upsert-venues';
+
+export async function requireRefereeInLeague(
+  database: Database,
+  leagueId: string,
+  refereeId: string,
+): Promise<void> {
+  if (!(await hasLeagueRole(database, refereeId, leagueId, 'referee'))) {
+    const message = `refereeId ${refereeId} is not a referee of league ${leagueId}`;
+    throw new RequestError('referee_not_in_league', message);
+  }
+}
+
+export async function createMatch(
+  context: Context,
+  userId: string,
+  leagueId: string,
+  { venue, ...match }: EndpointBody<typeof createMatchEndpoint>,
+): Promise<{ id: string }> {
+  await requireOrganizer(context.database, userId, leagueId);
+  const { homeTeamId, awayTeamId, refereeId } = match;
+  return runLeagueTransaction(context.database, leagueId, async (transaction) => {
+    await requireTeamsInLeague(transaction, leagueId, { homeTeamId, awayTeamId });
+    if (refereeId) await requireRefereeInLeague(transaction, leagueId, refereeId);
+    return transaction
+      .insertInto('matches')
+      .values({
+        ...match,
+        leagueId,
+        stageId: await getRoundRobinStageId(transaction, leagueId),
+        groupId: transaction.selectFrom('teams').select('groupId').where('id', '=', homeTeamId),
+        venueId: await upsertVenue(transaction, leagueId, venue),
+      })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+  });
+}

@@ -1,0 +1,15 @@
+import type { Context } from '../../context';
+import type { Transaction } from '../../database/database';
+import type { MatchChange } from './locked-match';
+
+type MatchChangeHandler = (
+  context: Context,
+  transaction: Transaction,
+  change: MatchChange,
+) => Promise<void>;
+
+/**
+ * What follows from a match change, in its transaction. A handler that throws refuses the change.
+ * A referee's change holds no league lock, so a handler must not take it.
+ */
+export const MATCH_CHANGE_HANDLERS: MatchChangeHandler[] = [];

@@ -1,0 +1,40 @@
+import type { EndpointBody, Profile, updateProfileEndpoint } from '@league/api';
+import type { Context } from '../../context';
+import { createNotFoundError } from '../../http/request-error';
+import { lockLeague } from '../leagues/league-transaction';
+
+export async function getProfile({ database }: Context, userId: string): Promise<Profile> {
+  const [user, roles] = await Promise.all([
+    database
+      .selectFrom('users')
+      .select(['id', 'email', 'displayName', 'language'])
+      .where('id', '=', userId)
+      .executeTakeFirstOrThrow(createNotFoundError),
+    database
+      .selectFrom('leagueRoles')
+      .innerJoin('leagues', 'leagues.id', 'leagueRoles.leagueId')
+      .select(['role', 'id', 'name', 'city', 'season', 'timeZone', 'isPublic'])
+      .where('userId', '=', userId)
+      .orderBy('leagues.createdAt', 'desc')
+      .execute(),
+  ]);
+  return { ...user, roles: roles.map(({ role, ...league }) => ({ role, league })) };
+}
+
+export async function updateProfile(
+  context: Context,
+  userId: string,
+  changes: EndpointBody<typeof updateProfileEndpoint>,
+): Promise<Profile> {
+  const profile = await getProfile(context, userId);
+  if (Object.keys(changes).length === 0) return profile;
+  await context.database.transaction().execute(async (transaction) => {
+    if (changes.displayName !== undefined) {
+      // Cached matches show the referee's name. Sorted ids keep the lock order the same everywhere.
+      const leagueIds = profile.roles.map(({ league }) => league.id).sort();
+      for (const leagueId of leagueIds) await lockLeague(transaction, leagueId);
+    }
+    await transaction.updateTable('users').set(changes).where('id', '=', userId).execute();
+  });
+  return { ...profile, ...changes };
+}

@@ -1,0 +1,25 @@
+import type { FastifyInstance } from 'fastify';
+import type { Context } from '../context';
+import { registerAuthRoutes } from './auth/routes';
+import { registerHealthRoutes } from './health/routes';
+import { registerLeagueRoutes } from './leagues/routes';
+import { registerLiveRoutes } from './live/routes';
+import { registerMatchResultRoutes } from './match-results/routes';
+import { registerMatchSyncRoutes } from './match-sync/routes';
+import { registerMatchRoutes } from './matches/routes';
+import { registerPlayerRoutes } from './players/routes';
+import { registerProfileRoutes } from './profile/routes';
+import { registerTeamRoutes } from './teams/routes';
+
+export const MODULE_ROUTES: ((app: FastifyInstance, context: Context) => void | Promise<void>)[] = [
+  registerAuthRoutes,
+  registerHealthRoutes,
+  registerLeagueRoutes,
+  registerLiveRoutes,
+  registerMatchResultRoutes,
+  registerMatchRoutes,
+  registerMatchSyncRoutes,
+  registerPlayerRoutes,
+  registerProfileRoutes,
+  registerTeamRoutes,
+];

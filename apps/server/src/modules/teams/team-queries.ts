@@ -1,0 +1,50 @@
+import type { League, TeamSummary } from '@league/api';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../../database/database';
+import { RequestError } from '../../http/request-error';
+
+/** Selects the `teams` row that is joined under `alias` as one TeamSummary column. */
+export function selectTeamSummary(alias: string): RawBuilder<TeamSummary> {
+  const team = sql.table(alias);
+  return sql`json_build_object(
+    'id', ${team}.id,
+    'name', ${team}.name,
+    'crestUrl', ${team}.crest_url,
+    'kit', json_build_object(
+      'primaryColor', ${team}.primary_color,
+      'secondaryColor', ${team}.secondary_color,
+      'pattern', ${team}.pattern
+    )
+  )`;
+}
+
+export async function listTeams(database: Database, leagueId: string): Promise<League['teams']> {
+  const rows = await database
+    .selectFrom('teams')
+    .select([selectTeamSummary('teams').as('summary'), 'groupId', 'isWithdrawn'])
+    .where('leagueId', '=', leagueId)
+    .orderBy('normalizedName')
+    .execute();
+  return rows.map(({ summary, ...details }) => ({ ...summary, ...details }));
+}
+
+/** `teamIdsByField` maps request field names to ids, so that the error can name the field. */
+export async function requireTeamsInLeague(
+  database: Database,
+  leagueId: string,
+  teamIdsByField: Record<string, string>,
+): Promise<void> {
+  const teams = await database
+    .selectFrom('teams')
+    .select('id')
+    .where('leagueId', '=', leagueId)
+    .execute();
+  for (const [field, teamId] of Object.entries(teamIdsByField)) {
+    if (!teams.some((team) => team.id === teamId)) {
+      throw new RequestError(
+        'team_not_in_league',
+        `${field} ${teamId} is not in league ${leagueId}`,
+      );
+    }
+  }
+}

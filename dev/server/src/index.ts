@@ -1,0 +1,1 @@
+export { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from './postgres-server';

@@ -1,0 +1,54 @@
+import { existsSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { createUnreachableDatabaseError, StartupError } from '@league/server';
+import pg from 'pg';
+
+const DEFAULT_SERVER_URL = 'postgres://postgres:postgres@127.0.0.1:5432';
+const ENVIRONMENT_FILE = fileURLToPath(new URL('../../../.env', import.meta.url));
+
+/** Adds the repository's optional `.env` to process.env. Variables that are already set win. */
+export function loadEnvironmentFile(): void {
+  if (existsSync(ENVIRONMENT_FILE)) process.loadEnvFile(ENVIRONMENT_FILE);
+}
+
+/** Takes only the address and credentials from DATABASE_URL, never its database. */
+export function getDatabaseUrl(databaseName: string): string {
+  loadEnvironmentFile();
+  const serverUrl = process.env.DATABASE_URL || DEFAULT_SERVER_URL;
+  if (!URL.canParse(serverUrl)) throw new StartupError('DATABASE_URL must be a postgres:// URL');
+  const url = new URL(serverUrl);
+  url.pathname = databaseName;
+  return url.href;
+}
+
+async function runMaintenanceQuery(text: string, values?: string[]): Promise<pg.QueryResult> {
+  const databaseUrl = getDatabaseUrl('postgres');
+  const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
+  await client.connect().catch((error: unknown) => {
+    throw createUnreachableDatabaseError(databaseUrl, error);
+  });
+  try {
+    return await client.query(text, values);
+  } finally {
+    await client.end();
+  }
+}
+
+/** Returns the URL of the database. */
+export async function createDatabaseIfMissing(databaseName: string): Promise<string> {
+  const { rowCount } = await runMaintenanceQuery('select from pg_database where datname = $1', [
+    databaseName,
+  ]);
+  if (rowCount === 0) {
+    await runMaintenanceQuery(
+      `create database ${pg.escapeIdentifier(databaseName)} template template0 encoding 'UTF8'`,
+    );
+  }
+  return getDatabaseUrl(databaseName);
+}
+
+export async function dropDatabase(databaseName: string): Promise<void> {
+  await runMaintenanceQuery(
+    `drop database if exists ${pg.escapeIdentifier(databaseName)} with (force)`,
+  );
+}
