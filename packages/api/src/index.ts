@@ -13,6 +13,7 @@ export * from './endpoints/teams';
 export * from './error-codes';
 export * from './live/live-messages';
 export * from './live/subscribe-to-match';
+export * from './media-url';
 export * from './schemas/fields';
 export * from './schemas/league';
 export * from './schemas/match';
