@@ -11,6 +11,7 @@ export * from './match/match-machine';
 export * from './match/match-result';
 export * from './match/match-state';
 export * from './match/player-cards';
+export * from './match/report-flags';
 export * from './match/timeline';
 export * from './rounds';
 export * from './text';

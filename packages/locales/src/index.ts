@@ -2,3 +2,4 @@ export * from './create-i18n';
 export * from './format-date';
 export * from './match-text';
 export * as namespaces from './namespaces';
+export * from './report-flag-text';

@@ -2,3 +2,4 @@ export { common } from './common';
 export { errors } from './errors';
 export { mail } from './mail';
 export { match } from './match';
+export { reportFlags } from './report-flags';
