@@ -15,3 +15,6 @@ export * from './match/report-flags';
 export * from './match/timeline';
 export * from './rounds';
 export * from './text';
+export * from './voice/contextual-strings';
+export * from './voice/parse-voice-command';
+export * from './voice/voice-command';
