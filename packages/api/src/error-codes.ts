@@ -18,13 +18,31 @@ export const ERROR_STATUSES = {
 
   // Leagues and teams
   last_organizer: 409,
+  team_has_matches: 409,
   team_name_taken: 409,
   team_not_in_league: 400,
+  team_withdrawn: 409,
   too_many_teams: 409,
 
   // Players
+  player_not_claimable: 409,
+  player_not_claimed: 409,
+  player_not_in_team: 409,
   roster_closed: 403,
   shirt_number_taken: 409,
+
+  // Invites
+  already_in_league: 409,
+  invite_expired: 410,
+  invite_revoked: 410,
+  invite_unknown: 404,
+  invite_used_up: 409,
+  too_many_unknown_invites: 429,
+
+  // Images
+  image_invalid: 400,
+  image_too_large: 413,
+  media_unavailable: 503,
 
   // Matches
   invalid_match_status: 409,

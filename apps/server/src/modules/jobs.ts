@@ -1,7 +1,9 @@
 import type { Job } from '../jobs/job';
 import { deleteExpiredCredentialsJob } from './auth/delete-expired-credentials';
+import { deleteImagesJob } from './media/stored-images';
 
 export const MODULE_JOBS: Job<unknown>[] = [
   // One line per job.
   deleteExpiredCredentialsJob,
+  deleteImagesJob,
 ];

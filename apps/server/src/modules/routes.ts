@@ -7,6 +7,7 @@ import { registerLiveRoutes } from './live/routes';
 import { registerMatchResultRoutes } from './match-results/routes';
 import { registerMatchSyncRoutes } from './match-sync/routes';
 import { registerMatchRoutes } from './matches/routes';
+import { registerMediaRoutes } from './media/routes';
 import { registerPlayerRoutes } from './players/routes';
 import { registerProfileRoutes } from './profile/routes';
 import { registerTeamRoutes } from './teams/routes';
@@ -19,6 +20,7 @@ export const MODULE_ROUTES: ((app: FastifyInstance, context: Context) => void | 
   registerMatchResultRoutes,
   registerMatchRoutes,
   registerMatchSyncRoutes,
+  registerMediaRoutes,
   registerPlayerRoutes,
   registerProfileRoutes,
   registerTeamRoutes,

@@ -13,12 +13,15 @@ export type MatchAction =
   | 'reopen'
   | 'postpone'
   | 'reschedule'
-  | 'cancel';
+  | 'cancel'
+  | 'annul';
 
 const matchMachine = createMachine({
   types: {} as { events: { type: MatchAction } },
   id: 'match',
   initial: 'scheduled',
+  // A team's withdrawal can annul its matches in any status.
+  on: { annul: '.cancelled' },
   states: {
     scheduled: {
       on: {

@@ -22,12 +22,28 @@ export const errors = defineNamespace<Record<ApiErrorCode, string>>({
     too_many_codes: 'Too many codes for this address. Try again in an hour.',
 
     last_organizer: 'A league needs an organizer. Add another one first, or delete the league.',
+    team_has_matches: 'This team has already played or is in the playoffs. Withdraw it instead.',
     team_name_taken: 'This league already has a team with that name.',
     team_not_in_league: 'That team isn’t in this league.',
+    team_withdrawn: 'This team has withdrawn from the league.',
     too_many_teams: 'A league can have up to 128 teams.',
 
+    player_not_claimable: 'That player card isn’t available. Choose another, or ask your captain.',
+    player_not_claimed: 'Nobody has claimed this player card.',
+    player_not_in_team: 'That player is no longer in the squad.',
     roster_closed: 'The squad deadline has passed. Ask an organizer to make this change.',
     shirt_number_taken: 'Number already taken',
+
+    already_in_league: 'You already play in this league',
+    invite_expired: 'Invite expired',
+    invite_revoked: 'Invite revoked',
+    invite_unknown: 'Invite not found',
+    invite_used_up: 'Invite used up',
+    too_many_unknown_invites: 'Too many wrong codes',
+
+    image_invalid: 'That file isn’t a JPEG or PNG picture.',
+    image_too_large: 'That picture is too large. Use one of up to 5 MB and 50 megapixels.',
+    media_unavailable: 'Pictures can’t be saved right now. Try again later.',
 
     invalid_match_status: 'That can’t be done at this point of the match.',
     match_changed: 'The match changed while you were looking. Check it again.',
@@ -59,12 +75,28 @@ export const errors = defineNamespace<Record<ApiErrorCode, string>>({
     too_many_codes: 'Demasiados códigos para esta dirección. Prueba dentro de una hora.',
 
     last_organizer: 'La liga necesita un organizador. Añade otro antes o elimina la liga.',
+    team_has_matches: 'Este equipo ya ha jugado o está en las eliminatorias. Retíralo en su lugar.',
     team_name_taken: 'Ya hay un equipo con ese nombre en esta liga.',
     team_not_in_league: 'Ese equipo no está en esta liga.',
+    team_withdrawn: 'Este equipo se ha retirado de la liga.',
     too_many_teams: 'Una liga puede tener hasta 128 equipos.',
 
+    player_not_claimable: 'Esa ficha no está disponible. Elige otra o habla con tu capitán.',
+    player_not_claimed: 'Nadie ha reclamado esta ficha.',
+    player_not_in_team: 'Ese jugador ya no está en la plantilla.',
     roster_closed: 'El plazo de fichas ha terminado. Pide el cambio a la organización.',
     shirt_number_taken: 'Ese dorsal ya está ocupado',
+
+    already_in_league: 'Ya juegas en esta liga',
+    invite_expired: 'Invitación caducada',
+    invite_revoked: 'Invitación anulada',
+    invite_unknown: 'Invitación no encontrada',
+    invite_used_up: 'Invitación agotada',
+    too_many_unknown_invites: 'Demasiados códigos incorrectos',
+
+    image_invalid: 'Ese archivo no es una imagen JPEG o PNG.',
+    image_too_large: 'La imagen es demasiado grande. Usa una de hasta 5 MB y 50 megapíxeles.',
+    media_unavailable: 'Ahora no se pueden guardar imágenes. Prueba más tarde.',
 
     invalid_match_status: 'No se puede hacer en este momento del partido.',
     match_changed: 'El partido ha cambiado mientras lo mirabas. Revísalo de nuevo.',
