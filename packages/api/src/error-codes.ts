@@ -50,6 +50,12 @@ export const ERROR_STATUSES = {
   match_has_conflict: 409,
   referee_not_in_league: 400,
 
+  // Scheduling
+  match_not_in_league: 400,
+  not_enough_slots: 409,
+  nothing_to_schedule: 409,
+  venue_name_taken: 409,
+
   // Sync items
   id_reused: 409,
   player_not_in_league: 400,

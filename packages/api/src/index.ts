@@ -9,6 +9,7 @@ export * from './endpoints/match-sync';
 export * from './endpoints/matches';
 export * from './endpoints/players';
 export * from './endpoints/profile';
+export * from './endpoints/staff';
 export * from './endpoints/teams';
 export * from './error-codes';
 export * from './live/live-messages';

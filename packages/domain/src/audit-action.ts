@@ -8,6 +8,8 @@ export const AUDIT_ACTIONS = [
   'schedule_published',
   'round_shifted',
   'match_rescheduled',
+  'referee_changed',
+  'referees_assigned',
   'match_postponed',
   'match_cancelled',
   'match_confirmed',

@@ -10,6 +10,7 @@ import { registerMatchRoutes } from './matches/routes';
 import { registerMediaRoutes } from './media/routes';
 import { registerPlayerRoutes } from './players/routes';
 import { registerProfileRoutes } from './profile/routes';
+import { registerRefereeRoutes } from './referees/routes';
 import { registerTeamRoutes } from './teams/routes';
 
 export const MODULE_ROUTES: ((app: FastifyInstance, context: Context) => void | Promise<void>)[] = [
@@ -23,5 +24,6 @@ export const MODULE_ROUTES: ((app: FastifyInstance, context: Context) => void | 
   registerMediaRoutes,
   registerPlayerRoutes,
   registerProfileRoutes,
+  registerRefereeRoutes,
   registerTeamRoutes,
 ];

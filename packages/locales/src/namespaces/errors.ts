@@ -50,6 +50,12 @@ export const errors = defineNamespace<Record<ApiErrorCode, string>>({
     match_has_conflict: 'Review the conflict before you confirm.',
     referee_not_in_league: 'That person isn’t a referee in this league.',
 
+    match_not_in_league: 'That match isn’t in this league.',
+    not_enough_slots:
+      'A round has more matches than the week has slots. Add a pitch or a kick-off time.',
+    nothing_to_schedule: 'There are no unplayed matches to schedule.',
+    venue_name_taken: 'This league already has a pitch with that name.',
+
     id_reused: 'A different version of this entry is already saved.',
     player_not_in_league: 'That player isn’t in this team.',
     team_not_in_match: 'That team isn’t playing this match.',
@@ -102,6 +108,12 @@ export const errors = defineNamespace<Record<ApiErrorCode, string>>({
     match_changed: 'El partido ha cambiado mientras lo mirabas. Revísalo de nuevo.',
     match_has_conflict: 'Revisa el conflicto antes de confirmar.',
     referee_not_in_league: 'Esa persona no arbitra en esta liga.',
+
+    match_not_in_league: 'Ese partido no es de esta liga.',
+    not_enough_slots:
+      'La jornada tiene más partidos que franjas la semana. Añade un campo o un horario.',
+    nothing_to_schedule: 'No quedan partidos sin jugar que programar.',
+    venue_name_taken: 'Ya hay un campo con ese nombre en esta liga.',
 
     id_reused: 'Ya hay guardada otra versión de esta anotación.',
     player_not_in_league: 'Ese jugador no está en este equipo.',

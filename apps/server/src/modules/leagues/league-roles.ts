@@ -1,5 +1,9 @@
-import type { addLeagueRoleEndpoint, EndpointBody } from '@league/api';
+import type { addLeagueRoleEndpoint, EndpointBody, StaffMember } from '@league/api';
+import type { LeagueRole } from '@league/domain';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
+import type { Database } from '../../database/database';
+import { createNotFoundError, RequestError } from '../../http/request-error';
 import { requireOrganizer } from '../access/league-access';
 import { insertAuditEntry } from '../audit/audit-entries';
 import { upsertUser } from '../auth/users';
@@ -29,5 +33,87 @@ export async function addLeagueRole(
       });
     }
     return { userId: staffUser.id };
+  });
+}
+
+/** Includes email addresses, which only the league's organizers may see. */
+export function listStaff(
+  database: Database,
+  leagueId: string,
+  role?: LeagueRole,
+): Promise<StaffMember[]> {
+  const displayName = sql<string | null>`coalesce(users.display_name, league_roles.display_name)`;
+  let query = database
+    .selectFrom('leagueRoles')
+    .innerJoin('users', 'users.id', 'leagueRoles.userId')
+    .select([
+      'leagueRoles.userId',
+      'leagueRoles.role',
+      'users.email',
+      displayName.as('displayName'),
+    ])
+    .select((eb) => {
+      const matchCount = eb
+        .selectFrom('matches')
+        .select(eb.fn.countAll<number>().as('count'))
+        .where('matches.leagueId', '=', leagueId)
+        .whereRef('matches.refereeId', '=', 'users.id');
+      return [
+        matchCount.where('status', '<>', 'cancelled').$asScalar().as('matchCount'),
+        matchCount
+          .where('status', 'in', ['scheduled', 'postponed'])
+          .$asScalar()
+          .as('unplayedMatchCount'),
+      ];
+    })
+    .where('leagueRoles.leagueId', '=', leagueId)
+    .orderBy(sql`lower(coalesce(${displayName}, users.email))`)
+    .orderBy('leagueRoles.role');
+  if (role) query = query.where('leagueRoles.role', '=', role);
+  return query.execute();
+}
+
+async function requireRemainingOrganizer(database: Database, leagueId: string): Promise<void> {
+  const organizers = await listStaff(database, leagueId, 'organizer');
+  if (organizers.length === 0) {
+    throw new RequestError('last_organizer', `league ${leagueId} must keep one organizer`);
+  }
+}
+
+async function unassignUnplayedMatches(
+  database: Database,
+  leagueId: string,
+  refereeId: string,
+): Promise<void> {
+  await database
+    .updateTable('matches')
+    .set((eb) => ({ refereeId: null, version: eb('version', '+', 1) }))
+    .where((eb) => eb.and({ leagueId, refereeId }))
+    .where('status', 'in', ['scheduled', 'postponed', 'cancelled'])
+    .execute();
+}
+
+export async function removeLeagueRole(
+  context: Context,
+  userId: string,
+  leagueId: string,
+  staffRole: { userId: string; role: LeagueRole },
+): Promise<void> {
+  await requireOrganizer(context.database, userId, leagueId);
+  const { role } = staffRole;
+  await runLeagueTransaction(context.database, leagueId, async (transaction) => {
+    await transaction
+      .deleteFrom('leagueRoles')
+      .where((eb) => eb.and({ leagueId, ...staffRole }))
+      .returning('role')
+      .executeTakeFirstOrThrow(createNotFoundError);
+    if (role === 'organizer') await requireRemainingOrganizer(transaction, leagueId);
+    else await unassignUnplayedMatches(transaction, leagueId, staffRole.userId);
+    await insertAuditEntry(transaction, {
+      leagueId,
+      userId,
+      action: 'role_removed',
+      details: { role },
+    });
   });
 }
