@@ -56,6 +56,11 @@ export const ERROR_STATUSES = {
   nothing_to_schedule: 409,
   venue_name_taken: 409,
 
+  // Finances
+  currency_in_use: 409,
+  entry_already_reversed: 409,
+  team_has_ledger_entries: 409,
+
   // Sync items
   id_reused: 409,
   player_not_in_league: 400,

@@ -10,9 +10,17 @@ interface ErrorBody {
 
 /** Constraints that a well-formed request can violate. */
 const CONSTRAINT_ERRORS: Record<string, ErrorBody> = {
+  leagues_currency_check: {
+    code: 'currency_in_use',
+    message: 'currency cannot change once the league has ledger entries',
+  },
   leagues_walkover_score_check: {
     code: 'invalid_input',
     message: 'walkoverWinnerScore must be greater than walkoverLoserScore',
+  },
+  ledger_entries_reversed_entry_id_key: {
+    code: 'entry_already_reversed',
+    message: 'entryId already has a reversal',
   },
   matches_shootout_check: {
     code: 'invalid_input',
@@ -21,6 +29,10 @@ const CONSTRAINT_ERRORS: Record<string, ErrorBody> = {
   memberships_shirt_number_key: {
     code: 'shirt_number_taken',
     message: 'shirtNumber is held by another active player of the team',
+  },
+  teams_ledger_check: {
+    code: 'team_has_ledger_entries',
+    message: 'the team has ledger entries that are not reversed',
   },
   teams_name_key: {
     code: 'team_name_taken',

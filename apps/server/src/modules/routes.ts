@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { registerAuthRoutes } from './auth/routes';
+import { registerFinanceRoutes } from './finances/routes';
 import { registerHealthRoutes } from './health/routes';
 import { registerLeagueRoutes } from './leagues/routes';
 import { registerLiveRoutes } from './live/routes';
@@ -15,6 +16,7 @@ import { registerTeamRoutes } from './teams/routes';
 
 export const MODULE_ROUTES: ((app: FastifyInstance, context: Context) => void | Promise<void>)[] = [
   registerAuthRoutes,
+  registerFinanceRoutes,
   registerHealthRoutes,
   registerLeagueRoutes,
   registerLiveRoutes,

@@ -56,6 +56,10 @@ export const errors = defineNamespace<Record<ApiErrorCode, string>>({
     nothing_to_schedule: 'There are no unplayed matches to schedule.',
     venue_name_taken: 'This league already has a pitch with that name.',
 
+    currency_in_use: 'The currency can’t change once the ledger has entries.',
+    entry_already_reversed: 'That entry has already been reversed.',
+    team_has_ledger_entries: 'This team has charges or payments. Reverse them in Finances first.',
+
     id_reused: 'A different version of this entry is already saved.',
     player_not_in_league: 'That player isn’t in this team.',
     team_not_in_match: 'That team isn’t playing this match.',
@@ -114,6 +118,10 @@ export const errors = defineNamespace<Record<ApiErrorCode, string>>({
       'La jornada tiene más partidos que franjas la semana. Añade un campo o un horario.',
     nothing_to_schedule: 'No quedan partidos sin jugar que programar.',
     venue_name_taken: 'Ya hay un campo con ese nombre en esta liga.',
+
+    currency_in_use: 'La moneda no se puede cambiar cuando ya hay movimientos.',
+    entry_already_reversed: 'Ese movimiento ya está anulado.',
+    team_has_ledger_entries: 'Este equipo tiene cargos o pagos. Anúlalos antes en Finanzas.',
 
     id_reused: 'Ya hay guardada otra versión de esta anotación.',
     player_not_in_league: 'Ese jugador no está en este equipo.',

@@ -1,5 +1,6 @@
 import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
+import { updateLedgerOnMatchChange } from '../finances/match-ledger';
 import type { MatchChange } from './locked-match';
 
 type MatchChangeHandler = (
@@ -12,4 +13,4 @@ type MatchChangeHandler = (
  * What follows from a match change, in its transaction. A handler that throws refuses the change.
  * A referee's change holds no league lock, so a handler must not take it.
  */
-export const MATCH_CHANGE_HANDLERS: MatchChangeHandler[] = [];
+export const MATCH_CHANGE_HANDLERS: MatchChangeHandler[] = [updateLedgerOnMatchChange];

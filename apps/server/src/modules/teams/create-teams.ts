@@ -5,6 +5,7 @@ import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
 import { RequestError } from '../../http/request-error';
 import { requireOrganizer } from '../access/league-access';
+import { postEntryFees } from '../finances/entry-fees';
 import { runLeagueTransaction } from '../leagues/league-transaction';
 import { listTeams } from './team-queries';
 
@@ -13,6 +14,7 @@ export async function insertTeams(
   transaction: Transaction,
   leagueId: string,
   newTeams: { id: string; name: string; kit?: Kit }[],
+  now: Date,
 ): Promise<void> {
   if (newTeams.length === 0) return;
   const usedKits = (await listTeams(transaction, leagueId)).map((team) => team.kit);
@@ -26,6 +28,7 @@ export async function insertTeams(
     return { id, leagueId, name, normalizedName: normalizeText(name), ...kit };
   });
   await transaction.insertInto('teams').values(rows).execute();
+  await postEntryFees(transaction, leagueId, now);
 }
 
 export async function createTeam(
@@ -37,7 +40,7 @@ export async function createTeam(
   await requireOrganizer(context.database, userId, leagueId);
   const id = randomUUID();
   await runLeagueTransaction(context.database, leagueId, (transaction) =>
-    insertTeams(transaction, leagueId, [{ id, ...input }]),
+    insertTeams(transaction, leagueId, [{ id, ...input }], context.clock.now()),
   );
   return { id };
 }

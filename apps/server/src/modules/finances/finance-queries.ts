@@ -1,0 +1,27 @@
+import type { AccountBalance } from '@league/api';
+import { DEFAULT_PRICES, type Prices } from '@league/domain';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../database/database';
+import type { DB } from '../../database/generated-types';
+
+// The sum of bigints is a numeric, which the driver would return as a string.
+export const amountSumColumn = sql<number>`sum(amount_minor_units)::bigint`.as('amountMinorUnits');
+
+export async function findPrices(database: Database, leagueId: string): Promise<Prices> {
+  const row = await database
+    .selectFrom('leaguePrices')
+    .selectAll()
+    .where('leagueId', '=', leagueId)
+    .executeTakeFirst();
+  if (!row) return DEFAULT_PRICES;
+  const { leagueId: _leagueId, ...prices } = row;
+  return prices;
+}
+
+export function selectAccountLeagues(
+  database: Database,
+): SelectQueryBuilder<DB, 'leagues', AccountBalance['league']> {
+  return database
+    .selectFrom('leagues')
+    .select(['id', 'name', 'city', 'season', 'timeZone', 'isPublic', 'currency']);
+}

@@ -1,0 +1,83 @@
+import { getPricesEndpoint } from '@league/api';
+import {
+  getTeamAmountDue,
+  listLedgerEntries,
+  reverseEntry,
+  setPrices,
+} from '@league/test-support/finance-fixtures';
+import { createLeagueFixture, createTeamFixture } from '@league/test-support/league-fixtures';
+import { createTestApp } from '@league/test-support/test-app';
+import { expect, test } from 'vitest';
+
+const app = await createTestApp();
+
+async function createChargedTeam() {
+  const league = await createLeagueFixture(app);
+  const team = await createTeamFixture(league, 'El Faro');
+  await setPrices(league, { entryFeeMinorUnits: 30_000 });
+  return { league, team };
+}
+
+test('starts every price at 0', async () => {
+  const { id, organizer } = await createLeagueFixture(app);
+
+  const prices = await organizer.api.request(getPricesEndpoint, { params: { id } });
+
+  expect(Object.values(prices)).toEqual([0, 0, 0, 0, 0, 0]);
+});
+
+test('keeps the prices that a request leaves out', async () => {
+  const { league } = await createChargedTeam();
+
+  const prices = await setPrices(league, { matchFeeMinorUnits: 3500 });
+
+  expect(prices).toMatchObject({ entryFeeMinorUnits: 30_000, matchFeeMinorUnits: 3500 });
+});
+
+test.each([-1, 12.5, 1e15, '35'])('returns 400 for the price %j', async (matchFeeMinorUnits) => {
+  const league = await createLeagueFixture(app);
+
+  await expect(setPrices(league, { matchFeeMinorUnits })).rejects.toMatchObject({
+    status: 400,
+    message: expect.stringContaining('matchFeeMinorUnits'),
+  });
+});
+
+test('charges the entry fee once when two price changes race', async () => {
+  const league = await createLeagueFixture(app);
+  const team = await createTeamFixture(league, 'El Faro');
+  const setEntryFee = () => setPrices(league, { entryFeeMinorUnits: 30_000 });
+
+  await Promise.all([setEntryFee(), setEntryFee()]);
+
+  expect(await getTeamAmountDue(league, team)).toBe(30_000);
+});
+
+test('charges a new entry fee only to teams added after it', async () => {
+  const { league, team } = await createChargedTeam();
+  await setPrices(league, { entryFeeMinorUnits: 20_000 });
+
+  const laterTeam = await createTeamFixture(league, 'Real Molino');
+
+  expect(await getTeamAmountDue(league, team)).toBe(30_000);
+  expect(await getTeamAmountDue(league, laterTeam)).toBe(20_000);
+});
+
+test('reverses and reposts the entry fees when replacesEntryFees is set', async () => {
+  const { league } = await createChargedTeam();
+
+  await setPrices(league, { entryFeeMinorUnits: 3000, replacesEntryFees: true });
+
+  const amounts = (await listLedgerEntries(league)).map((entry) => entry.amountMinorUnits);
+  expect(amounts).toEqual([3000, -30_000, 30_000]);
+});
+
+test('does not charge a waived entry fee again', async () => {
+  const { league, team } = await createChargedTeam();
+  const [entryFee] = await listLedgerEntries(league);
+  await reverseEntry(league, entryFee);
+
+  await setPrices(league, { entryFeeMinorUnits: 3000, replacesEntryFees: true });
+
+  expect(await getTeamAmountDue(league, team)).toBe(0);
+});
