@@ -29,6 +29,7 @@ export const ERROR_STATUSES = {
   player_not_claimed: 409,
   player_not_in_team: 409,
   roster_closed: 403,
+  sanction_ended: 409,
   shirt_number_taken: 409,
 
   // Invites

@@ -12,3 +12,7 @@ export function groupBy<Item, Key>(
   }
   return groups;
 }
+
+export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
+}

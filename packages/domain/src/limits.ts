@@ -15,6 +15,8 @@ export const LIMITS = {
   addedMinute: 99,
   score: 999,
   round: 999,
+  adjustmentPoints: 999,
+  sanctionMatches: 99,
   nameLength: 80,
   reasonLength: 500,
   reportNotesLength: 2000,

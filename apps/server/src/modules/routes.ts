@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { registerAuthRoutes } from './auth/routes';
+import { registerDisciplineRoutes } from './discipline/routes';
 import { registerFinanceRoutes } from './finances/routes';
 import { registerHealthRoutes } from './health/routes';
 import { registerLeagueRoutes } from './leagues/routes';
@@ -9,13 +10,16 @@ import { registerMatchResultRoutes } from './match-results/routes';
 import { registerMatchSyncRoutes } from './match-sync/routes';
 import { registerMatchRoutes } from './matches/routes';
 import { registerMediaRoutes } from './media/routes';
+import { registerPlayerCardRoutes } from './player-card/routes';
 import { registerPlayerRoutes } from './players/routes';
 import { registerProfileRoutes } from './profile/routes';
 import { registerRefereeRoutes } from './referees/routes';
+import { registerStandingsRoutes } from './standings/routes';
 import { registerTeamRoutes } from './teams/routes';
 
 export const MODULE_ROUTES: ((app: FastifyInstance, context: Context) => void | Promise<void>)[] = [
   registerAuthRoutes,
+  registerDisciplineRoutes,
   registerFinanceRoutes,
   registerHealthRoutes,
   registerLeagueRoutes,
@@ -24,8 +28,10 @@ export const MODULE_ROUTES: ((app: FastifyInstance, context: Context) => void | 
   registerMatchRoutes,
   registerMatchSyncRoutes,
   registerMediaRoutes,
+  registerPlayerCardRoutes,
   registerPlayerRoutes,
   registerProfileRoutes,
   registerRefereeRoutes,
+  registerStandingsRoutes,
   registerTeamRoutes,
 ];

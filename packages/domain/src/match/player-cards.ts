@@ -2,6 +2,7 @@ import { groupBy } from '../collections';
 import type { MatchEventCore } from './match-event';
 
 export type CardEvent = Pick<MatchEventCore, 'type' | 'teamId' | 'playerId' | 'shirtNumber'>;
+export type MatchCardEvent = CardEvent & { matchId: string };
 
 /** One player's cards in one match. */
 export interface PlayerCards<Event extends CardEvent = CardEvent> {

@@ -32,6 +32,7 @@ export const errors = defineNamespace<Record<ApiErrorCode, string>>({
     player_not_claimed: 'Nobody has claimed this player card.',
     player_not_in_team: 'That player is no longer in the squad.',
     roster_closed: 'The squad deadline has passed. Ask an organizer to make this change.',
+    sanction_ended: 'This suspension has already ended.',
     shirt_number_taken: 'Number already taken',
 
     already_in_league: 'You already play in this league',
@@ -95,6 +96,7 @@ export const errors = defineNamespace<Record<ApiErrorCode, string>>({
     player_not_claimed: 'Nadie ha reclamado esta ficha.',
     player_not_in_team: 'Ese jugador ya no está en la plantilla.',
     roster_closed: 'El plazo de fichas ha terminado. Pide el cambio a la organización.',
+    sanction_ended: 'Esta sanción ya ha terminado.',
     shirt_number_taken: 'Ese dorsal ya está ocupado',
 
     already_in_league: 'Ya juegas en esta liga',

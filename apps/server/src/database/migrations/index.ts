@@ -2,6 +2,7 @@ import { accounts } from './0010-accounts';
 import { leagues } from './0020-leagues';
 import { knockout } from './0030-knockout';
 import { matches } from './0040-matches';
+import { standings } from './0050-standings';
 import { finances } from './0080-finances';
 
 /** SQL by migration name. Names sort in execution order, and a released migration never changes. */
@@ -10,5 +11,6 @@ export const MIGRATIONS: Record<string, string> = {
   '0020-leagues': leagues,
   '0030-knockout': knockout,
   '0040-matches': matches,
+  '0050-standings': standings,
   '0080-finances': finances,
 };

@@ -1,0 +1,90 @@
+import {
+  groupBy,
+  type DisciplineMatch,
+  type DisciplineRecord,
+  type MatchCardEvent,
+  type MatchStatus,
+} from '@league/domain';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { anyOfIds } from '../../database/any-of-ids';
+import type { Database } from '../../database/database';
+import type { DB } from '../../database/generated-types';
+
+export interface LeagueDisciplineRecord extends DisciplineRecord {
+  /** The matches that do not count yet, in kickoff order, without postponed and cancelled ones. */
+  pendingMatches: DisciplineMatch[];
+}
+
+export function selectCardEvents(
+  database: Database,
+): SelectQueryBuilder<DB, 'matchEvents', MatchCardEvent> {
+  return database
+    .selectFrom('matchEvents')
+    .select(['matchId', 'type', 'teamId', 'playerId', 'shirtNumber'])
+    .where('type', 'in', ['yellow', 'red'])
+    .where('isDeleted', '=', false);
+}
+
+/**
+ * One record for each league of `playerIds`, limited to those players, in which the matches with
+ * one of `countedStatuses` count. It runs five queries for any number of players and leagues.
+ */
+export async function listDisciplineRecords(
+  database: Database,
+  playerIds: readonly string[],
+  countedStatuses: readonly MatchStatus[],
+): Promise<LeagueDisciplineRecord[]> {
+  if (playerIds.length === 0) return [];
+  const memberships = await database
+    .selectFrom('memberships')
+    .select(['leagueId', 'playerId', 'teamId', 'startedAt', 'endedAt'])
+    .where('playerId', '=', anyOfIds(playerIds))
+    .orderBy('endedAt', (order) => order.asc().nullsLast())
+    .execute();
+  const membershipsByLeagueId = groupBy(memberships, (row) => row.leagueId);
+  const leagueIds = [...membershipsByLeagueId.keys()];
+  const [leagues, matches, cardEvents, adjustments] = await Promise.all([
+    database
+      .selectFrom('leagues')
+      .select(['id', 'yellowsForSuspension', 'resetsYellowsForKnockout'])
+      .where('id', '=', anyOfIds(leagueIds))
+      .execute(),
+    database
+      .selectFrom('matches')
+      .select(['id', 'leagueId', 'kickoffAt', 'homeTeamId', 'awayTeamId', 'status'])
+      .select(sql<boolean>`knockout_tie_id is not null`.as('isKnockout'))
+      .where('leagueId', '=', anyOfIds(leagueIds))
+      .where('status', 'not in', ['postponed', 'cancelled'])
+      .orderBy('kickoffAt')
+      .orderBy('round')
+      .orderBy('id')
+      .execute(),
+    selectCardEvents(database).where('playerId', '=', anyOfIds(playerIds)).execute(),
+    database
+      .selectFrom('sanctionAdjustments')
+      .leftJoin('matches', 'matches.id', 'sanctionAdjustments.matchId')
+      .select([
+        'sanctionAdjustments.leagueId',
+        'playerId',
+        'sanctionKey',
+        'type',
+        'matchId',
+        'matchCount',
+      ])
+      .select((eb) => eb.fn.coalesce('matches.kickoffAt', 'effectiveAt').as('effectiveAt'))
+      .where('playerId', '=', anyOfIds(playerIds))
+      .orderBy('sanctionAdjustments.id')
+      .execute(),
+  ]);
+  return leagues.map(({ id, ...rules }) => {
+    const leagueMatches = matches.filter((match) => match.leagueId === id);
+    return {
+      rules,
+      matches: leagueMatches.filter((match) => countedStatuses.includes(match.status)),
+      pendingMatches: leagueMatches.filter((match) => !countedStatuses.includes(match.status)),
+      cardEvents,
+      memberships: membershipsByLeagueId.get(id) ?? [],
+      adjustments: adjustments.filter((adjustment) => adjustment.leagueId === id),
+    };
+  });
+}

@@ -1,0 +1,111 @@
+import type { MatchPlayer, MatchRosters, MatchSummary, RosterPlayer } from '@league/api';
+import {
+  computeSanctions,
+  ENDED_STATUSES,
+  findMembershipAt,
+  groupBy,
+  isSanctionActiveAt,
+  type MembershipPeriod,
+} from '@league/domain';
+import type { Context } from '../../context';
+import { anyOfIds } from '../../database/any-of-ids';
+import type { Database } from '../../database/database';
+import { createNotFoundError } from '../../http/request-error';
+import { isLeagueVisible } from '../access/league-access';
+import { selectMatchSummaries } from '../matches/match-queries';
+import { listDisciplineRecords } from './discipline-records';
+import { listIneligiblePlayerIds } from './knockout-eligibility';
+
+type RosterMembership = RosterPlayer & MembershipPeriod;
+
+/** Every membership, oldest first, of everyone who has been in one of `teamIds`. */
+function listMembershipHistory(database: Database, teamIds: string[]): Promise<RosterMembership[]> {
+  const playerIds = database
+    .selectFrom('memberships')
+    .select('playerId')
+    .where('teamId', '=', anyOfIds(teamIds));
+  return database
+    .selectFrom('memberships')
+    .innerJoin('players', 'players.id', 'memberships.playerId')
+    .select(['playerId', 'teamId', 'shirtNumber', 'isCaptain', 'startedAt', 'endedAt'])
+    .select(['players.displayName', 'players.photoUrl'])
+    .where('playerId', 'in', playerIds)
+    .orderBy('endedAt', (order) => order.asc().nullsLast())
+    .execute();
+}
+
+/** A confirmed match keeps its rosters; until then new events resolve against the current ones. */
+function findMatchMembership(
+  history: RosterMembership[],
+  match: MatchSummary,
+): RosterMembership | undefined {
+  if (match.status === 'confirmed') return findMembershipAt(history, match.kickoffAt);
+  return history.find((membership) => membership.endedAt === null);
+}
+
+/** `matches`, each with its rosters, from a fixed number of queries for any matches and leagues. */
+export async function listMatchRosters<Match extends MatchSummary>(
+  database: Database,
+  matches: readonly Match[],
+): Promise<(Match & { rosters: MatchRosters })[]> {
+  const teamIds = matches.flatMap((match) => [match.homeTeam.id, match.awayTeam.id]);
+  const histories = groupBy(await listMembershipHistory(database, teamIds), (row) => row.playerId);
+  const playerIds = [...histories.keys()];
+  const [records, ineligiblePlayerIds, appearances] = await Promise.all([
+    listDisciplineRecords(database, playerIds, ENDED_STATUSES),
+    listIneligiblePlayerIds(database, matches.some((match) => match.knockout) ? playerIds : []),
+    database
+      .selectFrom('matchAppearances')
+      .selectAll()
+      .where('matchId', '=', anyOfIds(matches.map((match) => match.id)))
+      .execute(),
+  ]);
+  const sanctionsByPlayerId = groupBy(records.flatMap(computeSanctions), (row) => row.playerId);
+  const appearancesByMatchId = groupBy(appearances, (row) => row.matchId);
+
+  function toMatchPlayer(match: Match, membership: RosterMembership): MatchPlayer {
+    const { playerId, displayName, shirtNumber, photoUrl, isCaptain } = membership;
+    const sanctions = sanctionsByPlayerId.get(playerId) ?? [];
+    const matchAppearances = appearancesByMatchId.get(match.id) ?? [];
+    return {
+      playerId,
+      displayName,
+      shirtNumber,
+      photoUrl,
+      isCaptain,
+      isPresent: matchAppearances.some((row) => row.playerId === playerId),
+      isSuspended: sanctions.some((sanction) => isSanctionActiveAt(sanction, match.kickoffAt)),
+      isIneligible: match.knockout !== null && ineligiblePlayerIds.has(playerId),
+    };
+  }
+
+  function buildRoster(match: Match, teamId: string): MatchPlayer[] {
+    return [...histories.values()]
+      .flatMap((history) => findMatchMembership(history, match) ?? [])
+      .filter((membership) => membership.teamId === teamId)
+      .map((membership) => toMatchPlayer(match, membership))
+      .sort((first, second) => first.shirtNumber - second.shirtNumber);
+  }
+
+  return matches.map((match) => ({
+    ...match,
+    rosters: {
+      home: buildRoster(match, match.homeTeam.id),
+      away: buildRoster(match, match.awayTeam.id),
+    },
+  }));
+}
+
+export async function getMatchRosters(
+  { database }: Context,
+  userId: string | null,
+  matchId: string,
+): Promise<MatchRosters> {
+  const visibleMatches = await selectMatchSummaries(database)
+    .where('matches.id', '=', matchId)
+    .where(isLeagueVisible(userId))
+    .execute();
+  const [match] = await listMatchRosters(database, visibleMatches);
+  if (!match) throw createNotFoundError();
+  return match.rosters;
+}

@@ -1,0 +1,100 @@
+import type {
+  MatchSummary,
+  OpponentMatch,
+  PlayerDiscipline,
+  PlayerSanction,
+  Suspension,
+} from '@league/api';
+import {
+  computeCardTotals,
+  computeSanctions,
+  countMatchesRemaining,
+  countSanctionMatches,
+  groupBy,
+  groupCardsByPlayer,
+  isSanctionLifted,
+  summarizeSuspension,
+  type Sanction,
+  type SuspensionSummary,
+} from '@league/domain';
+import { anyOfIds } from '../../database/any-of-ids';
+import type { Database } from '../../database/database';
+import { selectMatchSummaries } from '../matches/match-queries';
+import { listDisciplineRecords, type LeagueDisciplineRecord } from './discipline-records';
+
+interface PlayerReplay extends Omit<PlayerDiscipline, 'suspension'> {
+  playerId: string;
+  suspension: SuspensionSummary | null;
+}
+
+export function toOpponentMatch(match: MatchSummary, teamId: string): OpponentMatch {
+  const { id, round, knockout, kickoffAt, homeTeam, awayTeam } = match;
+  return { id, round, knockout, kickoffAt, opponent: homeTeam.id === teamId ? awayTeam : homeTeam };
+}
+
+function toPlayerSanction(sanction: Sanction): PlayerSanction {
+  return {
+    key: sanction.key,
+    reason: sanction.reason,
+    matchId: sanction.matchId,
+    effectiveAt: sanction.effectiveAt,
+    matchCount: countSanctionMatches(sanction),
+    matchesRemaining: countMatchesRemaining(sanction),
+    servedMatchIds: sanction.servedMatches.map((match) => match.id),
+    isLifted: isSanctionLifted(sanction),
+  };
+}
+
+function toSuspension(summary: SuspensionSummary, matches: MatchSummary[]): Suspension {
+  const missedMatches = matches.flatMap((match) => {
+    const missed = summary.missedMatches.find(({ matchId }) => matchId === match.id);
+    return missed ? toOpponentMatch(match, missed.teamId) : [];
+  });
+  return { ...summary, missedMatches };
+}
+
+function replayRecord(record: LeagueDisciplineRecord): PlayerReplay[] {
+  const { rules, matches, pendingMatches } = record;
+  const cardsByPlayerId = groupCardsByPlayer(record);
+  const sanctionsByPlayerId = groupBy(computeSanctions(record), (row) => row.playerId);
+  const hasKnockoutStarted = [...matches, ...pendingMatches].some((match) => match.isKnockout);
+  return [...groupBy(record.memberships, (row) => row.playerId)].map(([playerId, memberships]) => {
+    const sanctions = sanctionsByPlayerId.get(playerId) ?? [];
+    return {
+      playerId,
+      ...computeCardTotals(cardsByPlayerId.get(playerId) ?? [], rules, hasKnockoutStarted),
+      sanctions: sanctions.map(toPlayerSanction),
+      suspension: summarizeSuspension(sanctions, memberships, pendingMatches),
+    };
+  });
+}
+
+/**
+ * Adds cards, sanctions and the current suspension to `players`, who may be of several leagues,
+ * with a fixed number of queries.
+ */
+export async function addPlayerDiscipline<Player extends { playerId: string }>(
+  database: Database,
+  players: readonly Player[],
+): Promise<(Player & PlayerDiscipline)[]> {
+  const playerIds = players.map((player) => player.playerId);
+  const records = await listDisciplineRecords(database, playerIds, ['confirmed']);
+  const replays = records.flatMap(replayRecord);
+  const missedMatchIds = replays
+    .flatMap((replay) => replay.suspension?.missedMatches ?? [])
+    .map((missed) => missed.matchId);
+  const missedMatches =
+    missedMatchIds.length === 0
+      ? []
+      : await selectMatchSummaries(database)
+          .where('matches.id', '=', anyOfIds(missedMatchIds))
+          .orderBy('matches.kickoffAt')
+          .execute();
+  const replaysByPlayerId = new Map(replays.map((replay) => [replay.playerId, replay]));
+  return players.flatMap((player) => {
+    const replay = replaysByPlayerId.get(player.playerId);
+    if (!replay) return [];
+    const suspension = replay.suspension && toSuspension(replay.suspension, missedMatches);
+    return { ...player, ...replay, suspension };
+  });
+}

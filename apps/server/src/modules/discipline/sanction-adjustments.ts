@@ -1,0 +1,114 @@
+import { randomUUID } from 'node:crypto';
+import type { addSanctionEndpoint, EndpointBody } from '@league/api';
+import {
+  computeSanctions,
+  countMatchesRemaining,
+  isSanctionLifted,
+  type SanctionAdjustment,
+} from '@league/domain';
+import type { Context } from '../../context';
+import type { Transaction } from '../../database/database';
+import { createNotFoundError, RequestError } from '../../http/request-error';
+import { requireOrganizer, requireVisibleLeagueId } from '../access/league-access';
+import { insertAuditEntry } from '../audit/audit-entries';
+import { runLeagueTransaction } from '../leagues/league-transaction';
+import { listDisciplineRecords } from './discipline-records';
+
+interface SanctionChange {
+  sanctionKey: string;
+  type: 'extend' | 'lift';
+  matchCount: number;
+  reason: string;
+}
+
+/** Stores and audits `adjustment`. The caller has checked access and holds the league lock. */
+async function insertSanctionAdjustment(
+  transaction: Transaction,
+  userId: string,
+  adjustment: SanctionAdjustment & { leagueId: string; reason: string; createdAt: string },
+): Promise<void> {
+  const { leagueId, playerId, matchId, type, matchCount, reason } = adjustment;
+  await transaction.insertInto('sanctionAdjustments').values(adjustment).execute();
+  await insertAuditEntry(transaction, {
+    leagueId,
+    userId,
+    action: type === 'add' ? 'sanction_added' : 'sanction_adjusted',
+    playerId,
+    matchId: matchId ?? undefined,
+    reason,
+    details: { type, matchCount },
+  });
+}
+
+async function getCausingKickoff(
+  transaction: Transaction,
+  leagueId: string,
+  matchId: string,
+): Promise<string> {
+  const match = await transaction
+    .selectFrom('matches')
+    .select('kickoffAt')
+    .where((eb) => eb.and({ id: matchId, leagueId }))
+    .executeTakeFirstOrThrow(
+      () => new RequestError('invalid_input', `matchId ${matchId} is not in league ${leagueId}`),
+    );
+  return match.kickoffAt;
+}
+
+export async function addSanction(
+  context: Context,
+  userId: string,
+  playerId: string,
+  { matchId = null, matchCount, reason }: EndpointBody<typeof addSanctionEndpoint>,
+): Promise<{ key: string }> {
+  const leagueId = await requireVisibleLeagueId(context.database, userId, 'players', playerId);
+  await requireOrganizer(context.database, userId, leagueId);
+  const sanctionKey = randomUUID();
+  const createdAt = context.clock.now().toISOString();
+  await runLeagueTransaction(context.database, leagueId, async (transaction) => {
+    await insertSanctionAdjustment(transaction, userId, {
+      leagueId,
+      playerId,
+      sanctionKey,
+      type: 'add',
+      matchId,
+      matchCount,
+      effectiveAt: matchId ? await getCausingKickoff(transaction, leagueId, matchId) : createdAt,
+      reason,
+      createdAt,
+    });
+  });
+  return { key: sanctionKey };
+}
+
+/** A served sanction can still be extended, because committees often meet after the next match. */
+export async function changeSanction(
+  context: Context,
+  userId: string,
+  playerId: string,
+  change: SanctionChange,
+): Promise<void> {
+  const leagueId = await requireVisibleLeagueId(context.database, userId, 'players', playerId);
+  await requireOrganizer(context.database, userId, leagueId);
+  const createdAt = context.clock.now().toISOString();
+  await runLeagueTransaction(context.database, leagueId, async (transaction) => {
+    const records = await listDisciplineRecords(transaction, [playerId], ['confirmed']);
+    const sanction = records
+      .flatMap(computeSanctions)
+      .find(({ key }) => key === change.sanctionKey);
+    if (!sanction) throw createNotFoundError();
+    const hasEnded =
+      change.type === 'lift' ? countMatchesRemaining(sanction) === 0 : isSanctionLifted(sanction);
+    if (hasEnded) {
+      throw new RequestError('sanction_ended', `sanction ${sanction.key} has no matches remaining`);
+    }
+    await insertSanctionAdjustment(transaction, userId, {
+      ...change,
+      leagueId,
+      playerId,
+      matchId: null,
+      effectiveAt: createdAt,
+      createdAt,
+    });
+  });
+}

@@ -1,0 +1,50 @@
+import type { PlayerCard } from '@league/api';
+import { sumBy } from '@league/domain';
+import type { Context } from '../../context';
+import { createNotFoundError } from '../../http/request-error';
+import { hasLeagueRole, requireVisibleLeagueId } from '../access/league-access';
+import { isTeamCaptain } from '../access/team-access';
+import { addPlayerDiscipline } from '../discipline/player-discipline';
+import { selectLeaguePlayers } from '../players/league-players';
+import { listPlayerMatches } from './list-player-matches';
+
+export async function getPlayerCard(
+  { database, clock }: Context,
+  userId: string | null,
+  playerId: string,
+): Promise<PlayerCard> {
+  const leagueId = await requireVisibleLeagueId(database, userId, 'players', playerId);
+  const [players, league, matches] = await Promise.all([
+    selectLeaguePlayers(database)
+      .select('players.userId')
+      .where('players.id', '=', playerId)
+      .execute(),
+    database
+      .selectFrom('leagues')
+      .selectAll()
+      .where('id', '=', leagueId)
+      .executeTakeFirstOrThrow(createNotFoundError),
+    listPlayerMatches(database, playerId),
+  ]);
+  const [player] = await addPlayerDiscipline(database, players);
+  if (!player) throw createNotFoundError();
+  const isSignedIn = userId !== null;
+  const isOrganizer = isSignedIn && (await hasLeagueRole(database, userId, leagueId, 'organizer'));
+  const isCaptain = isSignedIn && (await isTeamCaptain(database, userId, player.team.id));
+  const isPastDeadline =
+    league.rosterDeadlineAt !== null && new Date(league.rosterDeadlineAt) <= clock.now();
+  const servedMatchIds = player.sanctions.flatMap((sanction) => sanction.servedMatchIds);
+  return {
+    ...player,
+    league,
+    goalCount: sumBy(matches, (match) => match.goalCount),
+    matches: matches.map((match) => ({
+      ...match,
+      wasSuspended: servedMatchIds.includes(match.id),
+    })),
+    hasAccount: player.userId !== null,
+    isOwner: isSignedIn && player.userId === userId,
+    canManage: isOrganizer || (isCaptain && player.isActive),
+    isRosterClosed: isPastDeadline && !isOrganizer,
+  };
+}

@@ -1,0 +1,27 @@
+import type { LeaguePlayer } from '@league/api';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../database/database';
+import type { DB } from '../../database/generated-types';
+import { selectTeamSummary } from '../teams/team-queries';
+
+/** Players with the team and number of their latest membership. Callers add filter and order. */
+export function selectLeaguePlayers(
+  database: Database,
+): SelectQueryBuilder<DB, 'players' | 'memberships' | 'teams', LeaguePlayer> {
+  const latestMembershipId = sql<string>`(
+    select id from memberships where player_id = players.id order by ended_at desc nulls first limit 1
+  )`;
+  return database
+    .selectFrom('players')
+    .innerJoin('memberships', (join) => join.on('memberships.id', '=', latestMembershipId))
+    .innerJoin('teams', 'teams.id', 'memberships.teamId')
+    .select([
+      'players.id as playerId',
+      'players.displayName',
+      'players.photoUrl',
+      'memberships.shirtNumber',
+      'memberships.isCaptain',
+      sql<boolean>`memberships.ended_at is null`.as('isActive'),
+      selectTeamSummary('teams').as('team'),
+    ]);
+}

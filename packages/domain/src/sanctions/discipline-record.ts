@@ -1,0 +1,48 @@
+import { groupBy } from '../collections';
+import { computePlayerCards, type MatchCardEvent, type PlayerCards } from '../match/player-cards';
+import type { MembershipPeriod } from './membership-period';
+import type { SanctionAdjustment } from './sanction';
+
+export interface DisciplineMatch {
+  id: string;
+  kickoffAt: string;
+  homeTeamId: string;
+  awayTeamId: string;
+  isKnockout: boolean;
+}
+
+export interface DisciplineRules {
+  yellowsForSuspension: number;
+  resetsYellowsForKnockout: boolean;
+}
+
+/** The facts of one league that sanctions are derived from, for all or some of its players. */
+export interface DisciplineRecord {
+  rules: DisciplineRules;
+  /** The matches that count, in kickoff order. The cards of any other match are ignored. */
+  matches: readonly DisciplineMatch[];
+  cardEvents: readonly MatchCardEvent[];
+  /** Oldest first. */
+  memberships: readonly MembershipPeriod[];
+  /** Oldest first. */
+  adjustments: readonly SanctionAdjustment[];
+}
+
+export interface PlayerMatchCards extends PlayerCards {
+  playerId: string;
+  match: DisciplineMatch;
+}
+
+/** Each player's cards, match by match in kickoff order. Numbers outside the roster are omitted. */
+export function groupCardsByPlayer(record: DisciplineRecord): Map<string, PlayerMatchCards[]> {
+  const identifiedEvents = record.cardEvents.filter((event) => event.playerId !== null);
+  const eventsByMatchId = groupBy(identifiedEvents, (event) => event.matchId);
+  const playerMatchCards = record.matches.flatMap((match) =>
+    [...computePlayerCards(eventsByMatchId.get(match.id) ?? [])].map(([playerId, cards]) => ({
+      ...cards,
+      playerId,
+      match,
+    })),
+  );
+  return groupBy(playerMatchCards, (cards) => cards.playerId);
+}
