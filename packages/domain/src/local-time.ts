@@ -1,3 +1,4 @@
+export const DAYS_PER_WEEK = 7;
 export const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 

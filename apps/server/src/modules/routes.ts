@@ -14,8 +14,10 @@ import { registerPlayerCardRoutes } from './player-card/routes';
 import { registerPlayerRoutes } from './players/routes';
 import { registerProfileRoutes } from './profile/routes';
 import { registerRefereeRoutes } from './referees/routes';
+import { registerScheduleRoutes } from './schedule/routes';
 import { registerStandingsRoutes } from './standings/routes';
 import { registerTeamRoutes } from './teams/routes';
+import { registerVenueRoutes } from './venues/routes';
 
 export const MODULE_ROUTES: ((app: FastifyInstance, context: Context) => void | Promise<void>)[] = [
   registerAuthRoutes,
@@ -32,6 +34,8 @@ export const MODULE_ROUTES: ((app: FastifyInstance, context: Context) => void | 
   registerPlayerRoutes,
   registerProfileRoutes,
   registerRefereeRoutes,
+  registerScheduleRoutes,
   registerStandingsRoutes,
   registerTeamRoutes,
+  registerVenueRoutes,
 ];

@@ -37,6 +37,11 @@ export const instantSchema = z.iso
     'must be in the years 1900 to 2999, with an offset under 15 hours',
   );
 
+/** A calendar date as YYYY-MM-DD. */
+export const dateSchema = z.iso.date().regex(/^(19|2\d)/, 'must be in the years 1900 to 2999');
+/** A time of day as HH:mm. */
+export const timeSchema = z.iso.time({ precision: -1 });
+
 /** A code that a newer server added reads as `internal_error`. */
 export const errorCodeSchema = z.enum(ERROR_CODES).catch('internal_error');
 export const errorBodySchema = z.object({

@@ -1,13 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { groupBy } from '../collections';
-import { generateRoundRobin } from './round-robin';
+import { generateRoundRobin, getTeamIds } from './round-robin';
 
 function createTeamIds(teamCount) {
   return Array.from({ length: teamCount }, (_, index) => `team-${index}`);
-}
-
-function getTeamIds(match) {
-  return [match.homeTeamId, match.awayTeamId];
 }
 
 /** A team's matches in round order, as a string such as "HAHHA". */

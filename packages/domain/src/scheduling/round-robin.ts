@@ -9,6 +9,10 @@ export interface RoundPairing extends Pairing {
   round: number;
 }
 
+export function getTeamIds({ homeTeamId, awayTeamId }: Pairing): string[] {
+  return [homeTeamId, awayTeamId];
+}
+
 export function swapSides({ homeTeamId, awayTeamId }: Pairing): Pairing {
   return { homeTeamId: awayTeamId, awayTeamId: homeTeamId };
 }

@@ -2,6 +2,7 @@ import { accounts } from './0010-accounts';
 import { leagues } from './0020-leagues';
 import { knockout } from './0030-knockout';
 import { matches } from './0040-matches';
+import { schedulePlans } from './0045-schedule-plans';
 import { standings } from './0050-standings';
 import { finances } from './0080-finances';
 
@@ -11,6 +12,7 @@ export const MIGRATIONS: Record<string, string> = {
   '0020-leagues': leagues,
   '0030-knockout': knockout,
   '0040-matches': matches,
+  '0045-schedule-plans': schedulePlans,
   '0050-standings': standings,
   '0080-finances': finances,
 };

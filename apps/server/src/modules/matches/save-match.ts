@@ -26,6 +26,7 @@ function computeMatchChange({ previous, next, actor }: MatchUpdate): MatchChange
   const removedEvents = subtractEvents(previous.events, next.events);
   const changesRecord =
     next.status !== previous.status ||
+    next.homeTeamId !== previous.homeTeamId ||
     [...addedEvents, ...removedEvents].some((event) => isPlayerEventType(event.type));
   const version = previous.version + 1;
   const organizerVersion =

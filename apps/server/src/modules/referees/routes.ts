@@ -1,4 +1,5 @@
 import {
+  assignRefereesEndpoint,
   listRefereeOptionsEndpoint,
   listStaffEndpoint,
   removeLeagueRoleEndpoint,
@@ -10,6 +11,7 @@ import { registerRoute } from '../../http/register-route';
 import { requireOrganizer } from '../access/league-access';
 import { listStaff, removeLeagueRole } from '../leagues/league-roles';
 import { changeMatchAsOrganizer } from '../match-results/organizer-change';
+import { assignReferees } from './assign-referees';
 import { createRefereeChange, listRefereeOptions } from './match-referee';
 
 export function registerRefereeRoutes(app: FastifyInstance, context: Context): void {
@@ -25,5 +27,8 @@ export function registerRefereeRoutes(app: FastifyInstance, context: Context): v
   );
   registerRoute(app, setMatchRefereeEndpoint, ({ userId, params, body }) =>
     changeMatchAsOrganizer(context, userId, params.id, createRefereeChange(body.refereeId)),
+  );
+  registerRoute(app, assignRefereesEndpoint, ({ userId, params, body }) =>
+    assignReferees(context, userId, params.id, body),
   );
 }

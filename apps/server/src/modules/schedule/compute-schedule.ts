@@ -1,0 +1,72 @@
+import type { League, SchedulePlan, SchedulePreview } from '@league/api';
+import {
+  assignWeeklySlots,
+  groupBy,
+  isMatchKept,
+  planSeasonPairings,
+  type DatedSlot,
+  type PlannedPairing,
+} from '@league/domain';
+import type { Context } from '../../context';
+import { requireOrganizer } from '../access/league-access';
+import { getLeague } from '../leagues/get-league';
+import { listScheduleMatches, type ScheduleMatch } from './schedule-matches';
+
+interface Schedule {
+  matches: (PlannedPairing<ScheduleMatch> & { slot: DatedSlot })[];
+  missingSlotCount: number;
+  droppedMatches: ScheduleMatch[];
+}
+
+/** Deterministic, so that publishing stores exactly what the preview showed. */
+export function computeSchedule(
+  { teams, timeZone, halfLengthMinutes }: Pick<League, 'teams' | 'timeZone' | 'halfLengthMinutes'>,
+  leagueMatches: ScheduleMatch[],
+  { legCount, ...calendar }: SchedulePlan,
+): Schedule {
+  const activeTeams = teams.filter((team) => !team.isWithdrawn);
+  // Ids are random and permanent: their order is a fair draw that renaming a team does not change.
+  const groups = [...groupBy(activeTeams, (team) => team.groupId).values()].map((groupTeams) =>
+    groupTeams.map((team) => team.id).sort(),
+  );
+  const existingMatches = leagueMatches.filter((match) => !match.knockoutTieId);
+  const fixedMatches = leagueMatches.filter((match) => match.knockoutTieId || isMatchKept(match));
+  const { pairings, droppedMatches } = planSeasonPairings({ groups, legCount, existingMatches });
+  return {
+    ...assignWeeklySlots(pairings, { ...calendar, timeZone, halfLengthMinutes, fixedMatches }),
+    droppedMatches,
+  };
+}
+
+export async function previewSchedule(
+  { database }: Context,
+  userId: string,
+  leagueId: string,
+  plan: SchedulePlan,
+): Promise<SchedulePreview> {
+  await requireOrganizer(database, userId, leagueId);
+  const [league, leagueMatches] = await Promise.all([
+    getLeague(database, leagueId),
+    listScheduleMatches(database, leagueId),
+  ]);
+  const { matches, missingSlotCount, droppedMatches } = computeSchedule(
+    league,
+    leagueMatches,
+    plan,
+  );
+  return {
+    matches: matches
+      .map(({ round, homeTeamId, awayTeamId, slot: { kickoffAt, venue } }) => ({
+        round,
+        homeTeamId,
+        awayTeamId,
+        kickoffAt,
+        venue,
+      }))
+      .sort((first, second) => Date.parse(first.kickoffAt) - Date.parse(second.kickoffAt)),
+    missingSlotCount,
+    keptMatchCount: leagueMatches.filter(isMatchKept).length,
+    reusedMatchCount: matches.filter((match) => match.existingMatch).length,
+    droppedMatchCount: droppedMatches.length,
+  };
+}

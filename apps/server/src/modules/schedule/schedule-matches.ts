@@ -1,0 +1,127 @@
+import { getMatchInterval, LIMITS, type TimeInterval } from '@league/domain';
+import { sql, type Selectable } from 'kysely';
+import type { Context } from '../../context';
+import type { Database, Transaction } from '../../database/database';
+import type { Matches } from '../../database/generated-types';
+import { lockMatch } from '../matches/locked-match';
+import { saveMatch } from '../matches/save-match';
+
+// One round of the largest league.
+const MAX_INDIVIDUAL_UPDATES = LIMITS.teamsPerLeague / 2;
+
+const SCHEDULE_COLUMNS = [
+  'groupId',
+  'round',
+  'homeTeamId',
+  'awayTeamId',
+  'kickoffAt',
+  'venueId',
+  'refereeId',
+  'status',
+] as const;
+
+type ScheduleFields = Pick<Selectable<Matches>, (typeof SCHEDULE_COLUMNS)[number]>;
+
+export interface ScheduleMatch extends ScheduleFields, TimeInterval {
+  id: string;
+  knockoutTieId: string | null;
+  hasConflict: boolean;
+  /** The venue's name. */
+  venue: string | null;
+}
+
+export interface ScheduleUpdate {
+  match: ScheduleMatch;
+  fields: Partial<ScheduleFields>;
+}
+
+/** Every match of the league, by round and kickoff. */
+export async function listScheduleMatches(
+  database: Database,
+  leagueId: string,
+): Promise<ScheduleMatch[]> {
+  const rows = await database
+    .selectFrom('matches')
+    .innerJoin('leagues', 'leagues.id', 'matches.leagueId')
+    .leftJoin('venues', 'venues.id', 'matches.venueId')
+    .select(SCHEDULE_COLUMNS)
+    .select([
+      'matches.id',
+      'knockoutTieId',
+      'hasConflict',
+      'halfLengthMinutes',
+      'venues.name as venue',
+    ])
+    .where('matches.leagueId', '=', leagueId)
+    .orderBy('round')
+    .orderBy('kickoffAt')
+    .orderBy('matches.id')
+    .execute();
+  return rows.map((row) => ({ ...row, ...getMatchInterval(row.kickoffAt, row.halfLengthMinutes) }));
+}
+
+/** A referee's kickoff takes no league lock, so the rows are locked before they are read. */
+export async function lockScheduleMatches(
+  transaction: Transaction,
+  leagueId: string,
+): Promise<ScheduleMatch[]> {
+  await transaction
+    .selectFrom('matches')
+    .select('id')
+    .where('leagueId', '=', leagueId)
+    .forNoKeyUpdate()
+    .execute();
+  return listScheduleMatches(transaction, leagueId);
+}
+
+function hasChanges({ match, fields }: ScheduleUpdate): boolean {
+  return SCHEDULE_COLUMNS.some((column) => column in fields && fields[column] !== match[column]);
+}
+
+/** Sets `version` and `organizer_version` as `saveMatch` does. */
+async function updateInBulk(transaction: Transaction, updates: ScheduleUpdate[]): Promise<void> {
+  const rows = updates.map(({ match, fields }) => ({ ...match, ...fields }));
+  await sql`
+    update matches set
+      group_id = next."groupId",
+      round = next.round,
+      home_team_id = next."homeTeamId",
+      away_team_id = next."awayTeamId",
+      kickoff_at = next."kickoffAt",
+      venue_id = next."venueId",
+      referee_id = next."refereeId",
+      status = next.status,
+      version = version + 1,
+      organizer_version = case
+        when matches.status <> next.status or home_team_id <> next."homeTeamId" then version + 1
+        else organizer_version
+      end
+    from json_to_recordset(${JSON.stringify(rows)}) as next(
+      id uuid, "groupId" uuid, round integer, "homeTeamId" uuid, "awayTeamId" uuid,
+      "kickoffAt" timestamptz, "venueId" uuid, "refereeId" uuid, status match_status
+    )
+    where matches.id = next.id
+  `.execute(transaction);
+}
+
+/**
+ * Saves the updates that change a match from `lockScheduleMatches`. A few go through `saveMatch`
+ * and its change handlers; many take one statement, which runs no handler.
+ */
+export async function saveScheduleUpdates(
+  context: Context,
+  transaction: Transaction,
+  userId: string,
+  updates: ScheduleUpdate[],
+): Promise<void> {
+  const changes = updates.filter(hasChanges);
+  if (changes.length > MAX_INDIVIDUAL_UPDATES) return updateInBulk(transaction, changes);
+  for (const { match, fields } of changes) {
+    const previous = await lockMatch(transaction, match.id);
+    await saveMatch(context, transaction, {
+      previous,
+      next: { ...previous, ...fields },
+      actor: { userId, role: 'organizer' },
+    });
+  }
+}
