@@ -9,7 +9,8 @@ export function listDatasets(kind) {
   return readdirSync(parentDirectory)
     .filter((name) => existsSync(path.join(parentDirectory, name, 'rules.json')))
     .map((name) => {
-      const readText = (fileName) => readFileSync(path.join(parentDirectory, name, fileName), 'utf8');
+      const readText = (fileName) =>
+        readFileSync(path.join(parentDirectory, name, fileName), 'utf8');
       return {
         name,
         rules: JSON.parse(readText('rules.json')),

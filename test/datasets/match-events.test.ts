@@ -45,16 +45,26 @@ describe.each(groups)('$dataset.name, group $group', ({ dataset, group }) => {
   });
 
   test('the table equals the expected one', async () => {
-    const expectedRows = dataset.readRows('expected_standings.csv').filter((row) => row.group === group);
+    const expectedRows = dataset
+      .readRows('expected_standings.csv')
+      .filter((row) => row.group === group);
 
-    expect(await getStandingsRows(league)).toMatchObject(expectedRows.map(parseExpectedStandingsRow));
+    expect(await getStandingsRows(league)).toMatchObject(
+      expectedRows.map(parseExpectedStandingsRow),
+    );
   });
 
   test('the scorers equal the expected ones', async () => {
     const { items } = await readLeagueResource(league, listScorersEndpoint);
 
-    expect(items.map((item) => [item.playerId, item.displayName, item.goalCount])).to.have.deep.members(
-      readPlayerRows('expected_scorers.csv').map((row) => [row.playerId, row.player, Number(row.goals)]),
+    expect(
+      items.map((item) => [item.playerId, item.displayName, item.goalCount]),
+    ).to.have.deep.members(
+      readPlayerRows('expected_scorers.csv').map((row) => [
+        row.playerId,
+        row.player,
+        Number(row.goals),
+      ]),
     );
   });
 
@@ -82,7 +92,9 @@ describe.each(groups)('$dataset.name, group $group', ({ dataset, group }) => {
 
     for (const match of matches) {
       const expectedRows = suspensionRows.filter((row) => row.suspended_for_match === match.name);
-      expect(match.warnedPlayerIds, match.name).to.have.members(expectedRows.map((row) => row.playerId));
+      expect(match.warnedPlayerIds, match.name).to.have.members(
+        expectedRows.map((row) => row.playerId),
+      );
     }
   });
 });

@@ -20,7 +20,9 @@ function parseEventRow(row, teams) {
 }
 
 async function listSuspendedPlayerIds({ id, league }) {
-  const { home, away } = await league.referee.api.request(getMatchRostersEndpoint, { params: { id } });
+  const { home, away } = await league.referee.api.request(getMatchRostersEndpoint, {
+    params: { id },
+  });
   return [...home, ...away].filter((player) => player.isSuspended).map(({ playerId }) => playerId);
 }
 
@@ -46,7 +48,12 @@ async function replayMatch(match, playerEvents) {
 export async function replayGroup(app, { rules, readRows }, group) {
   const matchRows = readRows('matches.csv').filter((row) => row.group === group);
   const eventRows = readRows('events.csv');
-  const { league, teams } = await createDatasetLeague(app, rules, matchRows, readRows('squads.csv'));
+  const { league, teams } = await createDatasetLeague(
+    app,
+    rules,
+    matchRows,
+    readRows('squads.csv'),
+  );
   const matches = [];
   for (const row of matchRows) {
     const match = await scheduleMatch(league, teams[row.home], teams[row.away], {
@@ -54,9 +61,16 @@ export async function replayGroup(app, { rules, readRows }, group) {
       kickoffAt: `${row.date}T${row.local_time}:00Z`,
       venue: row.venue,
     });
-    matches.push({ ...match, name: row.match, warnedPlayerIds: await listSuspendedPlayerIds(match) });
+    matches.push({
+      ...match,
+      name: row.match,
+      warnedPlayerIds: await listSuspendedPlayerIds(match),
+    });
     const matchEventRows = eventRows.filter((eventRow) => eventRow.match === row.match);
-    await replayMatch(match, matchEventRows.map((eventRow) => parseEventRow(eventRow, teams)));
+    await replayMatch(
+      match,
+      matchEventRows.map((eventRow) => parseEventRow(eventRow, teams)),
+    );
   }
   return { league, teams, matches };
 }

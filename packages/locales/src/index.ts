@@ -3,3 +3,4 @@ export * from './format-date';
 export * from './match-text';
 export * as namespaces from './namespaces';
 export * from './report-flag-text';
+export * from './standings-text';
