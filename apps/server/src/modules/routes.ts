@@ -4,6 +4,7 @@ import { registerAuthRoutes } from './auth/routes';
 import { registerDisciplineRoutes } from './discipline/routes';
 import { registerFinanceRoutes } from './finances/routes';
 import { registerHealthRoutes } from './health/routes';
+import { registerInviteRoutes } from './invites/routes';
 import { registerLeagueRoutes } from './leagues/routes';
 import { registerLiveRoutes } from './live/routes';
 import { registerMatchResultRoutes } from './match-results/routes';
@@ -24,6 +25,7 @@ export const MODULE_ROUTES: ((app: FastifyInstance, context: Context) => void | 
   registerDisciplineRoutes,
   registerFinanceRoutes,
   registerHealthRoutes,
+  registerInviteRoutes,
   registerLeagueRoutes,
   registerLiveRoutes,
   registerMatchResultRoutes,

@@ -4,9 +4,11 @@ import {
   emptyResponseSchema,
   idParamsSchema,
   idResponseSchema,
+  idSchema,
   nameSchema,
   shirtNumberSchema,
 } from '../schemas/fields';
+import { getPlayerCardEndpoint } from './player-card';
 
 export const createPlayerEndpoint = defineEndpoint({
   method: 'POST',
@@ -16,6 +18,46 @@ export const createPlayerEndpoint = defineEndpoint({
   params: idParamsSchema,
   body: z.object({ displayName: nameSchema, shirtNumber: shirtNumberSchema }),
   response: idResponseSchema,
+});
+
+export const updatePlayerEndpoint = defineEndpoint({
+  method: 'PATCH',
+  path: '/players/:id',
+  summary: "Change a player's name, number or captaincy",
+  authentication: 'required',
+  params: idParamsSchema,
+  body: z
+    .object({ displayName: nameSchema, shirtNumber: shirtNumberSchema, isCaptain: z.boolean() })
+    .partial(),
+  response: getPlayerCardEndpoint.response,
+});
+
+export const removePlayerEndpoint = defineEndpoint({
+  method: 'DELETE',
+  path: '/players/:id/membership',
+  summary: 'Leave a team, or remove a player from it; their goals and sanctions are kept',
+  authentication: 'required',
+  params: idParamsSchema,
+  response: emptyResponseSchema,
+});
+
+export const undoClaimEndpoint = defineEndpoint({
+  method: 'DELETE',
+  path: '/players/:id/claim',
+  summary: 'Separate a player from the account that claimed them, and restore their listed name',
+  authentication: 'required',
+  params: idParamsSchema,
+  response: emptyResponseSchema,
+});
+
+export const transferPlayerEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/players/:id/transfer',
+  summary: 'Move a player, with their goals and sanctions, to another team of the league',
+  authentication: 'required',
+  params: idParamsSchema,
+  body: z.object({ teamId: idSchema, shirtNumber: shirtNumberSchema }),
+  response: emptyResponseSchema,
 });
 
 export const uploadPlayerPhotoEndpoint = defineEndpoint({

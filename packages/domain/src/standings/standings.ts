@@ -11,7 +11,7 @@ import {
   type RankingEntry,
 } from './tie-breakers';
 
-const FORM_LENGTH = 5;
+export const FORM_LENGTH = 5;
 const DISMISSAL_FAIR_PLAY_POINTS = 3;
 
 /** What one round-robin stage has produced so far. */

@@ -4,6 +4,7 @@ import { knockout } from './0030-knockout';
 import { matches } from './0040-matches';
 import { schedulePlans } from './0045-schedule-plans';
 import { standings } from './0050-standings';
+import { invites } from './0060-invites';
 import { finances } from './0080-finances';
 
 /** SQL by migration name. Names sort in execution order, and a released migration never changes. */
@@ -14,5 +15,6 @@ export const MIGRATIONS: Record<string, string> = {
   '0040-matches': matches,
   '0045-schedule-plans': schedulePlans,
   '0050-standings': standings,
+  '0060-invites': invites,
   '0080-finances': finances,
 };

@@ -1,3 +1,4 @@
+import { hasRosterDeadlinePassed } from '@league/domain';
 import type { Database } from '../../database/database';
 import { RequestError } from '../../http/request-error';
 import { hasLeagueRole, requireVisibleLeagueId } from './league-access';
@@ -51,7 +52,7 @@ export async function requireRosterOpen(
     .select('rosterDeadlineAt')
     .where('id', '=', leagueId)
     .executeTakeFirstOrThrow();
-  if (rosterDeadlineAt !== null && new Date(rosterDeadlineAt) <= now) {
+  if (hasRosterDeadlinePassed(rosterDeadlineAt, now)) {
     throw new RequestError('roster_closed', `rosterDeadlineAt ${rosterDeadlineAt} has passed`);
   }
 }

@@ -1,5 +1,5 @@
 import type { PlayerCard } from '@league/api';
-import { sumBy } from '@league/domain';
+import { hasRosterDeadlinePassed, sumBy } from '@league/domain';
 import type { Context } from '../../context';
 import { createNotFoundError } from '../../http/request-error';
 import { hasLeagueRole, requireVisibleLeagueId } from '../access/league-access';
@@ -31,8 +31,7 @@ export async function getPlayerCard(
   const isSignedIn = userId !== null;
   const isOrganizer = isSignedIn && (await hasLeagueRole(database, userId, leagueId, 'organizer'));
   const isCaptain = isSignedIn && (await isTeamCaptain(database, userId, player.team.id));
-  const isPastDeadline =
-    league.rosterDeadlineAt !== null && new Date(league.rosterDeadlineAt) <= clock.now();
+  const isPastDeadline = hasRosterDeadlinePassed(league.rosterDeadlineAt, clock.now());
   const servedMatchIds = player.sanctions.flatMap((sanction) => sanction.servedMatchIds);
   return {
     ...player,

@@ -2,6 +2,7 @@ import type { createPlayerEndpoint, EndpointBody } from '@league/api';
 import type { Context } from '../../context';
 import { requireCaptainOrOrganizer, requireRosterOpen } from '../access/team-access';
 import { runLeagueTransaction } from '../leagues/league-transaction';
+import { startMembership } from './memberships';
 
 export async function createPlayer(
   context: Context,
@@ -22,10 +23,7 @@ export async function createPlayer(
       .values({ leagueId, displayName })
       .returning('id')
       .executeTakeFirstOrThrow();
-    await transaction
-      .insertInto('memberships')
-      .values({ leagueId, playerId: player.id, teamId, shirtNumber, startedAt: now.toISOString() })
-      .execute();
+    await startMembership(transaction, { leagueId, teamId, playerId: player.id, shirtNumber }, now);
     return player;
   });
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { createTeamEndpoint, EndpointBody } from '@league/api';
-import { LIMITS, normalizeText, selectUnusedKit, type Kit } from '@league/domain';
+import { LIMITS, normalizeText, selectNewNames, selectUnusedKit, type Kit } from '@league/domain';
 import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
 import { RequestError } from '../../http/request-error';
@@ -43,4 +43,19 @@ export async function createTeam(
     insertTeams(transaction, leagueId, [{ id, ...input }], context.clock.now()),
   );
   return { id };
+}
+
+export async function createTeams(
+  context: Context,
+  userId: string,
+  leagueId: string,
+  names: string[],
+): Promise<{ teams: { id: string; name: string }[] }> {
+  await requireOrganizer(context.database, userId, leagueId);
+  return runLeagueTransaction(context.database, leagueId, async (transaction) => {
+    const existingNames = (await listTeams(transaction, leagueId)).map((team) => team.name);
+    const teams = selectNewNames(names, existingNames).map((name) => ({ id: randomUUID(), name }));
+    await insertTeams(transaction, leagueId, teams, context.clock.now());
+    return { teams };
+  });
 }

@@ -1,7 +1,8 @@
-import type { League, TeamSummary } from '@league/api';
+import type { League, LeagueSummary, TeamSummary } from '@league/api';
+import { hasRosterDeadlinePassed } from '@league/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/database';
-import { RequestError } from '../../http/request-error';
+import { createNotFoundError, RequestError } from '../../http/request-error';
 
 /** Selects the `teams` row that is joined under `alias` as one TeamSummary column. */
 export function selectTeamSummary(alias: string): RawBuilder<TeamSummary> {
@@ -47,4 +48,35 @@ export async function requireTeamsInLeague(
       );
     }
   }
+}
+
+export async function requireTeamNotWithdrawn(database: Database, teamId: string): Promise<void> {
+  const { isWithdrawn } = await database
+    .selectFrom('teams')
+    .select('isWithdrawn')
+    .where('id', '=', teamId)
+    .executeTakeFirstOrThrow(createNotFoundError);
+  if (isWithdrawn) throw new RequestError('team_withdrawn', `team ${teamId} has withdrawn`);
+}
+
+interface TeamWithLeague {
+  team: TeamSummary & { isWithdrawn: boolean };
+  league: LeagueSummary;
+  isRosterClosed: boolean;
+}
+
+export async function getTeamWithLeague(
+  database: Database,
+  teamId: string,
+  now: Date,
+): Promise<TeamWithLeague> {
+  const { summary, isWithdrawn, rosterDeadlineAt, ...league } = await database
+    .selectFrom('teams')
+    .innerJoin('leagues', 'leagues.id', 'teams.leagueId')
+    .select([selectTeamSummary('teams').as('summary'), 'isWithdrawn', 'rosterDeadlineAt'])
+    .select(['leagues.id', 'leagues.name', 'city', 'season', 'timeZone', 'isPublic'])
+    .where('teams.id', '=', teamId)
+    .executeTakeFirstOrThrow(createNotFoundError);
+  const isRosterClosed = hasRosterDeadlinePassed(rosterDeadlineAt, now);
+  return { team: { ...summary, isWithdrawn }, league, isRosterClosed };
 }

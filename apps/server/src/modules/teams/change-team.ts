@@ -1,0 +1,45 @@
+import type { EndpointBody, updateTeamEndpoint } from '@league/api';
+import { hasMatchStarted, normalizeText } from '@league/domain';
+import type { Context } from '../../context';
+import { RequestError } from '../../http/request-error';
+import type { LockedMatch } from '../matches/locked-match';
+import { enqueueImageDeletion } from '../media/stored-images';
+import { lockTeamMatches } from './team-matches';
+import { changeTeamAsOrganizer } from './team-transaction';
+
+export function updateTeam(
+  context: Context,
+  userId: string,
+  teamId: string,
+  changes: EndpointBody<typeof updateTeamEndpoint>,
+): Promise<void> {
+  return changeTeamAsOrganizer(context, userId, teamId, async (transaction, team) => {
+    const { name = team.name, kit } = changes;
+    await transaction
+      .updateTable('teams')
+      .set({ name, normalizedName: normalizeText(name), ...kit })
+      .where('id', '=', teamId)
+      .execute();
+  });
+}
+
+/** An annulled match still has its events, and a conflict holds a referee's unreviewed ones. */
+function isMatchDeletable(match: LockedMatch): boolean {
+  const hasRecord = hasMatchStarted(match.status) || match.events.length > 0 || match.hasConflict;
+  return !hasRecord && match.knockoutTieId === null;
+}
+
+export function deleteTeam(context: Context, userId: string, teamId: string): Promise<void> {
+  return changeTeamAsOrganizer(context, userId, teamId, async (transaction, team) => {
+    const matches = await lockTeamMatches(transaction, teamId);
+    if (!matches.every(isMatchDeletable)) {
+      throw new RequestError('team_has_matches', `team ${teamId} has a started or knockout match`);
+    }
+    await transaction
+      .deleteFrom('matches')
+      .where((eb) => eb.or({ homeTeamId: teamId, awayTeamId: teamId }))
+      .execute();
+    await transaction.deleteFrom('teams').where('id', '=', teamId).execute();
+    await enqueueImageDeletion(transaction, [team.crestUrl]);
+  });
+}
