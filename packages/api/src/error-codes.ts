@@ -62,6 +62,9 @@ export const ERROR_STATUSES = {
   entry_already_reversed: 409,
   team_has_ledger_entries: 409,
 
+  // Imports
+  import_row_rejected: 409,
+
   // Sync items
   id_reused: 409,
   player_not_in_league: 400,

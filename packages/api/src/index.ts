@@ -5,6 +5,7 @@ export * from './endpoints/auth';
 export * from './endpoints/discipline';
 export * from './endpoints/finances';
 export * from './endpoints/health';
+export * from './endpoints/imports';
 export * from './endpoints/invites';
 export * from './endpoints/leagues';
 export * from './endpoints/match-results';

@@ -6,6 +6,16 @@ export * from './finances/money';
 export * from './finances/monthly-cash-flow';
 export * from './finances/parse-amount';
 export * from './invite';
+export {
+  IMPORT_ACTIONS,
+  IMPORT_REJECTIONS,
+  listNewNames,
+  type ImportAction,
+  type ImportRejection,
+} from './imports/import-plan';
+export * from './imports/match-import';
+export * from './imports/plan-match-import';
+export * from './imports/plan-roster-import';
 export * from './kit';
 export * from './language';
 export * from './league-rules';

@@ -61,6 +61,15 @@ test('ignores half-time scores and a column that names the winner', async () => 
   expect(rows).toMatchObject([expectedMatch]);
 });
 
+test('ignores a format hint in a header', async () => {
+  const { rows } = await parseLines([
+    'Date dd/mm/yyyy,Time HH:MM,Home,Away',
+    '15/09/2026,10:30,A,B',
+  ]);
+
+  expect(rows).toMatchObject([{ date: '2026-09-15', time: '10:30' }]);
+});
+
 test('reads both teams from one column', async () => {
   const { rows } = await parseLines(['Partido;Resultado', 'Ribera vs. Norte;2-1']);
 

@@ -4,6 +4,7 @@ import { registerAuthRoutes } from './auth/routes';
 import { registerDisciplineRoutes } from './discipline/routes';
 import { registerFinanceRoutes } from './finances/routes';
 import { registerHealthRoutes } from './health/routes';
+import { registerImportRoutes } from './imports/routes';
 import { registerInviteRoutes } from './invites/routes';
 import { registerLeagueRoutes } from './leagues/routes';
 import { registerLiveRoutes } from './live/routes';
@@ -25,6 +26,7 @@ export const MODULE_ROUTES: ((app: FastifyInstance, context: Context) => void | 
   registerDisciplineRoutes,
   registerFinanceRoutes,
   registerHealthRoutes,
+  registerImportRoutes,
   registerInviteRoutes,
   registerLeagueRoutes,
   registerLiveRoutes,

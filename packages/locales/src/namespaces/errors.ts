@@ -57,6 +57,9 @@ export const errors = defineNamespace<Record<ApiErrorCode, string>>({
     nothing_to_schedule: 'There are no unplayed matches to schedule.',
     venue_name_taken: 'This league already has a pitch with that name.',
 
+    import_row_rejected:
+      'A row can no longer be imported, so nothing was saved. Check the preview.',
+
     currency_in_use: 'The currency can’t change once the ledger has entries.',
     entry_already_reversed: 'That entry has already been reversed.',
     team_has_ledger_entries: 'This team has charges or payments. Reverse them in Finances first.',
@@ -120,6 +123,9 @@ export const errors = defineNamespace<Record<ApiErrorCode, string>>({
       'La jornada tiene más partidos que franjas la semana. Añade un campo o un horario.',
     nothing_to_schedule: 'No quedan partidos sin jugar que programar.',
     venue_name_taken: 'Ya hay un campo con ese nombre en esta liga.',
+
+    import_row_rejected:
+      'Una fila ya no se puede importar y no se ha guardado nada. Revisa la vista previa.',
 
     currency_in_use: 'La moneda no se puede cambiar cuando ya hay movimientos.',
     entry_already_reversed: 'Ese movimiento ya está anulado.',

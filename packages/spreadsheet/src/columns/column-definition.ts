@@ -12,12 +12,14 @@ export interface ColumnDefinition<Field extends string> {
 }
 
 const STOP_WORDS = new Set(['de', 'del', 'la', 'el', 'y', 'of', 'the', 'and']);
+// As in "Date dd/mm/yyyy" and "Time HH:MM".
+const FORMAT_HINT = /^(dd|mm|yy|yyyy|aa|aaaa|hh)$/;
 
 /** "Nº de camiseta" gives "nocamiseta"; "HomeTeam" and "home_team" give "hometeam". */
 export function getHeaderKey(header: string): string {
   return normalizeValue(header)
     .split(/[^\p{L}\d#]+/u)
-    .filter((word) => !STOP_WORDS.has(word))
+    .filter((word) => !STOP_WORDS.has(word) && !FORMAT_HINT.test(word))
     .join('');
 }
 

@@ -47,7 +47,7 @@ function expandYear(digits: string | undefined): number | null {
 }
 
 export function isValidDate({ year, month, day }: DateParts): boolean {
-  if (year !== null && (year < 1800 || year > 2999)) return false;
+  if (year !== null && (year < 1900 || year > 2999)) return false;
   const date = new Date(Date.UTC(year ?? LEAP_YEAR, month - 1, day));
   return date.getUTCMonth() === month - 1 && date.getUTCDate() === day;
 }

@@ -1,0 +1,125 @@
+import type {
+  EndpointBody,
+  ImportCounts,
+  importMatchesEndpoint,
+  previewMatchImportEndpoint,
+} from '@league/api';
+import {
+  listNewNames,
+  planMatchImport,
+  type PlannedMatchRow,
+  type StoredImportMatch,
+} from '@league/domain';
+import { sql } from 'kysely';
+import type { Context } from '../../context';
+import type { Database, Transaction } from '../../database/database';
+import { requireOrganizer } from '../access/league-access';
+import { insertAuditEntry } from '../audit/audit-entries';
+import { getLeague } from '../leagues/get-league';
+import { runLeagueTransaction } from '../leagues/league-transaction';
+import {
+  countImportChanges,
+  insertImportedTeams,
+  requireNoRejectedRow,
+  type ImportPlan,
+} from './import-steps';
+import { writePlannedMatches } from './write-planned-matches';
+
+type MatchImportInput = EndpointBody<typeof previewMatchImportEndpoint>;
+
+interface MatchImportPlan extends ImportPlan<PlannedMatchRow> {
+  newVenueNames: string[];
+}
+
+function listStoredMatches(database: Database, leagueId: string): Promise<StoredImportMatch[]> {
+  return database
+    .selectFrom('matches')
+    .innerJoin('teams as home', 'home.id', 'matches.homeTeamId')
+    .innerJoin('teams as away', 'away.id', 'matches.awayTeamId')
+    .leftJoin('venues', 'venues.id', 'matches.venueId')
+    .select([
+      'matches.id',
+      'matches.round',
+      'matches.kickoffAt',
+      'matches.status',
+      'matches.homeScore',
+      'matches.awayScore',
+      'home.name as homeTeamName',
+      'away.name as awayTeamName',
+      'venues.name as venue',
+      sql<boolean>`matches.knockout_tie_id is not null`.as('isKnockout'),
+    ])
+    .where('matches.leagueId', '=', leagueId)
+    .orderBy('matches.kickoffAt')
+    .orderBy('matches.id')
+    .execute();
+}
+
+/** A referee takes no league lock, so only row locks keep a match from starting mid-import. */
+async function lockUnplayedMatches(transaction: Transaction, leagueId: string): Promise<void> {
+  await transaction
+    .selectFrom('matches')
+    .select('id')
+    .where('leagueId', '=', leagueId)
+    .where('status', 'not in', ['confirmed', 'cancelled'])
+    .forNoKeyUpdate()
+    .execute();
+}
+
+async function createPlan(
+  database: Database,
+  leagueId: string,
+  input: MatchImportInput,
+): Promise<MatchImportPlan> {
+  const { timeZone, teams } = await getLeague(database, leagueId);
+  const matches = await listStoredMatches(database, leagueId);
+  const venues = await database
+    .selectFrom('venues')
+    .select('name')
+    .where('leagueId', '=', leagueId)
+    .execute();
+
+  const rows = planMatchImport(input.rows, input.defaults, { timeZone, teams, matches });
+  const plannedMatches = rows.flatMap((row) => (row.action === 'reject' ? [] : row.match));
+  const teamNames = plannedMatches.flatMap((match) => [match.homeTeamName, match.awayTeamName]);
+  const venueNames = plannedMatches.flatMap((match) => match.venue ?? []);
+  return {
+    rows,
+    newTeamNames: listNewNames(teamNames, teams),
+    newVenueNames: listNewNames(venueNames, venues),
+  };
+}
+
+export async function previewMatchImport(
+  context: Context,
+  userId: string,
+  leagueId: string,
+  input: MatchImportInput,
+): Promise<MatchImportPlan> {
+  await requireOrganizer(context.database, userId, leagueId);
+  return createPlan(context.database, leagueId, input);
+}
+
+export async function importMatches(
+  context: Context,
+  userId: string,
+  leagueId: string,
+  { reason, ...input }: EndpointBody<typeof importMatchesEndpoint>,
+): Promise<ImportCounts> {
+  await requireOrganizer(context.database, userId, leagueId);
+  return runLeagueTransaction(context.database, leagueId, async (transaction) => {
+    await lockUnplayedMatches(transaction, leagueId);
+    const plan = await createPlan(transaction, leagueId, input);
+    requireNoRejectedRow(plan);
+
+    const now = context.clock.now();
+    const getTeam = await insertImportedTeams(transaction, leagueId, plan.newTeamNames, now);
+    const scope = { transaction, userId, now, leagueId, reason, getTeam };
+    await writePlannedMatches(context, scope, plan.rows);
+
+    const counts = countImportChanges(plan);
+    const action = 'matches_imported';
+    await insertAuditEntry(transaction, { leagueId, userId, action, reason, details: counts });
+    return counts;
+  });
+}

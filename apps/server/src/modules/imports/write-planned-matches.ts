@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto';
+import { normalizeText, type ImportedMatchFields, type PlannedMatchRow } from '@league/domain';
+import { sql } from 'kysely';
+import type { Context } from '../../context';
+import { insertRows } from '../../database/insert-rows';
+import { reconcileMatchLedger } from '../finances/match-ledger';
+import { getRoundRobinStageId } from '../leagues/get-league';
+import type { ChangeScope } from '../match-results/organizer-change';
+import { upsertVenues } from '../venues/upsert-venues';
+import type { TeamLookup } from './import-steps';
+
+interface ImportScope extends ChangeScope {
+  leagueId: string;
+  reason: string;
+  getTeam: TeamLookup;
+}
+
+interface MatchWrite extends ImportedMatchFields {
+  id: string;
+  venueId: string | null;
+}
+
+async function insertMatches(
+  { transaction, leagueId, getTeam }: ImportScope,
+  matches: MatchWrite[],
+): Promise<void> {
+  const stageId = await getRoundRobinStageId(transaction, leagueId);
+  const rows = matches.map(({ homeTeamName, awayTeamName, venue: _venue, ...columns }) => {
+    const { id: homeTeamId, groupId } = getTeam(homeTeamName);
+    const { id: awayTeamId } = getTeam(awayTeamName);
+    return { ...columns, leagueId, stageId, groupId, homeTeamId, awayTeamId };
+  });
+  await insertRows(transaction, 'matches', rows);
+}
+
+async function updateMatches({ transaction }: ImportScope, matches: MatchWrite[]): Promise<void> {
+  await sql`
+    update matches set
+      round = changed.round,
+      kickoff_at = changed."kickoffAt",
+      venue_id = changed."venueId",
+      status = changed.status,
+      home_score = changed."homeScore",
+      away_score = changed."awayScore",
+      version = version + 1,
+      organizer_version =
+        case when matches.status = changed.status then organizer_version else version + 1 end
+    from json_to_recordset(${JSON.stringify(matches)}) as changed (
+      id uuid, round integer, "kickoffAt" timestamptz, "venueId" uuid,
+      status match_status, "homeScore" integer, "awayScore" integer
+    )
+    where matches.id = changed.id
+  `.execute(transaction);
+}
+
+/** Backs each match's stored score with the event that `setScoreOverride` would append. */
+async function insertScoreOverrides(
+  { transaction, userId, now, reason }: ImportScope,
+  matchIds: string[],
+): Promise<void> {
+  await sql`
+    with overridden as (
+      update matches set has_score_override = true, event_count = event_count + 1
+      where id = any(${matchIds})
+      returning id, event_count, home_score, away_score
+    )
+    insert into match_events (
+      id, match_id, sequence, type, period, minute, added_minute, home_score, away_score, reason,
+      source, is_retroactive, is_deleted, recorded_by_user_id, device_id, created_at, occurred_at
+    )
+    select
+      gen_random_uuid(), id, event_count, 'score_override', 2, 0, 0, home_score, away_score, ${reason},
+      'organizer', true, false, ${userId}, '', ${now}, ${now}
+    from overridden
+  `.execute(transaction);
+}
+
+/**
+ * The set-based equivalent of `saveMatch`, which would take minutes for 10,000 rows. The caller's
+ * league lock already tells viewers to reload.
+ */
+export async function writePlannedMatches(
+  context: Context,
+  scope: ImportScope,
+  rows: PlannedMatchRow[],
+): Promise<void> {
+  const { transaction, leagueId } = scope;
+  const newMatches = rows
+    .filter((row) => row.action === 'create')
+    .map((row) => ({ ...row.match, id: randomUUID() }));
+  const changedMatches = rows.filter((row) => row.action === 'update').map((row) => row.match);
+  const matches = [...newMatches, ...changedMatches];
+
+  const venueNames = matches.flatMap((match) => match.venue ?? []);
+  const venueIds = await upsertVenues(transaction, leagueId, venueNames);
+  const addVenueId = (match: (typeof matches)[number]): MatchWrite => ({
+    ...match,
+    venueId: match.venue === null ? null : (venueIds.get(normalizeText(match.venue)) ?? null),
+  });
+  await insertMatches(scope, newMatches.map(addVenueId));
+  await updateMatches(scope, changedMatches.map(addVenueId));
+
+  const confirmedIds = matches.filter(({ status }) => status === 'confirmed').map(({ id }) => id);
+  await insertScoreOverrides(scope, confirmedIds);
+  await reconcileMatchLedger(context, transaction, leagueId, confirmedIds);
+}
