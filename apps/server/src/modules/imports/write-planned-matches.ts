@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { normalizeText, type ImportedMatchFields, type PlannedMatchRow } from '@league/domain';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { anyOfIds } from '../../database/any-of-ids';
 import { insertRows } from '../../database/insert-rows';
 import { reconcileMatchLedger } from '../finances/match-ledger';
 import { getRoundRobinStageId } from '../leagues/get-league';
@@ -28,7 +29,9 @@ async function insertMatches(
   const rows = matches.map(({ homeTeamName, awayTeamName, venue: _venue, ...columns }) => {
     const { id: homeTeamId, groupId } = getTeam(homeTeamName);
     const { id: awayTeamId } = getTeam(awayTeamName);
-    return { ...columns, leagueId, stageId, groupId, homeTeamId, awayTeamId };
+    const hasScoreOverride = columns.status === 'confirmed';
+    const eventColumns = { hasScoreOverride, eventCount: hasScoreOverride ? 1 : 0 };
+    return { ...columns, ...eventColumns, leagueId, stageId, groupId, homeTeamId, awayTeamId };
   });
   await insertRows(transaction, 'matches', rows);
 }
@@ -42,6 +45,8 @@ async function updateMatches({ transaction }: ImportScope, matches: MatchWrite[]
       status = changed.status,
       home_score = changed."homeScore",
       away_score = changed."awayScore",
+      has_score_override = (changed.status = 'confirmed'),
+      event_count = event_count + (changed.status = 'confirmed')::integer,
       version = version + 1,
       organizer_version =
         case when matches.status = changed.status then organizer_version else version + 1 end
@@ -59,11 +64,6 @@ async function insertScoreOverrides(
   matchIds: string[],
 ): Promise<void> {
   await sql`
-    with overridden as (
-      update matches set has_score_override = true, event_count = event_count + 1
-      where id = any(${matchIds})
-      returning id, event_count, home_score, away_score
-    )
     insert into match_events (
       id, match_id, sequence, type, period, minute, added_minute, home_score, away_score, reason,
       source, is_retroactive, is_deleted, recorded_by_user_id, device_id, created_at, occurred_at
@@ -71,7 +71,7 @@ async function insertScoreOverrides(
     select
       gen_random_uuid(), id, event_count, 'score_override', 2, 0, 0, home_score, away_score, ${reason},
       'organizer', true, false, ${userId}, '', ${now}, ${now}
-    from overridden
+    from matches where id = ${anyOfIds(matchIds)}
   `.execute(transaction);
 }
 
