@@ -50,6 +50,7 @@ export const ERROR_STATUSES = {
   match_changed: 409,
   match_has_conflict: 409,
   referee_not_in_league: 400,
+  reminded_recently: 429,
 
   // Scheduling
   match_not_in_league: 400,

@@ -1,15 +1,55 @@
-import { MATCH_OUTCOMES } from '@league/domain';
+import { LIMITS, MATCH_OUTCOMES, PLAYER_EVENT_TYPES } from '@league/domain';
 import * as z from 'zod';
 import { defineEndpoint } from '../endpoint';
-import { idParamsSchema, reasonSchema, scoreSchema, versionSchema } from '../schemas/fields';
+import {
+  idParamsSchema,
+  idSchema,
+  reasonSchema,
+  scoreSchema,
+  shirtNumberSchema,
+  versionSchema,
+} from '../schemas/fields';
 
-const reasonBodySchema = z.object({ reason: reasonSchema });
-const scoreBodySchema = reasonBodySchema.extend({
+export const reasonBodySchema = z.object({ reason: reasonSchema });
+const scoreChangeBodySchema = reasonBodySchema.extend({
+  /** Allows the change on a confirmed match, which returns to reported in the same step. */
+  shouldReopen: z.boolean().optional(),
+});
+const scoreBodySchema = scoreChangeBodySchema.extend({
   homeScore: scoreSchema,
   awayScore: scoreSchema,
   homeShootoutScore: scoreSchema.nullish(),
   awayShootoutScore: scoreSchema.nullish(),
 });
+
+const eventIdsSchema = z.array(idSchema).max(LIMITS.eventsPerMatch);
+
+/** A goal, card or substitution as an organizer copies it from a paper sheet. */
+export const organizerEventSchema = z
+  .object({
+    type: z.enum(PLAYER_EVENT_TYPES),
+    teamId: idSchema,
+    period: z.int().min(1).max(2),
+    minute: z.int().min(0).max(LIMITS.minute),
+    addedMinute: z.int().min(0).max(LIMITS.addedMinute).default(0),
+    shirtNumber: shirtNumberSchema.nullable().default(null),
+    shirtNumberIn: shirtNumberSchema.nullable().default(null),
+    /** Left out, the event is tied to whoever holds the number now. */
+    playerId: idSchema.nullable().default(null),
+    incomingPlayerId: idSchema.nullable().default(null),
+  })
+  .refine((event) => ['goal', 'own_goal'].includes(event.type) || event.shirtNumber, {
+    path: ['shirtNumber'],
+    message: 'is required for a card or a substitution',
+  })
+  .refine(
+    (event) => event.type !== 'sub' || ![null, event.shirtNumber].includes(event.shirtNumberIn),
+    {
+      path: ['shirtNumberIn'],
+      message: 'must be set and differ from shirtNumber in a substitution',
+    },
+  );
+export type OrganizerEventInput = z.infer<typeof organizerEventSchema>;
 
 /** Shared by every organizer action on one match; `version` is the version after it. */
 export const matchActionDefinition = {
@@ -58,7 +98,7 @@ export const removeScoreOverrideEndpoint = defineEndpoint({
   ...matchActionDefinition,
   path: '/matches/:id/score-override/remove',
   summary: 'Return the score to the recorded goals',
-  body: reasonBodySchema,
+  body: scoreChangeBodySchema,
 });
 
 export const enterResultEndpoint = defineEndpoint({
@@ -66,4 +106,48 @@ export const enterResultEndpoint = defineEndpoint({
   path: '/matches/:id/result',
   summary: "Enter a result and move the match to reported; a 0-0 walkover takes the league's score",
   body: scoreBodySchema.extend({ outcome: z.enum(MATCH_OUTCOMES).default('played') }),
+});
+
+export const editMatchEventsEndpoint = defineEndpoint({
+  ...matchActionDefinition,
+  path: '/matches/:id/events',
+  summary:
+    'Add and delete goals, cards and substitutions; an unplayed or confirmed match becomes reported',
+  body: reasonBodySchema
+    .extend({
+      expectedVersion: versionSchema,
+      addedEvents: z.array(organizerEventSchema).max(LIMITS.eventsPerBatch).default([]),
+      deletedEventIds: eventIdsSchema.default([]),
+    })
+    .refine((body) => body.addedEvents.length + body.deletedEventIds.length > 0, {
+      path: ['addedEvents'],
+      message: 'must not be empty when deletedEventIds is',
+    }),
+});
+
+export const assignShirtNumberEndpoint = defineEndpoint({
+  ...matchActionDefinition,
+  path: '/matches/:id/number-assignments',
+  summary: "Tie an unknown number's events to a player; a confirmed match returns to reported",
+  body: z.object({ teamId: idSchema, shirtNumber: shirtNumberSchema, playerId: idSchema }),
+});
+
+export const resolveConflictEndpoint = defineEndpoint({
+  ...matchActionDefinition,
+  path: '/matches/:id/conflict-resolution',
+  summary:
+    'Select which events count, whether the override stands and whether a pending report does',
+  body: reasonBodySchema.extend({
+    expectedVersion: versionSchema,
+    countedEventIds: eventIdsSchema,
+    shouldKeepScoreOverride: z.boolean(),
+    shouldAcceptReport: z.boolean(),
+  }),
+});
+
+export const remindRefereeEndpoint = defineEndpoint({
+  ...matchActionDefinition,
+  path: '/matches/:id/referee-reminder',
+  summary: 'Ask the referee for the report, at most once every 10 minutes',
+  response: z.object({ remindedAt: z.string() }),
 });

@@ -50,6 +50,7 @@ export const errors = defineNamespace<Record<ApiErrorCode, string>>({
     match_changed: 'The match changed while you were looking. Check it again.',
     match_has_conflict: 'Review the conflict before you confirm.',
     referee_not_in_league: 'That person isn’t a referee in this league.',
+    reminded_recently: 'The referee was reminded less than 10 minutes ago.',
 
     match_not_in_league: 'That match isn’t in this league.',
     not_enough_slots:
@@ -117,6 +118,7 @@ export const errors = defineNamespace<Record<ApiErrorCode, string>>({
     match_changed: 'El partido ha cambiado mientras lo mirabas. Revísalo de nuevo.',
     match_has_conflict: 'Revisa el conflicto antes de confirmar.',
     referee_not_in_league: 'Esa persona no arbitra en esta liga.',
+    reminded_recently: 'Ya se envió un aviso hace menos de 10 minutos.',
 
     match_not_in_league: 'Ese partido no es de esta liga.',
     not_enough_slots:

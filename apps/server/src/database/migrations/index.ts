@@ -5,6 +5,7 @@ import { matches } from './0040-matches';
 import { schedulePlans } from './0045-schedule-plans';
 import { standings } from './0050-standings';
 import { invites } from './0060-invites';
+import { results } from './0070-results';
 import { finances } from './0080-finances';
 
 /** SQL by migration name. Names sort in execution order, and a released migration never changes. */
@@ -16,5 +17,6 @@ export const MIGRATIONS: Record<string, string> = {
   '0045-schedule-plans': schedulePlans,
   '0050-standings': standings,
   '0060-invites': invites,
+  '0070-results': results,
   '0080-finances': finances,
 };

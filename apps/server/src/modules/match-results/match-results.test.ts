@@ -85,6 +85,30 @@ test('refuses an override on a confirmed match', async () => {
   ).rejects.toMatchObject({ status: 409 });
 });
 
+test.each([overrideScoreEndpoint, enterResultEndpoint])(
+  'reopens and changes a confirmed match through $path',
+  async (endpoint) => {
+    const match = await createMatchFixture(app);
+    await playAndConfirmMatch(match);
+
+    await changeMatch(match, endpoint, { homeScore: 1, awayScore: 0, shouldReopen: true });
+
+    expect(await getMatch(match)).toMatchObject({ status: 'reported', homeScore: 1 });
+  },
+);
+
+test('stays confirmed when the change that reopens it is refused', async () => {
+  const match = await createMatchFixture(app);
+  await playAndConfirmMatch(match);
+  const body = { homeScore: 1, awayScore: 1, homeShootoutScore: 4, shouldReopen: true };
+
+  await expect(changeMatch(match, overrideScoreEndpoint, body)).rejects.toThrow(
+    /awayShootoutScore/,
+  );
+
+  expect((await getMatch(match)).status).toBe('confirmed');
+});
+
 test('returns to the recorded goals and to played when the override is removed', async () => {
   const match = await createMatchFixture(app);
   await finishMatch(match, [buildPlayerEvent('goal', match.home, 9)]);

@@ -1,9 +1,9 @@
 import { getNextMatchStatus, type AuditAction, type MatchAction } from '@league/domain';
 import type { Context } from '../../context';
-import type { Transaction } from '../../database/database';
+import type { Database, Transaction } from '../../database/database';
 import { RequestError } from '../../http/request-error';
 import { requireOrganizer, requireVisibleLeagueId } from '../access/league-access';
-import { insertAuditEntry } from '../audit/audit-entries';
+import { insertAuditEntry, type AuditEntry } from '../audit/audit-entries';
 import { runLeagueTransaction } from '../leagues/league-transaction';
 import { lockMatch, type LockedMatch } from '../matches/locked-match';
 import { saveMatch } from '../matches/save-match';
@@ -12,6 +12,7 @@ import { saveMatch } from '../matches/save-match';
 export interface OrganizerChange {
   action: AuditAction;
   reason?: string;
+  subject?: Pick<AuditEntry, 'teamId' | 'playerId'>;
   getNextMatch(match: LockedMatch, scope: ChangeScope): LockedMatch | Promise<LockedMatch>;
 }
 
@@ -57,9 +58,21 @@ export async function saveOrganizerChange(
     matchId,
     action: change.action,
     reason: change.reason,
+    ...change.subject,
     details: { status: saved.status, homeScore: saved.homeScore, awayScore: saved.awayScore },
   });
   return saved;
+}
+
+/** The id of the match's league. Throws 404 or 403 unless `userId` organizes it. */
+export async function requireMatchOrganizer(
+  database: Database,
+  userId: string,
+  matchId: string,
+): Promise<string> {
+  const leagueId = await requireVisibleLeagueId(database, userId, 'matches', matchId);
+  await requireOrganizer(database, userId, leagueId);
+  return leagueId;
 }
 
 export async function changeMatchAsOrganizer(
@@ -68,8 +81,7 @@ export async function changeMatchAsOrganizer(
   matchId: string,
   change: OrganizerChange,
 ): Promise<{ version: number }> {
-  const leagueId = await requireVisibleLeagueId(context.database, userId, 'matches', matchId);
-  await requireOrganizer(context.database, userId, leagueId);
+  const leagueId = await requireMatchOrganizer(context.database, userId, matchId);
   const { version } = await runLeagueTransaction(context.database, leagueId, (transaction) =>
     saveOrganizerChange(context, transaction, { userId, matchId }, change),
   );

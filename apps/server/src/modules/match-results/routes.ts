@@ -1,16 +1,27 @@
 import {
+  assignShirtNumberEndpoint,
   cancelMatchEndpoint,
   confirmMatchEndpoint,
+  editMatchEventsEndpoint,
   enterResultEndpoint,
+  getMatchReviewEndpoint,
+  getRoundOverviewEndpoint,
   overrideScoreEndpoint,
   postponeMatchEndpoint,
+  remindRefereeEndpoint,
   removeScoreOverrideEndpoint,
   reopenMatchEndpoint,
+  resolveConflictEndpoint,
 } from '@league/api';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../../context';
 import { registerRoute } from '../../http/register-route';
+import { createResolutionChange } from './conflict-change';
+import { createAssignmentChange, createEventEditChange } from './event-changes';
+import { getMatchReview } from './get-match-review';
+import { getRoundOverview } from './get-round-overview';
 import { changeMatchAsOrganizer } from './organizer-change';
+import { remindReferee } from './remind-referee';
 import {
   createOverrideChange,
   createRemoveOverrideChange,
@@ -24,6 +35,12 @@ import {
 } from './status-changes';
 
 export function registerMatchResultRoutes(app: FastifyInstance, context: Context): void {
+  registerRoute(app, getRoundOverviewEndpoint, ({ userId, params, query }) =>
+    getRoundOverview(context, userId, params.id, query.round),
+  );
+  registerRoute(app, getMatchReviewEndpoint, ({ userId, params }) =>
+    getMatchReview(context, userId, params.id),
+  );
   registerRoute(app, confirmMatchEndpoint, ({ userId, params, body }) =>
     changeMatchAsOrganizer(context, userId, params.id, createConfirmChange(body.expectedVersion)),
   );
@@ -40,9 +57,21 @@ export function registerMatchResultRoutes(app: FastifyInstance, context: Context
     changeMatchAsOrganizer(context, userId, params.id, createOverrideChange(body)),
   );
   registerRoute(app, removeScoreOverrideEndpoint, ({ userId, params, body }) =>
-    changeMatchAsOrganizer(context, userId, params.id, createRemoveOverrideChange(body.reason)),
+    changeMatchAsOrganizer(context, userId, params.id, createRemoveOverrideChange(body)),
   );
   registerRoute(app, enterResultEndpoint, ({ userId, params, body }) =>
     changeMatchAsOrganizer(context, userId, params.id, createResultChange(body)),
+  );
+  registerRoute(app, editMatchEventsEndpoint, ({ userId, params, body }) =>
+    changeMatchAsOrganizer(context, userId, params.id, createEventEditChange(body)),
+  );
+  registerRoute(app, assignShirtNumberEndpoint, ({ userId, params, body }) =>
+    changeMatchAsOrganizer(context, userId, params.id, createAssignmentChange(body)),
+  );
+  registerRoute(app, resolveConflictEndpoint, ({ userId, params, body }) =>
+    changeMatchAsOrganizer(context, userId, params.id, createResolutionChange(body)),
+  );
+  registerRoute(app, remindRefereeEndpoint, ({ userId, params }) =>
+    remindReferee(context, userId, params.id),
   );
 }

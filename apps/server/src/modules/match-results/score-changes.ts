@@ -1,11 +1,18 @@
-import type { EndpointBody, enterResultEndpoint, overrideScoreEndpoint } from '@league/api';
+import type {
+  EndpointBody,
+  enterResultEndpoint,
+  overrideScoreEndpoint,
+  removeScoreOverrideEndpoint,
+} from '@league/api';
 import { getAwardedScore, hasMatchStarted, type MatchOutcome, type Score } from '@league/domain';
 import { RequestError } from '../../http/request-error';
 import type { LockedMatch } from '../matches/locked-match';
 import { applyMatchAction, type ChangeScope, type OrganizerChange } from './organizer-change';
 import { appendOrganizerEvent } from './organizer-events';
+import { revokeConfirmation } from './status-changes';
 
 type ScoreInput = EndpointBody<typeof overrideScoreEndpoint>;
+type RemovalInput = EndpointBody<typeof removeScoreOverrideEndpoint>;
 type ResultInput = EndpointBody<typeof enterResultEndpoint>;
 
 function requireEditableScore(match: LockedMatch): void {
@@ -79,7 +86,8 @@ export function createOverrideChange(input: ScoreInput): OrganizerChange {
   return {
     action: 'score_overridden',
     reason: input.reason,
-    getNextMatch(match, scope) {
+    getNextMatch(storedMatch, scope) {
+      const match = input.shouldReopen ? revokeConfirmation(storedMatch) : storedMatch;
       requireEditableScore(match);
       const outcome = isScorePossible(match, match.outcome, input) ? match.outcome : 'played';
       return setScoreOverride(match, scope, { ...input, outcome });
@@ -87,11 +95,12 @@ export function createOverrideChange(input: ScoreInput): OrganizerChange {
   };
 }
 
-export function createRemoveOverrideChange(reason: string): OrganizerChange {
+export function createRemoveOverrideChange(input: RemovalInput): OrganizerChange {
   return {
     action: 'score_override_removed',
-    reason,
-    getNextMatch(match) {
+    reason: input.reason,
+    getNextMatch(storedMatch) {
+      const match = input.shouldReopen ? revokeConfirmation(storedMatch) : storedMatch;
       requireEditableScore(match);
       if (!match.hasScoreOverride) {
         throw new RequestError('match_changed', `match ${match.id} has no score override`);
@@ -105,7 +114,8 @@ export function createResultChange(input: ResultInput): OrganizerChange {
   return {
     action: 'result_entered',
     reason: input.reason,
-    getNextMatch(match, scope) {
+    getNextMatch(storedMatch, scope) {
+      const match = input.shouldReopen ? revokeConfirmation(storedMatch) : storedMatch;
       const reported = { ...applyMatchAction(match, 'enter_result'), reopenReason: null };
       return setScoreOverride(reported, scope, { ...input, ...getEnteredScore(match, input) });
     },

@@ -11,6 +11,12 @@ export function requireMatchVersion(match: LockedMatch, expectedVersion: number)
   }
 }
 
+/** Returns a confirmed match to reported, so that a change to it must be confirmed again. */
+export function revokeConfirmation(match: LockedMatch): LockedMatch {
+  if (match.status !== 'confirmed') return match;
+  return applyMatchAction(applyMatchAction(match, 'reopen'), 'enter_result');
+}
+
 export function createConfirmChange(expectedVersion: number): OrganizerChange {
   return {
     action: 'match_confirmed',
