@@ -61,6 +61,12 @@ const phoneRules = {
     'error',
     {
       selector:
+        "CallExpression[callee.object.name='StyleSheet'] > ArrowFunctionExpression:not(:has(Property[value.type='ObjectExpression']:has(Identifier[name='theme'])))",
+      message:
+        'A themed sheet needs one plain style that reads theme: with functions only, Unistyles misses a theme change before its first render in the preview.',
+    },
+    {
+      selector:
         ':matches(Identifier, JSXIdentifier)[name=/^(Suspense|lazy|Activity|freezeOnBlur|enableFreeze)$/]',
       message: 'Unistyles 3.3 crashes natively when a suspended or frozen view unmounts.',
     },

@@ -34,6 +34,7 @@ export * from './match/report-flags';
 export * from './match/resolve-conflict';
 export * from './match/shootout';
 export * from './match/timeline';
+export * from './match/timeline-entries';
 export * from './name-list';
 export * from './roster-deadline';
 export * from './rounds';

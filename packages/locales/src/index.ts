@@ -4,3 +4,4 @@ export * from './match-text';
 export * as namespaces from './namespaces';
 export * from './report-flag-text';
 export * from './standings-text';
+export * from './timeline-text';

@@ -2,6 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { ApiError } from '../client/api-error';
 
 const STALE_TIME_MS = 5000;
+const MUTATION_GC_TIME_MS = 200;
 
 /** `gcTimeMs` is how long unused data stays cached; a persisted cache needs its maximum age. */
 export function createQueryClient(gcTimeMs?: number): QueryClient {
@@ -16,7 +17,7 @@ export function createQueryClient(gcTimeMs?: number): QueryClient {
         retry: (failureCount, error) =>
           failureCount < 1 && error instanceof ApiError && error.isRetryable,
       },
-      mutations: { networkMode: 'always' },
+      mutations: { networkMode: 'always', gcTime: MUTATION_GC_TIME_MS },
     },
   });
 }

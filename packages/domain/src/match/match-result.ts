@@ -73,3 +73,16 @@ export function getTeamResult(
   const winnerSide = match.homeScore > match.awayScore ? 'home' : 'away';
   return winnerSide === side ? 'win' : 'loss';
 }
+
+interface DecidedMatch extends Score {
+  outcome: MatchOutcome;
+  homeShootoutScore: number | null;
+  awayShootoutScore: number | null;
+}
+
+/** True for a loss in play or in the shoot-out. */
+export function hasTeamLost(match: DecidedMatch, side: TeamSide): boolean {
+  const { homeShootoutScore: home, awayShootoutScore: away } = match;
+  if (home === null || away === null) return getTeamResult(match, side) === 'loss';
+  return side === 'home' ? home < away : away < home;
+}

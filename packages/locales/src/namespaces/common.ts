@@ -34,6 +34,7 @@ export const common = defineNamespace({
     offline: 'No connection',
     loadFailed: 'This didn’t load',
     unavailable: 'Not available',
+    goHome: 'Go to Home',
   },
   es: {
     appName: 'Matchday',
@@ -68,5 +69,6 @@ export const common = defineNamespace({
     offline: 'Sin conexión',
     loadFailed: 'No se ha podido cargar',
     unavailable: 'No disponible',
+    goHome: 'Ir a Inicio',
   },
 });

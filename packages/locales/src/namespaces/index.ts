@@ -1,6 +1,10 @@
 export { common } from './common';
+export { consoleShell } from './console-shell';
 export { errors } from './errors';
 export { mail } from './mail';
 export { match } from './match';
+export { navigation } from './navigation';
 export { reportFlags } from './report-flags';
+export { settings } from './settings';
+export { signIn } from './sign-in';
 export { standings } from './standings';

@@ -1,0 +1,4 @@
+export * from './drawings';
+export * from './kit-colors';
+export * from './kit-geometry';
+export * from './tokens';
