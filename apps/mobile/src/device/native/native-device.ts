@@ -1,0 +1,70 @@
+import NetInfo from '@react-native-community/netinfo';
+import * as Clipboard from 'expo-clipboard';
+import { randomUUID } from 'expo-crypto';
+import * as Haptics from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { getLocales } from 'expo-localization';
+import * as SplashScreen from 'expo-splash-screen';
+import { Alert, Share } from 'react-native';
+import type { ConfirmOptions, Device, HapticKind, Unsubscribe } from '../device';
+import { createNativeDatabase } from './native-database';
+import { createNativeImages } from './native-images';
+import { createNativeLinks } from './native-links';
+import { createNativeSecureStorage } from './native-secure-storage';
+
+function showConfirmDialog(options: ConfirmOptions): Promise<boolean> {
+  return new Promise((resolve) => {
+    const confirmStyle = options.isDestructive ? 'destructive' : 'default';
+    Alert.alert(
+      options.title,
+      options.message,
+      [
+        { text: options.cancelLabel, style: 'cancel', onPress: () => resolve(false) },
+        { text: options.confirmLabel, style: confirmStyle, onPress: () => resolve(true) },
+      ],
+      { cancelable: true, onDismiss: () => resolve(false) },
+    );
+  });
+}
+
+function playHaptic(kind: HapticKind): void {
+  const { Success, Warning, Error: Failure } = Haptics.NotificationFeedbackType;
+  if (kind === 'selection') void Haptics.selectionAsync();
+  else void Haptics.notificationAsync({ success: Success, warning: Warning, error: Failure }[kind]);
+}
+
+function keepScreenAwake(): Unsubscribe {
+  const tag = randomUUID();
+  void activateKeepAwakeAsync(tag);
+  return () => void deactivateKeepAwake(tag);
+}
+
+export function createNativeDevice(): Device {
+  const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
+  if (!serverUrl) throw new Error('EXPO_PUBLIC_SERVER_URL was not set when the app was bundled');
+  void SplashScreen.preventAutoHideAsync();
+  return {
+    serverUrl: serverUrl.replace(/\/$/, ''),
+    database: createNativeDatabase(),
+    secureStorage: createNativeSecureStorage(),
+    network: {
+      fetch: (url, init) => fetch(url, init),
+      openSocket: (url) => new WebSocket(url),
+      subscribeToConnectivity: (listener) =>
+        NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
+    },
+    links: createNativeLinks(),
+    sharing: {
+      shareText: async (message) => void (await Share.share({ message })),
+      copyText: async (text) => void (await Clipboard.setStringAsync(text)),
+      readClipboard: () => Clipboard.getStringAsync(),
+    },
+    images: createNativeImages(),
+    showConfirmDialog,
+    playHaptic,
+    keepScreenAwake,
+    hideSplashScreen: () => SplashScreen.hide(),
+    getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
+    createUuid: randomUUID,
+  };
+}

@@ -1,0 +1,51 @@
+import { updateProfileEndpoint } from '@league/api';
+import { useApiMutation } from '@league/api/react';
+import { selectLanguage, type Language } from '@league/domain';
+import Sun from 'lucide-react-native/icons/sun';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice, usePreference, useSession } from '../../services/services-context';
+import { Column, RowCard, Section, SegmentedControl, SwitchRow, Text } from '../../ui';
+
+export function DisplaySection(): ReactNode {
+  const { t } = useTranslation(['settings', 'common']);
+  const device = useDevice();
+  const { user } = useSession();
+  const [isSunMode, setIsSunMode] = usePreference('isSunMode');
+  const [language, setLanguage] = usePreference('language');
+  const updateProfile = useApiMutation(updateProfileEndpoint);
+
+  function changeLanguage(nextLanguage: Language | null): void {
+    setLanguage(nextLanguage);
+    // The server writes notifications in the account's language.
+    const body = { language: nextLanguage ?? selectLanguage(device.getLanguageTags()) };
+    if (user) updateProfile.mutate({ body });
+  }
+
+  return (
+    <Section title={t('display')}>
+      <RowCard>
+        <SwitchRow
+          icon={Sun}
+          title={t('common:sunMode')}
+          subtitle={t('sunModeHint')}
+          value={isSunMode}
+          onChange={setIsSunMode}
+        />
+        <Column gap={8} padding={16}>
+          <Text weight="medium">{t('language')}</Text>
+          <SegmentedControl
+            label={t('language')}
+            value={language}
+            options={[
+              { value: null, label: t('automatic') },
+              { value: 'en', label: 'English' },
+              { value: 'es', label: 'Español' },
+            ]}
+            onChange={changeLanguage}
+          />
+        </Column>
+      </RowCard>
+    </Section>
+  );
+}

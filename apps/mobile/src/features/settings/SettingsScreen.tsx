@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../../services/services-context';
+import { RowCard, Screen, ScrollContent, TitleHeader } from '../../ui';
+import { AccountSection } from './AccountSection';
+import { DisplaySection } from './DisplaySection';
+import { SignOutRow } from './SignOutRow';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation('navigation');
+  const { user } = useSession();
+  return (
+    <Screen>
+      <TitleHeader title={t('Settings')} />
+      <ScrollContent>
+        <AccountSection />
+        <DisplaySection />
+        {user && (
+          <RowCard>
+            <SignOutRow />
+          </RowCard>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import Info from 'lucide-react-native/icons/info';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../navigation/routes';
+import { usePreference, useSession } from '../../services/services-context';
+import { Banner, Button, IconButton } from '../../ui';
+import { CodeStep } from './CodeStep';
+import { EmailStep } from './EmailStep';
+import { SignInLayout } from './SignInLayout';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
+  const { t } = useTranslation(['signIn', 'common']);
+  const { hasExpired } = useSession();
+  const [, setHasSkippedSignIn] = usePreference('hasSkippedSignIn');
+  const [step, setStep] = useState({ email: '', isCodeSent: false });
+  const isFirstScreen = !navigation.canGoBack();
+  const closeButton = !isFirstScreen && (
+    <IconButton icon={X} label={t('common:close')} onPress={() => navigation.goBack()} />
+  );
+
+  function browseLeagues(): void {
+    setHasSkippedSignIn(true);
+    navigation.replace('Tabs', { screen: 'Discover' });
+  }
+
+  if (step.isCodeSent) {
+    return (
+      <SignInLayout
+        title={t('codeTitle')}
+        message={t('codeMessage', { email: step.email })}
+        action={closeButton}
+      >
+        <CodeStep email={step.email} />
+        <Button
+          variant="link"
+          size="small"
+          label={t('changeEmail')}
+          onPress={() => setStep({ ...step, isCodeSent: false })}
+        />
+      </SignInLayout>
+    );
+  }
+  return (
+    <SignInLayout title={t('title')} message={t('message')} action={closeButton}>
+      {hasExpired && <Banner tone="warning" icon={Info} message={t('sessionExpired')} />}
+      <EmailStep
+        initialEmail={step.email}
+        onCodeSent={(email) => setStep({ email, isCodeSent: true })}
+      />
+      {isFirstScreen && <Button variant="link" label={t('browse')} onPress={browseLeagues} />}
+    </SignInLayout>
+  );
+}

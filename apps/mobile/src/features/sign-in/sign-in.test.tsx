@@ -1,0 +1,64 @@
+import { signOutEndpoint } from '@league/api';
+import {
+  app,
+  fillField,
+  pressButton,
+  renderApp,
+  restartApp,
+} from '@league/test-support/phone/render-app';
+import { createEmail, createUserFixture } from '@league/test-support/user-fixtures';
+import { screen } from '@testing-library/react-native';
+
+async function requestCode(email) {
+  await fillField('Email', email);
+  await pressButton('Send code');
+}
+
+test('signs a new user in with a pasted code and a name', async () => {
+  const email = createEmail();
+  await renderApp();
+  await requestCode(email);
+  await screen.findByText('Check your email');
+
+  await fillField('6-digit code', (await app.readSignInCode(email)).replace(/^\d{3}/, '$& '));
+  await fillField('Your name', 'Nico Vargas');
+  await pressButton('Continue');
+
+  await pressButton('Settings', 'tab');
+  expect(await screen.findByText('Nico Vargas')).toBeOnTheScreen();
+});
+
+test('says that sign-in is unavailable without a connection', async () => {
+  const device = await renderApp();
+  device.setAirplaneMode(true);
+
+  await requestCode(createEmail());
+
+  expect(await screen.findByText('Sign-in unavailable, retry')).toBeOnTheScreen();
+});
+
+test("shows the first screen in the phone's language", async () => {
+  await renderApp({ languageTag: 'es-MX' });
+
+  expect(await screen.findByText('Tu liga, en directo')).toBeOnTheScreen();
+});
+
+test('stays signed in after a restart without a connection', async () => {
+  const user = await createUserFixture(app);
+  const device = await renderApp({ user, path: '/settings' });
+  await screen.findByText(user.email);
+  device.setAirplaneMode(true);
+
+  await restartApp(device, '/settings');
+
+  expect(await screen.findByText(user.email)).toBeOnTheScreen();
+});
+
+test('returns to sign-in when the server has revoked the session', async () => {
+  const user = await createUserFixture(app);
+  await user.api.request(signOutEndpoint, { body: user.tokens });
+
+  await renderApp({ user });
+
+  expect(await screen.findByText(/You were signed out/)).toBeOnTheScreen();
+});

@@ -1,0 +1,61 @@
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+  type InitialState,
+} from '@react-navigation/native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { NameScreen } from '../features/sign-in/NameScreen';
+import { QueryProvider } from '../services/QueryProvider';
+import { useServices, useSession } from '../services/services-context';
+import { useNavigationTheme } from '../ui/theme/use-navigation-theme';
+import { RootStack } from './RootStack';
+import { useDeepLinks } from './use-deep-links';
+
+const SIGNED_OUT_STATE: InitialState = { routes: [{ name: 'SignIn' }] };
+
+/** The screens under the sign-in screen, so that signing in returns to an invite or a league. */
+function getStateAfterSignIn(state: InitialState | undefined): InitialState {
+  const routes = state?.routes.filter((route) => route.name !== 'SignIn') ?? [];
+  return { routes: routes[0]?.name === 'Tabs' ? routes : [{ name: 'Tabs' }, ...routes] };
+}
+
+/** A change of user remounts every screen with an empty cache. */
+export function AppNavigation(): ReactNode {
+  const { session } = useServices();
+  const { user } = useSession();
+  const theme = useNavigationTheme();
+  const navigation = useNavigationContainerRef();
+  const openPendingLink = useDeepLinks(navigation);
+  const latestState = useRef<InitialState>(undefined);
+  const [initialState, setInitialState] = useState<InitialState>();
+
+  useEffect(
+    () =>
+      session.store.subscribe((next, previous) => {
+        if (next.user?.id === previous.user?.id) return;
+        latestState.current = next.user
+          ? getStateAfterSignIn(latestState.current)
+          : SIGNED_OUT_STATE;
+        setInitialState(latestState.current);
+      }),
+    [session],
+  );
+
+  return (
+    <QueryProvider key={user?.id}>
+      {user?.displayName === null ? (
+        <NameScreen />
+      ) : (
+        <NavigationContainer
+          ref={navigation}
+          theme={theme}
+          initialState={initialState}
+          onReady={openPendingLink}
+          onStateChange={(state) => (latestState.current = state)}
+        >
+          <RootStack />
+        </NavigationContainer>
+      )}
+    </QueryProvider>
+  );
+}

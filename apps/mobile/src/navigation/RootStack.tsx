@@ -1,0 +1,22 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { SignInScreen } from '../features/sign-in/SignInScreen';
+import { usePreference, useSession } from '../services/services-context';
+import type { RootStackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootStack(): ReactNode {
+  const { user } = useSession();
+  const [hasSkippedSignIn] = usePreference('hasSkippedSignIn');
+  return (
+    <Stack.Navigator
+      initialRouteName={user || hasSkippedSignIn ? 'Tabs' : 'SignIn'}
+      screenOptions={{ headerShown: false }}
+    >
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,40 @@
+import {
+  getActionFromState,
+  getStateFromPath,
+  type LinkingOptions,
+  type NavigationAction,
+} from '@react-navigation/native';
+import type { RootStackParamList } from './routes';
+
+/** Paths that have a public page are the same in the app and on the server. */
+const LINK_CONFIG: LinkingOptions<RootStackParamList>['config'] = {
+  screens: {
+    Tabs: {
+      screens: {
+        Home: 'home',
+        Discover: 'discover',
+        Agenda: 'agenda',
+        Round: 'round',
+        Community: 'community',
+        Settings: 'settings',
+      },
+    },
+    Join: 'join/:code?',
+    League: 'leagues/:leagueId',
+    Match: 'matches/:matchId',
+    MatchConsole: 'matches/:matchId/console',
+    MatchReport: 'matches/:matchId/report',
+    MatchReview: 'matches/:matchId/review',
+    Notifications: 'notifications',
+    Player: 'players/:playerId',
+    SignIn: 'sign-in',
+    Team: 'teams/:teamId',
+  },
+};
+
+/** Accepts `https://host/path`, `matchday://path` and a bare path. Undefined for an unknown one. */
+export function getLinkAction(url: string): NavigationAction | undefined {
+  const path = url.replace(/^(https?:\/\/[^/]*|matchday:\/\/)/, '');
+  const state = getStateFromPath(path, LINK_CONFIG);
+  return state && getActionFromState(state, LINK_CONFIG);
+}

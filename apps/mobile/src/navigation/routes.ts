@@ -1,0 +1,38 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Home: undefined;
+  Discover: undefined;
+  Agenda: undefined;
+  Round: undefined;
+  Community: { leagueId: string } | undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Join: { code: string } | undefined;
+  League: { leagueId: string };
+  Match: { matchId: string };
+  MatchConsole: { matchId: string };
+  MatchReport: { matchId: string };
+  MatchReview: { matchId: string };
+  Notifications: undefined;
+  Player: { playerId: string };
+  SignIn: undefined;
+  Team: { teamId: string };
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- It merges declarations.
+    interface RootParamList extends RootStackParamList {}
+  }
+}

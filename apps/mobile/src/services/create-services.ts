@@ -1,0 +1,31 @@
+import { selectLanguage } from '@league/domain';
+import { createI18n, namespaces } from '@league/locales';
+import type { i18n } from 'i18next';
+import type { StoreApi } from 'zustand';
+import type { Device, KeyValueStorage } from '../device/device';
+import { createKeyValueStorage, migrateLocalDatabase } from '../sync/local-database';
+import { loadPreferences, type Preferences } from './preferences';
+import { loadSession, type Session } from './session';
+
+/** What the app builds once from its Device. Nothing here needs React or the network. */
+export interface Services {
+  device: Device;
+  storage: KeyValueStorage;
+  preferences: StoreApi<Preferences>;
+  session: Session;
+  i18n: i18n;
+}
+
+export async function createServices(device: Device): Promise<Services> {
+  await migrateLocalDatabase(device.database);
+  const storage = createKeyValueStorage(device.database);
+  const [preferences, session] = await Promise.all([loadPreferences(storage), loadSession(device)]);
+
+  const phoneLanguage = selectLanguage(device.getLanguageTags());
+  const translator = createI18n(preferences.getState().language ?? phoneLanguage, namespaces);
+  preferences.subscribe(({ language }, previous) => {
+    if (language !== previous.language) void translator.changeLanguage(language ?? phoneLanguage);
+  });
+
+  return { device, storage, preferences, session, i18n: translator };
+}

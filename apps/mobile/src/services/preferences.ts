@@ -1,0 +1,27 @@
+import type { Language } from '@league/domain';
+import { createStore, type StoreApi } from 'zustand';
+import type { KeyValueStorage } from '../device/device';
+
+const STORAGE_KEY = 'preferences';
+
+/** Settings of this phone, whoever is signed in. */
+export interface Preferences {
+  isSunMode: boolean;
+  /** Null follows the phone's language. */
+  language: Language | null;
+  hasSkippedSignIn: boolean;
+}
+
+const DEFAULT_PREFERENCES: Preferences = {
+  isSunMode: false,
+  language: null,
+  hasSkippedSignIn: false,
+};
+
+/** A store whose every `setState` is saved. */
+export async function loadPreferences(storage: KeyValueStorage): Promise<StoreApi<Preferences>> {
+  const saved = JSON.parse((await storage.getItem(STORAGE_KEY)) ?? '{}') as Partial<Preferences>;
+  const store = createStore<Preferences>(() => ({ ...DEFAULT_PREFERENCES, ...saved }));
+  store.subscribe((preferences) => void storage.setItem(STORAGE_KEY, JSON.stringify(preferences)));
+  return store;
+}

@@ -1,0 +1,106 @@
+import {
+  createApiClient,
+  getErrorCode,
+  refreshTokensEndpoint,
+  signOutEndpoint,
+  type ApiClient,
+  type Credentials,
+  type EndpointResponse,
+  type signInEndpoint,
+} from '@league/api';
+import { createStore, type StoreApi } from 'zustand';
+import type { Device } from '../device/device';
+
+export const SESSION_STORAGE_KEY = 'session';
+
+export type StoredSession = EndpointResponse<typeof signInEndpoint>;
+
+export interface SessionState {
+  user: StoredSession['user'] | null;
+  /** Bound to one sign-in for good, so a late request is never sent as the next user. */
+  api: ApiClient;
+  /** True when the server ended the last session, rather than the user. */
+  hasExpired: boolean;
+}
+
+export interface Session {
+  store: StoreApi<SessionState>;
+  signIn(session: StoredSession): Promise<void>;
+  saveDisplayName(displayName: string): Promise<void>;
+  signOut(): Promise<void>;
+}
+
+export async function loadSession(device: Device): Promise<Session> {
+  const { secureStorage, serverUrl, network } = device;
+  const createClient = (credentials?: Credentials): ApiClient =>
+    createApiClient({
+      baseUrl: serverUrl,
+      fetch: network.fetch,
+      openSocket: network.openSocket,
+      credentials,
+    });
+  const anonymousApi = createClient();
+  const store = createStore<SessionState>(() => ({
+    user: null,
+    api: anonymousApi,
+    hasExpired: false,
+  }));
+  let current: StoredSession | null = null;
+
+  async function saveSession(session: StoredSession): Promise<void> {
+    await secureStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify(session));
+  }
+
+  async function endSession(hasExpired: boolean): Promise<void> {
+    current = null;
+    store.setState({ user: null, api: anonymousApi, hasExpired });
+    await secureStorage.removeItem(SESSION_STORAGE_KEY);
+  }
+
+  /** Only the server's refusal ends a session; a network error never does. */
+  async function refreshSession(session: StoredSession): Promise<void> {
+    try {
+      const body = { refreshToken: session.refreshToken };
+      const tokens = await anonymousApi.request(refreshTokensEndpoint, { body });
+      // Saved before use: using the new refresh token revokes the stored one.
+      if (session === current) await saveSession({ ...session, ...tokens });
+      Object.assign(session, tokens);
+    } catch (error) {
+      if (getErrorCode(error) === 'unauthenticated' && session === current) await endSession(true);
+      throw error;
+    }
+  }
+
+  function startSession(session: StoredSession): void {
+    current = session;
+    const api = createClient({
+      getAccessToken: () => session.accessToken,
+      refreshAccessToken: () => refreshSession(session),
+    });
+    store.setState({ user: session.user, api, hasExpired: false });
+  }
+
+  const savedSession = await secureStorage.getItem(SESSION_STORAGE_KEY);
+  if (savedSession) startSession(JSON.parse(savedSession) as StoredSession);
+
+  return {
+    store,
+    async signIn(session) {
+      await saveSession(session);
+      startSession({ ...session });
+    },
+    async saveDisplayName(displayName) {
+      if (!current) return;
+      current.user = { ...current.user, displayName };
+      store.setState({ user: current.user });
+      await saveSession(current);
+    },
+    async signOut() {
+      if (!current) return;
+      const body = { refreshToken: current.refreshToken };
+      await endSession(false);
+      // Offline, the token is gone from the phone and expires on the server by itself.
+      anonymousApi.request(signOutEndpoint, { body }).catch(() => undefined);
+    },
+  };
+}

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Text } from '../content/Text';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value> {
+  /** Read by screen readers. */
+  label: string;
+  options: { value: Value; label: string }[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactNode {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            hitSlop={4}
+            style={styles.segment(isSelected)}
+            onPress={() => onChange(option.value)}
+          >
+            <Text weight="semibold" color={isSelected ? 'onPrimary' : 'textMuted'} align="center">
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: 4,
+    borderRadius: theme.radii.card,
+    backgroundColor: theme.colors.surfaceMuted,
+    borderWidth: theme.dividerWidth,
+    borderColor: theme.colors.border,
+  },
+  segment: (isSelected: boolean) => ({
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    minHeight: theme.touchTarget - 8,
+    paddingHorizontal: 8,
+    borderRadius: theme.radii.control,
+    backgroundColor: isSelected ? theme.colors.primary : theme.colors.surfaceMuted,
+  }),
+}));

@@ -1,0 +1,54 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Text } from '../content/Text';
+import { IconButton } from './IconButton';
+
+interface StepperProps {
+  /** Names the value for screen readers. */
+  label: string;
+  value: number;
+  /** Shown instead of `value`. */
+  text?: string;
+  min?: number;
+  max: number;
+  onChange(value: number): void;
+}
+
+export function Stepper({ label, value, text, min = 0, max, onChange }: StepperProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        icon={Minus}
+        label={t('decrease', { label })}
+        disabled={value <= min}
+        onPress={() => onChange(value - 1)}
+      />
+      <Text variant="title" align="center" aria-live="polite" style={styles.value}>
+        {text ?? value}
+      </Text>
+      <IconButton
+        icon={Plus}
+        label={t('increase', { label })}
+        disabled={value >= max}
+        onPress={() => onChange(value + 1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: theme.radii.pill,
+    backgroundColor: theme.colors.surfaceMuted,
+    borderWidth: theme.outlineWidth,
+    borderColor: theme.colors.border,
+  },
+  value: { minWidth: 28 },
+}));

@@ -1,0 +1,99 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { Text } from '../content/Text';
+import { Column } from '../layout/Flex';
+import { FONT_FAMILIES } from '../theme/themes';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  hint?: string;
+  error?: string | null;
+  /** Large, spaced characters, for a code or a number. */
+  isCode?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  isCode,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps): ReactNode {
+  const { theme } = useUnistyles();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Column gap={6}>
+      <Text variant="caption" weight="semibold" aria-hidden>
+        {label}
+      </Text>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={theme.colors.textMuted}
+        cursorColor={theme.colors.primary}
+        keyboardAppearance={theme.isDark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={isCode ? 1.3 : 2}
+        {...props}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          isFocused && styles.focused,
+          Boolean(error) && styles.invalid,
+          props.multiline && styles.multiline,
+          isCode && styles.code,
+          style,
+        ]}
+      />
+      {error ? (
+        <Text role="alert" variant="caption" weight="medium" color="danger">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="caption" color="textMuted">
+          {hint}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  input: {
+    minHeight: theme.touchTarget + 4,
+    paddingHorizontal: 14,
+    paddingVertical: 12,
+    borderRadius: theme.radii.control,
+    borderWidth: Math.max(1, theme.outlineWidth),
+    borderColor: theme.colors.borderStrong,
+    backgroundColor: theme.colors.surface,
+    color: theme.colors.text,
+    fontFamily: FONT_FAMILIES.regular,
+    fontSize: Math.round(17 * theme.textScale),
+  },
+  focused: {
+    borderColor: theme.colors.primary,
+    outlineColor: theme.colors.primary,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+  },
+  invalid: { borderColor: theme.colors.danger, outlineColor: theme.colors.danger },
+  multiline: { minHeight: 108, textAlignVertical: 'top' },
+  code: {
+    fontFamily: FONT_FAMILIES.condensed,
+    fontSize: 34,
+    letterSpacing: 8,
+    textAlign: 'center',
+  },
+}));

@@ -1,0 +1,70 @@
+import { getErrorCode } from '@league/api';
+import { TONES, type Tone } from '@league/theme';
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native-unistyles';
+import { Icon } from '../content/Icon';
+import { Text } from '../content/Text';
+import { Touchable } from '../controls/Touchable';
+import { Column, Row } from '../layout/Flex';
+
+interface BannerProps {
+  tone: Tone;
+  icon: LucideIcon;
+  title?: string;
+  message?: string;
+  action?: { label: string; onPress(): void };
+}
+
+export function Banner({ tone, icon, title, message, action }: BannerProps): ReactNode {
+  const color = TONES[tone].text;
+  return (
+    <Row gap={12} aria-live="polite" style={[styles.banner, styles.tone(tone)]}>
+      <Icon icon={icon} size={title ? 22 : 18} color={color} />
+      <Column grow>
+        {title ? (
+          <Text weight="semibold" color={color}>
+            {title}
+          </Text>
+        ) : null}
+        {message ? (
+          <Text variant="caption" weight={title ? 'regular' : 'medium'} color={color}>
+            {message}
+          </Text>
+        ) : null}
+      </Column>
+      {action && (
+        <Touchable hitSlop={16} style={styles.action} onPress={action.onPress}>
+          <Text
+            variant="caption"
+            weight="semibold"
+            color={color}
+            align="right"
+            style={styles.actionLabel}
+          >
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+/** Why a save failed, in the user's words. Renders nothing while `error` is null. */
+export function ErrorBanner({ error }: { error: Error | null }): ReactNode {
+  const { t } = useTranslation('errors');
+  return error && <Banner tone="danger" icon={CircleAlert} message={t(getErrorCode(error))} />;
+}
+
+const styles = StyleSheet.create((theme) => ({
+  banner: { paddingHorizontal: 16, paddingVertical: 12, borderRadius: theme.radii.card },
+  tone: (tone: Tone) => ({
+    backgroundColor: theme.colors[TONES[tone].background],
+    borderWidth: tone === 'neutral' ? theme.dividerWidth : theme.outlineWidth,
+    borderColor: tone === 'neutral' ? theme.colors.border : theme.colors[TONES[tone].text],
+  }),
+  action: { maxWidth: '40%' },
+  actionLabel: { textDecorationLine: 'underline' },
+}));

@@ -1,0 +1,124 @@
+import type { ApiError } from '@league/api';
+import { formatDate, getCalendarDate } from '@league/locales';
+import { useNavigation } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native-unistyles';
+import { useSession } from '../../services/services-context';
+import { Icon } from '../content/Icon';
+import { Text } from '../content/Text';
+import { Button } from '../controls/Button';
+import { Column, Row } from '../layout/Flex';
+import { ScrollContent } from '../layout/Screen';
+import { EmptyState } from './EmptyState';
+
+interface QueryState<Data> {
+  data: Data | undefined;
+  error: ApiError | null;
+  dataUpdatedAt: number;
+  errorUpdatedAt: number;
+  refetch(): Promise<unknown>;
+}
+
+/** Says how old cached content is. Renders nothing unless its last refetch failed. */
+export function OfflineNotice({ query }: { query: QueryState<unknown> }): ReactNode {
+  const { t, i18n } = useTranslation();
+  if (!query.error) return null;
+  const locale = { language: i18n.language };
+  const clockTime = formatDate(query.dataUpdatedAt, 'time', locale);
+  const isToday = getCalendarDate(query.dataUpdatedAt) === getCalendarDate(query.errorUpdatedAt);
+  const time = isToday
+    ? clockTime
+    : `${formatDate(query.dataUpdatedAt, 'dayMonth', locale)} ${clockTime}`;
+  return (
+    <Row gap={6} justify="center" aria-live="polite" style={styles.offlineNotice}>
+      <Icon icon={CloudOff} size={15} color="warning" />
+      <Text variant="caption" weight="medium" color="warning">
+        {t('lastUpdated', { time })}
+      </Text>
+    </Row>
+  );
+}
+
+function LoadFailure({ error, onRetry }: { error: ApiError; onRetry(): void }): ReactNode {
+  const { t } = useTranslation(['common', 'errors']);
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const message = t(`errors:${error.code}`);
+  if (!error.isRetryable) {
+    return (
+      <EmptyState icon={Lock} title={t('unavailable')} message={message}>
+        {!user && <Button label={t('signIn')} onPress={() => navigation.navigate('SignIn')} />}
+        <Button
+          variant="subtle"
+          label={t('goHome')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true })}
+        />
+      </EmptyState>
+    );
+  }
+  const isOffline = error.isTransportFailure;
+  return (
+    <EmptyState
+      icon={isOffline ? CloudOff : CircleAlert}
+      title={t(isOffline ? 'offline' : 'loadFailed')}
+      message={message}
+    >
+      <Button label={t('retry')} onPress={onRetry} />
+    </EmptyState>
+  );
+}
+
+interface QueryViewProps<Data> {
+  query: QueryState<Data>;
+  /** Placeholders in the shape of the content. They get ScrollContent's margins. */
+  skeleton: ReactNode;
+  /** For content that draws its own header: shown until there is data. The content then places OfflineNotice. */
+  fallbackHeader?: ReactNode;
+  /** Returns a ScrollContent or a VirtualList. */
+  children(data: Data): ReactNode;
+}
+
+/** The first-load, error, denied and offline states of a screen. Place it directly in a Screen. */
+export function QueryView<Data>({
+  query,
+  skeleton,
+  fallbackHeader,
+  children,
+}: QueryViewProps<Data>): ReactNode {
+  const { t } = useTranslation();
+  const { data, error } = query;
+  if (data !== undefined && (!error || error.isRetryable)) {
+    return (
+      <>
+        {!fallbackHeader && <OfflineNotice query={query} />}
+        {children(data)}
+      </>
+    );
+  }
+  return (
+    <>
+      {fallbackHeader}
+      <ScrollContent>
+        {error ? (
+          <LoadFailure error={error} onRetry={() => void query.refetch()} />
+        ) : (
+          <Column gap={16} accessible role="progressbar" aria-label={t('loading')}>
+            {skeleton}
+          </Column>
+        )}
+      </ScrollContent>
+    </>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  offlineNotice: {
+    paddingHorizontal: 16,
+    paddingVertical: 6,
+    backgroundColor: theme.colors.warningSubtle,
+  },
+}));
