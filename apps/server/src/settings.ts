@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import * as z from 'zod';
 import { StartupError } from './startup-error';
 
@@ -13,6 +14,8 @@ export interface Settings {
   trustedProxies: string[];
   /** Other origins whose pages may call the API. */
   allowedOrigins: (string | RegExp)[];
+  /** The build of apps/web. */
+  webDirectory: string;
 }
 
 const environmentSchema = z.object({
@@ -63,6 +66,7 @@ export function readProductionSettings(environment: NodeJS.ProcessEnv): Producti
     port: values.PORT,
     trustedProxies: values.TRUSTED_PROXIES.split(/[\s,]+/).filter(Boolean),
     allowedOrigins: [],
+    webDirectory: fileURLToPath(new URL('../../web/dist', import.meta.url)),
     smtpUrl: values.SMTP_URL,
     mailFrom: values.MAIL_FROM,
     mediaDirectory: values.MEDIA_DIRECTORY,

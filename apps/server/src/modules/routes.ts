@@ -20,6 +20,7 @@ import { registerScheduleRoutes } from './schedule/routes';
 import { registerStandingsRoutes } from './standings/routes';
 import { registerTeamRoutes } from './teams/routes';
 import { registerVenueRoutes } from './venues/routes';
+import { registerWebRoutes } from './web/routes';
 
 export const MODULE_ROUTES: ((app: FastifyInstance, context: Context) => void | Promise<void>)[] = [
   registerAuthRoutes,
@@ -42,4 +43,5 @@ export const MODULE_ROUTES: ((app: FastifyInstance, context: Context) => void | 
   registerStandingsRoutes,
   registerTeamRoutes,
   registerVenueRoutes,
+  registerWebRoutes,
 ];

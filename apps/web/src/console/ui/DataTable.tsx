@@ -1,0 +1,56 @@
+import { Paper, Table, VisuallyHidden, type MantineBreakpoint } from '@mantine/core';
+import type { ReactNode } from 'react';
+
+export interface Column<Row> {
+  header: string;
+  /** For a column of buttons or icons: screen readers still get the header. */
+  isHeaderHidden?: boolean;
+  align?: 'left' | 'center' | 'right';
+  width?: number | string;
+  /** Leaves the column out on narrower screens. */
+  visibleFrom?: MantineBreakpoint;
+  renderCell(row: Row): ReactNode;
+}
+
+interface DataTableProps<Row> {
+  /** Names the table for screen readers. */
+  label: string;
+  columns: Column<Row>[];
+  rows: readonly Row[];
+  getRowKey(row: Row): string;
+}
+
+/** A table on a card. What does not fit scrolls sideways, by keyboard too. */
+export function DataTable<Row>({
+  label,
+  columns,
+  rows,
+  getRowKey,
+}: DataTableProps<Row>): ReactNode {
+  return (
+    <Paper tabIndex={0} pos="relative" style={{ overflowX: 'auto' }}>
+      <Table aria-label={label} horizontalSpacing="min(16px, 2vw)">
+        <Table.Thead>
+          <Table.Tr>
+            {columns.map(({ header, isHeaderHidden, align, width, visibleFrom }, index) => (
+              <Table.Th key={index} ta={align} w={width} visibleFrom={visibleFrom}>
+                {isHeaderHidden ? <VisuallyHidden>{header}</VisuallyHidden> : header}
+              </Table.Th>
+            ))}
+          </Table.Tr>
+        </Table.Thead>
+        <Table.Tbody>
+          {rows.map((row) => (
+            <Table.Tr key={getRowKey(row)} h={52}>
+              {columns.map(({ align, visibleFrom, renderCell }, index) => (
+                <Table.Td key={index} ta={align} py={6} visibleFrom={visibleFrom}>
+                  {renderCell(row)}
+                </Table.Td>
+              ))}
+            </Table.Tr>
+          ))}
+        </Table.Tbody>
+      </Table>
+    </Paper>
+  );
+}

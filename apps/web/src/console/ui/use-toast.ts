@@ -1,0 +1,19 @@
+import { getErrorCode } from '@league/api';
+import { notifications } from '@mantine/notifications';
+import { useTranslation } from 'react-i18next';
+
+interface Toaster {
+  showToast(message: string): void;
+  /** Fits a mutation's `onError`. A form shows an ErrorBanner instead. */
+  showErrorToast(error: unknown): void;
+}
+
+export function useToast(): Toaster {
+  const { t } = useTranslation('errors');
+  const appearance = { withBorder: true, withCloseButton: false };
+  return {
+    showToast: (message) => notifications.show({ ...appearance, message }),
+    showErrorToast: (error) =>
+      notifications.show({ ...appearance, color: 'red', message: t(getErrorCode(error)) }),
+  };
+}
