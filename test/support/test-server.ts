@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { createDatabaseIfMissing, dropDatabase } from '@league/dev-server';
+import { getRepositoryPath } from '@league/dev-server/paths';
+import { createDatabaseIfMissing, dropDatabase } from '@league/dev-server/postgres-server';
 import { createDirectoryMediaStore, createLogger, runDueJobs, startServer } from '@league/server';
 import { FakeClock, FakeMailer } from './fakes';
 
@@ -30,6 +31,7 @@ export async function startTestServer({ settings = {}, ...dependencies } = {}) {
       port: 0,
       trustedProxies: [],
       allowedOrigins: [],
+      webDirectory: getRepositoryPath('apps/web'),
       ...settings,
     },
   });

@@ -1,10 +1,10 @@
 import { existsSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
 import { createUnreachableDatabaseError, StartupError } from '@league/server';
 import pg from 'pg';
+import { getRepositoryPath } from './paths';
 
 const DEFAULT_SERVER_URL = 'postgres://postgres:postgres@127.0.0.1:5432';
-const ENVIRONMENT_FILE = fileURLToPath(new URL('../../../.env', import.meta.url));
+const ENVIRONMENT_FILE = getRepositoryPath('.env');
 
 /** Adds the repository's optional `.env` to process.env. Variables that are already set win. */
 export function loadEnvironmentFile(): void {
@@ -50,5 +50,17 @@ export async function createDatabaseIfMissing(databaseName: string): Promise<str
 export async function dropDatabase(databaseName: string): Promise<void> {
   await runMaintenanceQuery(
     `drop database if exists ${pg.escapeIdentifier(databaseName)} with (force)`,
+  );
+}
+
+export async function getDatabaseComment(databaseName: string): Promise<string | undefined> {
+  const query =
+    "select shobj_description(oid, 'pg_database') as comment from pg_database where datname = $1";
+  return (await runMaintenanceQuery(query, [databaseName])).rows[0]?.comment;
+}
+
+export async function setDatabaseComment(databaseName: string, comment: string): Promise<void> {
+  await runMaintenanceQuery(
+    `comment on database ${pg.escapeIdentifier(databaseName)} is ${pg.escapeLiteral(comment)}`,
   );
 }

@@ -1,1 +1,0 @@
-export { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from './postgres-server';

@@ -1,0 +1,57 @@
+import { createApiClient, updateProfileEndpoint } from '@league/api';
+import { signInDemoUser, type DevelopmentApi } from '../demo-sign-in';
+import { createDemoLeague } from './create-demo-league';
+import { DEMO_ACCOUNTS, OTHER_REFEREES } from './demo-accounts';
+import { ELEVEN_A_SIDE, PRIVATE_LEAGUE, SEVEN_A_SIDE, type LeagueDefinition } from './demo-leagues';
+import { DemoRandom } from './demo-random';
+import type { Demo, DemoLeague, DemoUser } from './demo-types';
+import { playDemoSeason } from './play-demo-season';
+
+/** They run in order, after the leagues are played. */
+const FEATURE_STEPS: ((demo: Demo) => Promise<void>)[] = [];
+
+async function createDemoUser(
+  server: DevelopmentApi,
+  { email, displayName }: { email: string; displayName: string },
+): Promise<DemoUser> {
+  const { user, accessToken } = await signInDemoUser(server, email);
+  const credentials = {
+    getAccessToken: () => accessToken,
+    refreshAccessToken: () => Promise.resolve(),
+  };
+  const api = createApiClient({ baseUrl: server.url, credentials });
+  await api.request(updateProfileEndpoint, { body: { displayName } });
+  return { id: user.id, email, api };
+}
+
+/** Creates the demo leagues through the HTTP API, dated from today. */
+export async function seedDemoData(server: DevelopmentApi): Promise<Demo> {
+  const userEntries = await Promise.all(
+    Object.entries(DEMO_ACCOUNTS).map(async ([role, account]) => [
+      role,
+      await createDemoUser(server, account),
+    ]),
+  );
+  const users = Object.fromEntries(userEntries) as Demo['users'];
+  const otherReferees = await Promise.all(
+    OTHER_REFEREES.map((account) => createDemoUser(server, account)),
+  );
+
+  async function seedLeague(
+    definition: LeagueDefinition,
+    referees: DemoUser[],
+  ): Promise<DemoLeague> {
+    const random = new DemoRandom(definition.teams.length);
+    const league = await createDemoLeague(definition, users.organizer, referees, random);
+    await playDemoSeason(definition, league, users.organizer, random);
+    return league;
+  }
+
+  // The console and the phone list the newest league first.
+  const privateLeague = await seedLeague(PRIVATE_LEAGUE, otherReferees);
+  const sevenASide = await seedLeague(SEVEN_A_SIDE, [users.referee, ...otherReferees]);
+  const elevenASide = await seedLeague(ELEVEN_A_SIDE, [users.referee, ...otherReferees]);
+  const demo = { server, users, elevenASide, sevenASide, privateLeague };
+  for (const runStep of FEATURE_STEPS) await runStep(demo);
+  return demo;
+}

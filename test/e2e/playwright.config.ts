@@ -1,0 +1,4 @@
+import { defineConfig } from '@playwright/test';
+import { sharedConfig } from '../support/browser/shared-config';
+
+export default defineConfig(sharedConfig);

@@ -1,0 +1,79 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import fastifyStatic from '@fastify/static';
+import { buildWebApp, runExpo } from '@league/dev-server/bundlers';
+import { startDevelopmentApi } from '@league/dev-server/development-api';
+import { getRepositoryPath } from '@league/dev-server/paths';
+import { seedDemoData } from '@league/dev-server/seed/seed-demo-data';
+import { createStartPageServer } from '@league/dev-server/start-page-server';
+import fastify from 'fastify';
+import { findFreePort } from '../free-port';
+import { createTestDatabase } from '../test-server';
+
+const LOOPBACK = { host: '127.0.0.1', port: 0 };
+
+function describeDemoLeague({ id, teams, matches, featuredMatch }) {
+  const describeMatch = (match) => ({ id: match.id, round: match.round });
+  return {
+    id,
+    teams,
+    matches: matches.map(describeMatch),
+    featuredMatch: describeMatch(featuredMatch),
+  };
+}
+
+/**
+ * Playwright's global setup: the development entry on a test database, with fresh builds.
+ * SKIP_BUILD=preview or SKIP_BUILD=web reuses that build from the last run.
+ */
+export default async function startBrowserStack() {
+  const skippedBuilds = process.env.SKIP_BUILD ?? '';
+  const { databaseUrl, drop } = await createTestDatabase();
+  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'league-media-'));
+  const api = await startDevelopmentApi({
+    databaseUrl,
+    mediaDirectory,
+    host: LOOPBACK.host,
+    port: await findFreePort(),
+  });
+  const servers = [api];
+  async function stopBrowserStack() {
+    await Promise.all(servers.map((server) => server.close()));
+    await drop();
+    await rm(mediaDirectory, { recursive: true });
+  }
+
+  const steps = await Promise.allSettled([
+    seedDemoData(api),
+    skippedBuilds.includes('preview') ||
+      runExpo('dev/preview', ['export', '--platform', 'web', '--no-minify']),
+    skippedBuilds.includes('web') || buildWebApp({ isWatching: false }),
+  ]);
+  const failedStep = steps.find((step) => step.status === 'rejected');
+  if (failedStep) {
+    await stopBrowserStack();
+    throw failedStep.reason;
+  }
+
+  const preview = fastify({ forceCloseConnections: true });
+  await preview.register(fastifyStatic, { root: getRepositoryPath('dev/preview/dist') });
+  const previewUrl = await preview.listen(LOOPBACK);
+  const startPage = await createStartPageServer(api, previewUrl);
+  servers.push(preview, startPage);
+
+  const { users, elevenASide, sevenASide, privateLeague } = steps[0].value;
+  process.env.BROWSER_STACK = JSON.stringify({
+    serverUrl: api.url,
+    databaseUrl,
+    previewUrl,
+    startPageUrl: await startPage.listen(LOOPBACK),
+    demo: {
+      users,
+      elevenASide: describeDemoLeague(elevenASide),
+      sevenASide: describeDemoLeague(sevenASide),
+      privateLeague: describeDemoLeague(privateLeague),
+    },
+  });
+  return stopBrowserStack;
+}

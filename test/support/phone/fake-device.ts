@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto';
+import { createSqlJsDatabase } from '@league/preview/sql-js-database';
+import { createSwitchableNetwork } from '@league/preview/switchable-network';
+import { createStore } from 'zustand/vanilla';
+
+function createMemoryStorage() {
+  const values = new Map();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+  };
+}
+
+/**
+ * A Device with real SQLite and real HTTP, for Jest and Vitest. `calls` records what the app asked
+ * of the phone, and `answers` sets what the phone replies.
+ */
+export function createFakeDevice({ serverUrl, sqlJs, languageTag = 'en-GB' }) {
+  const switches = createStore(() => ({ isAirplaneMode: false }));
+  const linkListeners = new Set();
+  const calls = {
+    dialogs: [],
+    haptics: [],
+    sharedTexts: [],
+    openedUrls: [],
+    prefetchedUrls: [],
+    systemSettingsCount: 0,
+    wakeLockCount: 0,
+  };
+  const answers = {
+    initialUrl: null,
+    isConfirmed: true,
+    clipboard: '',
+    pickedImage: { status: 'cancelled' },
+  };
+
+  return {
+    calls,
+    answers,
+    setAirplaneMode: (isAirplaneMode) => switches.setState({ isAirplaneMode }),
+    openLink: (url) => linkListeners.forEach((listener) => listener(url)),
+
+    serverUrl,
+    database: createSqlJsDatabase(new sqlJs.Database()),
+    secureStorage: createMemoryStorage(),
+    network: createSwitchableNetwork(switches, {
+      fetch: (url, init) => fetch(url, init),
+      openSocket: (url) => new WebSocket(url),
+    }),
+    links: {
+      getInitialUrl: async () => answers.initialUrl,
+      subscribeToUrls(listener) {
+        linkListeners.add(listener);
+        return () => linkListeners.delete(listener);
+      },
+      openUrl: async (url) => void calls.openedUrls.push(url),
+      openDirections: async (destination) => void calls.openedUrls.push(destination),
+      openSystemSettings: async () => void calls.systemSettingsCount++,
+    },
+    sharing: {
+      shareText: async (text) => void calls.sharedTexts.push(text),
+      copyText: async (text) => void (answers.clipboard = text),
+      readClipboard: async () => answers.clipboard,
+    },
+    images: {
+      pickImage: async () => answers.pickedImage,
+      readImage: async (dataUrl) => (await fetch(dataUrl)).blob(),
+      deleteImage: async () => undefined,
+      prefetchImages: async (urls) => void calls.prefetchedUrls.push(...urls),
+    },
+    async showConfirmDialog(options) {
+      calls.dialogs.push(options);
+      return answers.isConfirmed;
+    },
+    playHaptic: (kind) => calls.haptics.push(kind),
+    keepScreenAwake() {
+      calls.wakeLockCount++;
+      return () => calls.wakeLockCount--;
+    },
+    hideSplashScreen: () => undefined,
+    getLanguageTags: () => [languageTag],
+    createUuid: randomUUID,
+  };
+}
