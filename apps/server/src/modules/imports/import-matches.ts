@@ -23,6 +23,7 @@ import {
   requireNoRejectedRow,
   type ImportPlan,
 } from './import-steps';
+import { saveImminentChanges } from './save-imminent-changes';
 import { writePlannedMatches } from './write-planned-matches';
 
 type MatchImportInput = EndpointBody<typeof previewMatchImportEndpoint>;
@@ -56,12 +57,12 @@ function listStoredMatches(database: Database, leagueId: string): Promise<Stored
 }
 
 /** A referee takes no league lock, so only row locks keep a match from starting mid-import. */
-async function lockUnplayedMatches(transaction: Transaction, leagueId: string): Promise<void> {
+async function lockUnconfirmedMatches(transaction: Transaction, leagueId: string): Promise<void> {
   await transaction
     .selectFrom('matches')
     .select('id')
     .where('leagueId', '=', leagueId)
-    .where('status', 'not in', ['confirmed', 'cancelled'])
+    .where('status', '<>', 'confirmed')
     .forNoKeyUpdate()
     .execute();
 }
@@ -108,14 +109,15 @@ export async function importMatches(
 ): Promise<ImportCounts> {
   await requireOrganizer(context.database, userId, leagueId);
   return runLeagueTransaction(context.database, leagueId, async (transaction) => {
-    await lockUnplayedMatches(transaction, leagueId);
+    await lockUnconfirmedMatches(transaction, leagueId);
     const plan = await createPlan(transaction, leagueId, input);
     requireNoRejectedRow(plan);
 
     const now = context.clock.now();
     const getTeam = await insertImportedTeams(transaction, leagueId, plan.newTeamNames, now);
     const scope = { transaction, userId, now, leagueId, reason, getTeam };
-    await writePlannedMatches(context, scope, plan.rows);
+    const remainingRows = await saveImminentChanges(context, scope, plan.rows);
+    await writePlannedMatches(context, scope, remainingRows);
 
     const counts = countImportChanges(plan);
     const action = 'matches_imported';

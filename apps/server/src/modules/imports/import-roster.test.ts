@@ -16,7 +16,7 @@ function importRows(league, rows) {
 }
 
 async function listPlayers(league, team) {
-  return (await league.organizer.api.request(getTeamEndpoint, { params: { id: team.id } })).players;
+  return (await league.organizer.api.request(getTeamEndpoint, { params: { id: team.id } })).roster;
 }
 
 test('creates players and their teams', async () => {
@@ -60,9 +60,9 @@ test('keeps one record when an imported player joins by invite', async () => {
   const league = await createLeagueFixture(app);
   const team = await createTeamFixture(league, 'Ribera');
   await importRows(league, [playerRow]);
-  const [{ id }] = await listPlayers(league, team);
+  const [{ playerId }] = await listPlayers(league, team);
 
-  await createMemberFixture(app, league, team, { playerId: id });
+  await createMemberFixture(app, league, team, { playerId });
 
-  expect(await listPlayers(league, team)).toMatchObject([{ id, shirtNumber: 9 }]);
+  expect(await listPlayers(league, team)).toMatchObject([{ playerId, shirtNumber: 9 }]);
 });

@@ -10,7 +10,7 @@ import type { ChangeScope } from '../match-results/organizer-change';
 import { upsertVenues } from '../venues/upsert-venues';
 import type { TeamLookup } from './import-steps';
 
-interface ImportScope extends ChangeScope {
+export interface ImportScope extends ChangeScope {
   leagueId: string;
   reason: string;
   getTeam: TeamLookup;
