@@ -1,5 +1,6 @@
 export * from './client/api-client';
 export * from './client/api-error';
+export * from './client/request-all-pages';
 export * from './endpoint';
 export * from './endpoints/auth';
 export * from './endpoints/discipline';

@@ -5,6 +5,8 @@ const DATE_STYLES = {
   dayMonth: { day: 'numeric', month: 'short' },
   /** 16 Jan 2027 */
   dayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  /** Jan 2027 */
+  shortMonthYear: { month: 'short', year: 'numeric' },
   /** Sat 16 Jan */
   shortDate: { weekday: 'short', day: 'numeric', month: 'short' },
   /** Saturday 16 January */
@@ -23,6 +25,10 @@ export interface DateLocale {
   timeZone?: string;
 }
 
+export function getLocaleTag(language: string): string {
+  return language === 'es' ? 'es-ES' : 'en-GB';
+}
+
 // Constructing an Intl.DateTimeFormat costs far more than formatting with one.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
@@ -30,8 +36,10 @@ function getFormatter(style: DateStyle, { language, timeZone }: DateLocale): Int
   const key = `${style} ${language} ${timeZone}`;
   let formatter = formatters.get(key);
   if (!formatter) {
-    const localeTag = language === 'es' ? 'es-ES' : 'en-GB';
-    formatter = new Intl.DateTimeFormat(localeTag, { ...DATE_STYLES[style], timeZone });
+    formatter = new Intl.DateTimeFormat(getLocaleTag(language), {
+      ...DATE_STYLES[style],
+      timeZone,
+    });
     formatters.set(key, formatter);
   }
   return formatter;

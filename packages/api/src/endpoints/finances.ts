@@ -12,8 +12,10 @@ import {
 } from '../schemas/finances';
 import { createPageSchema, pageQuerySchema } from '../schemas/page';
 
+export const MAX_ENTRY_PAGE_SIZE = 500;
+
 const entryPageQuerySchema = pageQuerySchema.extend({
-  pageSize: z.coerce.number<number>().int().min(1).max(500).default(50),
+  pageSize: z.coerce.number<number>().int().min(1).max(MAX_ENTRY_PAGE_SIZE).default(50),
 });
 const refereeParamsSchema = idParamsSchema.extend({ refereeId: idSchema });
 

@@ -10,16 +10,14 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type * as z from 'zod';
 import type { ApiClient } from '../client/api-client';
 import type { ApiError } from '../client/api-error';
+import { requestAllPages, type PagedEndpoint, type PageItem } from '../client/request-all-pages';
 import type { Endpoint, EndpointRequest, EndpointResponse } from '../endpoint';
 import type { Page } from '../schemas/page';
 import { useApi } from './api-context';
 
 type ApiQueryOptions<E extends Endpoint> = UseQueryOptions<EndpointResponse<E>, ApiError>;
-type PagedEndpoint = Endpoint & { response: z.ZodType<Page<unknown>> };
-type PageItem<E extends PagedEndpoint> = EndpointResponse<E>['items'][number];
 
 export function getQueryKey<E extends Endpoint>(
   endpoint: E,
@@ -62,6 +60,18 @@ export function useApiPagedQuery<E extends PagedEndpoint>(
     getNextPageParam: (page) => page.nextCursor,
     select: (data) => data.pages.flatMap((page) => page.items),
     ...options,
+  });
+}
+
+/** `data` holds the items of every page, for a short list that is only useful whole. */
+export function useApiAllPagesQuery<E extends PagedEndpoint>(
+  endpoint: E,
+  request: EndpointRequest<E> & { query?: object },
+): UseQueryResult<PageItem<E>[], ApiError> {
+  const api = useApi();
+  return useQuery({
+    queryKey: [...getQueryKey(endpoint, request), 'all'],
+    queryFn: () => requestAllPages(api, endpoint, request),
   });
 }
 

@@ -92,6 +92,7 @@ export type AccountBalance = z.infer<typeof accountBalanceSchema>;
 const cashFlowSchema = z.object({ incomeMinorUnits: z.number(), expensesMinorUnits: z.number() });
 
 export const financeSummarySchema = cashFlowSchema.extend({
+  prices: pricesSchema,
   hasEntries: z.boolean(),
   /** `month` is YYYY-MM. */
   months: z.array(cashFlowSchema.extend({ month: z.string() })),

@@ -1,3 +1,5 @@
+import { sumBy } from '../collections';
+
 /** Posted by the server from the prices and the confirmed matches. */
 const AUTOMATIC_ENTRY_TYPES = [
   'entry_fee',
@@ -27,7 +29,8 @@ export type ManualEntryType = (typeof MANUAL_ENTRY_TYPES)[number];
 export type LedgerEntryType = (typeof LEDGER_ENTRY_TYPES)[number];
 
 /** A team's balance is what it owes the league; a referee's is what the league owes them. */
-export type AccountKind = 'team' | 'referee';
+export const ACCOUNT_KINDS = ['team', 'referee'] as const;
+export type AccountKind = (typeof ACCOUNT_KINDS)[number];
 
 /** How an entry changes each balance, and whether money moves in, out or both. */
 type EntryEffect = Partial<Record<AccountKind, 1 | -1>> & { isIncome?: true; isExpense?: true };
@@ -90,7 +93,7 @@ export function isNoteRequired(type: ManualEntryType): boolean {
 }
 
 function sumAmounts(entries: readonly LedgerAmount[]): number {
-  return entries.reduce((sum, entry) => sum + entry.amountMinorUnits, 0);
+  return sumBy(entries, (entry) => entry.amountMinorUnits);
 }
 
 /** `entries` are those of one team or one referee. */
@@ -111,7 +114,16 @@ export function computeBalance(
 
 /** One account's credit does not offset another's debt. */
 export function sumAmountsDue(balances: readonly Balance[]): number {
-  return balances.reduce((sum, balance) => sum + Math.max(0, balance.amountDueMinorUnits), 0);
+  return sumBy(balances, (balance) => Math.max(0, balance.amountDueMinorUnits));
+}
+
+/** The total of several accounts in one currency. */
+export function sumBalances(balances: readonly Balance[]): Balance {
+  return {
+    accruedMinorUnits: sumBy(balances, (balance) => balance.accruedMinorUnits),
+    paidMinorUnits: sumBy(balances, (balance) => balance.paidMinorUnits),
+    amountDueMinorUnits: sumAmountsDue(balances),
+  };
 }
 
 /** Money that changed hands. A charge counts once it is paid. */

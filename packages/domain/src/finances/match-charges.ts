@@ -1,3 +1,4 @@
+import { sumBy } from '../collections';
 import type { MatchOutcome } from '../match/match-result';
 import { computePlayerCards, type CardEvent } from '../match/player-cards';
 import type { LedgerAmount, LedgerEntryType } from './ledger';
@@ -57,7 +58,7 @@ function computeTeamCharges(match: ChargeableMatch, teamId: string, prices: Matc
 
   const teamEvents = match.events.filter((event) => event.teamId === teamId);
   const playerCards = [...computePlayerCards(teamEvents).values()];
-  const yellowCount = playerCards.reduce((sum, cards) => sum + cards.accumulatedYellowCount, 0);
+  const yellowCount = sumBy(playerCards, (cards) => cards.accumulatedYellowCount);
   const dismissalCount = playerCards.filter((cards) => cards.dismissal !== null).length;
   const isAbsent = listAbsentTeamIds(match).includes(teamId);
   return [

@@ -1,6 +1,8 @@
 export { common } from './common';
+export { consoleFinances } from './console-finances';
 export { consoleShell } from './console-shell';
 export { errors } from './errors';
+export { finances } from './finances';
 export { mail } from './mail';
 export { match } from './match';
 export { navigation } from './navigation';

@@ -1,4 +1,5 @@
 import { getCalendarDate } from '@league/locales';
+import { sql } from 'kysely';
 import type { Transaction } from '../../database/database';
 import { insertRows } from '../../database/insert-rows';
 import {
@@ -26,10 +27,14 @@ export async function postEntryFees(
   if (entryFeeMinorUnits === 0) return;
   const postedFees = await listEntryFees(transaction, leagueId);
   const chargedTeamIds = new Set(postedFees.map((fee) => fee.teamId));
+  // A fee that is set in mid-season still opens the team's statement.
+  const chargedAt = sql<string>`least(${now}, (
+    select min(kickoff_at) from matches where teams.id in (home_team_id, away_team_id)
+  ))`;
   const teams = await transaction
     .selectFrom('teams')
     .innerJoin('leagues', 'leagues.id', 'teams.leagueId')
-    .select(['teams.id', 'leagues.timeZone'])
+    .select(['teams.id', 'leagues.timeZone', chargedAt.as('chargedAt')])
     .where('teams.leagueId', '=', leagueId)
     .where('teams.isWithdrawn', '=', false)
     .execute();
@@ -45,7 +50,7 @@ export async function postEntryFees(
           teamId: team.id,
           refereeId: null,
           matchId: null,
-          date: getCalendarDate(now.getTime(), team.timeZone),
+          date: getCalendarDate(team.chargedAt, team.timeZone),
         },
         now,
       ),

@@ -13,7 +13,7 @@ import type { Context } from '../../context';
 import type { Database } from '../../database/database';
 import { requireOrganizer } from '../access/league-access';
 import { listTeams } from '../teams/team-queries';
-import { amountSumColumn } from './finance-queries';
+import { amountSumColumn, findPrices } from './finance-queries';
 
 type AccountTotal = LedgerAmount & { teamId: string | null; refereeId: string | null };
 
@@ -66,7 +66,8 @@ export async function getFinanceSummary(
     .select(['type', amountSumColumn])
     .where('leagueId', '=', leagueId)
     .groupBy('type');
-  const [teams, referees, accountTotals, monthTotals] = await Promise.all([
+  const [prices, teams, referees, accountTotals, monthTotals] = await Promise.all([
+    findPrices(database, leagueId),
     listTeams(database, leagueId),
     listRefereeAccounts(database, leagueId),
     totals.select(['teamId', 'refereeId']).groupBy(['teamId', 'refereeId']).execute(),
@@ -77,6 +78,7 @@ export async function getFinanceSummary(
   ]);
   return {
     ...computeCashFlow(monthTotals),
+    prices,
     hasEntries: monthTotals.length > 0,
     months: computeMonthlyCashFlow(monthTotals),
     teams: addBalances(teams, 'team', accountTotals),

@@ -2,6 +2,7 @@ import { computeMatchCharges, type ChargeableMatch, type MatchPrices } from '@le
 import { getCalendarDate } from '@league/locales';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { anyOfIds } from '../../database/any-of-ids';
 import type { Transaction } from '../../database/database';
 import { insertRows } from '../../database/insert-rows';
 import type { MatchChange } from '../matches/locked-match';
@@ -57,7 +58,7 @@ function listLedgerMatches(
       cardsColumn.as('events'),
       pricesColumn.as('prices'),
     ])
-    .where((eb) => eb('matches.id', '=', eb.fn.any(eb.val(matchIds))))
+    .where('matches.id', '=', anyOfIds(matchIds))
     .orderBy('matches.kickoffAt')
     .execute();
 }
@@ -79,7 +80,7 @@ async function updateMatchPrices(
   if (reopenedIds.length === 0) return;
   await transaction
     .deleteFrom('matchPrices')
-    .where((eb) => eb('matchId', '=', eb.fn.any(eb.val(reopenedIds))))
+    .where('matchId', '=', anyOfIds(reopenedIds))
     .execute();
 }
 
@@ -121,7 +122,7 @@ export async function reconcileMatchLedger(
     .filter((match) => match.isConfirmed)
     .flatMap((match) => buildMatchEntries(match, match.prices ?? currentPrices, now));
   const postedCharges = await selectPostedCharges(transaction)
-    .where((eb) => eb('matchId', '=', eb.fn.any(eb.val(matchIds))))
+    .where('matchId', '=', anyOfIds(matchIds))
     // The entries of a deleted team or referee belong to no balance.
     .where((eb) => eb('teamId', 'is not', null).or('refereeId', 'is not', null))
     .execute();

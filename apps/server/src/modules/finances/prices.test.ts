@@ -6,6 +6,7 @@ import {
   setPrices,
 } from '@league/test-support/finance-fixtures';
 import { createLeagueFixture, createTeamFixture } from '@league/test-support/league-fixtures';
+import { createMatchFixture } from '@league/test-support/match-fixtures';
 import { createTestApp } from '@league/test-support/test-app';
 import { expect, test } from 'vitest';
 
@@ -80,4 +81,12 @@ test('does not charge a waived entry fee again', async () => {
   await setPrices(league, { entryFeeMinorUnits: 3000, replacesEntryFees: true });
 
   expect(await getTeamAmountDue(league, team)).toBe(0);
+});
+
+test("dates an entry fee that is set in mid-season on the team's first match", async () => {
+  const { league } = await createMatchFixture(app, {}, { kickoffAt: '2026-09-06T09:00:00Z' });
+
+  await setPrices(league, { entryFeeMinorUnits: 30_000 });
+
+  expect((await listLedgerEntries(league))[0].date).toBe('2026-09-06');
 });

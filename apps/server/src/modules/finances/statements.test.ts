@@ -17,6 +17,7 @@ import {
   getFinanceSummary,
   recordEntry,
 } from '@league/test-support/finance-fixtures';
+import { createMemberFixture } from '@league/test-support/invite-fixtures';
 import { addLeagueRole } from '@league/test-support/league-fixtures';
 import { createMatchFixture, enterAndConfirmResult } from '@league/test-support/match-fixtures';
 import { createTestApp } from '@league/test-support/test-app';
@@ -24,23 +25,6 @@ import { createUserFixture } from '@league/test-support/user-fixtures';
 import { expect, test } from 'vitest';
 
 const app = await createTestApp();
-
-async function createMember(team, { isCaptain }) {
-  const user = await createUserFixture(app);
-  const playerId = team.playerIds[4];
-  const { database } = app;
-  await database
-    .updateTable('players')
-    .set({ userId: user.id })
-    .where('id', '=', playerId)
-    .execute();
-  await database
-    .updateTable('memberships')
-    .set({ isCaptain })
-    .where('playerId', '=', playerId)
-    .execute();
-  return user;
-}
 
 /** Calls every route about the league, its home team and its referee. Returns status by path. */
 async function requestFinanceRoutes(user, { league, home }) {
@@ -75,7 +59,7 @@ async function listAllowedEndpoints(user, match) {
 
 test("a captain reads only their team's balance and statement", async () => {
   const match = await createMatchFixture(app);
-  const captain = await createMember(match.home, { isCaptain: true });
+  const captain = await createMemberFixture(app, match.league, match.home, { isCaptain: true });
 
   expect(await listAllowedEndpoints(captain, match)).toEqual([
     getTeamBalanceEndpoint,
@@ -94,14 +78,14 @@ test('a referee reads only their own balance and statement', async () => {
 
 test('a player who is not a captain reads nothing', async () => {
   const match = await createMatchFixture(app);
-  const player = await createMember(match.home, { isCaptain: false });
+  const player = await createMemberFixture(app, match.league, match.home, { isCaptain: false });
 
   expect(await listAllowedEndpoints(player, match)).toEqual([]);
 });
 
 test("the opponent's captain reads nothing", async () => {
   const match = await createMatchFixture(app);
-  const captain = await createMember(match.away, { isCaptain: true });
+  const captain = await createMemberFixture(app, match.league, match.away, { isCaptain: true });
 
   expect(await listAllowedEndpoints(captain, match)).toEqual([]);
 });
