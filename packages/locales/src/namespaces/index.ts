@@ -2,6 +2,7 @@ export { common } from './common';
 export { consoleFinances } from './console-finances';
 export { consoleShell } from './console-shell';
 export { errors } from './errors';
+export { exportMenu } from './export-menu';
 export { finances } from './finances';
 export { mail } from './mail';
 export { match } from './match';
