@@ -38,6 +38,7 @@ export const ERROR_STATUSES = {
   invite_revoked: 410,
   invite_unknown: 404,
   invite_used_up: 409,
+  too_many_follows: 409,
   too_many_unknown_invites: 429,
 
   // Images

@@ -5,6 +5,7 @@ export * from './endpoint';
 export * from './endpoints/auth';
 export * from './endpoints/discipline';
 export * from './endpoints/finances';
+export * from './endpoints/follows';
 export * from './endpoints/health';
 export * from './endpoints/imports';
 export * from './endpoints/invites';

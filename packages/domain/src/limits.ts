@@ -10,6 +10,7 @@ export const LIMITS = {
   eventsPerBatch: 200,
   eventsPerMatch: 1000,
   teamsPerLeague: 128,
+  followsPerUser: 50,
   shirtNumber: 99,
   minute: 130,
   addedMinute: 99,

@@ -3,6 +3,7 @@ import type { Context } from '../context';
 import { registerAuthRoutes } from './auth/routes';
 import { registerDisciplineRoutes } from './discipline/routes';
 import { registerFinanceRoutes } from './finances/routes';
+import { registerFollowRoutes } from './follows/routes';
 import { registerHealthRoutes } from './health/routes';
 import { registerImportRoutes } from './imports/routes';
 import { registerInviteRoutes } from './invites/routes';
@@ -26,6 +27,7 @@ export const MODULE_ROUTES: ((app: FastifyInstance, context: Context) => void | 
   registerAuthRoutes,
   registerDisciplineRoutes,
   registerFinanceRoutes,
+  registerFollowRoutes,
   registerHealthRoutes,
   registerImportRoutes,
   registerInviteRoutes,

@@ -40,6 +40,7 @@ export const errors = defineNamespace<Record<ApiErrorCode, string>>({
     invite_revoked: 'Invite revoked',
     invite_unknown: 'Invite not found',
     invite_used_up: 'Invite used up',
+    too_many_follows: 'You follow too many teams and leagues. Unfollow one first.',
     too_many_unknown_invites: 'Too many wrong codes',
 
     image_invalid: 'That file isn’t a JPEG or PNG picture.',
@@ -108,6 +109,7 @@ export const errors = defineNamespace<Record<ApiErrorCode, string>>({
     invite_revoked: 'Invitación anulada',
     invite_unknown: 'Invitación no encontrada',
     invite_used_up: 'Invitación agotada',
+    too_many_follows: 'Sigues demasiados equipos y ligas. Deja de seguir alguno antes.',
     too_many_unknown_invites: 'Demasiados códigos incorrectos',
 
     image_invalid: 'Ese archivo no es una imagen JPEG o PNG.',

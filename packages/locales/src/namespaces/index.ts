@@ -4,6 +4,7 @@ export { consoleShell } from './console-shell';
 export { errors } from './errors';
 export { exportMenu } from './export-menu';
 export { finances } from './finances';
+export { follows } from './follows';
 export { mail } from './mail';
 export { match } from './match';
 export { navigation } from './navigation';
