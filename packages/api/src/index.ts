@@ -23,6 +23,7 @@ export * from './endpoints/standings';
 export * from './endpoints/teams';
 export * from './endpoints/venues';
 export * from './error-codes';
+export * from './forms/result-form';
 export * from './live/live-messages';
 export * from './live/subscribe-to-match';
 export * from './media-url';

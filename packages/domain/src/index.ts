@@ -32,6 +32,7 @@ export * from './match/organizer-actions';
 export * from './match/player-cards';
 export * from './match/report-flags';
 export * from './match/resolve-conflict';
+export * from './match/round-progress';
 export * from './match/shootout';
 export * from './match/timeline';
 export * from './match/timeline-entries';

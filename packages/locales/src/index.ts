@@ -5,5 +5,6 @@ export * from './ledger-text';
 export * from './match-text';
 export * as namespaces from './namespaces';
 export * from './report-flag-text';
+export * from './results-text';
 export * from './standings-text';
 export * from './timeline-text';

@@ -10,12 +10,15 @@ export interface Preferences {
   /** Null follows the phone's language. */
   language: Language | null;
   hasSkippedSignIn: boolean;
+  /** The league that an organizer last chose on the Round tab. */
+  roundLeagueId: string | null;
 }
 
 const DEFAULT_PREFERENCES: Preferences = {
   isSunMode: false,
   language: null,
   hasSkippedSignIn: false,
+  roundLeagueId: null,
 };
 
 /** A store whose every `setState` is saved. */

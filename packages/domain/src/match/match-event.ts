@@ -10,7 +10,8 @@ export type PeriodEventType = (typeof PERIOD_EVENT_TYPES)[number];
 export type PlayerEventType = (typeof PLAYER_EVENT_TYPES)[number];
 export type MatchEventType = (typeof MATCH_EVENT_TYPES)[number];
 
-export type TeamSide = 'home' | 'away';
+export const TEAM_SIDES = ['home', 'away'] as const;
+export type TeamSide = (typeof TEAM_SIDES)[number];
 
 /** A position in the match: 45+2 is `{ period: 1, minute: 45, addedMinute: 2 }`. */
 export interface MatchTime {

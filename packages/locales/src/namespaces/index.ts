@@ -9,6 +9,8 @@ export { mail } from './mail';
 export { match } from './match';
 export { navigation } from './navigation';
 export { reportFlags } from './report-flags';
+export { results } from './results';
+export { review } from './review';
 export { settings } from './settings';
 export { signIn } from './sign-in';
 export { standings } from './standings';

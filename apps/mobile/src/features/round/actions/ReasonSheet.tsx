@@ -1,0 +1,59 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { reasonBodySchema } from '@league/api';
+import {
+  useStatusChangeSubmission,
+  type FormSubmission,
+  type OrganizerForm,
+  type StatusChangeAction,
+} from '@league/api/react';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Text } from '../../../ui';
+import { FormSheet } from './FormSheet';
+import { ReasonField } from './ReasonField';
+
+interface ReasonSheetProps {
+  action: StatusChangeAction | 'resolve_conflict';
+  submission: FormSubmission<{ reason: string }>;
+  reopensMatch: boolean;
+  onClose(): void;
+}
+
+/** Says what `action` does and asks why. */
+export function ReasonSheet({ action, ...props }: ReasonSheetProps): ReactNode {
+  const { t } = useTranslation('results');
+  const form = useForm({ resolver: zodResolver(reasonBodySchema), defaultValues: { reason: '' } });
+  const label = t(`action.${action}`);
+  return (
+    <FormSheet
+      {...props}
+      title={label}
+      submitLabel={label}
+      hasUnsavedInput={form.formState.isDirty}
+      onSubmit={form.handleSubmit(props.submission.submit)}
+    >
+      <Text color="textMuted">{t(`effect.${action}`)}</Text>
+      <ReasonField
+        control={form.control}
+        name="reason"
+        action={action}
+        hint={t('form.reasonHint')}
+      />
+    </FormSheet>
+  );
+}
+
+export function StatusChangeSheet(props: OrganizerForm<StatusChangeAction>): ReactNode {
+  const { match, action, onClose } = props;
+  const submission = useStatusChangeSubmission(props);
+  const reopensMatch = action === 'remove_override' && match.status === 'confirmed';
+  return (
+    <ReasonSheet
+      action={action}
+      submission={submission}
+      reopensMatch={reopensMatch}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import type { MatchReview } from '@league/api';
+import { listOrganizerActions } from '@league/domain';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow, RowCard, Section } from '../../../ui';
+import type { MatchActions } from '../actions/use-match-actions';
+
+const ACTION_ICONS = {
+  edit_score: PencilLine,
+  enter_result: ClipboardPen,
+  remove_override: Undo2,
+  reopen: RotateCcw,
+  remind_referee: BellRing,
+  replace_referee: UserRoundPen,
+  postpone: CalendarClock,
+  cancel: CalendarX,
+};
+
+/** Every action but Confirm, which is the screen's main button. */
+export function ActionList({
+  review,
+  actions,
+}: {
+  review: MatchReview;
+  actions: MatchActions;
+}): ReactNode {
+  const { t } = useTranslation(['review', 'results']);
+  const listedActions = listOrganizerActions(review).filter((action) => action !== 'confirm');
+  return (
+    <Section title={t('actions')}>
+      <RowCard>
+        {listedActions.map((action) => (
+          <ListRow
+            key={action}
+            icon={ACTION_ICONS[action]}
+            title={t(`results:action.${action}`)}
+            isDestructive={action === 'cancel'}
+            onPress={() => actions.startAction(review, action)}
+          />
+        ))}
+      </RowCard>
+    </Section>
+  );
+}

@@ -1,0 +1,93 @@
+import type { MatchReview } from '@league/api';
+import { useMatchReview } from '@league/api/react';
+import { listOrganizerActions } from '@league/domain';
+import { formatMatchContext } from '@league/locales';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import type { ScreenProps } from '../../../navigation/routes';
+import {
+  BackHeader,
+  Button,
+  KitGradient,
+  OfflineNotice,
+  QueryView,
+  Scoreboard,
+  Screen,
+  ScreenFooter,
+  ScrollContent,
+  Skeleton,
+  SkeletonRows,
+} from '../../../ui';
+import { useMatchActions } from '../actions/use-match-actions';
+import { ActionList } from './ActionList';
+import { ConflictResolution } from './ConflictResolution';
+import { FlagList } from './FlagList';
+import { PresentPlayers } from './PresentPlayers';
+import { ReportDetails, ReportEvents } from './ReportDetails';
+
+function ReportReview({ review }: { review: MatchReview }): ReactNode {
+  const { t } = useTranslation('results');
+  const actions = useMatchActions();
+  return (
+    <>
+      <ScrollContent>
+        <ReportDetails review={review} />
+        <FlagList review={review} />
+        <ReportEvents review={review} />
+        <PresentPlayers review={review} />
+        <ActionList review={review} actions={actions} />
+      </ScrollContent>
+      {listOrganizerActions(review).includes('confirm') && (
+        <ScreenFooter>
+          <Button
+            label={t('action.confirm')}
+            isLoading={actions.getPendingAction(review) === 'confirm'}
+            onPress={() => actions.startAction(review, 'confirm')}
+          />
+        </ScreenFooter>
+      )}
+      {actions.sheet}
+    </>
+  );
+}
+
+export function MatchReviewScreen({ route }: ScreenProps<'MatchReview'>): ReactNode {
+  const { t, i18n } = useTranslation('review');
+  const query = useMatchReview(route.params.matchId);
+  return (
+    <Screen>
+      <QueryView
+        query={query}
+        fallbackHeader={<BackHeader title={t('title')} />}
+        skeleton={
+          <>
+            <Skeleton height={104} radius={16} />
+            <SkeletonRows rowCount={2} />
+            <SkeletonRows rowCount={5} />
+          </>
+        }
+      >
+        {(review) => (
+          <>
+            <KitGradient variant="header" kit={review.homeTeam.kit} awayKit={review.awayTeam.kit}>
+              <BackHeader color="onKit" title={formatMatchContext(i18n, review)} />
+              <View style={styles.scoreboard}>
+                <Scoreboard match={review} />
+              </View>
+            </KitGradient>
+            <OfflineNotice query={query} />
+            {review.hasConflict ? (
+              <ConflictResolution review={review} />
+            ) : (
+              <ReportReview review={review} />
+            )}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ scoreboard: { paddingBottom: 16 } });

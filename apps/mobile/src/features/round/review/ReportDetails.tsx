@@ -1,0 +1,75 @@
+import type { MatchReview } from '@league/api';
+import { hasMatchStarted } from '@league/domain';
+import { formatDate, formatRefereeName, joinDetails } from '@league/locales';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, Card, Column, ListRow, RowCard, Section, Text, Timeline } from '../../../ui';
+import { StatusBadge } from '../StatusBadge';
+
+/** When, where and who, the referee's notes, and what an organizer has changed. */
+export function ReportDetails({ review }: { review: MatchReview }): ReactNode {
+  const { t, i18n } = useTranslation(['review', 'match']);
+  const { notes, submittedAt, reopenReason } = review.report;
+  const locale = { language: i18n.language, timeZone: review.league.timeZone };
+  const formatInstant = (instant: string): string =>
+    `${formatDate(instant, 'shortDate', locale)} ${formatDate(instant, 'time', locale)}`;
+  const override = review.events.find((event) => event.type === 'score_override');
+  return (
+    <>
+      <RowCard>
+        <ListRow
+          title={formatInstant(review.kickoffAt)}
+          subtitle={joinDetails(review.venue?.name, formatRefereeName(i18n, review))}
+          trailing={<StatusBadge match={review} />}
+        />
+        {submittedAt !== null && (
+          <Column gap={4} padding={16}>
+            {notes !== '' && (
+              <Text variant="caption" weight="semibold">
+                {t('notes')}
+              </Text>
+            )}
+            {notes !== '' && <Text selectable>{notes}</Text>}
+            <Text variant="caption" color="textMuted">
+              {t('submittedAt', { time: formatInstant(submittedAt) })}
+            </Text>
+          </Column>
+        )}
+      </RowCard>
+      {reopenReason !== null && (
+        <Banner tone="warning" icon={RotateCcw} title={t('reopened')} message={reopenReason} />
+      )}
+      {override && (
+        <Banner
+          tone="neutral"
+          icon={PencilLine}
+          title={t('match:event.score_override')}
+          message={override.reason ?? undefined}
+        />
+      )}
+    </>
+  );
+}
+
+export function ReportEvents({ review }: { review: MatchReview }): ReactNode {
+  const { t } = useTranslation('review');
+  if (!hasMatchStarted(review.status)) return null;
+  const events = review.events.filter((event) => event.type !== 'score_override');
+  return (
+    <Section title={t('events')}>
+      {events.length > 0 ? (
+        <Timeline
+          events={events}
+          homeTeamId={review.homeTeam.id}
+          timeZone={review.league.timeZone}
+        />
+      ) : (
+        <Card>
+          <Text color="textMuted">{t('noEvents')}</Text>
+        </Card>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,103 @@
+import {
+  buildPlayerEvent,
+  createMatchFixture,
+  finishMatch,
+  getMatch,
+  playAndConfirmMatch,
+  scheduleMatch,
+  submitReport,
+} from '@league/test-support/match-fixtures';
+import { app, fillField, pressButton, renderApp } from '@league/test-support/phone/render-app';
+import { createConflictFixture } from '@league/test-support/review-fixtures';
+import { screen } from '@testing-library/react-native';
+
+const openRound = (match) => renderApp({ user: match.league.organizer, path: '/round' });
+const openReview = (match) =>
+  renderApp({ user: match.league.organizer, path: `/matches/${match.id}/review` });
+
+test('shows a report that arrives while the round is open', async () => {
+  const match = await createMatchFixture(app);
+  await finishMatch(match);
+  await openRound(match);
+  await screen.findByText('No report');
+
+  await submitReport(match);
+
+  expect(await screen.findByText('Reported')).toBeOnTheScreen();
+});
+
+test('switches to the next round', async () => {
+  const match = await createMatchFixture(app);
+  const nextRound = { round: 2, kickoffAt: '2099-01-10T10:00:00Z', venue: 'La Estación' };
+  await scheduleMatch(match.league, match.away, match.home, nextRound);
+  await openRound(match);
+
+  await pressButton('Next round');
+
+  expect(await screen.findByText('La Estación · Marta Gil')).toBeOnTheScreen();
+});
+
+test('disables Remind after a reminder', async () => {
+  const match = await createMatchFixture(app);
+  await finishMatch(match);
+  await openRound(match);
+
+  await pressButton('Remind');
+
+  expect(await screen.findByRole('button', { name: 'Reminded' })).toBeDisabled();
+});
+
+test("enters a walkover with the league's score", async () => {
+  const match = await createMatchFixture(app);
+  await openReview(match);
+
+  await pressButton('Enter result or walkover');
+  await pressButton('Walkover: Atlético Ribera didn’t appear', 'radio');
+  await pressButton('Committee decision');
+  await pressButton('Save');
+
+  expect(await screen.findByText('0–3')).toBeOnTheScreen();
+});
+
+test('asks for a shoot-out winner when an edit levels a confirmed score', async () => {
+  const match = await createMatchFixture(app, { pointsShootoutWin: 1 });
+  await playAndConfirmMatch(match, [buildPlayerEvent('goal', match.home, 9)]);
+  await openReview(match);
+  await pressButton('Edit score');
+  await pressButton('Increase Unión Norte goals');
+  await fillField('Reason', 'A goal was missed');
+  await pressButton('Save');
+  await screen.findByText('A shoot-out needs a winner');
+
+  await pressButton('Increase Unión Norte penalties');
+  await pressButton('Save');
+
+  await screen.findByText('Score changed');
+  expect(await getMatch(match)).toMatchObject({
+    status: 'reported',
+    awayScore: 1,
+    awayShootoutScore: 1,
+  });
+});
+
+test('keeps the typed reason when saving fails offline', async () => {
+  const match = await createMatchFixture(app);
+  const device = await openReview(match);
+  await pressButton('Enter result or walkover');
+  await fillField('Reason', 'The referee phoned');
+  device.setAirplaneMode(true);
+
+  await pressButton('Save');
+
+  await screen.findByText(/This needs a connection/);
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('The referee phoned');
+});
+
+test("previews the referee's version of a conflict without an unticked goal", async () => {
+  await openReview(await createConflictFixture(app));
+
+  await pressButton(/Referee’s phone/, 'radio');
+  await pressButton(/Goal · Hugo Nieto/, 'checkbox');
+
+  expect(screen.getByText('Ends as: 1–1 · Reported')).toBeOnTheScreen();
+});

@@ -1,0 +1,134 @@
+import type { LeagueRound, MatchEvent, MatchReview, MatchSummary } from '@league/api';
+import type { ConflictItem } from '@league/api/react';
+import {
+  hasMatchStarted,
+  type MatchOutcome,
+  type OrganizerStatus,
+  type ProgressState,
+} from '@league/domain';
+import type { i18n } from 'i18next';
+import { formatDate } from './format-date';
+import { formatPlayerName } from './match-text';
+
+const SUGGESTED_REASONS = {
+  edit_score: ['refereeCheck', 'paperSheet', 'committee'],
+  enter_result: ['paperSheet', 'refereeCheck', 'committee'],
+  remove_override: ['refereeCheck', 'committee'],
+  resolve_conflict: ['refereeCheck', 'paperSheet', 'committee'],
+  reopen: ['wrongEvent', 'committee'],
+  postpone: ['weather', 'venue', 'teamRequest'],
+  cancel: ['teamRequest', 'committee'],
+} as const;
+
+/** An organizer's action that records a reason. */
+export type ActionWithReason = keyof typeof SUGGESTED_REASONS;
+
+export function listSuggestedReasons(translator: i18n, action: ActionWithReason): string[] {
+  return SUGGESTED_REASONS[action].map((reason) => translator.t(`results:reason.${reason}`));
+}
+
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function formatOrganizerStatus(translator: i18n, status: OrganizerStatus): string {
+  return status === 'conflict' || status === 'missing_report' || status === 'reopened'
+    ? translator.t(`results:status.${status}`)
+    : translator.t(`match:status.${status}`);
+}
+
+export function formatRefereeName(translator: i18n, { referee }: MatchSummary): string {
+  if (!referee) return translator.t('results:noReferee');
+  return referee.displayName ?? translator.t('match:referee');
+}
+
+/** "9 Jan", "9–10 Jan" or "30 Jan – 1 Feb". */
+export function formatRoundDates({ language }: i18n, round: LeagueRound, timeZone: string): string {
+  const first = formatDate(round.firstKickoffAt, 'dayMonth', { language, timeZone });
+  const last = formatDate(round.lastKickoffAt, 'dayMonth', { language, timeZone });
+  if (first === last) return first;
+  const [firstDay, firstMonth = ''] = first.split(' ');
+  return last.endsWith(firstMonth) ? `${firstDay}–${last}` : `${first} – ${last}`;
+}
+
+/** "1 of 5 confirmed" and "1 live · 1 to play". */
+export function formatRoundProgress(
+  { t }: i18n,
+  states: ProgressState[],
+): { title: string; detail: string } {
+  const countState = (state: ProgressState): number =>
+    states.filter((other) => other === state).length;
+  const liveCount = countState('live');
+  const unplayedCount = countState('unplayed');
+  return {
+    title: t('results:confirmedCount', {
+      confirmedCount: countState('confirmed'),
+      matchCount: states.length,
+    }),
+    detail: joinDetails(
+      liveCount > 0 && t('results:liveCount', { matchCount: liveCount }),
+      unplayedCount > 0 && t('results:unplayedCount', { matchCount: unplayedCount }),
+    ),
+  };
+}
+
+/** Names the absent team of a walkover. */
+export function formatOutcome({ t }: i18n, outcome: MatchOutcome, match: MatchSummary): string {
+  if (outcome === 'home_walkover') return t('results:form.walkover', { team: match.awayTeam.name });
+  if (outcome === 'away_walkover') return t('results:form.walkover', { team: match.homeTeam.name });
+  return t(`match:outcome.${outcome}`);
+}
+
+/** "Reported", or "Abandoned · Reported". */
+export function formatResultStatus({ t }: i18n, match: MatchSummary): string {
+  const { homeShootoutScore: home, awayShootoutScore: away } = match;
+  return joinDetails(
+    home !== null && t('match:shootout', { home, away }),
+    match.outcome !== 'played' && t(`match:outcome.${match.outcome}`),
+    t(`match:status.${match.status}`),
+  );
+}
+
+/** "2–1 · Reported", or "Postponed". */
+export function formatResultSummary(translator: i18n, match: MatchSummary): string {
+  const score = hasMatchStarted(match.status) && `${match.homeScore}–${match.awayScore}`;
+  return joinDetails(score, formatResultStatus(translator, match));
+}
+
+/** "Diego Salas", or "Iván Soto for Diego Salas" in a substitution. */
+export function formatEventPlayers(
+  translator: i18n,
+  event: Pick<
+    MatchEvent,
+    'type' | 'playerName' | 'shirtNumber' | 'incomingPlayerName' | 'shirtNumberIn'
+  >,
+): string {
+  const name = formatPlayerName(translator, event.playerName, event.shirtNumber);
+  if (event.type !== 'sub') return name;
+  const incomingName = formatPlayerName(translator, event.incomingPlayerName, event.shirtNumberIn);
+  return `${incomingName} ${translator.t('match:substitutionFor', { name })}`;
+}
+
+export function formatConflictItem(
+  translator: i18n,
+  { event, exclusiveVersion }: ConflictItem,
+  review: MatchReview,
+): { title: string; detail: string } {
+  const { t } = translator;
+  const origin = exclusiveVersion && t(`review:conflict.exclusive.${exclusiveVersion}`);
+  if (!event) {
+    const { report } = review.pendingItems;
+    const outcome = report && formatOutcome(translator, report.outcome, review);
+    return { title: t('review:conflict.report'), detail: joinDetails(outcome, report?.notes) };
+  }
+  const team = [review.homeTeam, review.awayTeam].find(({ id }) => id === event.teamId);
+  return {
+    title: joinDetails(
+      t(`match:event.${event.type}`),
+      team && formatEventPlayers(translator, event),
+      event.type === 'score_override' && `${event.homeScore}–${event.awayScore}`,
+    ),
+    detail: joinDetails(team?.name, event.reason ?? origin),
+  };
+}

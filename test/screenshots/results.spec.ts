@@ -1,0 +1,105 @@
+import { createLeagueFixture, createTeamFixture } from '../support/league-fixtures';
+import {
+  createMatchFixture,
+  playAndConfirmMatch,
+  scheduleMatch,
+  changeMatch,
+} from '../support/match-fixtures';
+import { createConflictFixture, createFlaggedReportFixture } from '../support/review-fixtures';
+import { capturePhone, failRequests, holdRequests } from './support/capture-screen';
+import { enterResultEndpoint } from '@league/api';
+
+const OVERVIEW_URL = '**/round-overview*';
+const LONG_TEAM_NAME = 'Club Deportivo Veteranos de San Sebastián de los Reyes';
+const WITH_VARIANTS = { hasVariants: true };
+
+/** A conflict, a 12-10 with a long name, and a missing report of an earlier round. */
+async function createBusyLeague(app) {
+  const { league, home } = await createConflictFixture(app, { round: 2 });
+  const longNameTeam = await createTeamFixture(league, LONG_TEAM_NAME);
+  const match = await scheduleMatch(
+    league,
+    longNameTeam,
+    await createTeamFixture(league, 'El Faro'),
+    { round: 2 },
+  );
+  await changeMatch(match, enterResultEndpoint, { homeScore: 12, awayScore: 10 });
+  await scheduleMatch(league, home, longNameTeam, { kickoffAt: '2026-10-03T10:00:00Z' });
+  return league;
+}
+
+const clickButton = (name) => (page) => page.getByRole('button', { name }).first().click();
+
+const describeRound = (user, options) => ({ user, path: '/round', ...options });
+const describeReview = (match, act) => ({
+  user: match.league.organizer,
+  path: `/matches/${match.id}/review`,
+  act,
+});
+
+capturePhone('round', 'loaded', ({ demo }) => describeRound(demo.users.organizer), WITH_VARIANTS);
+capturePhone('round', 'extremes', async ({ app }) =>
+  describeRound((await createBusyLeague(app)).organizer),
+);
+capturePhone('round', 'picker', ({ demo }) =>
+  describeRound(demo.users.organizer, { act: clickButton(/^Liga del Barrio ·/) }),
+);
+capturePhone('round', 'empty', async ({ app }) =>
+  describeRound((await createLeagueFixture(app)).organizer),
+);
+capturePhone('round', 'loading', ({ demo }) =>
+  describeRound(demo.users.organizer, {
+    beforeOpen: holdRequests(OVERVIEW_URL),
+    isLoading: true,
+    act: (page) => page.getByRole('progressbar').waitFor(),
+  }),
+);
+capturePhone('round', 'error', ({ demo }) =>
+  describeRound(demo.users.organizer, { beforeOpen: failRequests(OVERVIEW_URL) }),
+);
+
+capturePhone(
+  'match-review',
+  'reported',
+  async ({ app }) => describeReview(await createFlaggedReportFixture(app)),
+  WITH_VARIANTS,
+);
+capturePhone('match-review', 'reported end', async ({ app }) =>
+  describeReview(await createFlaggedReportFixture(app), (page) =>
+    page.getByText('Reopen match report').scrollIntoViewIfNeeded(),
+  ),
+);
+capturePhone(
+  'match-review',
+  'conflict',
+  async ({ app }) => describeReview(await createConflictFixture(app)),
+  WITH_VARIANTS,
+);
+capturePhone('match-review', 'scheduled', async ({ app }) =>
+  describeReview(await createMatchFixture(app)),
+);
+
+capturePhone(
+  'match-actions',
+  'enter result',
+  async ({ app }) =>
+    describeReview(await createMatchFixture(app), clickButton(/walkover|incomparecencia/)),
+  WITH_VARIANTS,
+);
+capturePhone('match-actions', 'edit confirmed score', async ({ app }) => {
+  const match = await createMatchFixture(app, { pointsShootoutWin: 1 });
+  await playAndConfirmMatch(match);
+  return describeReview(match, async (page) => {
+    await clickButton('Edit score')(page);
+    await clickButton('Save')(page);
+  });
+});
+capturePhone('match-actions', 'postpone', async ({ app }) =>
+  describeReview(await createMatchFixture(app), clickButton('Postpone match')),
+);
+capturePhone('match-actions', 'referee', async ({ app }) =>
+  describeReview(await createMatchFixture(app), clickButton('Change referee')),
+);
+capturePhone('match-actions', 'assign number', async ({ app }) =>
+  describeReview(await createFlaggedReportFixture(app), clickButton('Assign')),
+);
