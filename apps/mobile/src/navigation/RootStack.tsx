@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { MatchReviewScreen } from '../features/round/review/MatchReviewScreen';
+import { LeagueScreen } from '../features/league/LeagueScreen';
 import { SignInScreen } from '../features/sign-in/SignInScreen';
 import { usePreference, useSession } from '../services/services-context';
 import type { RootStackParamList } from './routes';
@@ -17,6 +18,7 @@ export function RootStack(): ReactNode {
       screenOptions={{ headerShown: false }}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="League" component={LeagueScreen} />
       <Stack.Screen name="MatchReview" component={MatchReviewScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
     </Stack.Navigator>

@@ -5,6 +5,7 @@ export { errors } from './errors';
 export { exportMenu } from './export-menu';
 export { finances } from './finances';
 export { follows } from './follows';
+export { league } from './league';
 export { mail } from './mail';
 export { match } from './match';
 export { navigation } from './navigation';

@@ -1,0 +1,57 @@
+import type { League } from '@league/api';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { useDevice } from '../../services/services-context';
+import { BackHeader, Column, IconButton, Row, Skeleton, Text } from '../../ui';
+import { FollowButton } from '../follows/FollowButton';
+
+export function LeagueHeader({ league }: { league: League }): ReactNode {
+  const { t } = useTranslation(['league', 'common']);
+  const device = useDevice();
+  const shareText = `${league.name}\n${device.serverUrl}/leagues/${league.id}`;
+  const shareButton = (
+    <IconButton
+      icon={Share}
+      label={t('common:share')}
+      onPress={() => void device.sharing.shareText(shareText)}
+    />
+  );
+  return (
+    <View style={styles.header}>
+      <BackHeader actions={league.isPublic && shareButton} />
+      <Row gap={12} style={styles.titleRow}>
+        <Column grow>
+          <Text role="heading" variant="display" size={30} numberOfLines={2}>
+            {league.name}
+          </Text>
+          <Text variant="caption" color="textMuted" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+            {[league.city, league.season, t('teamCount', { count: league.teams.length })].join(
+              ' · ',
+            )}
+          </Text>
+        </Column>
+        <FollowButton targetType="league" targetId={league.id} name={league.name} />
+      </Row>
+    </View>
+  );
+}
+
+export function LeagueHeaderSkeleton(): ReactNode {
+  return (
+    <View style={styles.header}>
+      <BackHeader />
+      <Column gap={12} style={styles.titleRow}>
+        <Skeleton width="55%" height={30} />
+        <Skeleton width="45%" height={12} />
+      </Column>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  header: { backgroundColor: theme.colors.surface },
+  titleRow: { paddingHorizontal: 16, paddingBottom: 4 },
+}));

@@ -1,0 +1,70 @@
+import { listLeagueRoundsEndpoint, type League } from '@league/api';
+import { useApiQuery } from '@league/api/react';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import {
+  EmptyState,
+  MATCH_ROW_HEIGHT,
+  QueryView,
+  ScrollContent,
+  Skeleton,
+  SkeletonRows,
+} from '../../ui';
+import { RoundMatches } from './RoundMatches';
+import { RoundPicker } from './RoundPicker';
+
+export function MatchesSkeleton(): ReactNode {
+  return (
+    <>
+      <Skeleton height={57} radius={16} />
+      <SkeletonRows rowCount={5} rowHeight={MATCH_ROW_HEIGHT} />
+    </>
+  );
+}
+
+export function MatchesTab({ league }: { league: League }): ReactNode {
+  const { t } = useTranslation('league');
+  const [selectedNumber, setSelectedNumber] = useState<number | null>(null);
+  const query = useApiQuery(listLeagueRoundsEndpoint, { params: { id: league.id } });
+  return (
+    // An empty fallbackHeader leaves the offline notice to RoundMatches, so that it shows once.
+    <QueryView query={query} skeleton={<MatchesSkeleton />} fallbackHeader={<View />}>
+      {({ rounds, currentRound }) => {
+        const selectedRound =
+          rounds.find(({ round }) => round === (selectedNumber ?? currentRound)) ?? rounds[0];
+        if (!selectedRound) {
+          return (
+            <ScrollContent onRefresh={query.refetch}>
+              <EmptyState
+                icon={CalendarDays}
+                title={t('matches.emptyTitle')}
+                message={t('matches.emptyMessage')}
+              />
+            </ScrollContent>
+          );
+        }
+        return (
+          <>
+            <View style={styles.picker}>
+              <RoundPicker
+                rounds={rounds}
+                selectedRound={selectedRound}
+                currentRoundNumber={currentRound}
+                timeZone={league.timeZone}
+                onSelect={setSelectedNumber}
+              />
+            </View>
+            <RoundMatches key={selectedRound.round} league={league} round={selectedRound} />
+          </>
+        );
+      }}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { paddingHorizontal: 16, paddingTop: 12, paddingBottom: 4 },
+});

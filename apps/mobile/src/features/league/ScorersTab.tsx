@@ -1,0 +1,93 @@
+import { listScorersEndpoint, type Scorer } from '@league/api';
+import { useApiPagedQuery } from '@league/api/react';
+import { formatPlayerName } from '@league/locales';
+import { useNavigation } from '@react-navigation/native';
+import Goal from 'lucide-react-native/icons/goal';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native-unistyles';
+import {
+  Button,
+  CardSegment,
+  EmptyState,
+  ListRow,
+  PlayerPortrait,
+  QueryView,
+  Row,
+  SkeletonRows,
+  Text,
+  VirtualList,
+} from '../../ui';
+
+function ScorerRow({ scorer }: { scorer: Scorer }): ReactNode {
+  const { t, i18n } = useTranslation('league');
+  const navigation = useNavigation();
+  const { playerId, displayName, shirtNumber, photoUrl, team, position, goalCount } = scorer;
+  return (
+    <ListRow
+      title={formatPlayerName(i18n, displayName, shirtNumber)}
+      subtitle={team.name}
+      leading={
+        <Row gap={8}>
+          <Text
+            color="textMuted"
+            align="center"
+            maxFontSizeMultiplier={1.3}
+            style={styles.position}
+          >
+            {position}
+          </Text>
+          <PlayerPortrait photoUrl={photoUrl} kit={team.kit} shirtNumber={shirtNumber} size={40} />
+        </Row>
+      }
+      trailing={
+        <Text
+          variant="title"
+          color={position === 1 ? 'primary' : 'text'}
+          aria-label={t('scorers.goalCount', { count: goalCount })}
+        >
+          {goalCount}
+        </Text>
+      }
+      onPress={() => navigation.navigate('Player', { playerId })}
+    />
+  );
+}
+
+interface ScorersTabProps {
+  leagueId: string;
+  onShowMatches(): void;
+}
+
+export function ScorersTab({ leagueId, onShowMatches }: ScorersTabProps): ReactNode {
+  const { t } = useTranslation('league');
+  const query = useApiPagedQuery(listScorersEndpoint, { params: { id: leagueId } });
+  return (
+    <QueryView query={query} skeleton={<SkeletonRows rowCount={9} rowHeight={60} />}>
+      {(scorers) => (
+        <VirtualList
+          data={scorers}
+          keyExtractor={(scorer) => scorer.playerId}
+          renderItem={({ item, index }) => (
+            <CardSegment isFirst={index === 0} isLast={index === scorers.length - 1}>
+              <ScorerRow scorer={item} />
+            </CardSegment>
+          )}
+          ListEmptyComponent={
+            <EmptyState
+              icon={Goal}
+              title={t('scorers.emptyTitle')}
+              message={t('scorers.emptyMessage')}
+            >
+              <Button variant="subtle" label={t('scorers.seeMatches')} onPress={onShowMatches} />
+            </EmptyState>
+          }
+          onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+          onRefresh={query.refetch}
+        />
+      )}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({ position: { minWidth: 22 } });

@@ -1,0 +1,51 @@
+import type { StandingsTable as Table } from '@league/api';
+import { formatAdjustmentNotes, formatGroupName, formatTieBreakNotes } from '@league/locales';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native-unistyles';
+import { Column, RowCard, Section, Text } from '../../ui';
+import { StandingsHeaderRow, StandingsTeamRow } from './StandingsRows';
+import { useStandingsLayout, type StandingsView } from './use-standings-layout';
+
+interface StandingsTableProps {
+  table: Table;
+  highlightedTeamIds: readonly string[];
+  view?: StandingsView;
+}
+
+/** One group's table, with the reasons for its point adjustments and tie-breaks under it. */
+export function StandingsTable({
+  table,
+  highlightedTeamIds,
+  view = 'summary',
+}: StandingsTableProps): ReactNode {
+  const { i18n } = useTranslation();
+  const layout = useStandingsLayout(view);
+  const notes = [
+    ...formatAdjustmentNotes(i18n, table.rows).map((note) => `* ${note}`),
+    ...formatTieBreakNotes(i18n, table.rows),
+  ];
+  return (
+    <Column gap={8}>
+      {table.group && <Section title={formatGroupName(i18n, table.group.name)} />}
+      <RowCard>
+        <StandingsHeaderRow layout={layout} />
+        {table.rows.map((row) => (
+          <StandingsTeamRow
+            key={row.teamId}
+            row={row}
+            layout={layout}
+            isHighlighted={highlightedTeamIds.includes(row.teamId)}
+          />
+        ))}
+      </RowCard>
+      {notes.map((note, index) => (
+        <Text key={index} variant="caption" color="textMuted" style={styles.note}>
+          {note}
+        </Text>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ note: { paddingHorizontal: 4 } });
