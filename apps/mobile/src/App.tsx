@@ -7,6 +7,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Device } from './device/device';
 import { AppNavigation } from './navigation/AppNavigation';
+import { ErrorBoundary } from './navigation/ErrorBoundary';
 import { createServices, type Services } from './services/create-services';
 import { ServicesContext } from './services/services-context';
 import { ToastProvider } from './ui/feedback/Toast';
@@ -36,7 +37,9 @@ export function App({ device }: { device: Device }): ReactNode {
           <KeyboardProvider>
             <ThemeController />
             <ToastProvider>
-              <AppNavigation />
+              <ErrorBoundary analytics={device.analytics}>
+                <AppNavigation />
+              </ErrorBoundary>
             </ToastProvider>
           </KeyboardProvider>
         </SafeAreaProvider>

@@ -71,6 +71,11 @@ export async function createPreviewDevice(): Promise<Device> {
       readClipboard: () => navigator.clipboard.readText(),
     },
     images: createPreviewImages(switches),
+    analytics: {
+      setEnabled: () => undefined,
+      trackEvent: (event) => console.debug('analytics', event),
+      reportCrash: () => undefined,
+    },
     showConfirmDialog: async ({ title, message = '' }) => confirm(`${title}\n\n${message}`),
     playHaptic: () => undefined,
     keepScreenAwake: () => () => undefined,

@@ -20,6 +20,7 @@ export function createFakeDevice({ serverUrl, sqlJs, languageTag = 'en-GB' }) {
   const switches = createStore(() => ({ isAirplaneMode: false }));
   const linkListeners = new Set();
   const calls = {
+    analyticsEvents: [],
     dialogs: [],
     haptics: [],
     sharedTexts: [],
@@ -68,6 +69,11 @@ export function createFakeDevice({ serverUrl, sqlJs, languageTag = 'en-GB' }) {
       readImage: async (dataUrl) => (await fetch(dataUrl)).blob(),
       deleteImage: async () => undefined,
       prefetchImages: async (urls) => void calls.prefetchedUrls.push(...urls),
+    },
+    analytics: {
+      setEnabled: (isEnabled) => (calls.isAnalyticsEnabled = isEnabled),
+      trackEvent: (event) => calls.analyticsEvents.push(event),
+      reportCrash: () => calls.analyticsEvents.push({ name: 'crash' }),
     },
     async showConfirmDialog(options) {
       calls.dialogs.push(options);

@@ -1,3 +1,5 @@
+import type { Analytics } from './analytics';
+
 export type Unsubscribe = () => void;
 
 export type SqlValue = string | number | null;
@@ -70,6 +72,7 @@ export interface Device {
   links: Links;
   sharing: Sharing;
   images: Images;
+  analytics: Analytics;
   showConfirmDialog(options: ConfirmOptions): Promise<boolean>;
   playHaptic(kind: HapticKind): void;
   keepScreenAwake(): Unsubscribe;

@@ -5,6 +5,7 @@ import { LeagueScreen } from '../features/league/LeagueScreen';
 import { SignInScreen } from '../features/sign-in/SignInScreen';
 import { usePreference, useSession } from '../services/services-context';
 import type { RootStackParamList } from './routes';
+import { ScreenBoundary } from './ScreenBoundary';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -16,6 +17,7 @@ export function RootStack(): ReactNode {
     <Stack.Navigator
       initialRouteName={user || hasSkippedSignIn ? 'Tabs' : 'SignIn'}
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="League" component={LeagueScreen} />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { RoundOverviewScreen } from '../features/round/RoundOverviewScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import type { TabParamList } from './routes';
+import { ScreenBoundary } from './ScreenBoundary';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -10,7 +11,11 @@ const Tab = createBottomTabNavigator<TabParamList>();
 /** Every tab is registered, so that a link works before the roles load. TabBar hides by role. */
 export function TabNavigator(): ReactNode {
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+    >
       <Tab.Screen name="Round" component={RoundOverviewScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>

@@ -21,6 +21,11 @@ export async function createServices(device: Device): Promise<Services> {
   const storage = createKeyValueStorage(device.database);
   const [preferences, session] = await Promise.all([loadPreferences(storage), loadSession(device)]);
 
+  device.analytics.setEnabled(preferences.getState().isAnalyticsEnabled);
+  preferences.subscribe(({ isAnalyticsEnabled }) =>
+    device.analytics.setEnabled(isAnalyticsEnabled),
+  );
+
   const phoneLanguage = selectLanguage(device.getLanguageTags());
   const translator = createI18n(preferences.getState().language ?? phoneLanguage, namespaces);
   preferences.subscribe(({ language }, previous) => {

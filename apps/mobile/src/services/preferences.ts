@@ -10,6 +10,7 @@ export interface Preferences {
   /** Null follows the phone's language. */
   language: Language | null;
   hasSkippedSignIn: boolean;
+  isAnalyticsEnabled: boolean;
   /** The league that an organizer last chose on the Round tab. */
   roundLeagueId: string | null;
 }
@@ -18,6 +19,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   isSunMode: false,
   language: null,
   hasSkippedSignIn: false,
+  isAnalyticsEnabled: true,
   roundLeagueId: null,
 };
 

@@ -88,6 +88,7 @@ export async function loadSession(device: Device): Promise<Session> {
     async signIn(session) {
       await saveSession(session);
       startSession({ ...session });
+      device.analytics.trackEvent({ name: 'signed_in' });
     },
     async saveDisplayName(displayName) {
       if (!current) return;

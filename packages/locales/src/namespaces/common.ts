@@ -35,6 +35,8 @@ export const common = defineNamespace({
     loadFailed: 'This didn’t load',
     unavailable: 'Not available',
     goHome: 'Go to Home',
+    crashTitle: 'Something went wrong',
+    crashMessage: 'This screen stopped working. Everything that you saved is safe.',
   },
   es: {
     appName: 'Matchday',
@@ -70,5 +72,7 @@ export const common = defineNamespace({
     loadFailed: 'No se ha podido cargar',
     unavailable: 'No disponible',
     goHome: 'Ir a Inicio',
+    crashTitle: 'Algo ha fallado',
+    crashMessage: 'Esta pantalla ha dejado de funcionar. Todo lo que has guardado está a salvo.',
   },
 });

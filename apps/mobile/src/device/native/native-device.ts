@@ -7,6 +7,7 @@ import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { Alert, Share } from 'react-native';
 import type { ConfirmOptions, Device, HapticKind, Unsubscribe } from '../device';
+import { createNativeAnalytics } from './native-analytics';
 import { createNativeDatabase } from './native-database';
 import { createNativeImages } from './native-images';
 import { createNativeLinks } from './native-links';
@@ -60,6 +61,10 @@ export function createNativeDevice(): Device {
       readClipboard: () => Clipboard.getStringAsync(),
     },
     images: createNativeImages(),
+    analytics: createNativeAnalytics(
+      process.env.EXPO_PUBLIC_POSTHOG_KEY,
+      process.env.EXPO_PUBLIC_POSTHOG_HOST,
+    ),
     showConfirmDialog,
     playHaptic,
     keepScreenAwake,

@@ -4,6 +4,7 @@ import { useSession } from '../../services/services-context';
 import { RowCard, Screen, ScrollContent, TitleHeader } from '../../ui';
 import { AccountSection } from './AccountSection';
 import { DisplaySection } from './DisplaySection';
+import { PrivacySection } from './PrivacySection';
 import { SignOutRow } from './SignOutRow';
 
 export function SettingsScreen(): ReactNode {
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactNode {
       <ScrollContent>
         <AccountSection />
         <DisplaySection />
+        <PrivacySection />
         {user && (
           <RowCard>
             <SignOutRow />
