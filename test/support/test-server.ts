@@ -31,7 +31,7 @@ export async function startTestServer({ settings = {}, ...dependencies } = {}) {
       port: 0,
       trustedProxies: [],
       allowedOrigins: [],
-      webDirectory: getRepositoryPath('apps/web'),
+      webDirectory: getRepositoryPath('apps/web/dist'),
       ...settings,
     },
   });

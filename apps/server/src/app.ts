@@ -9,6 +9,7 @@ import type { Context } from './context';
 import { handleError } from './http/error-handler';
 import { registerOpenApi } from './http/openapi';
 import { createNotFoundError } from './http/request-error';
+import { registerRequestLog } from './http/request-log';
 import { registerAuthentication } from './modules/auth/authentication';
 import { MODULE_ROUTES } from './modules/routes';
 
@@ -43,6 +44,7 @@ export async function createApp(context: Context): Promise<FastifyInstance> {
     const methods = ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'];
     await app.register(cors, { origin: settings.allowedOrigins, methods, maxAge: 600 });
   }
+  registerRequestLog(app);
   await app.register(cookie);
   registerAuthentication(app, context);
   await app.register(rateLimit, {
