@@ -36,6 +36,8 @@ export async function createApp(context: Context): Promise<FastifyInstance> {
     contentSecurityPolicy: {
       directives: {
         imgSrc: ["'self'", 'data:', 'blob:'],
+        // write-excel-file compresses a large export in a worker that it starts from a blob.
+        workerSrc: ["'self'", 'blob:'],
         upgradeInsecureRequests: settings.publicUrl.startsWith('https:') ? [] : null,
       },
     },

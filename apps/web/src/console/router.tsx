@@ -1,4 +1,10 @@
-import { createRootRoute, createRoute, createRouter } from '@tanstack/react-router';
+import {
+  createRootRoute,
+  createRoute,
+  createRouter,
+  lazyRouteComponent,
+} from '@tanstack/react-router';
+import { validateImportSearch } from './features/import/import-search';
 import { LeagueListPage } from './features/leagues/LeagueListPage';
 import { SessionGate } from './session/SessionGate';
 import { LeagueLayout } from './shell/LeagueLayout';
@@ -15,6 +21,12 @@ const routeTree = rootRoute.addChildren([
   leagueRoute.addChildren([
     // One line per page.
     createRoute({ ...inLeague, path: '/' }),
+    createRoute({
+      ...inLeague,
+      path: 'import',
+      validateSearch: validateImportSearch,
+      component: lazyRouteComponent(() => import('./features/import/ImportPage'), 'ImportPage'),
+    }),
   ]),
 ]);
 

@@ -49,12 +49,12 @@ const rosterRowSchema = z.object({
 });
 
 const matchImportSchema = z.object({
-  rows: z.array(matchRowSchema).min(1).max(LIMITS.spreadsheetRows),
+  rows: z.array(matchRowSchema).max(LIMITS.spreadsheetRows),
   defaults: z.object({ roundRule: z.enum(ROUND_RULES), firstDate: dateSchema, time: timeSchema }),
 });
 
 const rosterImportSchema = z.object({
-  rows: z.array(rosterRowSchema).min(1).max(LIMITS.spreadsheetRows),
+  rows: z.array(rosterRowSchema).max(LIMITS.spreadsheetRows),
 });
 
 const plannedRowSchema = z.object({

@@ -5,6 +5,8 @@ export { errors } from './errors';
 export { exportMenu } from './export-menu';
 export { finances } from './finances';
 export { follows } from './follows';
+export { importProblems } from './import-problems';
+export { imports } from './imports';
 export { league } from './league';
 export { mail } from './mail';
 export { match } from './match';

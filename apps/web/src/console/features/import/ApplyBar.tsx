@@ -1,0 +1,73 @@
+import { Box, Button, Checkbox, Group, Paper, Progress, Stack, Text } from '@mantine/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ErrorBanner } from '../../ui/Banner';
+import classes from './import.module.css';
+
+interface ApplyBarProps {
+  changeCount: number;
+  problemCount: number;
+  isDisabled: boolean;
+  mutation: { isPending: boolean; error: Error | null };
+  onApply(): void;
+}
+
+export function ApplyBar({
+  changeCount,
+  problemCount,
+  isDisabled,
+  mutation,
+  onApply,
+}: ApplyBarProps): ReactNode {
+  const { t } = useTranslation('imports');
+  // A count, so that the organizer must agree again when the number of problems changes.
+  const [skippedCount, setSkippedCount] = useState(0);
+  const isSkipping = skippedCount === problemCount;
+
+  function renderStatus(): ReactNode {
+    if (mutation.isPending) {
+      return (
+        <>
+          <Text role="status" size="sm" fw={600} mb={4}>
+            {t('apply.progress')}
+          </Text>
+          <Progress aria-hidden value={100} animated />
+        </>
+      );
+    }
+    if (problemCount > 0 && changeCount > 0) {
+      return (
+        <Checkbox
+          label={t('problems.skip', { count: problemCount })}
+          checked={isSkipping}
+          onChange={() => setSkippedCount(isSkipping ? 0 : problemCount)}
+        />
+      );
+    }
+    return (
+      <Text size="sm" c="dimmed">
+        {t(changeCount > 0 ? 'apply.hint' : 'apply.nothingNew')}
+      </Text>
+    );
+  }
+
+  return (
+    <Paper px="md" py="sm" className={classes.applyBar}>
+      <Stack gap="sm">
+        <ErrorBanner error={mutation.error} />
+        <Group justify="flex-end" gap="8px 24px">
+          <Box flex="1 1 220px">{renderStatus()}</Box>
+          {changeCount > 0 && (
+            <Button
+              disabled={isDisabled || (problemCount > 0 && !isSkipping)}
+              loading={mutation.isPending}
+              onClick={onApply}
+            >
+              {t('apply.submit', { count: changeCount })}
+            </Button>
+          )}
+        </Group>
+      </Stack>
+    </Paper>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ImportError, ParsedFile } from '@league/spreadsheet';
+import { Box, Button, Divider, Group, Paper, Text, ThemeIcon } from '@mantine/core';
+import { CircleAlert, FileSpreadsheet } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../ui/Banner';
+import { ColumnMapper, type LayoutOptions } from './ColumnMapper';
+import { isFileError } from './error-kinds';
+
+interface FileCardProps<Field extends string> {
+  fileName: string;
+  parsed: ParsedFile<Field, unknown>;
+  fields: { name: Field; label: string }[];
+  options: LayoutOptions<Field>;
+  onOptionsChange(options: LayoutOptions<Field>): void;
+  onCancel(): void;
+}
+
+function FileErrorBanner({ errors }: { errors: ImportError[] }): ReactNode {
+  const { t } = useTranslation('importProblems');
+  const error = errors.find(isFileError);
+  return (
+    error && (
+      <Banner color={error.code === 'missing_columns' ? 'yellow' : 'red'} icon={CircleAlert}>
+        {t(error.code, { rowNumber: error.rowNumber })}
+      </Banner>
+    )
+  );
+}
+
+export function FileCard<Field extends string>({
+  fileName,
+  parsed: { rows, errors, layout },
+  onCancel,
+  ...mapperProps
+}: FileCardProps<Field>): ReactNode {
+  const { t } = useTranslation('imports');
+  return (
+    <>
+      <FileErrorBanner errors={errors} />
+      <Paper p="md">
+        <Group gap="sm">
+          <Group gap="sm" wrap="nowrap" flex="1 1 200px" miw={0}>
+            <ThemeIcon variant="light" size={44}>
+              <FileSpreadsheet size={22} />
+            </ThemeIcon>
+            <Box miw={0}>
+              <Text fw={600} truncate>
+                {fileName}
+              </Text>
+              {rows.length > 0 && (
+                <Text size="sm" c="dimmed">
+                  {t('source.rowCount', { count: rows.length })}
+                </Text>
+              )}
+            </Box>
+          </Group>
+          <Button variant="default" onClick={onCancel}>
+            {t('source.change')}
+          </Button>
+        </Group>
+        {layout && (
+          <>
+            <Divider my="sm" color="var(--color-border)" />
+            <ColumnMapper
+              {...mapperProps}
+              layout={layout}
+              isInitiallyExpanded={errors.some(isFileError)}
+            />
+          </>
+        )}
+      </Paper>
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { LIMITS } from '@league/domain';
+import { NativeSelect, SimpleGrid, Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLeague } from '../../shell/league-context';
+import { FormCard } from './FormCard';
+import type { TeamAliases } from './use-team-aliases';
+
+export function NameListCard({ title, names }: { title: string; names: string[] }): ReactNode {
+  if (names.length === 0) return null;
+  return (
+    <FormCard title={title}>
+      <Text size="sm">{names.join(' · ')}</Text>
+    </FormCard>
+  );
+}
+
+interface NewTeamsCardProps {
+  newTeamNames: string[];
+  aliases: TeamAliases;
+}
+
+export function NewTeamsCard({ newTeamNames, aliases }: NewTeamsCardProps): ReactNode {
+  const { t } = useTranslation('imports');
+  const leagueTeamNames = useLeague().teams.map((team) => team.name);
+  const names = [...new Set([...newTeamNames, ...aliases.aliasNames])];
+  names.sort((a, b) => a.localeCompare(b));
+  const title = t('newNames.teams', { count: newTeamNames.length });
+
+  // More names than a league can hold come from a wrong column, which a banner reports.
+  if (names.length === 0 || names.length > LIMITS.teamsPerLeague) return null;
+  if (leagueTeamNames.length === 0) return <NameListCard title={title} names={names} />;
+  return (
+    <FormCard title={title} hint={t('newNames.teamsHint')}>
+      <SimpleGrid
+        cols={{ base: 1, xs: 2, md: 3 }}
+        verticalSpacing="sm"
+        style={{ alignItems: 'end' }}
+      >
+        {names.map((name) => (
+          <NativeSelect
+            key={name}
+            label={name}
+            value={aliases.resolveName(name)}
+            onChange={(event) => aliases.setAlias(name, event.currentTarget.value)}
+          >
+            <option value={name}>{t('newNames.createTeam')}</option>
+            {leagueTeamNames.map((teamName) => (
+              <option key={teamName}>{teamName}</option>
+            ))}
+          </NativeSelect>
+        ))}
+      </SimpleGrid>
+    </FormCard>
+  );
+}

@@ -1,0 +1,71 @@
+import type { ExportCell, MatchField, RosterField } from '@league/spreadsheet';
+import { Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DataTable } from '../../ui/DataTable';
+import { ExportMenu } from '../../ui/ExportMenu';
+import { SectionHeader } from '../../ui/PageHeader';
+import type { ImportKind } from './import-search';
+
+interface Template {
+  fields: (MatchField | RosterField)[];
+  rows: ExportCell[][];
+}
+
+const TEMPLATES: Record<ImportKind, Template> = {
+  matches: {
+    fields: [
+      'round',
+      'date',
+      'time',
+      'venue',
+      'homeTeamName',
+      'awayTeamName',
+      'homeScore',
+      'awayScore',
+    ],
+    rows: [
+      [1, '2027-01-16', '10:00', 'Municipal 1', 'Atlético Ribera', 'Unión Norte', 2, 1],
+      [1, '2027-01-16', '12:00', 'Municipal 1', 'El Faro', 'Sporting Sur', 0, 0],
+      [2, '2027-01-23', '10:00', 'Municipal 2', 'Unión Norte', 'El Faro', null, null],
+    ],
+  },
+  roster: {
+    fields: ['teamName', 'shirtNumber', 'displayName'],
+    rows: [
+      ['Atlético Ribera', 1, 'Pablo Rey'],
+      ['Atlético Ribera', 9, 'Diego Salas'],
+      ['Unión Norte', 10, 'Sam Okafor'],
+    ],
+  },
+};
+
+export function TemplateSection({ kind }: { kind: ImportKind }): ReactNode {
+  const { t } = useTranslation('imports');
+  const { fields, rows } = TEMPLATES[kind];
+  const header = fields.map((field) => t(`field.${field}`));
+  return (
+    <>
+      <SectionHeader title={t('template.title')} subtitle={t(`template.${kind}Hint`)}>
+        <ExportMenu
+          label={t('template.download')}
+          fileName={t(`template.${kind}FileName`)}
+          loadTable={() => ({ header, rows })}
+        />
+      </SectionHeader>
+      <DataTable<ExportCell[]>
+        label={t('template.title')}
+        rows={rows}
+        getRowKey={(row) => row.join()}
+        columns={header.map((title, index) => ({
+          header: title,
+          renderCell: (row) => (
+            <Text size="sm" truncate>
+              {row[index]}
+            </Text>
+          ),
+        }))}
+      />
+    </>
+  );
+}
