@@ -3,6 +3,9 @@ import type { ReactNode } from 'react';
 import { MatchReviewScreen } from '../features/round/review/MatchReviewScreen';
 import { LeagueScreen } from '../features/league/LeagueScreen';
 import { SignInScreen } from '../features/sign-in/SignInScreen';
+import { RefereePayScreen } from '../features/statements/RefereePayScreen';
+import { RefereeStatementScreen } from '../features/statements/RefereeStatementScreen';
+import { TeamStatementScreen } from '../features/statements/TeamStatementScreen';
 import { usePreference, useSession } from '../services/services-context';
 import type { RootStackParamList } from './routes';
 import { ScreenBoundary } from './ScreenBoundary';
@@ -22,7 +25,10 @@ export function RootStack(): ReactNode {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="League" component={LeagueScreen} />
       <Stack.Screen name="MatchReview" component={MatchReviewScreen} />
+      <Stack.Screen name="RefereePay" component={RefereePayScreen} />
+      <Stack.Screen name="RefereeStatement" component={RefereeStatementScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="TeamStatement" component={TeamStatementScreen} />
     </Stack.Navigator>
   );
 }

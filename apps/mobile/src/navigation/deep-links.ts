@@ -27,8 +27,10 @@ const LINK_CONFIG: LinkingOptions<RootStackParamList>['config'] = {
     MatchReview: 'matches/:matchId/review',
     Notifications: 'notifications',
     Player: 'players/:playerId',
+    RefereePay: 'pay',
     SignIn: 'sign-in',
     Team: 'teams/:teamId',
+    TeamStatement: 'teams/:teamId/statement',
   },
 };
 

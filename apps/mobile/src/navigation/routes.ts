@@ -20,8 +20,11 @@ export type RootStackParamList = {
   MatchReview: { matchId: string };
   Notifications: undefined;
   Player: { playerId: string };
+  RefereePay: undefined;
+  RefereeStatement: { leagueId: string; refereeId: string };
   SignIn: undefined;
   Team: { teamId: string };
+  TeamStatement: { teamId: string };
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

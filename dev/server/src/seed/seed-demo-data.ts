@@ -6,10 +6,11 @@ import { ELEVEN_A_SIDE, PRIVATE_LEAGUE, SEVEN_A_SIDE, type LeagueDefinition } fr
 import { DemoRandom } from './demo-random';
 import type { Demo, DemoLeague, DemoUser } from './demo-types';
 import { playDemoSeason } from './play-demo-season';
+import { seedPayments, seedPrices } from './seed-finances';
 import { seedMembers } from './seed-members';
 
 /** They run in order, after the leagues are played. */
-const FEATURE_STEPS: ((demo: Demo) => Promise<void>)[] = [seedMembers];
+const FEATURE_STEPS: ((demo: Demo) => Promise<void>)[] = [seedMembers, seedPayments];
 
 async function createDemoUser(
   server: DevelopmentApi,
@@ -44,6 +45,7 @@ export async function seedDemoData(server: DevelopmentApi): Promise<Demo> {
   ): Promise<DemoLeague> {
     const random = new DemoRandom(definition.teams.length);
     const league = await createDemoLeague(definition, users.organizer, referees, random);
+    await seedPrices(league, users.organizer);
     await playDemoSeason(definition, league, users.organizer, random);
     return league;
   }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../services/services-context';
 import { RowCard, Screen, ScrollContent, TitleHeader } from '../../ui';
+import { RefereePayLink } from '../statements/StatementLinks';
 import { AccountSection } from './AccountSection';
 import { DisplaySection } from './DisplaySection';
 import { PrivacySection } from './PrivacySection';
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactNode {
       <TitleHeader title={t('Settings')} />
       <ScrollContent>
         <AccountSection />
+        <RefereePayLink />
         <DisplaySection />
         <PrivacySection />
         {user && (
