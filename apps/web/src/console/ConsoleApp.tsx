@@ -9,6 +9,7 @@ import { I18nextProvider } from 'react-i18next';
 import { router } from './router';
 import { SessionContext, type Session } from './session/session';
 import { consoleTheme, resolveCssVariables } from './ui/console-theme';
+import { PrintColors } from './ui/PrintColors';
 
 export function ConsoleApp({
   session,
@@ -32,6 +33,7 @@ export function ConsoleApp({
           </ApiContext>
         </SessionContext>
         <Notifications position="bottom-center" />
+        <PrintColors />
       </MantineProvider>
     </I18nextProvider>
   );

@@ -4,6 +4,7 @@ import {
   createRouter,
   lazyRouteComponent,
 } from '@tanstack/react-router';
+import { financesSearchSchema } from './features/finances/finances-search';
 import { validateImportSearch } from './features/import/import-search';
 import { LeagueListPage } from './features/leagues/LeagueListPage';
 import { SessionGate } from './session/SessionGate';
@@ -26,6 +27,23 @@ const routeTree = rootRoute.addChildren([
       path: 'import',
       validateSearch: validateImportSearch,
       component: lazyRouteComponent(() => import('./features/import/ImportPage'), 'ImportPage'),
+    }),
+    createRoute({
+      ...inLeague,
+      path: 'finances',
+      validateSearch: financesSearchSchema,
+      component: lazyRouteComponent(
+        () => import('./features/finances/FinancesPage'),
+        'FinancesPage',
+      ),
+    }),
+    createRoute({
+      ...inLeague,
+      path: 'finances/$accountId',
+      component: lazyRouteComponent(
+        () => import('./features/finances/StatementPage'),
+        'StatementPage',
+      ),
     }),
   ]),
 ]);

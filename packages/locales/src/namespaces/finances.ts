@@ -80,7 +80,7 @@ export const finances = defineNamespace({
       due: 'Pendiente de cobro',
       settled: 'Al día',
       credit: 'Anticipo',
-      accrued: 'Ganado',
+      accrued: 'Total',
     },
     paid: 'Pagado',
     balanceAfter: 'Saldo {{amount}}',

@@ -1,0 +1,115 @@
+import { listLedgerEntriesEndpoint, type LedgerEntry } from '@league/api';
+import { useApiPagedQuery } from '@league/api/react';
+import type { LedgerEntryType } from '@league/domain';
+import { formatEntryDate, formatEntryDetails } from '@league/locales';
+import { Button, Group, ThemeIcon } from '@mantine/core';
+import { ArrowDownLeft, ArrowRightLeft, ArrowUpRight, ReceiptText, Undo2 } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLeague } from '../../shell/league-context';
+import { DataTable, type Column } from '../../ui/DataTable';
+import { EmptyState } from '../../ui/EmptyState';
+import { QueryView } from '../../ui/QueryView';
+import { ActionsCell, AmountCell, DescriptionCell } from './EntryCells';
+import { formatAccountNames, splitAmount } from './ledger-columns';
+
+function DirectionIcon({ entry }: { entry: LedgerEntry }): ReactNode {
+  const { income, expenses } = splitAmount(entry);
+  if (entry.reversedEntryId !== null) return <Undo2 size={16} />;
+  if (income > 0 && expenses > 0) return <ArrowRightLeft size={16} />;
+  if (income > 0) return <ArrowDownLeft size={16} />;
+  return expenses > 0 ? <ArrowUpRight size={16} /> : <ReceiptText size={16} />;
+}
+
+export function LedgerTable({ type }: { type: LedgerEntryType | undefined }): ReactNode {
+  const { t, i18n } = useTranslation(['consoleFinances', 'finances']);
+  const { id } = useLeague();
+  const query = useApiPagedQuery(listLedgerEntriesEndpoint, { params: { id }, query: { type } });
+  const isIncome = (entry: LedgerEntry): boolean => splitAmount(entry).income > 0;
+  const columns: Column<LedgerEntry>[] = [
+    {
+      header: t('columns.date'),
+      width: 128,
+      visibleFrom: 'xs',
+      renderCell: (entry) => formatEntryDate(i18n, entry.date, 'dayMonthYear'),
+    },
+    {
+      header: t('columns.entry'),
+      renderCell: (entry) => (
+        <Group gap="sm" wrap="nowrap">
+          <ThemeIcon
+            variant="light"
+            radius="xl"
+            size={32}
+            color={isIncome(entry) ? 'green' : 'gray'}
+            visibleFrom="sm"
+          >
+            <DirectionIcon entry={entry} />
+          </ThemeIcon>
+          <div>
+            <DescriptionCell
+              entry={entry}
+              details={formatEntryDetails(i18n, entry)}
+              accountName={formatAccountNames(i18n, entry)}
+            />
+          </div>
+        </Group>
+      ),
+    },
+    {
+      header: t('columns.account'),
+      visibleFrom: 'xs',
+      renderCell: (entry) => formatAccountNames(i18n, entry),
+    },
+    {
+      header: t('columns.amount'),
+      align: 'right',
+      renderCell: (entry) => (
+        <AmountCell
+          entry={entry}
+          amountMinorUnits={entry.amountMinorUnits}
+          isHighlighted={isIncome(entry)}
+        />
+      ),
+    },
+    {
+      header: t('columns.actions'),
+      isHeaderHidden: true,
+      width: 48,
+      renderCell: (entry) => <ActionsCell entry={entry} />,
+    },
+  ];
+
+  return (
+    <QueryView query={query}>
+      {(entries) =>
+        entries.length === 0 ? (
+          <EmptyState
+            icon={ReceiptText}
+            title={t('finances:emptyStatement')}
+            message={t('ledger.empty')}
+          />
+        ) : (
+          <>
+            <DataTable
+              label={t('tabs.ledger')}
+              columns={columns}
+              rows={entries}
+              getRowKey={(entry) => entry.id}
+            />
+            {query.hasNextPage && (
+              <Button
+                variant="default"
+                mx="auto"
+                loading={query.isFetchingNextPage}
+                onClick={() => void query.fetchNextPage()}
+              >
+                {t('finances:showOlder')}
+              </Button>
+            )}
+          </>
+        )
+      }
+    </QueryView>
+  );
+}
