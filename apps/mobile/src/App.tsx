@@ -9,22 +9,29 @@ import type { Device } from './device/device';
 import { AppNavigation } from './navigation/AppNavigation';
 import { ErrorBoundary } from './navigation/ErrorBoundary';
 import { createServices, type Services } from './services/create-services';
+import { OutboxController } from './services/OutboxController';
 import { ServicesContext } from './services/services-context';
 import { ToastProvider } from './ui/feedback/Toast';
 import { FONT_FILES } from './ui/theme/font-files';
 import { applyTheme, ThemeController } from './ui/theme/ThemeController';
 
-export function App({ device }: { device: Device }): ReactNode {
+interface AppProps {
+  device: Device;
+  /** Passed by an entry whose background task needs the same services. */
+  sharedServices?: Promise<Services>;
+}
+
+export function App({ device, sharedServices }: AppProps): ReactNode {
   const [services, setServices] = useState<Services | null>(null);
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const isReady = services !== null && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
-    void createServices(device).then((createdServices) => {
+    void (sharedServices ?? createServices(device)).then((createdServices) => {
       applyTheme(createdServices);
       setServices(createdServices);
     });
-  }, [device]);
+  }, [device, sharedServices]);
   useEffect(() => {
     if (isReady) device.hideSplashScreen();
   }, [device, isReady]);
@@ -36,6 +43,7 @@ export function App({ device }: { device: Device }): ReactNode {
         <SafeAreaProvider>
           <KeyboardProvider>
             <ThemeController />
+            <OutboxController />
             <ToastProvider>
               <ErrorBoundary analytics={device.analytics}>
                 <AppNavigation />

@@ -2,6 +2,7 @@ export * from './client/api-client';
 export * from './client/api-error';
 export * from './client/request-all-pages';
 export * from './endpoint';
+export * from './endpoints/agenda';
 export * from './endpoints/auth';
 export * from './endpoints/discipline';
 export * from './endpoints/finances';

@@ -16,7 +16,7 @@ function createMemoryStorage() {
  * A Device with real SQLite and real HTTP, for Jest and Vitest. `calls` records what the app asked
  * of the phone, and `answers` sets what the phone replies.
  */
-export function createFakeDevice({ serverUrl, sqlJs, languageTag = 'en-GB' }) {
+export function createFakeDevice({ serverUrl, connection, languageTag = 'en-GB' }) {
   const switches = createStore(() => ({ isAirplaneMode: false }));
   const linkListeners = new Set();
   const calls = {
@@ -43,7 +43,7 @@ export function createFakeDevice({ serverUrl, sqlJs, languageTag = 'en-GB' }) {
     openLink: (url) => linkListeners.forEach((listener) => listener(url)),
 
     serverUrl,
-    database: createSqlJsDatabase(new sqlJs.Database()),
+    database: createSqlJsDatabase(connection),
     secureStorage: createMemoryStorage(),
     network: createSwitchableNetwork(switches, {
       fetch: (url, init) => fetch(url, init),

@@ -12,7 +12,8 @@ export const app = createRemoteApp(baseUrl, inboxUrl);
 
 /** A new phone, signed in as `user` if given. */
 export async function createDevice({ user, languageTag } = {}) {
-  const device = createFakeDevice({ serverUrl: baseUrl, sqlJs: globalThis.sqlJs, languageTag });
+  const connection = new globalThis.sqlJs.Database();
+  const device = createFakeDevice({ serverUrl: baseUrl, connection, languageTag });
   if (user) {
     const session = {
       ...user.tokens,

@@ -3,6 +3,7 @@ import { createI18n, namespaces } from '@league/locales';
 import type { i18n } from 'i18next';
 import type { StoreApi } from 'zustand';
 import type { Device, KeyValueStorage } from '../device/device';
+import { loadOutboxes, type GetOutbox } from '../sync/load-outboxes';
 import { createKeyValueStorage, migrateLocalDatabase } from '../sync/local-database';
 import { loadPreferences, type Preferences } from './preferences';
 import { loadSession, type Session } from './session';
@@ -13,13 +14,18 @@ export interface Services {
   storage: KeyValueStorage;
   preferences: StoreApi<Preferences>;
   session: Session;
+  getOutbox: GetOutbox;
   i18n: i18n;
 }
 
 export async function createServices(device: Device): Promise<Services> {
   await migrateLocalDatabase(device.database);
   const storage = createKeyValueStorage(device.database);
-  const [preferences, session] = await Promise.all([loadPreferences(storage), loadSession(device)]);
+  const [preferences, session, getOutbox] = await Promise.all([
+    loadPreferences(storage),
+    loadSession(device),
+    loadOutboxes(device, storage),
+  ]);
 
   device.analytics.setEnabled(preferences.getState().isAnalyticsEnabled);
   preferences.subscribe(({ isAnalyticsEnabled }) =>
@@ -32,5 +38,5 @@ export async function createServices(device: Device): Promise<Services> {
     if (language !== previous.language) void translator.changeLanguage(language ?? phoneLanguage);
   });
 
-  return { device, storage, preferences, session, i18n: translator };
+  return { device, storage, preferences, session, getOutbox, i18n: translator };
 }

@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 import type { Device } from '../device/device';
+import type { Outbox } from '../sync/outbox';
 import type { Services } from './create-services';
 import type { Preferences } from './preferences';
 import type { SessionState } from './session';
@@ -19,6 +20,10 @@ export function useDevice(): Device {
 
 export function useSession(): SessionState {
   return useStore(useServices().session.store);
+}
+
+export function useOutbox(): Outbox {
+  return useServices().getOutbox(useSession());
 }
 
 export function usePreference<Key extends keyof Preferences>(

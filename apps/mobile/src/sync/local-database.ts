@@ -3,6 +3,27 @@ import type { KeyValueStorage, SqlDatabase } from '../device/device';
 /** SQLite's user_version counts the statements that have run. Append only. */
 const MIGRATION_STATEMENTS = [
   'create table key_values (key text primary key, value text not null)',
+  `create table stored_matches (
+    user_id text not null,
+    match_id text not null,
+    kickoff_at text not null,
+    content text not null,
+    is_in_agenda integer not null,
+    draft text not null,
+    primary key (user_id, match_id)
+  )`,
+  `create table outbox_items (
+    user_id text not null,
+    match_id text not null,
+    sequence integer not null,
+    kind text not null,
+    payload text not null,
+    payload_version integer not null,
+    status text not null,
+    result_version integer,
+    error_code text,
+    primary key (user_id, match_id, sequence)
+  )`,
 ];
 
 export function migrateLocalDatabase(database: SqlDatabase): Promise<void> {

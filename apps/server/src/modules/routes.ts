@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
+import { registerAgendaRoutes } from './agenda/routes';
 import { registerAuthRoutes } from './auth/routes';
 import { registerDisciplineRoutes } from './discipline/routes';
 import { registerFinanceRoutes } from './finances/routes';
@@ -24,6 +25,7 @@ import { registerVenueRoutes } from './venues/routes';
 import { registerWebRoutes } from './web/routes';
 
 export const MODULE_ROUTES: ((app: FastifyInstance, context: Context) => void | Promise<void>)[] = [
+  registerAgendaRoutes,
   registerAuthRoutes,
   registerDisciplineRoutes,
   registerFinanceRoutes,

@@ -1,0 +1,26 @@
+import { useEffect, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+import { useDevice, useOutbox } from './services-context';
+
+/** Sends the signed-in user's outbox on launch, sign-in, foreground, reconnect and timer. */
+export function OutboxController(): ReactNode {
+  const { network } = useDevice();
+  const outbox = useOutbox();
+
+  useEffect(() => outbox.startSending(), [outbox]);
+  useEffect(
+    () =>
+      network.subscribeToConnectivity((isConnected) => {
+        if (isConnected) void outbox.sendAllItems();
+      }),
+    [network, outbox],
+  );
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void outbox.sendAllItems();
+    });
+    return () => subscription.remove();
+  }, [outbox]);
+
+  return null;
+}
