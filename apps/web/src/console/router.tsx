@@ -4,9 +4,11 @@ import {
   createRouter,
   lazyRouteComponent,
 } from '@tanstack/react-router';
+import { DisciplinePage } from './features/discipline/DisciplinePage';
 import { financesSearchSchema } from './features/finances/finances-search';
 import { validateImportSearch } from './features/import/import-search';
 import { LeagueListPage } from './features/leagues/LeagueListPage';
+import { StandingsPage } from './features/standings/StandingsPage';
 import { SessionGate } from './session/SessionGate';
 import { LeagueLayout } from './shell/LeagueLayout';
 import { NotFound } from './ui/QueryView';
@@ -28,6 +30,8 @@ const routeTree = rootRoute.addChildren([
       validateSearch: validateImportSearch,
       component: lazyRouteComponent(() => import('./features/import/ImportPage'), 'ImportPage'),
     }),
+    createRoute({ ...inLeague, path: 'standings', component: StandingsPage }),
+    createRoute({ ...inLeague, path: 'discipline', component: DisciplinePage }),
     createRoute({
       ...inLeague,
       path: 'finances',

@@ -6,11 +6,12 @@ import { ELEVEN_A_SIDE, PRIVATE_LEAGUE, SEVEN_A_SIDE, type LeagueDefinition } fr
 import { DemoRandom } from './demo-random';
 import type { Demo, DemoLeague, DemoUser } from './demo-types';
 import { playDemoSeason } from './play-demo-season';
+import { seedDiscipline } from './seed-discipline';
 import { seedPayments, seedPrices } from './seed-finances';
 import { seedMembers } from './seed-members';
 
 /** They run in order, after the leagues are played. */
-const FEATURE_STEPS: ((demo: Demo) => Promise<void>)[] = [seedMembers, seedPayments];
+const FEATURE_STEPS: ((demo: Demo) => Promise<void>)[] = [seedMembers, seedDiscipline, seedPayments];
 
 async function createDemoUser(
   server: DevelopmentApi,

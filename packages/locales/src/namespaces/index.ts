@@ -1,6 +1,8 @@
 export { common } from './common';
+export { consoleDiscipline } from './console-discipline';
 export { consoleFinances } from './console-finances';
 export { consoleShell } from './console-shell';
+export { consoleStandings } from './console-standings';
 export { errors } from './errors';
 export { exportMenu } from './export-menu';
 export { finances } from './finances';

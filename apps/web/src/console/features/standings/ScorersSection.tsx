@@ -1,0 +1,67 @@
+import { listScorersEndpoint, type Scorer } from '@league/api';
+import { useApiAllPagesQuery } from '@league/api/react';
+import { Paper, Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLeague } from '../../shell/league-context';
+import type { Column } from '../../ui/DataTable';
+import { ExpandableTable } from '../../ui/ExpandableTable';
+import { ExportMenu } from '../../ui/ExportMenu';
+import { SectionHeader } from '../../ui/PageHeader';
+import { PlayerLabel } from '../../ui/PlayerLabel';
+import { QueryView } from '../../ui/QueryView';
+import { buildScorersExport } from './export-tables';
+
+export function ScorersSection(): ReactNode {
+  const { t, i18n } = useTranslation(['standings', 'consoleStandings']);
+  const league = useLeague();
+  const query = useApiAllPagesQuery(listScorersEndpoint, { params: { id: league.id } });
+  const columns: Column<Scorer>[] = [
+    {
+      header: t('position'),
+      isHeaderHidden: true,
+      align: 'right',
+      width: 32,
+      renderCell: (scorer) => scorer.position,
+    },
+    { header: t('player'), renderCell: (scorer) => <PlayerLabel player={scorer} /> },
+    {
+      header: t('goals'),
+      align: 'right',
+      renderCell: (scorer) => (
+        <Text span className="numeral" fz={22}>
+          {scorer.goalCount}
+        </Text>
+      ),
+    },
+  ];
+  return (
+    <>
+      <SectionHeader title={t('scorers')}>
+        {query.data && query.data.length > 0 && (
+          <ExportMenu
+            label={t('consoleStandings:exportScorers')}
+            fileName={`${league.name} - ${t('scorers')}`}
+            loadTable={() => buildScorersExport(i18n, query.data)}
+          />
+        )}
+      </SectionHeader>
+      <QueryView query={query}>
+        {(scorers) =>
+          scorers.length === 0 ? (
+            <Paper p="md" c="dimmed" fz="sm">
+              {t('consoleStandings:noScorers')}
+            </Paper>
+          ) : (
+            <ExpandableTable
+              label={t('scorers')}
+              rows={scorers}
+              getRowKey={(scorer) => scorer.playerId}
+              columns={columns}
+            />
+          )
+        }
+      </QueryView>
+    </>
+  );
+}

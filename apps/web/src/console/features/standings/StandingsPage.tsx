@@ -1,0 +1,72 @@
+import { getStandingsEndpoint } from '@league/api';
+import { useApiQuery } from '@league/api/react';
+import { sumBy } from '@league/domain';
+import { Button } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { Diff, ListOrdered } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLeague } from '../../shell/league-context';
+import { EmptyState } from '../../ui/EmptyState';
+import { ExportMenu } from '../../ui/ExportMenu';
+import { ButtonLink } from '../../ui/links';
+import { PageHeader } from '../../ui/PageHeader';
+import { QueryView } from '../../ui/QueryView';
+import { AdjustmentsSection } from './AdjustmentsSection';
+import { AdjustPointsModal } from './AdjustPointsModal';
+import { buildStandingsExport } from './export-tables';
+import { ScorersSection } from './ScorersSection';
+import { StandingsTable } from './StandingsTable';
+
+export function StandingsPage(): ReactNode {
+  const { t, i18n } = useTranslation(['consoleStandings', 'standings']);
+  const league = useLeague();
+  const [isAdjusting, adjustModal] = useDisclosure();
+  const query = useApiQuery(getStandingsEndpoint, { params: { id: league.id } });
+  const tables = query.data?.tables ?? [];
+  const rows = tables.flatMap((table) => table.rows);
+  const confirmedCount = sumBy(rows, (row) => row.matchCount) / 2;
+
+  return (
+    <>
+      <PageHeader
+        title={t('standings:title')}
+        subtitle={
+          confirmedCount > 0 ? t('confirmedCount', { count: confirmedCount }) : league.season
+        }
+      >
+        {rows.length > 0 && (
+          <>
+            <ExportMenu
+              fileName={`${league.name} - ${t('standings:title')}`}
+              loadTable={() => buildStandingsExport(i18n, tables)}
+            />
+            <Button leftSection={<Diff size={16} />} onClick={adjustModal.open}>
+              {t('adjustments.add')}
+            </Button>
+          </>
+        )}
+      </PageHeader>
+      <QueryView query={query}>
+        {() =>
+          rows.length === 0 ? (
+            <EmptyState icon={ListOrdered} title={t('emptyTitle')} message={t('emptyMessage')}>
+              <ButtonLink to="/leagues/$leagueId/teams" params={{ leagueId: league.id }}>
+                {t('addTeams')}
+              </ButtonLink>
+            </EmptyState>
+          ) : (
+            <>
+              {tables.map((table) => (
+                <StandingsTable key={table.group?.id ?? league.id} table={table} />
+              ))}
+              <AdjustmentsSection rows={rows} />
+              <ScorersSection />
+            </>
+          )
+        }
+      </QueryView>
+      {isAdjusting && <AdjustPointsModal onClose={adjustModal.close} />}
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import type { StandingsRow, StandingsTable as Table } from '@league/api';
+import {
+  formatGroupName,
+  formatSignedNumber,
+  formatStandingsCell,
+  formatTieBreakNotes,
+  STANDINGS_COLUMNS,
+} from '@league/locales';
+import { Badge, Group, Stack, Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TeamForm } from '../../../shared/TeamForm';
+import { DataTable, type Column } from '../../ui/DataTable';
+import { SectionHeader } from '../../ui/PageHeader';
+import { TeamLabel } from '../../ui/TeamLabel';
+
+function TeamCell({ row }: { row: StandingsRow }): ReactNode {
+  const { t } = useTranslation('standings');
+  return (
+    <Group gap={8}>
+      <TeamLabel team={row.team} />
+      {row.isWithdrawn && <Badge color="gray">{t('withdrawn')}</Badge>}
+      {row.adjustments.map(({ id, points, reason }) => (
+        <Badge key={id} color={points < 0 ? 'red' : 'green'} title={reason}>
+          {formatSignedNumber(points)}
+        </Badge>
+      ))}
+    </Group>
+  );
+}
+
+const NARROW_COLUMNS = ['matchCount', 'goalDifference', 'points'];
+
+export function StandingsTable({ table: { group, rows } }: { table: Table }): ReactNode {
+  const { t, i18n } = useTranslation('standings');
+  const title = group ? formatGroupName(i18n, group.name) : t('title');
+  const notes = formatTieBreakNotes(i18n, rows);
+  const numericColumns = STANDINGS_COLUMNS.map((name): Column<StandingsRow> => ({
+    header: t(`shortColumn.${name}`),
+    align: 'center',
+    width: '6%',
+    visibleFrom: NARROW_COLUMNS.includes(name) ? undefined : 'xs',
+    renderCell: (row) => (
+      <Text span size="sm" fw={name === 'points' ? 700 : undefined}>
+        {formatStandingsCell(row, name)}
+      </Text>
+    ),
+  }));
+  return (
+    <>
+      {group && <SectionHeader title={title} />}
+      <DataTable
+        label={title}
+        rows={rows}
+        getRowKey={(row) => row.teamId}
+        columns={[
+          {
+            header: t('position'),
+            isHeaderHidden: true,
+            align: 'right',
+            width: 32,
+            renderCell: (row) => row.position,
+          },
+          { header: t('team'), renderCell: (row) => <TeamCell row={row} /> },
+          ...numericColumns,
+          {
+            header: t('form'),
+            width: 144,
+            visibleFrom: 'sm',
+            renderCell: (row) => <TeamForm results={row.form} />,
+          },
+        ]}
+      />
+      {notes.length > 0 && (
+        <Stack gap={2} px={4} mt={-6}>
+          {notes.map((note) => (
+            <Text key={note} size="xs" c="dimmed">
+              {note}
+            </Text>
+          ))}
+        </Stack>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import type { LeaguePlayer, Scorer, StandingsTable } from '@league/api';
+import { formatPlayerName, STANDINGS_COLUMNS } from '@league/locales';
+import type { ExportCell, ExportTable } from '@league/spreadsheet';
+import type { i18n } from 'i18next';
+
+export function buildPlayerHeader({ t }: i18n): string[] {
+  return [t('standings:team'), t('consoleStandings:shirtNumber'), t('standings:player')];
+}
+
+export function buildPlayerCells(translator: i18n, player: LeaguePlayer): ExportCell[] {
+  const { team, displayName, shirtNumber } = player;
+  return [team.name, shirtNumber, formatPlayerName(translator, displayName, shirtNumber)];
+}
+
+export function buildStandingsExport({ t }: i18n, tables: StandingsTable[]): ExportTable {
+  const hasGroups = tables.some((table) => table.group !== null);
+  return {
+    header: [
+      ...(hasGroups ? [t('consoleStandings:group')] : []),
+      t('standings:position'),
+      t('standings:team'),
+      ...STANDINGS_COLUMNS.map((name) => t(`standings:column.${name}`)),
+    ],
+    rows: tables.flatMap(({ group, rows }) =>
+      rows.map((row) => [
+        ...(hasGroups ? [group?.name ?? null] : []),
+        row.position,
+        row.teamName,
+        ...STANDINGS_COLUMNS.map((name) => row[name]),
+      ]),
+    ),
+  };
+}
+
+export function buildScorersExport(translator: i18n, scorers: Scorer[]): ExportTable {
+  const { t } = translator;
+  return {
+    header: [t('standings:position'), ...buildPlayerHeader(translator), t('standings:goals')],
+    rows: scorers.map((row) => [row.position, ...buildPlayerCells(translator, row), row.goalCount]),
+  };
+}
