@@ -1,11 +1,14 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { JoinScreen } from '../features/join/JoinScreen';
+import { PlayerScreen } from '../features/player/PlayerScreen';
 import { MatchReviewScreen } from '../features/round/review/MatchReviewScreen';
 import { LeagueScreen } from '../features/league/LeagueScreen';
 import { SignInScreen } from '../features/sign-in/SignInScreen';
 import { RefereePayScreen } from '../features/statements/RefereePayScreen';
 import { RefereeStatementScreen } from '../features/statements/RefereeStatementScreen';
 import { TeamStatementScreen } from '../features/statements/TeamStatementScreen';
+import { TeamScreen } from '../features/team/TeamScreen';
 import { usePreference, useSession } from '../services/services-context';
 import type { RootStackParamList } from './routes';
 import { ScreenBoundary } from './ScreenBoundary';
@@ -23,11 +26,14 @@ export function RootStack(): ReactNode {
       screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Join" component={JoinScreen} />
       <Stack.Screen name="League" component={LeagueScreen} />
       <Stack.Screen name="MatchReview" component={MatchReviewScreen} />
+      <Stack.Screen name="Player" component={PlayerScreen} />
       <Stack.Screen name="RefereePay" component={RefereePayScreen} />
       <Stack.Screen name="RefereeStatement" component={RefereeStatementScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="Team" component={TeamScreen} />
       <Stack.Screen name="TeamStatement" component={TeamStatementScreen} />
     </Stack.Navigator>
   );

@@ -34,6 +34,8 @@ const playerCardSchema = leaguePlayerSchema.extend({
   canManage: z.boolean(),
   /** The roster deadline has passed and the caller is no organizer: name and photo are fixed. */
   isRosterClosed: z.boolean(),
+  /** The caller may change the name and the photo. */
+  canEditIdentity: z.boolean(),
 });
 export type PlayerCard = z.infer<typeof playerCardSchema>;
 

@@ -72,6 +72,27 @@ function LoadFailure({ error, onRetry }: { error: ApiError; onRetry(): void }): 
   );
 }
 
+function QueryFallback({
+  query,
+  skeleton,
+}: {
+  query: QueryState<unknown>;
+  skeleton: ReactNode;
+}): ReactNode {
+  const { t } = useTranslation();
+  if (query.error) return <LoadFailure error={query.error} onRetry={() => void query.refetch()} />;
+  return (
+    <Column gap={16} accessible role="progressbar" aria-label={t('loading')}>
+      {skeleton}
+    </Column>
+  );
+}
+
+/** Cached data outlasts a failed refetch, but not a refusal. */
+function getVisibleData<Data>({ data, error }: QueryState<Data>): Data | undefined {
+  return !error || error.isRetryable ? data : undefined;
+}
+
 interface QueryViewProps<Data> {
   query: QueryState<Data>;
   /** Placeholders in the shape of the content. They get ScrollContent's margins. */
@@ -89,9 +110,8 @@ export function QueryView<Data>({
   fallbackHeader,
   children,
 }: QueryViewProps<Data>): ReactNode {
-  const { t } = useTranslation();
-  const { data, error } = query;
-  if (data !== undefined && (!error || error.isRetryable)) {
+  const data = getVisibleData(query);
+  if (data !== undefined) {
     return (
       <>
         {!fallbackHeader && <OfflineNotice query={query} />}
@@ -103,16 +123,20 @@ export function QueryView<Data>({
     <>
       {fallbackHeader}
       <ScrollContent>
-        {error ? (
-          <LoadFailure error={error} onRetry={() => void query.refetch()} />
-        ) : (
-          <Column gap={16} accessible role="progressbar" aria-label={t('loading')}>
-            {skeleton}
-          </Column>
-        )}
+        <QueryFallback query={query} skeleton={skeleton} />
       </ScrollContent>
     </>
   );
+}
+
+/** QueryView's states for one part of a ScrollContent, such as a tab under a scrolling header. */
+export function QuerySection<Data>({
+  query,
+  skeleton,
+  children,
+}: Omit<QueryViewProps<Data>, 'fallbackHeader'>): ReactNode {
+  const data = getVisibleData(query);
+  return data === undefined ? <QueryFallback query={query} skeleton={skeleton} /> : children(data);
 }
 
 const styles = StyleSheet.create((theme) => ({

@@ -23,7 +23,7 @@ export function KitGradient({ kit, awayKit, variant, children }: KitGradientProp
     <LinearGradient
       colors={isHighContrast ? [colors.primary, colors.primary] : kitColors}
       start={{ x: 0, y: awayKit ? 0.3 : 0 }}
-      end={awayKit ? { x: 1, y: 0.7 } : { x: 0.3, y: 1 }}
+      end={awayKit ? { x: 1, y: 0.7 } : { x: 0, y: 1 }}
       style={variant === 'card' && { borderRadius: radii.card, overflow: 'hidden' }}
     >
       {variant === 'header' && isFocused && <StatusBar style="light" />}

@@ -6,6 +6,7 @@ import { hasLeagueRole, requireVisibleLeagueId } from '../access/league-access';
 import { isTeamCaptain } from '../access/team-access';
 import { addPlayerDiscipline } from '../discipline/player-discipline';
 import { selectLeaguePlayers } from '../players/league-players';
+import { isIdentityEditor } from '../players/player-access';
 import { listPlayerMatches } from './list-player-matches';
 
 export async function getPlayerCard(
@@ -30,7 +31,9 @@ export async function getPlayerCard(
   if (!player) throw createNotFoundError();
   const isSignedIn = userId !== null;
   const isOrganizer = isSignedIn && (await hasLeagueRole(database, userId, leagueId, 'organizer'));
-  const isCaptain = isSignedIn && (await isTeamCaptain(database, userId, player.team.id));
+  const isOwner = isSignedIn && player.userId === userId;
+  const isCaptain =
+    isSignedIn && player.isActive && (await isTeamCaptain(database, userId, player.team.id));
   const isPastDeadline = hasRosterDeadlinePassed(league.rosterDeadlineAt, clock.now());
   const servedMatchIds = player.sanctions.flatMap((sanction) => sanction.servedMatchIds);
   return {
@@ -42,8 +45,10 @@ export async function getPlayerCard(
       wasSuspended: servedMatchIds.includes(match.id),
     })),
     hasAccount: player.userId !== null,
-    isOwner: isSignedIn && player.userId === userId,
-    canManage: isOrganizer || (isCaptain && player.isActive),
+    isOwner,
+    canManage: isOrganizer || isCaptain,
+    canEditIdentity:
+      isOrganizer || (!isPastDeadline && isIdentityEditor(player, { isOwner, isCaptain })),
     isRosterClosed: isPastDeadline && !isOrganizer,
   };
 }

@@ -50,18 +50,22 @@ export function requirePlayerManager({ player, isCaptain, isOrganizer }: PlayerA
   throw new RequestError('forbidden', message);
 }
 
-/**
- * Name and photo change by an organizer at any time. Until the roster deadline they also change
- * by the owner, or by the captain of a player without an account.
- */
+/** Name and photo belong to the owner, or to the captain of a player without an account. */
+export function isIdentityEditor(
+  player: Pick<PlayerRecord, 'userId'>,
+  { isOwner, isCaptain }: Pick<PlayerAccess, 'isOwner' | 'isCaptain'>,
+): boolean {
+  return player.userId === null ? isCaptain : isOwner;
+}
+
+/** An organizer changes a name or photo at any time, and its editor until the roster deadline. */
 export async function requireIdentityEditor(
   database: Database,
   { player, isOwner, isCaptain, isOrganizer }: PlayerAccess,
   now: Date,
 ): Promise<void> {
   if (isOrganizer) return;
-  const isEditor = player.userId === null ? isCaptain : isOwner;
-  if (!isEditor) {
+  if (!isIdentityEditor(player, { isOwner, isCaptain })) {
     const message = `the caller cannot change the name or photo of player ${player.id}`;
     throw new RequestError('forbidden', message);
   }

@@ -1,0 +1,60 @@
+import type { InvitePreview } from '@league/api';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native-unistyles';
+import { Column, Icon, PlayerPortrait, RowCard, Text, Touchable } from '../../ui';
+
+interface ClaimListProps {
+  invite: InvitePreview;
+  selectedPlayerId: string | undefined;
+  onSelect(playerId: string): void;
+}
+
+export function ClaimList({ invite, selectedPlayerId, onSelect }: ClaimListProps): ReactNode {
+  const { t } = useTranslation('join');
+  return (
+    <Column gap={8}>
+      <Text variant="caption" color="textMuted">
+        {t('claimMessage')}
+      </Text>
+      <RowCard role="radiogroup" aria-label={t('selectName')}>
+        {invite.claimablePlayers.map(({ playerId, displayName, shirtNumber, photoUrl }) => {
+          const isSelected = playerId === selectedPlayerId;
+          return (
+            <Touchable
+              key={playerId}
+              role="radio"
+              aria-checked={isSelected}
+              style={[styles.row, isSelected && styles.selectedRow]}
+              onPress={() => onSelect(playerId)}
+            >
+              <PlayerPortrait kit={invite.team.kit} shirtNumber={shirtNumber} photoUrl={photoUrl} />
+              <Text weight={isSelected ? 'semibold' : 'medium'} style={styles.name}>
+                {displayName}
+              </Text>
+              <Icon
+                icon={isSelected ? CircleCheck : Circle}
+                size={22}
+                color={isSelected ? 'primary' : 'borderStrong'}
+              />
+            </Touchable>
+          );
+        })}
+      </RowCard>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 16,
+    paddingVertical: 8,
+  },
+  selectedRow: { backgroundColor: theme.colors.primarySubtle },
+  name: { flex: 1 },
+}));

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button, Sheet, Text, useConfirm } from '../../ui';
+import { PlayerFields, type PlayerFieldsProps } from './PlayerFields';
+import type { PlayerValues } from './use-player-form';
+
+interface PlayerFormSheetProps extends PlayerFieldsProps {
+  title: string;
+  message?: string;
+  onSubmit(values: PlayerValues): void;
+  onClose(): void;
+}
+
+export function PlayerFormSheet({
+  title,
+  message,
+  onSubmit,
+  onClose,
+  ...fieldProps
+}: PlayerFormSheetProps): ReactNode {
+  const { t } = useTranslation(['player', 'common']);
+  const confirm = useConfirm();
+  const { form, mutation } = fieldProps;
+  const { isDirty } = useFormState({ control: form.control });
+
+  async function requestClose(): Promise<void> {
+    const question = { title: t('discardTitle'), confirmLabel: t('discard'), isDestructive: true };
+    if (!isDirty || (await confirm(question))) onClose();
+  }
+
+  return (
+    <Sheet
+      title={title}
+      footer={
+        <Button
+          label={t('common:save')}
+          isLoading={mutation.isPending}
+          onPress={form.handleSubmit(onSubmit)}
+        />
+      }
+      onClose={requestClose}
+    >
+      {message ? <Text color="textMuted">{message}</Text> : null}
+      <PlayerFields {...fieldProps} />
+    </Sheet>
+  );
+}

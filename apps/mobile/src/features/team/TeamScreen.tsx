@@ -1,0 +1,91 @@
+import { getTeamEndpoint, type TeamDetail } from '@league/api';
+import { useApiQuery } from '@league/api/react';
+import { useQueryClient } from '@tanstack/react-query';
+import Info from 'lucide-react-native/icons/info';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../navigation/routes';
+import { useDevice } from '../../services/services-context';
+import {
+  BackHeader,
+  Banner,
+  IconButton,
+  KitBackHeader,
+  OfflineNotice,
+  QueryView,
+  Screen,
+  ScrollContent,
+  Skeleton,
+  TopTabs,
+} from '../../ui';
+import { InvitePanel } from './InvitePanel';
+import { RosterGridSkeleton } from './RosterGrid';
+import { TeamHero } from './TeamHero';
+import { TeamMatches } from './TeamMatches';
+import { TeamRoster } from './TeamRoster';
+
+type TabName = 'roster' | 'matches' | 'invites';
+
+function TeamContent({ team }: { team: TeamDetail }): ReactNode {
+  const { t } = useTranslation(['team', 'roster']);
+  const queryClient = useQueryClient();
+  const [selectedTab, setSelectedTab] = useState<TabName>('roster');
+  const canInvite = team.viewer.canManage && !team.isWithdrawn;
+  const tab = selectedTab === 'invites' && !canInvite ? 'roster' : selectedTab;
+  const tabs: { value: TabName; label: string }[] = [
+    { value: 'roster', label: t('roster:title') },
+    { value: 'matches', label: t('matches') },
+  ];
+  if (canInvite) tabs.push({ value: 'invites', label: t('roster:invites') });
+
+  const header = (
+    <>
+      <TeamHero team={team} />
+      <TopTabs<TabName> tabs={tabs} value={tab} onChange={setSelectedTab} />
+    </>
+  );
+  return (
+    <ScrollContent header={header} onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+      {team.isWithdrawn && <Banner tone="warning" icon={Info} message={t('withdrawn')} />}
+      {tab === 'roster' && <TeamRoster team={team} onInvite={() => setSelectedTab('invites')} />}
+      {tab === 'matches' && <TeamMatches team={team} />}
+      {tab === 'invites' && <InvitePanel team={team} />}
+    </ScrollContent>
+  );
+}
+
+export function TeamScreen({ route }: ScreenProps<'Team'>): ReactNode {
+  const { t } = useTranslation();
+  const { sharing, serverUrl } = useDevice();
+  const { teamId } = route.params;
+  const query = useApiQuery(getTeamEndpoint, { params: { id: teamId } });
+  const shareButton = (
+    <IconButton
+      icon={Share}
+      label={t('share')}
+      color="onKit"
+      onPress={() => sharing.shareText(`${serverUrl}/teams/${teamId}`)}
+    />
+  );
+  const skeleton = (
+    <>
+      <Skeleton height={180} radius={16} />
+      <Skeleton height={20} width={110} />
+      <RosterGridSkeleton />
+    </>
+  );
+  return (
+    <Screen>
+      <QueryView query={query} skeleton={skeleton} fallbackHeader={<BackHeader />}>
+        {(team) => (
+          <>
+            <KitBackHeader kit={team.kit} actions={team.league.isPublic && shareButton} />
+            <OfflineNotice query={query} />
+            <TeamContent key={team.id} team={team} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
