@@ -8,3 +8,11 @@ export function followLeague(user, league) {
 export function followTeam(user, team) {
   return user.api.request(addFollowEndpoint, { body: { targetType: 'team', targetId: team.id } });
 }
+
+export function makeLeaguePrivate({ database }, league) {
+  return database
+    .updateTable('leagues')
+    .set({ isPublic: false })
+    .where('id', '=', league.id)
+    .execute();
+}

@@ -2,14 +2,18 @@ import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { registerAgendaRoutes } from './agenda/routes';
 import { registerAuthRoutes } from './auth/routes';
+import { registerCalendarRoutes } from './calendars/routes';
 import { registerDisciplineRoutes } from './discipline/routes';
+import { registerDiscoveryRoutes } from './discovery/routes';
 import { registerFinanceRoutes } from './finances/routes';
 import { registerFollowRoutes } from './follows/routes';
 import { registerHealthRoutes } from './health/routes';
+import { registerHomeRoutes } from './home/routes';
 import { registerImportRoutes } from './imports/routes';
 import { registerInviteRoutes } from './invites/routes';
 import { registerLeagueRoutes } from './leagues/routes';
 import { registerLiveRoutes } from './live/routes';
+import { registerMatchPreviewRoutes } from './match-preview/routes';
 import { registerMatchResultRoutes } from './match-results/routes';
 import { registerMatchSyncRoutes } from './match-sync/routes';
 import { registerMatchRoutes } from './matches/routes';
@@ -27,14 +31,18 @@ import { registerWebRoutes } from './web/routes';
 export const MODULE_ROUTES: ((app: FastifyInstance, context: Context) => void | Promise<void>)[] = [
   registerAgendaRoutes,
   registerAuthRoutes,
+  registerCalendarRoutes,
   registerDisciplineRoutes,
+  registerDiscoveryRoutes,
   registerFinanceRoutes,
   registerFollowRoutes,
   registerHealthRoutes,
+  registerHomeRoutes,
   registerImportRoutes,
   registerInviteRoutes,
   registerLeagueRoutes,
   registerLiveRoutes,
+  registerMatchPreviewRoutes,
   registerMatchResultRoutes,
   registerMatchRoutes,
   registerMatchSyncRoutes,

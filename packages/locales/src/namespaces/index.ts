@@ -1,3 +1,4 @@
+export { calendar } from './calendar';
 export { common } from './common';
 export { consoleDiscipline } from './console-discipline';
 export { consoleFinances } from './console-finances';
@@ -13,6 +14,7 @@ export { join } from './join';
 export { league } from './league';
 export { mail } from './mail';
 export { match } from './match';
+export { matchLive } from './match-live';
 export { navigation } from './navigation';
 export { player } from './player';
 export { reportFlags } from './report-flags';

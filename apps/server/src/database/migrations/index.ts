@@ -7,6 +7,8 @@ import { standings } from './0050-standings';
 import { invites } from './0060-invites';
 import { results } from './0070-results';
 import { finances } from './0080-finances';
+import { discovery } from './0090-discovery';
+import { calendarFeeds } from './0095-calendar-feeds';
 
 /** SQL by migration name. Names sort in execution order, and a released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -19,4 +21,6 @@ export const MIGRATIONS: Record<string, string> = {
   '0060-invites': invites,
   '0070-results': results,
   '0080-finances': finances,
+  '0090-discovery': discovery,
+  '0095-calendar-feeds': calendarFeeds,
 };

@@ -1,6 +1,6 @@
 import { listFollowsEndpoint, removeFollowEndpoint } from '@league/api';
 import { LIMITS } from '@league/domain';
-import { followLeague, followTeam } from '@league/test-support/follow-fixtures';
+import { followLeague, followTeam, makeLeaguePrivate } from '@league/test-support/follow-fixtures';
 import { createLeagueFixture, createTeamFixture } from '@league/test-support/league-fixtures';
 import { createTestApp } from '@league/test-support/test-app';
 import { createUserFixture } from '@league/test-support/user-fixtures';
@@ -47,11 +47,7 @@ test('omits a followed league that has become private', async () => {
   const fan = await createUserFixture(app);
   await followLeague(fan, league);
 
-  await app.database
-    .updateTable('leagues')
-    .set({ isPublic: false })
-    .where('id', '=', league.id)
-    .execute();
+  await makeLeaguePrivate(app, league);
 
   expect(await listFollows(fan)).toEqual([]);
 });

@@ -23,7 +23,7 @@ async function listForm(
   return rows.flatMap((row) => row.result ?? []).reverse();
 }
 
-async function countGoalsByPlayerId(
+export async function countGoalsByPlayerId(
   database: Database,
   playerIds: string[],
 ): Promise<Map<string | null, number>> {

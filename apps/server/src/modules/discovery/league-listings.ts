@@ -1,0 +1,57 @@
+import {
+  idSchema,
+  instantSchema,
+  type EndpointQuery,
+  type LeagueListing,
+  type Page,
+  type searchLeaguesEndpoint,
+} from '@league/api';
+import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import * as z from 'zod';
+import type { Database } from '../../database/database';
+import type { DB } from '../../database/generated-types';
+import { createPage, decodeCursor } from '../../http/pagination';
+import { selectTeamSummary } from '../teams/team-queries';
+
+const PAGE_SIZE = 20;
+const cursorSchema = z.tuple([instantSchema.max(32), idSchema]);
+
+const teamCountColumn = sql<number>`(
+  select count(*) from teams where league_id = leagues.id and not is_withdrawn
+)`;
+
+const sampleTeamsColumn = sql<LeagueListing['sampleTeams']>`to_json(array(
+  select ${selectTeamSummary('teams')} from teams
+  where league_id = leagues.id and not is_withdrawn order by normalized_name limit 3
+))`;
+
+// As JSON it keeps its microseconds, which a cursor needs.
+const exactCreatedAtColumn = sql<string>`to_json(leagues.created_at)`;
+
+export function selectLeagueListings(
+  database: Database,
+): SelectQueryBuilder<DB, 'leagues', LeagueListing> {
+  return database
+    .selectFrom('leagues')
+    .select(['id', 'name', 'city', 'season', 'timeZone', 'isPublic'])
+    .select([teamCountColumn.as('teamCount'), sampleTeamsColumn.as('sampleTeams')]);
+}
+
+export async function searchLeagues(
+  database: Database,
+  { search, cursor }: EndpointQuery<typeof searchLeaguesEndpoint>,
+): Promise<Page<LeagueListing>> {
+  const lastKey = decodeCursor(cursor, cursorSchema);
+  let query = selectLeagueListings(database).where('isPublic', '=', true);
+  if (search) query = query.where(sql<SqlBool>`search_vector @@ build_search_query(${search})`);
+  if (lastKey) {
+    query = query.where((eb) => eb(eb.refTuple('createdAt', 'id'), '<', eb.tuple(...lastKey)));
+  }
+  const rows = await query
+    .select(exactCreatedAtColumn.as('exactCreatedAt'))
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(PAGE_SIZE + 1)
+    .execute();
+  return createPage(rows, PAGE_SIZE, (league) => [league.exactCreatedAt, league.id]);
+}
