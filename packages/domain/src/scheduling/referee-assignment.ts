@@ -23,14 +23,15 @@ export function distributeReferees<Match extends TimeInterval>(
   matches: readonly Match[],
   referees: readonly RefereeLoad[],
 ): { match: Match; refereeId: string | null }[] {
-  const loads = referees.map((referee) => ({ ...referee, bookings: [...referee.bookings] }));
+  const loads = referees.map((referee) => ({ ...referee }));
   return [...matches]
     .sort((first, second) => first.startMs - second.startMs)
     .map((match) => {
       const referee = findFreeReferee(loads, match);
       if (!referee) return { match, refereeId: null };
       referee.matchCount++;
-      referee.bookings.push(match);
+      // Matches come in kickoff order, so a booking that has ended cannot overlap a later one.
+      referee.bookings = [match, ...referee.bookings.filter(({ endMs }) => endMs > match.startMs)];
       return { match, refereeId: referee.userId };
     });
 }
