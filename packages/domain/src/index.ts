@@ -1,5 +1,6 @@
 export * from './audit-action';
 export * from './collections';
+export * from './contact-list';
 export * from './finances/ledger';
 export * from './finances/match-charges';
 export * from './finances/money';

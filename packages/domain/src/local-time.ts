@@ -71,6 +71,10 @@ export function addDays(date: string, dayCount: number): string {
   return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 
+export function countDaysBetween(firstDate: string, secondDate: string): number {
+  return (Date.parse(secondDate) - Date.parse(firstDate)) / DAY_MS;
+}
+
 /** The ISO weekday of a YYYY-MM-DD date: 1 is Monday and 7 is Sunday. */
 export function getWeekday(date: string): number {
   return new Date(date).getUTCDay() || 7;

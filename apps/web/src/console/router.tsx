@@ -8,7 +8,10 @@ import { DisciplinePage } from './features/discipline/DisciplinePage';
 import { financesSearchSchema } from './features/finances/finances-search';
 import { validateImportSearch } from './features/import/import-search';
 import { LeagueListPage } from './features/leagues/LeagueListPage';
+import { RefereesPage } from './features/referees/RefereesPage';
+import { SchedulePage, scheduleSearchSchema } from './features/schedule/SchedulePage';
 import { StandingsPage } from './features/standings/StandingsPage';
+import { VenuesPage } from './features/venues/VenuesPage';
 import { SessionGate } from './session/SessionGate';
 import { LeagueLayout } from './shell/LeagueLayout';
 import { NotFound } from './ui/QueryView';
@@ -24,6 +27,24 @@ const routeTree = rootRoute.addChildren([
   leagueRoute.addChildren([
     // One line per page.
     createRoute({ ...inLeague, path: '/' }),
+    createRoute({
+      ...inLeague,
+      path: 'fixtures',
+      validateSearch: scheduleSearchSchema,
+      component: SchedulePage,
+    }),
+    createRoute({
+      ...inLeague,
+      path: 'fixtures/generate',
+      component: lazyRouteComponent(
+        () => import('./features/schedule/GenerateSchedulePage'),
+        'GenerateSchedulePage',
+      ),
+    }),
+    createRoute({ ...inLeague, path: 'fixtures/pitches', component: VenuesPage }),
+    createRoute({ ...inLeague, path: 'matches/$matchId' }),
+    createRoute({ ...inLeague, path: 'teams' }),
+    createRoute({ ...inLeague, path: 'referees', component: RefereesPage }),
     createRoute({
       ...inLeague,
       path: 'import',

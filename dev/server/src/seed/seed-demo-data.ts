@@ -9,9 +9,15 @@ import { playDemoSeason } from './play-demo-season';
 import { seedDiscipline } from './seed-discipline';
 import { seedPayments, seedPrices } from './seed-finances';
 import { seedMembers } from './seed-members';
+import { seedSchedule } from './seed-schedule';
 
 /** They run in order, after the leagues are played. */
-const FEATURE_STEPS: ((demo: Demo) => Promise<void>)[] = [seedMembers, seedDiscipline, seedPayments];
+const FEATURE_STEPS: ((demo: Demo) => Promise<void>)[] = [
+  seedMembers,
+  seedSchedule,
+  seedDiscipline,
+  seedPayments,
+];
 
 async function createDemoUser(
   server: DevelopmentApi,

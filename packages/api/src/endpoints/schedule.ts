@@ -11,6 +11,7 @@ import {
   roundSchema,
   timeSchema,
 } from '../schemas/fields';
+import { matchSummarySchema } from '../schemas/match';
 import { matchActionDefinition } from './match-results';
 
 const roundParameterSchema = z.coerce.number<number>().pipe(roundSchema);
@@ -147,6 +148,16 @@ export const shiftRoundEndpoint = defineEndpoint({
     reason: reasonSchema.optional(),
   }),
   response: z.object({ matchCount: z.int() }),
+});
+
+export const listRefereeAssignmentsEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/leagues/:id/referee-assignments',
+  summary: "Count a referee's scheduled matches, or the unassigned ones, and list the next 12",
+  authentication: 'required',
+  params: idParamsSchema,
+  query: z.object({ refereeId: idSchema.optional() }),
+  response: z.object({ matchCount: z.int(), matches: z.array(matchSummarySchema) }),
 });
 
 export const assignRefereesEndpoint = defineEndpoint({

@@ -1,5 +1,6 @@
 import {
   assignRefereesEndpoint,
+  listRefereeAssignmentsEndpoint,
   listRefereeOptionsEndpoint,
   listStaffEndpoint,
   removeLeagueRoleEndpoint,
@@ -12,6 +13,7 @@ import { requireOrganizer } from '../access/league-access';
 import { listStaff, removeLeagueRole } from '../leagues/league-roles';
 import { changeMatchAsOrganizer } from '../match-results/organizer-change';
 import { assignReferees } from './assign-referees';
+import { listRefereeAssignments } from './list-assignments';
 import { createRefereeChange, listRefereeOptions } from './match-referee';
 
 export function registerRefereeRoutes(app: FastifyInstance, context: Context): void {
@@ -27,6 +29,9 @@ export function registerRefereeRoutes(app: FastifyInstance, context: Context): v
   );
   registerRoute(app, setMatchRefereeEndpoint, ({ userId, params, body }) =>
     changeMatchAsOrganizer(context, userId, params.id, createRefereeChange(body.refereeId)),
+  );
+  registerRoute(app, listRefereeAssignmentsEndpoint, ({ userId, params, query }) =>
+    listRefereeAssignments(context, userId, params.id, query.refereeId),
   );
   registerRoute(app, assignRefereesEndpoint, ({ userId, params, body }) =>
     assignReferees(context, userId, params.id, body),

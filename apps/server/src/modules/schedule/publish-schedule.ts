@@ -2,6 +2,7 @@ import type { SchedulePlan } from '@league/api';
 import { normalizeText } from '@league/domain';
 import type { Insertable } from 'kysely';
 import type { Context } from '../../context';
+import { anyOfIds } from '../../database/any-of-ids';
 import type { Transaction } from '../../database/database';
 import type { Matches } from '../../database/generated-types';
 import { insertRows } from '../../database/insert-rows';
@@ -29,7 +30,7 @@ async function deleteMatchesWithoutReferees(
   const matchIds = matches.map((match) => match.id);
   const deletedRows = await transaction
     .deleteFrom('matches')
-    .where((eb) => eb('id', '=', eb.fn.any(eb.val(matchIds))))
+    .where('id', '=', anyOfIds(matchIds))
     .where('refereeId', 'is', null)
     .where(({ not, exists, selectFrom }) =>
       not(

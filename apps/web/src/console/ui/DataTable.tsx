@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 
 export interface Column<Row> {
   header: string;
+  /** Shown instead of `header`, for a header that needs a layout of its own. */
+  headerContent?: ReactNode;
   /** For a column of buttons or icons: screen readers still get the header. */
   isHeaderHidden?: boolean;
   align?: 'left' | 'center' | 'right';
@@ -32,11 +34,16 @@ export function DataTable<Row>({
       <Table aria-label={label} horizontalSpacing="min(16px, 2vw)">
         <Table.Thead>
           <Table.Tr>
-            {columns.map(({ header, isHeaderHidden, align, width, visibleFrom }, index) => (
-              <Table.Th key={index} ta={align} w={width} visibleFrom={visibleFrom}>
-                {isHeaderHidden ? <VisuallyHidden>{header}</VisuallyHidden> : header}
-              </Table.Th>
-            ))}
+            {columns.map(
+              (
+                { header, headerContent = header, isHeaderHidden, align, width, visibleFrom },
+                index,
+              ) => (
+                <Table.Th key={index} ta={align} w={width} visibleFrom={visibleFrom}>
+                  {isHeaderHidden ? <VisuallyHidden>{header}</VisuallyHidden> : headerContent}
+                </Table.Th>
+              ),
+            )}
           </Table.Tr>
         </Table.Thead>
         <Table.Tbody>

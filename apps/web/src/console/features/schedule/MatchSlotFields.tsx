@@ -1,0 +1,78 @@
+import { dateSchema, listVenuesEndpoint, roundSchema, timeSchema } from '@league/api';
+import { useApiQuery } from '@league/api/react';
+import { convertLocalTimeToInstant, LIMITS, type LocalTime } from '@league/domain';
+import { Autocomplete, Grid, NumberInput, Text, TextInput } from '@mantine/core';
+import type { GetInputPropsReturnType } from '@mantine/form';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLeague } from '../../shell/league-context';
+import { createValidator } from '../../ui/create-validator';
+
+interface MatchSlotValues extends LocalTime {
+  venue: string;
+  round: number;
+}
+
+export function createSlotValidators(
+  message: string,
+): Record<'date' | 'time' | 'round', ReturnType<typeof createValidator>> {
+  return {
+    date: createValidator(dateSchema, message),
+    time: createValidator(timeSchema, message),
+    round: createValidator(roundSchema, message),
+  };
+}
+
+export function buildSlotBody(
+  { date, time, venue, round }: MatchSlotValues,
+  timeZone: string,
+): { kickoffAt: string; venue: string | null; round: number } {
+  const kickoffAt = convertLocalTimeToInstant({ date, time, timeZone });
+  return { kickoffAt, venue: venue.trim() || null, round };
+}
+
+interface MatchSlotFieldsProps {
+  isRoundFixed?: boolean;
+  getInputProps(field: keyof MatchSlotValues): GetInputPropsReturnType;
+}
+
+export function MatchSlotFields({ isRoundFixed, getInputProps }: MatchSlotFieldsProps): ReactNode {
+  const { t } = useTranslation(['schedule', 'match']);
+  const { id, timeZone } = useLeague();
+  const venuesQuery = useApiQuery(listVenuesEndpoint, { params: { id } });
+  return (
+    <>
+      <Grid>
+        <Grid.Col span={7}>
+          <TextInput type="date" label={t('form.date')} data-autofocus {...getInputProps('date')} />
+        </Grid.Col>
+        <Grid.Col span={5}>
+          <TextInput type="time" label={t('kickoff')} {...getInputProps('time')} />
+        </Grid.Col>
+        <Grid.Col span={7}>
+          <Autocomplete
+            label={t('match:venue')}
+            placeholder={t('form.venuePlaceholder')}
+            maxLength={LIMITS.nameLength}
+            data={venuesQuery.data?.venues.map((venue) => venue.name)}
+            filter={({ options }) => options}
+            {...getInputProps('venue')}
+          />
+        </Grid.Col>
+        <Grid.Col span={5}>
+          <NumberInput
+            label={t('form.round')}
+            min={1}
+            max={LIMITS.round}
+            allowDecimal={false}
+            disabled={isRoundFixed}
+            {...getInputProps('round')}
+          />
+        </Grid.Col>
+      </Grid>
+      <Text size="xs" c="dimmed">
+        {t('form.timeZone', { timeZone })}
+      </Text>
+    </>
+  );
+}

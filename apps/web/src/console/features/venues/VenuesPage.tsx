@@ -1,0 +1,98 @@
+import { listVenuesEndpoint, type Venue } from '@league/api';
+import { useApiQuery } from '@league/api/react';
+import { Anchor, Box, Button, Menu, Text } from '@mantine/core';
+import { MapPin, Pencil, Plus, Trash2 } from 'lucide-react';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLeague } from '../../shell/league-context';
+import { DataTable, type Column } from '../../ui/DataTable';
+import { EmptyState } from '../../ui/EmptyState';
+import { PageHeader } from '../../ui/PageHeader';
+import { QueryView, SkeletonRows } from '../../ui/QueryView';
+import { RowMenu } from '../../ui/RowMenu';
+import { BackToScheduleLink } from '../schedule/BackToScheduleLink';
+import { DeleteVenueModal, VenueFormModal } from './VenueModals';
+
+type VenueDialog = { type: 'form'; venue?: Venue } | { type: 'delete'; venue: Venue };
+
+export function VenuesPage(): ReactNode {
+  const { t } = useTranslation(['venues', 'common']);
+  const query = useApiQuery(listVenuesEndpoint, { params: { id: useLeague().id } });
+  const [dialog, setDialog] = useState<VenueDialog | null>(null);
+  const openForm = (venue?: Venue): void => setDialog({ type: 'form', venue });
+  const closeDialog = (): void => setDialog(null);
+
+  const columns: Column<Venue>[] = [
+    {
+      header: t('name'),
+      renderCell: (venue) => (
+        <Box py={4}>
+          <Text size="sm" fw={600}>
+            {venue.name}
+          </Text>
+          {venue.address ? (
+            <Text size="xs" c="dimmed">
+              {venue.address}
+            </Text>
+          ) : (
+            <Anchor component="button" size="xs" onClick={() => openForm(venue)}>
+              {t('addAddress')}
+            </Anchor>
+          )}
+        </Box>
+      ),
+    },
+    { header: t('matches'), align: 'right', renderCell: (venue) => venue.matchCount },
+    {
+      header: t('common:more'),
+      isHeaderHidden: true,
+      align: 'right',
+      width: 48,
+      renderCell: (venue) => (
+        <RowMenu name={venue.name}>
+          <Menu.Item leftSection={<Pencil size={16} />} onClick={() => openForm(venue)}>
+            {t('edit')}
+          </Menu.Item>
+          <Menu.Item
+            color="red"
+            leftSection={<Trash2 size={16} />}
+            onClick={() => setDialog({ type: 'delete', venue })}
+          >
+            {t('delete')}
+          </Menu.Item>
+        </RowMenu>
+      ),
+    },
+  ];
+
+  return (
+    <>
+      <PageHeader title={t('title')} subtitle={t('subtitle')}>
+        <BackToScheduleLink />
+        <Button leftSection={<Plus size={16} />} onClick={() => openForm()}>
+          {t('add')}
+        </Button>
+      </PageHeader>
+      <QueryView query={query} skeleton={<SkeletonRows rowCount={3} />}>
+        {({ venues }) =>
+          venues.length === 0 ? (
+            <EmptyState icon={MapPin} title={t('emptyTitle')} message={t('emptyMessage')}>
+              <Button variant="light" onClick={() => openForm()}>
+                {t('add')}
+              </Button>
+            </EmptyState>
+          ) : (
+            <DataTable
+              label={t('title')}
+              columns={columns}
+              rows={venues}
+              getRowKey={(venue) => venue.id}
+            />
+          )
+        }
+      </QueryView>
+      {dialog?.type === 'form' && <VenueFormModal venue={dialog.venue} onClose={closeDialog} />}
+      {dialog?.type === 'delete' && <DeleteVenueModal venue={dialog.venue} onClose={closeDialog} />}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { defineNamespace } from '../define-namespace';
+
+export const venues = defineNamespace({
+  en: {
+    title: 'Pitches',
+    subtitle: 'An address gives players and referees directions in the app.',
+    emptyTitle: 'No pitches yet',
+    emptyMessage: 'Add the grounds where your league plays.',
+    add: 'Add pitch',
+    edit: 'Edit pitch',
+    delete: 'Delete pitch',
+    deleteDescription_zero: 'No match uses {{name}}.',
+    deleteDescription_one: '{{count}} match at {{name}} will be left without a pitch.',
+    deleteDescription_other: '{{count}} matches at {{name}} will be left without a pitch.',
+    name: 'Name',
+    address: 'Address',
+    addAddress: 'Add address',
+    matches: 'Matches',
+  },
+  es: {
+    title: 'Campos',
+    subtitle: 'Con la dirección, jugadores y árbitros ven en la app cómo llegar.',
+    emptyTitle: 'Aún no hay campos',
+    emptyMessage: 'Añade los campos donde se juega tu liga.',
+    add: 'Añadir campo',
+    edit: 'Editar campo',
+    delete: 'Eliminar campo',
+    deleteDescription_zero: 'Ningún partido se juega en {{name}}.',
+    deleteDescription_one: '{{count}} partido en {{name}} se quedará sin campo.',
+    deleteDescription_other: '{{count}} partidos en {{name}} se quedarán sin campo.',
+    name: 'Nombre',
+    address: 'Dirección',
+    addAddress: 'Añadir dirección',
+    matches: 'Partidos',
+  },
+});

@@ -1,0 +1,236 @@
+import { readFile } from 'node:fs/promises';
+import { addLeagueRoleEndpoint } from '@league/api';
+import { expect, test } from '../support/browser/browser-test';
+import { scheduleMatch } from '../support/match-fixtures';
+import {
+  createLeagueWithTeams,
+  publishSchedule,
+  requestAsOrganizer,
+} from '../support/schedule-fixtures';
+
+function openPage(openWeb, league, path = 'fixtures') {
+  return openWeb({ user: league.organizer, path: `/console/leagues/${league.id}/${path}` });
+}
+
+/** Sunday 3 March 2047 on one venue: Team 1 v Team 2 at 10:00, then Team 3 v Team 4 at 12:00. */
+async function createRoundFixture(app, secondMatchFields = {}) {
+  const league = await createLeagueWithTeams(app, 5);
+  const [first, second, third, fourth] = league.teams;
+  await scheduleMatch(league, first, second, { kickoffAt: '2047-03-03T09:00:00Z' });
+  await scheduleMatch(league, third, fourth, {
+    kickoffAt: '2047-03-03T11:00:00Z',
+    ...secondMatchFields,
+  });
+  return league;
+}
+
+function getRow(page, text) {
+  return page.getByRole('row').filter({ hasText: text });
+}
+
+async function chooseRowAction(page, rowText, actionName) {
+  await getRow(page, rowText)
+    .getByRole('button', { name: /^Actions/ })
+    .click();
+  await page.getByRole('menuitem', { name: actionName }).click();
+}
+
+async function submitDialog(page, buttonName) {
+  await page.getByRole('dialog').getByRole('button', { name: buttonName, exact: true }).click();
+}
+
+test('publishes a 12-team season with the default plan', async ({ app, openWeb }) => {
+  const page = await openPage(openWeb, await createLeagueWithTeams(app, 12));
+
+  await page.getByRole('link', { name: 'Generate fixtures' }).click();
+  await page.getByRole('button', { name: 'Publish fixtures' }).click();
+
+  await expect(page.getByText('22 rounds · 0 of 132 matches confirmed')).toBeVisible();
+  await expect(getRow(page, 'Marta Gil')).toHaveCount(3);
+});
+
+test('counts the missing slots while the plan is edited', async ({ app, openWeb }) => {
+  const page = await openPage(openWeb, await createLeagueWithTeams(app, 12), 'fixtures/generate');
+
+  await page.getByRole('button', { name: 'Remove Pitch 2' }).click();
+  await page.getByPlaceholder('Add a time').fill('16:45');
+  await page.getByRole('option', { name: '16:45' }).click();
+
+  await expect(page.getByText('2 more slots a week are needed.')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Publish fixtures' })).toBeDisabled();
+});
+
+test('regenerates around a blackout date after a confirmation', async ({ app, openWeb }) => {
+  const league = await createLeagueWithTeams(app, 4);
+  await publishSchedule(league);
+  const page = await openPage(openWeb, league, 'fixtures/generate');
+
+  await page.getByLabel('Dates off').click();
+  await page.getByRole('button', { name: '3 March 2047', exact: true }).click();
+  await page.keyboard.press('Escape');
+  await page.getByRole('button', { name: 'Publish fixtures' }).click();
+  await submitDialog(page, 'Replace fixtures');
+
+  await expect(page).toHaveURL(/fixtures$/);
+  await expect(getRow(page, 'Sun 10 Mar')).toHaveCount(2);
+});
+
+test('shows the bye of a round', async ({ app, openWeb }) => {
+  const page = await openPage(openWeb, await createRoundFixture(app));
+
+  await expect(page.getByRole('group', { name: 'Bye' })).toContainText('Team 5');
+});
+
+test("adds a match in the league's time zone", async ({ app, openWeb }) => {
+  const league = await createLeagueWithTeams(app, 2, { timeZone: 'America/Mexico_City' });
+  const page = await openPage(openWeb, league);
+
+  await page.getByRole('button', { name: 'Add match' }).click();
+  await page.getByLabel('Home').selectOption('Team 1');
+  await page.getByLabel('Away').selectOption('Team 2');
+  await page.getByLabel('Date').fill('2027-03-20');
+  await page.getByLabel('Kick-off').fill('20:00');
+  await submitDialog(page, 'Add match');
+
+  await expect(getRow(page, 'Team 1')).toContainText('20:00 Sat 20 Mar');
+});
+
+test('gives a postponed match a new date', async ({ app, openWeb }) => {
+  const page = await openPage(openWeb, await createRoundFixture(app));
+  await chooseRowAction(page, 'Team 1', 'Postpone');
+  await page.getByLabel('Reason').fill('Waterlogged');
+  await submitDialog(page, 'Postpone');
+
+  await chooseRowAction(page, 'Postponed', 'Set a new date');
+  await page.getByLabel('Date', { exact: true }).fill('2047-03-06');
+  await submitDialog(page, 'Save');
+
+  await expect(getRow(page, 'Team 1')).toContainText('10:00 Wed 6 Mar');
+  await expect(getRow(page, 'Postponed')).toHaveCount(0);
+});
+
+test('cancels a match', async ({ app, openWeb }) => {
+  const page = await openPage(openWeb, await createRoundFixture(app));
+
+  await chooseRowAction(page, 'Team 1', 'Cancel match');
+  await page.getByLabel('Reason').fill('Ground closed');
+  await submitDialog(page, 'Cancel match');
+
+  await expect(getRow(page, 'Team 1')).toContainText('Cancelled');
+});
+
+test('swaps home and away', async ({ app, openWeb }) => {
+  const page = await openPage(openWeb, await createRoundFixture(app));
+
+  await chooseRowAction(page, 'Team 1', 'Swap home and away');
+
+  await expect(getRow(page, 'Team 1')).toContainText(/Team 2.*Team 1/);
+});
+
+test('swaps the slots of two matches', async ({ app, openWeb }) => {
+  const page = await openPage(openWeb, await createRoundFixture(app));
+
+  await chooseRowAction(page, 'Team 1', 'Swap with another match');
+  await page.getByRole('radio', { name: 'Team 3 v Team 4' }).check();
+  await submitDialog(page, 'Swap');
+
+  await expect(getRow(page, 'Team 1')).toContainText('12:00');
+});
+
+test('moves a rained-off round by a week', async ({ app, openWeb }) => {
+  const page = await openPage(openWeb, await createRoundFixture(app));
+
+  await page.getByRole('button', { name: 'Move this round' }).click();
+  await submitDialog(page, 'Move round');
+
+  await expect(getRow(page, 'Sun 10 Mar')).toHaveCount(2);
+});
+
+test('fixes a referee clash with one click', async ({ app, openWeb }) => {
+  const league = await createRoundFixture(app, {
+    kickoffAt: '2047-03-03T09:30:00Z',
+    venue: 'El Soto',
+  });
+  const body = { email: 'ana.robles@example.com', role: 'referee', displayName: 'Ana Robles' };
+  await requestAsOrganizer(league, addLeagueRoleEndpoint, { body });
+  const page = await openPage(openWeb, league);
+
+  await page.getByRole('button', { name: 'Assign Ana Robles' }).click();
+
+  await expect(getRow(page, 'Team 3')).toContainText('Ana Robles');
+  await expect(page.getByText('two matches at once')).toBeHidden();
+});
+
+test('fixes a venue clash with one click', async ({ app, openWeb }) => {
+  const league = await createRoundFixture(app, {
+    kickoffAt: '2047-03-03T09:30:00Z',
+    refereeId: null,
+  });
+  const page = await openPage(openWeb, league);
+
+  await page.getByRole('button', { name: 'Move to 11:45' }).click();
+
+  await expect(getRow(page, 'Team 3')).toContainText('11:45');
+});
+
+test('exports the schedule in local time', async ({ app, openWeb }) => {
+  const page = await openPage(openWeb, await createRoundFixture(app));
+  const download = page.waitForEvent('download');
+
+  await page.getByRole('button', { name: 'Export' }).click();
+  await page.getByRole('menuitem', { name: 'CSV' }).click();
+
+  const text = await readFile(await (await download).path(), 'utf8');
+  expect(text).toContain('1,2047-03-03,10:00,Campo Municipal 1,Team 1,Team 2,,,Scheduled');
+});
+
+test('gives a venue an address', async ({ app, openWeb }) => {
+  const page = await openPage(openWeb, await createRoundFixture(app), 'fixtures/pitches');
+
+  await page.getByRole('button', { name: 'Add address' }).click();
+  await page.getByLabel('Address').fill('Calle Feria 12');
+  await submitDialog(page, 'Save');
+
+  await expect(getRow(page, 'Campo Municipal 1')).toContainText('Calle Feria 12');
+});
+
+test('adds a pasted list of referees', async ({ app, openWeb }) => {
+  const page = await openPage(openWeb, await createLeagueWithTeams(app, 0), 'referees');
+
+  await page.getByRole('button', { name: 'Add referees' }).click();
+  await page.getByLabel('Email addresses').fill('Luis Vega, luis@example.com\nana@example.com');
+  await submitDialog(page, 'Add referees');
+
+  await expect(getRow(page, '@')).toContainText(['ana@example.com', 'Luis Vega', 'Marta Gil']);
+});
+
+test('assigns a referee to one match', async ({ app, openWeb }) => {
+  const page = await openPage(
+    openWeb,
+    await createRoundFixture(app, { refereeId: null }),
+    'referees',
+  );
+
+  await getRow(page, 'Team 3').getByRole('button', { name: 'Assign' }).click();
+  await page.getByRole('menuitem', { name: /Marta Gil.*Free/ }).click();
+
+  await expect(page.getByText('No match is waiting for a referee.')).toBeVisible();
+});
+
+test('assigns referees automatically', async ({ app, openWeb }) => {
+  const page = await openPage(openWeb, await createRoundFixture(app, { refereeId: null }));
+
+  await page.getByRole('button', { name: 'Assign referees' }).click();
+  await submitDialog(page, 'Assign');
+
+  await expect(getRow(page, 'Team 3')).toContainText('Marta Gil');
+});
+
+test('removes a referee', async ({ app, openWeb }) => {
+  const page = await openPage(openWeb, await createRoundFixture(app), 'referees');
+
+  await chooseRowAction(page, 'Marta Gil', 'Remove referee');
+  await submitDialog(page, 'Remove referee');
+
+  await expect(page.getByRole('heading', { name: 'No referees yet' })).toBeVisible();
+});
