@@ -1,3 +1,4 @@
+export * from './calendar-links';
 export * from './client/api-client';
 export * from './client/api-error';
 export * from './client/request-all-pages';

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { JoinScreen } from '../features/join/JoinScreen';
+import { MatchLiveScreen } from '../features/match-live/MatchLiveScreen';
 import { PlayerScreen } from '../features/player/PlayerScreen';
 import { MatchReviewScreen } from '../features/round/review/MatchReviewScreen';
 import { LeagueScreen } from '../features/league/LeagueScreen';
@@ -28,6 +29,7 @@ export function RootStack(): ReactNode {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Join" component={JoinScreen} />
       <Stack.Screen name="League" component={LeagueScreen} />
+      <Stack.Screen name="Match" component={MatchLiveScreen} />
       <Stack.Screen name="MatchReview" component={MatchReviewScreen} />
       <Stack.Screen name="Player" component={PlayerScreen} />
       <Stack.Screen name="RefereePay" component={RefereePayScreen} />

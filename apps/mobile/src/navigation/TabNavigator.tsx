@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { DiscoverScreen } from '../features/discover/DiscoverScreen';
+import { HomeScreen } from '../features/home/HomeScreen';
 import { RoundOverviewScreen } from '../features/round/RoundOverviewScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import type { TabParamList } from './routes';
@@ -16,6 +18,8 @@ export function TabNavigator(): ReactNode {
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
     >
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Discover" component={DiscoverScreen} />
       <Tab.Screen name="Round" component={RoundOverviewScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>

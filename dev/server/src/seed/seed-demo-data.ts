@@ -8,12 +8,14 @@ import type { Demo, DemoLeague, DemoUser } from './demo-types';
 import { playDemoSeason } from './play-demo-season';
 import { seedDiscipline } from './seed-discipline';
 import { seedPayments, seedPrices } from './seed-finances';
+import { seedFollows } from './seed-follows';
 import { seedMembers } from './seed-members';
 import { seedSchedule } from './seed-schedule';
 
 /** They run in order, after the leagues are played. */
 const FEATURE_STEPS: ((demo: Demo) => Promise<void>)[] = [
   seedMembers,
+  seedFollows,
   seedSchedule,
   seedDiscipline,
   seedPayments,

@@ -2,6 +2,7 @@ export * from './api-context';
 export * from './query-client';
 export * from './query-hooks';
 export * from './use-conflict-resolution';
+export * from './use-league-search';
 export * from './use-live-match';
 export * from './use-now';
 export * from './use-organizer-actions';

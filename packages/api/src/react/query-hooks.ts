@@ -3,6 +3,7 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
+  type keepPreviousData,
   type QueryKey,
   type UseInfiniteQueryResult,
   type UseMutationOptions,
@@ -49,7 +50,7 @@ export function useApiQuery<E extends Endpoint>(
 export function useApiPagedQuery<E extends PagedEndpoint>(
   endpoint: E,
   request: EndpointRequest<E> & { query?: object },
-  options?: { enabled?: boolean },
+  options?: { enabled?: boolean; gcTime?: number; placeholderData?: typeof keepPreviousData },
 ): UseInfiniteQueryResult<PageItem<E>[], ApiError> {
   const api = useApi();
   return useInfiniteQuery({

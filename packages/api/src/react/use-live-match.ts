@@ -21,6 +21,12 @@ export interface LiveMatch {
   isDisconnected: boolean;
 }
 
+export interface LoadedMatch {
+  match: MatchDetail;
+  /** When it was received, as from Date.now(). */
+  updatedAt: number;
+}
+
 // A slow HTTP response can arrive after a newer socket message.
 function keepNewerMatch(cached: unknown, received: unknown): unknown {
   const isCachedNewer =
@@ -28,15 +34,21 @@ function keepNewerMatch(cached: unknown, received: unknown): unknown {
   return isCachedNewer ? cached : replaceEqualDeep(cached, received);
 }
 
-/** The cached match, kept current by its socket. */
-export function useLiveMatch(matchId: string): LiveMatch {
+/** The cached match, kept current by its socket. `loaded` replaces the first request. */
+export function useLiveMatch(matchId: string, loaded?: LoadedMatch): LiveMatch {
   const api = useApi();
   const queryClient = useQueryClient();
   const [isDisconnected, setIsDisconnected] = useState(false);
   const query = useApiQuery(
     getMatchEndpoint,
     { params: { id: matchId } },
-    { refetchInterval: isDisconnected && POLL_INTERVAL_MS, structuralSharing: keepNewerMatch },
+    {
+      initialData: loaded?.match,
+      initialDataUpdatedAt: loaded?.updatedAt,
+      refetchOnMount: !loaded,
+      refetchInterval: isDisconnected && POLL_INTERVAL_MS,
+      structuralSharing: keepNewerMatch,
+    },
   );
 
   useEffect(() => {

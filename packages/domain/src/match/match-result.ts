@@ -74,6 +74,16 @@ export function getTeamResult(
   return winnerSide === side ? 'win' : 'loss';
 }
 
+/** The results of `teamId`, oldest first, from its matches, newest first. */
+export function listTeamResults(
+  matches: readonly (Score & { outcome: MatchOutcome; homeTeam: { id: string } })[],
+  teamId: string,
+): TeamResult[] {
+  return matches
+    .map((match) => getTeamResult(match, match.homeTeam.id === teamId ? 'home' : 'away'))
+    .reverse();
+}
+
 interface DecidedMatch extends Score {
   outcome: MatchOutcome;
   homeShootoutScore: number | null;

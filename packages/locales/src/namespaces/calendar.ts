@@ -7,10 +7,11 @@ export const calendar = defineNamespace({
     teamIntro: 'Every {{name}} match appears in your calendar, and moves when the league moves it.',
     refereeIntro:
       'Every match you referee appears in your calendar, and moves when the league moves it.',
-    apple: 'Apple Calendar',
-    google: 'Google Calendar',
-    copy: 'Copy link',
-    copyHint: 'For Outlook and other calendars',
+    destination: {
+      webcal: 'Apple Calendar',
+      google: 'Google Calendar',
+      clipboard: 'Copy link for another calendar',
+    },
     copied: 'Calendar link copied',
     openFailed: 'That calendar didn’t open. Copy the link instead.',
     secretNote: 'This link is yours alone. Anyone who has it can see these matches.',
@@ -26,10 +27,11 @@ export const calendar = defineNamespace({
       'Todos los partidos de {{name}} aparecen en tu calendario y se mueven si la liga los cambia.',
     refereeIntro:
       'Todos los partidos que arbitras aparecen en tu calendario y se mueven si la liga los cambia.',
-    apple: 'Calendario de Apple',
-    google: 'Google Calendar',
-    copy: 'Copiar enlace',
-    copyHint: 'Para Outlook y otros calendarios',
+    destination: {
+      webcal: 'Calendario de Apple',
+      google: 'Google Calendar',
+      clipboard: 'Copiar enlace para otro calendario',
+    },
     copied: 'Enlace del calendario copiado',
     openFailed: 'No se ha podido abrir ese calendario. Copia el enlace.',
     secretNote: 'Este enlace es solo tuyo. Quien lo tenga puede ver estos partidos.',

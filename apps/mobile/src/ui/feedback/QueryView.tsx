@@ -6,14 +6,12 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native-unistyles';
 import { useSession } from '../../services/services-context';
-import { Icon } from '../content/Icon';
-import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
-import { Column, Row } from '../layout/Flex';
+import { Column } from '../layout/Flex';
 import { ScrollContent } from '../layout/Screen';
 import { EmptyState } from './EmptyState';
+import { NoticeBar } from './NoticeBar';
 
 interface QueryState<Data> {
   data: Data | undefined;
@@ -33,14 +31,7 @@ export function OfflineNotice({ query }: { query: QueryState<unknown> }): ReactN
   const time = isToday
     ? clockTime
     : `${formatDate(query.dataUpdatedAt, 'dayMonth', locale)} ${clockTime}`;
-  return (
-    <Row gap={6} justify="center" aria-live="polite" style={styles.offlineNotice}>
-      <Icon icon={CloudOff} size={15} color="warning" />
-      <Text variant="caption" weight="medium" color="warning">
-        {t('lastUpdated', { time })}
-      </Text>
-    </Row>
-  );
+  return <NoticeBar icon={CloudOff} message={t('lastUpdated', { time })} />;
 }
 
 function LoadFailure({ error, onRetry }: { error: ApiError; onRetry(): void }): ReactNode {
@@ -138,11 +129,3 @@ export function QuerySection<Data>({
   const data = getVisibleData(query);
   return data === undefined ? <QueryFallback query={query} skeleton={skeleton} /> : children(data);
 }
-
-const styles = StyleSheet.create((theme) => ({
-  offlineNotice: {
-    paddingHorizontal: 16,
-    paddingVertical: 6,
-    backgroundColor: theme.colors.warningSubtle,
-  },
-}));

@@ -22,8 +22,8 @@ export function KitGradient({ kit, awayKit, variant, children }: KitGradientProp
   return (
     <LinearGradient
       colors={isHighContrast ? [colors.primary, colors.primary] : kitColors}
-      start={{ x: 0, y: awayKit ? 0.3 : 0 }}
-      end={awayKit ? { x: 1, y: 0.7 } : { x: 0, y: 1 }}
+      start={{ x: 0, y: 0 }}
+      end={awayKit ? { x: 1, y: 0 } : { x: 0, y: 1 }}
       style={variant === 'card' && { borderRadius: radii.card, overflow: 'hidden' }}
     >
       {variant === 'header' && isFocused && <StatusBar style="light" />}

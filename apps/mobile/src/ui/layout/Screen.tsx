@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { StyleSheet } from 'react-native-unistyles';
 import { useBottomInset, useRefreshControl } from './scroll-hooks';
@@ -17,10 +17,16 @@ interface ScrollContentProps {
   /** Shown edge to edge above `children`, and scrolls with them. */
   header?: ReactNode;
   onRefresh?(): Promise<unknown>;
+  onScroll?: ScrollViewProps['onScroll'];
 }
 
 /** Scrolls, keeps the focused field above the keyboard, and stays clear of the home bar. */
-export function ScrollContent({ children, header, onRefresh }: ScrollContentProps): ReactNode {
+export function ScrollContent({
+  children,
+  header,
+  onRefresh,
+  onScroll,
+}: ScrollContentProps): ReactNode {
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
   return (
@@ -28,6 +34,7 @@ export function ScrollContent({ children, header, onRefresh }: ScrollContentProp
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
+      onScroll={onScroll}
       contentContainerStyle={{ flexGrow: 1 }}
     >
       {header}

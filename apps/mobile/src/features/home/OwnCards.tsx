@@ -1,0 +1,93 @@
+import type { HomePlayer } from '@league/api';
+import { formatPlayerName, formatSuspension } from '@league/locales';
+import { useNavigation } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Banner,
+  Column,
+  EventIcon,
+  ListRow,
+  PlayerPortrait,
+  Row,
+  RowCard,
+  Section,
+  Text,
+} from '../../ui';
+
+export function SuspensionBanners({ players }: { players: HomePlayer[] }): ReactNode {
+  const { t, i18n } = useTranslation('home');
+  return players.map(
+    ({ playerId, suspension, league }) =>
+      suspension && (
+        <Banner
+          key={playerId}
+          tone="danger"
+          icon={Ban}
+          title={t('suspended', { count: suspension.matchesRemaining })}
+          message={formatSuspension(i18n, suspension, league)}
+        />
+      ),
+  );
+}
+
+function EventCount({
+  type,
+  count,
+}: {
+  type: 'goal' | 'yellow' | 'red';
+  count: number;
+}): ReactNode {
+  const { t } = useTranslation('home');
+  return (
+    <Column
+      align="center"
+      accessible
+      role="img"
+      aria-label={t(`eventCount.${type}`, { total: count })}
+    >
+      <Text variant="numeral" size={24}>
+        {count}
+      </Text>
+      <EventIcon type={type} size={15} />
+    </Column>
+  );
+}
+
+function OwnCardRow({ player }: { player: HomePlayer }): ReactNode {
+  const { i18n } = useTranslation();
+  const navigation = useNavigation();
+  const { playerId, shirtNumber, photoUrl, team } = player;
+  return (
+    <ListRow
+      leading={
+        <PlayerPortrait kit={team.kit} shirtNumber={shirtNumber} photoUrl={photoUrl} size={48} />
+      }
+      title={formatPlayerName(i18n, player.displayName, shirtNumber)}
+      subtitle={team.name}
+      trailing={
+        <Row gap={16}>
+          <EventCount type="goal" count={player.goalCount} />
+          <EventCount type="yellow" count={player.yellowCardCount} />
+          <EventCount type="red" count={player.redCardCount} />
+        </Row>
+      }
+      onPress={() => navigation.navigate('Player', { playerId })}
+    />
+  );
+}
+
+export function OwnCardsSection({ players }: { players: HomePlayer[] }): ReactNode {
+  const { t } = useTranslation('home');
+  if (players.length === 0) return null;
+  return (
+    <Section title={t('ownCard', { count: players.length })}>
+      <RowCard>
+        {players.map((player) => (
+          <OwnCardRow key={player.playerId} player={player} />
+        ))}
+      </RowCard>
+    </Section>
+  );
+}

@@ -1,0 +1,132 @@
+import {
+  getMatchRostersEndpoint,
+  type MatchDetail,
+  type MatchEvent,
+  type MatchPlayer,
+  type TeamSummary,
+} from '@league/api';
+import { useApiQuery } from '@league/api/react';
+import { listTimelineEntries, type PlayerEventType, type TimelineEntry } from '@league/domain';
+import { formatPlayerName } from '@league/locales';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Column, Crest, EventIcon, PlayerPortrait, Row, RowCard, Text, Touchable } from '../../ui';
+import { TabPlaceholder } from './TabPlaceholder';
+
+/** With larger text the two rosters no longer fit side by side. */
+const MAX_TWO_COLUMN_FONT_SCALE = 1.2;
+
+interface TeamProps {
+  team: TeamSummary;
+  entries: TimelineEntry<MatchEvent>[];
+}
+
+function PlayerRow({ player, team, entries }: TeamProps & { player: MatchPlayer }): ReactNode {
+  const { t, i18n } = useTranslation(['matchLive', 'match']);
+  const navigation = useNavigation();
+  const { playerId, shirtNumber, photoUrl } = player;
+  const playerEntries = entries.filter(
+    ({ event }) => event.playerId === playerId || event.incomingPlayerId === playerId,
+  );
+  return (
+    <Touchable style={styles.row} onPress={() => navigation.navigate('Player', { playerId })}>
+      <PlayerPortrait kit={team.kit} shirtNumber={shirtNumber} photoUrl={photoUrl} size={32} />
+      <Column grow>
+        <Text variant="caption" weight="medium" numberOfLines={2}>
+          {formatPlayerName(i18n, player.displayName, shirtNumber)}
+        </Text>
+        <Row gap={4} wrap>
+          {photoUrl && (
+            <Text variant="micro" color="textMuted">
+              #{shirtNumber}
+            </Text>
+          )}
+          {player.isCaptain && (
+            <Text variant="micro" color="textMuted">
+              {t('captain')}
+            </Text>
+          )}
+          {(player.isSuspended || player.isIneligible) && (
+            <Text variant="micro" color="danger">
+              {t(player.isSuspended ? 'suspended' : 'ineligible')}
+            </Text>
+          )}
+          {playerEntries.map(({ event, type }) => (
+            <View key={event.id} role="img" aria-label={t(`match:event.${type}`)}>
+              <EventIcon type={type as PlayerEventType | 'second_yellow'} size={14} />
+            </View>
+          ))}
+        </Row>
+      </Column>
+    </Touchable>
+  );
+}
+
+function RosterCard({ players, ...props }: TeamProps & { players: MatchPlayer[] }): ReactNode {
+  const { t } = useTranslation('matchLive');
+  const presentPlayers = players.filter((player) => player.isPresent);
+  const otherPlayers = players.filter((player) => !player.isPresent);
+  const renderPlayer = (player: MatchPlayer): ReactNode => (
+    <PlayerRow key={player.playerId} player={player} {...props} />
+  );
+  return (
+    <RowCard>
+      <View style={styles.row}>
+        <Crest team={props.team} size={24} />
+        <Text role="heading" variant="caption" weight="semibold" numberOfLines={2}>
+          {props.team.name}
+        </Text>
+      </View>
+      {presentPlayers.map(renderPlayer)}
+      {presentPlayers.length > 0 && otherPlayers.length > 0 && (
+        <Text variant="micro" color="textMuted" style={styles.note}>
+          {t('notPresent')}
+        </Text>
+      )}
+      {otherPlayers.map(renderPlayer)}
+      {players.length === 0 && (
+        <Text variant="caption" color="textMuted" style={styles.note}>
+          {t('emptyRoster')}
+        </Text>
+      )}
+    </RowCard>
+  );
+}
+
+export function RostersTab({ match }: { match: MatchDetail }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const query = useApiQuery(getMatchRostersEndpoint, { params: { id: match.id } });
+  if (!query.data) return <TabPlaceholder query={query} rowCount={8} />;
+  const entries = listTimelineEntries(match.events, match.homeTeam.id);
+  const home = <RosterCard team={match.homeTeam} players={query.data.home} entries={entries} />;
+  const away = <RosterCard team={match.awayTeam} players={query.data.away} entries={entries} />;
+  if (fontScale > MAX_TWO_COLUMN_FONT_SCALE) {
+    return (
+      <>
+        {home}
+        {away}
+      </>
+    );
+  }
+  return (
+    <Row align="flex-start" gap={8}>
+      <Column grow>{home}</Column>
+      <Column grow>{away}</Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: theme.touchTarget + 4,
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+  },
+  note: { padding: 10 },
+}));

@@ -1,0 +1,22 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+import { Icon } from '../content/Icon';
+import { Text } from '../content/Text';
+import { Row } from '../layout/Flex';
+
+/** One edge-to-edge line that warns that the content under it may be out of date. */
+export function NoticeBar({ icon, message }: { icon: LucideIcon; message: string }): ReactNode {
+  return (
+    <Row gap={6} justify="center" aria-live="polite" style={styles.bar}>
+      <Icon icon={icon} size={15} color="warning" />
+      <Text variant="caption" weight="medium" color="warning">
+        {message}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  bar: { paddingHorizontal: 16, paddingVertical: 6, backgroundColor: theme.colors.warningSubtle },
+}));
