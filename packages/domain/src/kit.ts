@@ -38,6 +38,8 @@ const COLOR_PAIRS = [
   ['#6B4226', '#F3E3C3'],
 ] as const;
 
+export const KIT_COLORS: string[] = [...new Set(COLOR_PAIRS.flat())];
+
 const DEFAULT_KITS: Kit[] = KIT_PATTERNS.flatMap(() => COLOR_PAIRS).map(
   ([primaryColor, secondaryColor], index) => ({
     primaryColor,

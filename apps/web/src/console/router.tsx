@@ -12,6 +12,8 @@ import { RefereesPage } from './features/referees/RefereesPage';
 import { SchedulePage, scheduleSearchSchema } from './features/schedule/SchedulePage';
 import { StandingsPage } from './features/standings/StandingsPage';
 import { VenuesPage } from './features/venues/VenuesPage';
+import { TeamPage } from './features/teams/TeamPage';
+import { TeamsPage } from './features/teams/TeamsPage';
 import { SessionGate } from './session/SessionGate';
 import { LeagueLayout } from './shell/LeagueLayout';
 import { NotFound } from './ui/QueryView';
@@ -70,6 +72,8 @@ const routeTree = rootRoute.addChildren([
         'StatementPage',
       ),
     }),
+    createRoute({ ...inLeague, path: 'teams', component: TeamsPage }),
+    createRoute({ ...inLeague, path: 'teams/$teamId', component: TeamPage }),
   ]),
 ]);
 

@@ -65,6 +65,10 @@ export function Crest({ team, size = 22, isOnKit }: CrestProps): ReactNode {
   );
 }
 
+export function Shirt({ kit, size }: { kit: Kit; size: number }): ReactNode {
+  return <KitDrawing shape={SHIRT} kit={kit} size={size} />;
+}
+
 interface PlayerPortraitProps {
   kit: Kit;
   shirtNumber: number;

@@ -68,11 +68,13 @@ export function useApiPagedQuery<E extends PagedEndpoint>(
 export function useApiAllPagesQuery<E extends PagedEndpoint>(
   endpoint: E,
   request: EndpointRequest<E> & { query?: object },
+  options?: { refetchInterval: number | false },
 ): UseQueryResult<PageItem<E>[], ApiError> {
   const api = useApi();
   return useQuery({
     queryKey: [...getQueryKey(endpoint, request), 'all'],
     queryFn: () => requestAllPages(api, endpoint, request),
+    ...options,
   });
 }
 

@@ -4,6 +4,7 @@ export { consoleDiscipline } from './console-discipline';
 export { consoleFinances } from './console-finances';
 export { consoleShell } from './console-shell';
 export { consoleStandings } from './console-standings';
+export { consoleTeams } from './console-teams';
 export { discover } from './discover';
 export { errors } from './errors';
 export { exportMenu } from './export-menu';

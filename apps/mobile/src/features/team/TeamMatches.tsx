@@ -21,6 +21,7 @@ import {
   SkeletonRows,
   StatisticsCard,
 } from '../../ui';
+import { usePollingInterval } from '../league/use-polling-interval';
 
 const COLLAPSED_MATCH_COUNT = 3;
 
@@ -78,10 +79,14 @@ function MatchSections({ matches }: { matches: MatchSummary[] }): ReactNode {
 }
 
 export function TeamMatches({ team }: { team: TeamDetail }): ReactNode {
-  const query = useApiAllPagesQuery(listLeagueMatchesEndpoint, {
-    params: { id: team.league.id },
-    query: { teamId: team.id },
-  });
+  const query = useApiAllPagesQuery(
+    listLeagueMatchesEndpoint,
+    {
+      params: { id: team.league.id },
+      query: { teamId: team.id },
+    },
+    { refetchInterval: usePollingInterval() },
+  );
   return (
     <>
       <TeamStanding team={team} />

@@ -7,6 +7,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, EmptyState, Section, useConfirm, useToast } from '../../ui';
+import { TeamStatementLink } from '../statements/StatementLinks';
 import { AddPlayerSheet } from './AddPlayerSheet';
 import { RosterGrid } from './RosterGrid';
 
@@ -56,11 +57,12 @@ export function TeamRoster({ team, onInvite }: TeamRosterProps): ReactNode {
   const addPlayerAction = { label: t('addPlayer'), onPress: () => setIsAddingPlayer(true) };
   return (
     <>
+      {canManage && <TeamStatementLink teamId={team.id} />}
       {canManage && isRosterClosed && (
         <Banner tone="neutral" icon={Lock} message={t('team:rosterClosed')} />
       )}
       {team.roster.length === 0 ? (
-        <EmptyState icon={Users} title={t('empty')} message={t('team:emptyRosterMessage')}>
+        <EmptyState icon={Users} title={t('empty')} message={t('emptyMessage')}>
           {canAddPlayer && <Button label={t('team:invitePlayers')} onPress={onInvite} />}
           {canAddPlayer && <Button variant="subtle" {...addPlayerAction} />}
         </EmptyState>

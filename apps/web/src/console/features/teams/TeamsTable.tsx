@@ -1,0 +1,84 @@
+import type { TeamRoster } from '@league/api';
+import { formatPlayerName } from '@league/locales';
+import { Badge, Group, Progress, Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLeague } from '../../shell/league-context';
+import { DataTable, type Column } from '../../ui/DataTable';
+import { TextLink } from '../../ui/links';
+import { TeamLabel } from '../../ui/TeamLabel';
+import { TeamMenu } from './TeamMenu';
+
+function CaptainCell({ team }: { team: TeamRoster }): ReactNode {
+  const { t, i18n } = useTranslation(['consoleTeams', 'standings']);
+  const captains = team.roster.filter((member) => member.isCaptain);
+  if (team.isWithdrawn) return <Badge color="gray">{t('standings:withdrawn')}</Badge>;
+  if (captains.length === 0) return <Badge color="yellow">{t('noCaptain')}</Badge>;
+  return captains
+    .map((captain) => formatPlayerName(i18n, captain.displayName, captain.shirtNumber))
+    .join(', ');
+}
+
+function AccountCell({ team: { roster } }: { team: TeamRoster }): ReactNode {
+  const accountCount = roster.filter((member) => member.hasAccount).length;
+  return (
+    <Group gap="xs" wrap="nowrap">
+      <Progress
+        aria-hidden
+        w={72}
+        size="sm"
+        value={(100 * accountCount) / Math.max(1, roster.length)}
+      />
+      <Text span size="sm" c="dimmed">
+        {accountCount}
+      </Text>
+    </Group>
+  );
+}
+
+export function TeamsTable({ teams }: { teams: TeamRoster[] }): ReactNode {
+  const { t } = useTranslation(['consoleTeams', 'consoleShell', 'roster', 'standings']);
+  const leagueId = useLeague().id;
+  const columns: Column<TeamRoster>[] = [
+    {
+      header: t('standings:team'),
+      renderCell: (team) => (
+        <TextLink
+          c="inherit"
+          to="/leagues/$leagueId/teams/$teamId"
+          params={{ leagueId, teamId: team.id }}
+        >
+          <TeamLabel team={team} />
+        </TextLink>
+      ),
+    },
+    { header: t('roster:captain'), renderCell: (team) => <CaptainCell team={team} /> },
+    {
+      header: t('players'),
+      align: 'center',
+      width: 120,
+      visibleFrom: 'xs',
+      renderCell: (team) => team.roster.length,
+    },
+    {
+      header: t('withAccount'),
+      width: 160,
+      visibleFrom: 'sm',
+      renderCell: (team) => <AccountCell team={team} />,
+    },
+    {
+      header: t('actions'),
+      isHeaderHidden: true,
+      width: 48,
+      renderCell: (team) => <TeamMenu team={team} />,
+    },
+  ];
+  return (
+    <DataTable
+      label={t('consoleShell:pages.teams')}
+      columns={columns}
+      rows={teams}
+      getRowKey={(team) => team.id}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { createInviteEndpoint, listInvitesEndpoint } from '@league/api';
+import { useApiMutation, useApiPagedQuery } from '@league/api/react';
+import { Button, Paper, Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionHeader } from '../../../ui/PageHeader';
+import { QueryView, SkeletonRows } from '../../../ui/QueryView';
+import { useToast } from '../../../ui/use-toast';
+import { InvitesTable } from './InvitesTable';
+
+function CreateInviteButton({
+  teamId,
+  isForCaptain,
+}: {
+  teamId: string;
+  isForCaptain: boolean;
+}): ReactNode {
+  const { t } = useTranslation('consoleTeams');
+  const createInvite = useApiMutation(createInviteEndpoint, { onError: useToast().showErrorToast });
+  return (
+    <Button
+      variant="default"
+      loading={createInvite.isPending}
+      onClick={() => createInvite.mutate({ params: { id: teamId }, body: { isForCaptain } })}
+    >
+      {t(isForCaptain ? 'inviteCaptain' : 'invitePlayers')}
+    </Button>
+  );
+}
+
+export function InvitesSection({ teamId }: { teamId: string }): ReactNode {
+  const { t } = useTranslation(['roster', 'consoleTeams']);
+  const query = useApiPagedQuery(listInvitesEndpoint, { params: { id: teamId } });
+  const emptyState = (
+    <Paper p="lg">
+      <Text size="sm" c="dimmed" ta="center">
+        {t('consoleTeams:noInvites')}
+      </Text>
+    </Paper>
+  );
+  return (
+    <>
+      <SectionHeader title={t('invites')}>
+        <CreateInviteButton teamId={teamId} isForCaptain />
+        <CreateInviteButton teamId={teamId} isForCaptain={false} />
+      </SectionHeader>
+      <QueryView query={query} skeleton={<SkeletonRows rowCount={2} />}>
+        {(invites) => (invites.length > 0 ? <InvitesTable invites={invites} /> : emptyState)}
+      </QueryView>
+      {query.hasNextPage && (
+        <Button
+          variant="subtle"
+          loading={query.isFetchingNextPage}
+          onClick={() => query.fetchNextPage()}
+        >
+          {t('olderInvites')}
+        </Button>
+      )}
+    </>
+  );
+}

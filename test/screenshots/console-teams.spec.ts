@@ -1,0 +1,78 @@
+import { createLeagueFixture } from '../support/league-fixtures';
+import { captureWeb, failRequests, holdRequests } from './support/capture-screen';
+import { createExtremeTeam } from './support/roster-states';
+
+const WITH_VARIANTS = { hasVariants: true };
+
+function describeList(options = {}) {
+  return ({ demo }) => ({
+    user: demo.users.organizer,
+    path: `/console/leagues/${demo.elevenASide.id}/teams`,
+    ...options,
+  });
+}
+
+function describeTeam(options = {}) {
+  return ({ demo: { users, elevenASide } }) => ({
+    user: users.organizer,
+    path: `/console/leagues/${elevenASide.id}/teams/${elevenASide.teams[0].id}`,
+    ...options,
+  });
+}
+
+function selectAction(rowName, action) {
+  return async (page) => {
+    await page.getByRole('button', { name: rowName }).click();
+    await page.getByRole('menuitem', { name: action }).click();
+  };
+}
+
+captureWeb('teams', 'list', describeList(), WITH_VARIANTS);
+captureWeb('teams', 'empty', async ({ app }) => {
+  const league = await createLeagueFixture(app);
+  return { user: league.organizer, path: `/console/leagues/${league.id}/teams` };
+});
+captureWeb(
+  'teams',
+  'loading',
+  describeList({ beforeOpen: holdRequests('**/api/leagues/*/teams'), isLoading: true }),
+);
+captureWeb('teams', 'error', describeList({ beforeOpen: failRequests('**/api/leagues/*/teams') }));
+
+captureWeb(
+  'team-dialogs',
+  'add teams',
+  describeList({
+    async act(page) {
+      await page.getByRole('button', { name: 'Add teams' }).click();
+      await page.getByLabel('Team names').fill('Rayo Tomares\nEl Faro\nBar Manolo FC');
+    },
+  }),
+);
+captureWeb('team-dialogs', 'captain invites', async ({ app }) => {
+  const { user, league } = await createExtremeTeam(app);
+  return {
+    user,
+    path: `/console/leagues/${league.id}/teams`,
+    async act(page) {
+      await page.getByRole('button', { name: 'Invite captains' }).click();
+      await page.getByRole('dialog').waitFor();
+    },
+  };
+});
+captureWeb(
+  'team-dialogs',
+  'kit',
+  describeList({ act: selectAction('El Faro', /^Edit/) }),
+  WITH_VARIANTS,
+);
+captureWeb('team-dialogs', 'withdraw', describeList({ act: selectAction('El Faro', 'Withdraw') }));
+captureWeb('team-dialogs', 'replace', describeList({ act: selectAction('El Faro', 'Replace') }));
+
+captureWeb('team', 'squad', describeTeam(), WITH_VARIANTS);
+captureWeb('team', 'empty', async ({ app }) => {
+  const { user, league, opponent } = await createExtremeTeam(app);
+  return { user, path: `/console/leagues/${league.id}/teams/${opponent.id}` };
+});
+captureWeb('team', 'edit player', describeTeam({ act: selectAction('Pablo Rey', 'Edit player') }));
+captureWeb('team', 'transfer', describeTeam({ act: selectAction('Pablo Rey', 'Transfer') }));
