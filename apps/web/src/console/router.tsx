@@ -45,7 +45,6 @@ const routeTree = rootRoute.addChildren([
     }),
     createRoute({ ...inLeague, path: 'fixtures/pitches', component: VenuesPage }),
     createRoute({ ...inLeague, path: 'matches/$matchId' }),
-    createRoute({ ...inLeague, path: 'teams' }),
     createRoute({ ...inLeague, path: 'referees', component: RefereesPage }),
     createRoute({
       ...inLeague,
