@@ -19,8 +19,6 @@ export const home = defineNamespace({
       yellow: 'Yellow cards: {{total}}',
       red: 'Red cards: {{total}}',
     },
-    suspended_one: 'Suspended for {{count}} match',
-    suspended_other: 'Suspended for {{count}} matches',
     findMore: 'Find more',
   },
   es: {
@@ -42,8 +40,6 @@ export const home = defineNamespace({
       yellow: 'Amarillas: {{total}}',
       red: 'Rojas: {{total}}',
     },
-    suspended_one: 'Sanción de {{count}} partido',
-    suspended_other: 'Sanción de {{count}} partidos',
     findMore: 'Buscar más',
   },
 });

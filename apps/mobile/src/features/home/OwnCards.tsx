@@ -17,7 +17,7 @@ import {
 } from '../../ui';
 
 export function SuspensionBanners({ players }: { players: HomePlayer[] }): ReactNode {
-  const { t, i18n } = useTranslation('home');
+  const { t, i18n } = useTranslation('player');
   return players.map(
     ({ playerId, suspension, league }) =>
       suspension && (
@@ -25,7 +25,7 @@ export function SuspensionBanners({ players }: { players: HomePlayer[] }): React
           key={playerId}
           tone="danger"
           icon={Ban}
-          title={t('suspended', { count: suspension.matchesRemaining })}
+          title={t('suspendedFor', { count: suspension.matchesRemaining })}
           message={formatSuspension(i18n, suspension, league)}
         />
       ),

@@ -1,24 +1,14 @@
 import type { League } from '@league/api';
-import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { useDevice } from '../../services/services-context';
-import { BackHeader, Column, IconButton, Row, Skeleton, Text } from '../../ui';
+import { BackHeader, Column, Row, ShareButton, Skeleton, Text } from '../../ui';
 import { FollowButton } from '../follows/FollowButton';
 
 export function LeagueHeader({ league }: { league: League }): ReactNode {
-  const { t } = useTranslation(['league', 'common']);
-  const device = useDevice();
-  const shareText = `${league.name}\n${device.serverUrl}/leagues/${league.id}`;
-  const shareButton = (
-    <IconButton
-      icon={Share}
-      label={t('common:share')}
-      onPress={() => void device.sharing.shareText(shareText)}
-    />
-  );
+  const { t } = useTranslation('league');
+  const shareButton = <ShareButton title={league.name} path={`/leagues/${league.id}`} />;
   return (
     <View style={styles.header}>
       <BackHeader actions={league.isPublic && shareButton} />

@@ -1,12 +1,28 @@
-import { getMatchPreviewEndpoint, type MatchSummary, type TeamSummary } from '@league/api';
+import {
+  getMatchPreviewEndpoint,
+  type MatchPreview as Preview,
+  type MatchSummary,
+  type TeamSummary,
+} from '@league/api';
 import { useApiQuery } from '@league/api/react';
 import { listTeamResults } from '@league/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
-import { Card, Crest, ListRow, MatchRow, ResultBadge, Row, RowCard, Section, Text } from '../../ui';
-import { TabPlaceholder } from './TabPlaceholder';
+import {
+  Card,
+  Crest,
+  ListRow,
+  MatchRow,
+  QuerySection,
+  ResultBadge,
+  Row,
+  RowCard,
+  Section,
+  SkeletonRows,
+  Text,
+} from '../../ui';
 
 function FormRow({ team, matches }: { team: TeamSummary; matches: MatchSummary[] }): ReactNode {
   const { t } = useTranslation('matchLive');
@@ -29,12 +45,9 @@ function FormRow({ team, matches }: { team: TeamSummary; matches: MatchSummary[]
   );
 }
 
-export function MatchPreview({ match }: { match: MatchSummary }): ReactNode {
+function PreviewSections({ match, form, meetings }: Preview & { match: MatchSummary }): ReactNode {
   const { t } = useTranslation(['matchLive', 'standings']);
   const navigation = useNavigation<ScreenProps<'Match'>['navigation']>();
-  const query = useApiQuery(getMatchPreviewEndpoint, { params: { id: match.id } });
-  if (!query.data) return <TabPlaceholder query={query} rowCount={4} />;
-  const { form, meetings } = query.data;
   return (
     <>
       <Section title={t('standings:form')}>
@@ -61,5 +74,14 @@ export function MatchPreview({ match }: { match: MatchSummary }): ReactNode {
         )}
       </Section>
     </>
+  );
+}
+
+export function MatchPreview({ match }: { match: MatchSummary }): ReactNode {
+  const query = useApiQuery(getMatchPreviewEndpoint, { params: { id: match.id } });
+  return (
+    <QuerySection query={query} skeleton={<SkeletonRows rowCount={4} />}>
+      {(preview) => <PreviewSections match={match} {...preview} />}
+    </QuerySection>
   );
 }

@@ -13,8 +13,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Column, Crest, EventIcon, PlayerPortrait, Row, RowCard, Text, Touchable } from '../../ui';
-import { TabPlaceholder } from './TabPlaceholder';
+import {
+  Column,
+  Crest,
+  EventIcon,
+  PlayerPortrait,
+  QuerySection,
+  Row,
+  RowCard,
+  SkeletonRows,
+  Text,
+  Touchable,
+} from '../../ui';
 
 /** With larger text the two rosters no longer fit side by side. */
 const MAX_TWO_COLUMN_FONT_SCALE = 1.2;
@@ -99,23 +109,21 @@ function RosterCard({ players, ...props }: TeamProps & { players: MatchPlayer[] 
 export function RostersTab({ match }: { match: MatchDetail }): ReactNode {
   const { fontScale } = useWindowDimensions();
   const query = useApiQuery(getMatchRostersEndpoint, { params: { id: match.id } });
-  if (!query.data) return <TabPlaceholder query={query} rowCount={8} />;
   const entries = listTimelineEntries(match.events, match.homeTeam.id);
-  const home = <RosterCard team={match.homeTeam} players={query.data.home} entries={entries} />;
-  const away = <RosterCard team={match.awayTeam} players={query.data.away} entries={entries} />;
-  if (fontScale > MAX_TWO_COLUMN_FONT_SCALE) {
-    return (
-      <>
-        {home}
-        {away}
-      </>
-    );
-  }
+  const hasTwoColumns = fontScale <= MAX_TWO_COLUMN_FONT_SCALE;
   return (
-    <Row align="flex-start" gap={8}>
-      <Column grow>{home}</Column>
-      <Column grow>{away}</Column>
-    </Row>
+    <QuerySection query={query} skeleton={<SkeletonRows rowCount={8} />}>
+      {(rosters) => (
+        <Column gap={8} style={hasTwoColumns && styles.twoColumns}>
+          <Column grow={hasTwoColumns}>
+            <RosterCard team={match.homeTeam} players={rosters.home} entries={entries} />
+          </Column>
+          <Column grow={hasTwoColumns}>
+            <RosterCard team={match.awayTeam} players={rosters.away} entries={entries} />
+          </Column>
+        </Column>
+      )}
+    </QuerySection>
   );
 }
 
@@ -128,5 +136,6 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: 10,
     paddingVertical: 6,
   },
+  twoColumns: { flexDirection: 'row' },
   note: { padding: 10 },
 }));

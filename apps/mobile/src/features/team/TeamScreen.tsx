@@ -2,23 +2,22 @@ import { getTeamEndpoint, type TeamDetail } from '@league/api';
 import { useApiQuery } from '@league/api/react';
 import { useQueryClient } from '@tanstack/react-query';
 import Info from 'lucide-react-native/icons/info';
-import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
-import { useDevice } from '../../services/services-context';
 import {
   BackHeader,
   Banner,
-  IconButton,
   KitBackHeader,
   OfflineNotice,
   QueryView,
   Screen,
   ScrollContent,
+  ShareButton,
   Skeleton,
   TopTabs,
 } from '../../ui';
+import { CalendarButton } from '../calendar/CalendarButton';
 import { InvitePanel } from './InvitePanel';
 import { RosterGridSkeleton } from './RosterGrid';
 import { TeamHero } from './TeamHero';
@@ -55,19 +54,20 @@ function TeamContent({ team }: { team: TeamDetail }): ReactNode {
   );
 }
 
+function TeamActions({ team }: { team: TeamDetail }): ReactNode {
+  return (
+    <>
+      <CalendarButton team={team} color="onKit" />
+      {team.league.isPublic && (
+        <ShareButton title={team.name} path={`/teams/${team.id}`} color="onKit" />
+      )}
+    </>
+  );
+}
+
 export function TeamScreen({ route }: ScreenProps<'Team'>): ReactNode {
-  const { t } = useTranslation();
-  const { sharing, serverUrl } = useDevice();
   const { teamId } = route.params;
   const query = useApiQuery(getTeamEndpoint, { params: { id: teamId } });
-  const shareButton = (
-    <IconButton
-      icon={Share}
-      label={t('share')}
-      color="onKit"
-      onPress={() => sharing.shareText(`${serverUrl}/teams/${teamId}`)}
-    />
-  );
   const skeleton = (
     <>
       <Skeleton height={180} radius={16} />
@@ -80,7 +80,7 @@ export function TeamScreen({ route }: ScreenProps<'Team'>): ReactNode {
       <QueryView query={query} skeleton={skeleton} fallbackHeader={<BackHeader />}>
         {(team) => (
           <>
-            <KitBackHeader kit={team.kit} actions={team.league.isPublic && shareButton} />
+            <KitBackHeader kit={team.kit} actions={<TeamActions team={team} />} />
             <OfflineNotice query={query} />
             <TeamContent key={team.id} team={team} />
           </>
