@@ -1,3 +1,4 @@
+import { enterResultEndpoint } from '@league/api';
 import { createLeagueFixture, createTeamFixture } from '../support/league-fixtures';
 import {
   createMatchFixture,
@@ -6,8 +7,7 @@ import {
   changeMatch,
 } from '../support/match-fixtures';
 import { createConflictFixture, createFlaggedReportFixture } from '../support/review-fixtures';
-import { capturePhone, failRequests, holdRequests } from './support/capture-screen';
-import { enterResultEndpoint } from '@league/api';
+import { capturePhone, captureWeb, failRequests, holdRequests } from './support/capture-screen';
 
 const OVERVIEW_URL = '**/round-overview*';
 const LONG_TEAM_NAME = 'Club Deportivo Veteranos de San Sebastián de los Reyes';
@@ -103,3 +103,67 @@ capturePhone('match-actions', 'referee', async ({ app }) =>
 capturePhone('match-actions', 'assign number', async ({ app }) =>
   describeReview(await createFlaggedReportFixture(app), clickButton('Assign')),
 );
+
+const describeConsole = (user, league, path, options) => ({
+  user,
+  path: `/console/leagues/${league.id}/${path}`,
+  ...options,
+});
+const describeDemoPage = (demo, path, options) =>
+  describeConsole(demo.users.organizer, demo.elevenASide, path, options);
+const describeMatchPage = ({ id, league }, act, suffix = '') =>
+  describeConsole(league.organizer, league, `matches/${id}${suffix}`, { act });
+
+captureWeb('results', 'loaded', ({ demo }) => describeDemoPage(demo, 'results'), WITH_VARIANTS);
+captureWeb('results', 'extremes', async ({ app }) => {
+  const league = await createBusyLeague(app);
+  return describeConsole(league.organizer, league, 'results', {
+    viewport: { width: 1100, height: 860 },
+  });
+});
+captureWeb('results', 'empty', async ({ app }) => {
+  const league = await createLeagueFixture(app);
+  return describeConsole(league.organizer, league, 'results');
+});
+captureWeb('results', 'error', ({ demo }) =>
+  describeDemoPage(demo, 'results', { beforeOpen: failRequests(OVERVIEW_URL) }),
+);
+
+captureWeb(
+  'result-match',
+  'reported',
+  async ({ app }) => describeMatchPage(await createFlaggedReportFixture(app)),
+  WITH_VARIANTS,
+);
+captureWeb('result-match', 'paper sheet', async ({ app }) =>
+  describeMatchPage(await createFlaggedReportFixture(app), async (page) => {
+    await clickButton('Delete Red card')(page);
+    await page.getByLabel('Minute').fill('45+2');
+    await page.getByLabel('Number', { exact: true }).fill('7');
+    await page.keyboard.press('Enter');
+    await page.getByLabel('Event').selectOption('sub');
+    await page.getByLabel('Number off').fill('9');
+    await page.keyboard.press('Enter');
+  }),
+);
+captureWeb('result-match', 'enter result', async ({ app }) =>
+  describeMatchPage(
+    await createMatchFixture(app, { pointsShootoutWin: 1 }),
+    clickButton('Enter result'),
+  ),
+);
+captureWeb(
+  'result-conflict',
+  'open',
+  async ({ app }) => describeMatchPage(await createConflictFixture(app)),
+  WITH_VARIANTS,
+);
+
+captureWeb('result-print', 'sheet', ({ demo }) =>
+  describeDemoPage(demo, `matches/${demo.elevenASide.featuredMatch.id}/sheet`),
+);
+captureWeb('result-print', 'report', async ({ app }) => ({
+  ...describeMatchPage(await createFlaggedReportFixture(app), undefined, '/report'),
+  colorScheme: 'dark',
+  language: 'es',
+}));

@@ -7,6 +7,7 @@ export * from './finances/money';
 export * from './finances/monthly-cash-flow';
 export * from './finances/parse-amount';
 export * from './invite';
+export * from './match/parse-match-minute';
 export * from './shirt-numbers';
 export {
   IMPORT_ACTIONS,

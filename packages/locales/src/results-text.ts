@@ -1,4 +1,10 @@
-import type { LeagueRound, MatchEvent, MatchReview, MatchSummary } from '@league/api';
+import type {
+  LeagueRound,
+  MatchEvent,
+  MatchReview,
+  MatchSummary,
+  OrganizerMatch,
+} from '@league/api';
 import type { ConflictItem } from '@league/api/react';
 import {
   hasMatchStarted,
@@ -7,7 +13,7 @@ import {
   type ProgressState,
 } from '@league/domain';
 import type { i18n } from 'i18next';
-import { formatDate } from './format-date';
+import { formatDate, type DateLocale } from './format-date';
 import { formatPlayerName } from './match-text';
 
 const SUGGESTED_REASONS = {
@@ -41,6 +47,37 @@ export function formatOrganizerStatus(translator: i18n, status: OrganizerStatus)
 export function formatRefereeName(translator: i18n, { referee }: MatchSummary): string {
   if (!referee) return translator.t('results:noReferee');
   return referee.displayName ?? translator.t('match:referee');
+}
+
+/** "El Faro v Unión Norte". */
+export function formatMatchName({ t }: i18n, { homeTeam, awayTeam }: MatchSummary): string {
+  return t('match:versus', { home: homeTeam.name, away: awayTeam.name });
+}
+
+interface ReportMarker {
+  type: 'redCards' | 'flags' | 'notes';
+  label: string;
+  count?: number;
+}
+
+/** What a row shows of a report. A conflict has its own badge, so it is not counted as a flag. */
+export function listReportMarkers({ t }: i18n, match: OrganizerMatch): ReportMarker[] {
+  const counts = {
+    redCards: match.redCardCount,
+    flags: match.flags.filter((flag) => flag.type !== 'conflict').length,
+  };
+  const markers: ReportMarker[] = [];
+  for (const type of ['redCards', 'flags'] as const) {
+    const count = counts[type];
+    if (count > 0) markers.push({ type, count, label: t(`results:${type}`, { count }) });
+  }
+  if (match.report.notes !== '') markers.push({ type: 'notes', label: t('results:hasNotes') });
+  return markers;
+}
+
+/** "Sat 16 Jan 10:30". */
+export function formatDateAndTime(instant: string, locale: DateLocale): string {
+  return `${formatDate(instant, 'shortDate', locale)} ${formatDate(instant, 'time', locale)}`;
 }
 
 /** "9 Jan", "9–10 Jan" or "30 Jan – 1 Feb". */

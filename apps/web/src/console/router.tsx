@@ -9,6 +9,13 @@ import { financesSearchSchema } from './features/finances/finances-search';
 import { validateImportSearch } from './features/import/import-search';
 import { LeagueListPage } from './features/leagues/LeagueListPage';
 import { RefereesPage } from './features/referees/RefereesPage';
+import { MatchPage } from './features/results/match/MatchPage';
+import {
+  MatchReportPage,
+  MatchSheetPage,
+  RoundSheetsPage,
+} from './features/results/print/PrintPages';
+import { ResultsPage } from './features/results/ResultsPage';
 import { SchedulePage, scheduleSearchSchema } from './features/schedule/SchedulePage';
 import { StandingsPage } from './features/standings/StandingsPage';
 import { VenuesPage } from './features/venues/VenuesPage';
@@ -44,7 +51,21 @@ const routeTree = rootRoute.addChildren([
       ),
     }),
     createRoute({ ...inLeague, path: 'fixtures/pitches', component: VenuesPage }),
-    createRoute({ ...inLeague, path: 'matches/$matchId' }),
+    createRoute({
+      ...inLeague,
+      path: 'results',
+      validateSearch: scheduleSearchSchema,
+      component: ResultsPage,
+    }),
+    createRoute({
+      ...inLeague,
+      path: 'results/sheets',
+      validateSearch: scheduleSearchSchema,
+      component: RoundSheetsPage,
+    }),
+    createRoute({ ...inLeague, path: 'matches/$matchId', component: MatchPage }),
+    createRoute({ ...inLeague, path: 'matches/$matchId/sheet', component: MatchSheetPage }),
+    createRoute({ ...inLeague, path: 'matches/$matchId/report', component: MatchReportPage }),
     createRoute({ ...inLeague, path: 'referees', component: RefereesPage }),
     createRoute({
       ...inLeague,

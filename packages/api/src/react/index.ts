@@ -6,5 +6,7 @@ export * from './use-league-search';
 export * from './use-live-match';
 export * from './use-now';
 export * from './use-organizer-actions';
+export * from './use-organizer-forms';
 export * from './use-resend-countdown';
 export * from './use-round-overview';
+export * from './use-round-sections';

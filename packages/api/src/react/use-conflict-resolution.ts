@@ -14,7 +14,7 @@ import { resolveConflictEndpoint } from '../endpoints/match-results';
 import type { MatchDetail, MatchEvent } from '../schemas/match';
 import type { MatchReview } from '../schemas/match-review';
 import { useApiMutation } from './query-hooks';
-import type { FormSubmission } from './use-organizer-actions';
+import type { FormSubmission } from './use-organizer-forms';
 
 export interface ConflictVersionOption {
   version: ConflictVersion;

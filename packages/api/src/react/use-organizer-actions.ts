@@ -1,20 +1,13 @@
-import type { OrganizerAction } from '@league/domain';
+import { isReminderRecent, type OrganizerAction } from '@league/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { ApiError } from '../client/api-error';
-import {
-  cancelMatchEndpoint,
-  confirmMatchEndpoint,
-  enterResultEndpoint,
-  overrideScoreEndpoint,
-  postponeMatchEndpoint,
-  remindRefereeEndpoint,
-  removeScoreOverrideEndpoint,
-  reopenMatchEndpoint,
-} from '../endpoints/match-results';
-import { buildResultBody, type ResultAction, type ResultFormValues } from '../forms/result-form';
+import { confirmMatchEndpoint, remindRefereeEndpoint } from '../endpoints/match-results';
 import type { OrganizerMatch } from '../schemas/match-review';
 import { useApiMutation } from './query-hooks';
+import { useNow } from './use-now';
+
+const REMINDER_TICK_MS = 30_000;
 
 type FormAction = Exclude<OrganizerAction, 'confirm' | 'remind_referee'>;
 
@@ -79,49 +72,7 @@ export function useOrganizerActions({ onDone, onError }: ActionListeners): Organ
   };
 }
 
-export interface FormSubmission<Values> {
-  submit(values: Values): void;
-  isPending: boolean;
-  error: ApiError | null;
-}
-
-export function useResultSubmission({
-  match,
-  action,
-  onSaved,
-}: OrganizerForm<ResultAction>): FormSubmission<ResultFormValues> {
-  const endpoint = action === 'edit_score' ? overrideScoreEndpoint : enterResultEndpoint;
-  const { mutate, isPending, error } = useApiMutation(endpoint, { onSuccess: onSaved });
-  const params = { id: match.id };
-  return {
-    submit: (values) => mutate({ params, body: buildResultBody(match, action, values) }),
-    isPending,
-    error,
-  };
-}
-
-const STATUS_CHANGE_ENDPOINTS = {
-  reopen: reopenMatchEndpoint,
-  postpone: postponeMatchEndpoint,
-  cancel: cancelMatchEndpoint,
-  remove_override: removeScoreOverrideEndpoint,
-};
-
-/** An action whose form asks for a reason alone. */
-export type StatusChangeAction = keyof typeof STATUS_CHANGE_ENDPOINTS;
-
-export function useStatusChangeSubmission({
-  match,
-  action,
-  onSaved,
-}: OrganizerForm<StatusChangeAction>): FormSubmission<{ reason: string }> {
-  const { mutate, isPending, error } = useApiMutation(STATUS_CHANGE_ENDPOINTS[action], {
-    onSuccess: onSaved,
-  });
-  const shouldReopen = match.status === 'confirmed';
-  return {
-    submit: ({ reason }) => mutate({ params: { id: match.id }, body: { reason, shouldReopen } }),
-    isPending,
-    error,
-  };
+/** True until the referee of `match` may be reminded again. */
+export function useIsRefereeReminded(match: OrganizerMatch): boolean {
+  return isReminderRecent(match.refereeRemindedAt, useNow(REMINDER_TICK_MS));
 }

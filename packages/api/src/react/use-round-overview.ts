@@ -1,11 +1,12 @@
 import { focusManager, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { ApiError } from '../client/api-error';
 import {
   getMatchReviewEndpoint,
   getRoundOverviewEndpoint,
   type RoundOverview,
 } from '../endpoints/match-review';
+import type { LeagueRound } from '../endpoints/matches';
 import { subscribeToMatch } from '../live/subscribe-to-match';
 import type { MatchSummary } from '../schemas/match';
 import type { MatchReview } from '../schemas/match-review';
@@ -55,6 +56,13 @@ export function useRoundOverview(
   const openMatches = query.data?.matches.filter((match) => match.status !== 'confirmed') ?? [];
   useMatchChangeListener(isActive ? openMatches.slice(0, MAX_SOCKET_COUNT) : [], query.refetch);
   return query;
+}
+
+/** The rounds of the latest loaded overview, so that a picker stays usable while the next loads. */
+export function useKnownRounds(overview: RoundOverview | undefined): LeagueRound[] {
+  const [rounds, setRounds] = useState(overview?.rounds ?? []);
+  if (overview && overview.rounds !== rounds) setRounds(overview.rounds);
+  return rounds;
 }
 
 export function useMatchReview(matchId: string): UseQueryResult<MatchReview, ApiError> {

@@ -22,17 +22,3 @@ export function listProgressStates(matches: readonly ProgressMatch[]): ProgressS
   const matchesByState = groupBy(matches, getProgressState);
   return PROGRESS_STATES.flatMap((state) => matchesByState.get(state)?.map(() => state) ?? []);
 }
-
-/** The sections of an organizer's round, each in the order of its input. */
-export function splitRoundMatches<Match extends ProgressMatch & { round: number }>(overview: {
-  round: number | null;
-  matches: Match[];
-  attentionMatches: Match[];
-}): Record<'urgentMatches' | 'otherRoundMatches' | 'remainingMatches', Match[]> {
-  const { round, matches, attentionMatches } = overview;
-  return {
-    urgentMatches: attentionMatches.filter((match) => match.round === round),
-    otherRoundMatches: attentionMatches.filter((match) => match.round !== round),
-    remainingMatches: matches.filter((match) => match.attentionReason === null),
-  };
-}

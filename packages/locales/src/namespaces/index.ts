@@ -18,6 +18,7 @@ export { league } from './league';
 export { mail } from './mail';
 export { match } from './match';
 export { matchLive } from './match-live';
+export { matchSheet } from './match-sheet';
 export { navigation } from './navigation';
 export { player } from './player';
 export { referees } from './referees';

@@ -1,6 +1,6 @@
 import type { OrganizerMatch } from '@league/api';
-import { useNow } from '@league/api/react';
-import { isMatchInPlay, isReminderRecent, listRowActions, type RowAction } from '@league/domain';
+import { useIsRefereeReminded } from '@league/api/react';
+import { isMatchInPlay, listRowActions, type RowAction } from '@league/domain';
 import { formatDate, formatRefereeName, formatRoundName, joinDetails } from '@league/locales';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -10,8 +10,6 @@ import { Button, Column, MatchRow, Row, RowCard, Text } from '../../ui';
 import type { MatchActions } from './actions/use-match-actions';
 import { ReportMarkers } from './ReportMarkers';
 import { StatusBadge } from './StatusBadge';
-
-const REMINDER_TICK_MS = 30_000;
 
 function useOpenReview(matchId: string): () => void {
   const navigation = useNavigation();
@@ -65,9 +63,7 @@ function RowActionButton({
 }: AttentionCardProps & RowAction): ReactNode {
   const { t } = useTranslation('results');
   const openReview = useOpenReview(match.id);
-  const nowMs = useNow(REMINDER_TICK_MS);
-  const isReminded =
-    action === 'remind_referee' && isReminderRecent(match.refereeRemindedAt, nowMs);
+  const isReminded = useIsRefereeReminded(match) && action === 'remind_referee';
   return (
     <Button
       size="small"
@@ -89,13 +85,15 @@ export function AttentionCard({ match, actions, hasRoundName }: AttentionCardPro
       <MatchRow match={match} status={<StatusBadge match={match} />} onPress={openReview} />
       <Row wrap gap={8} justify="flex-end" style={styles.footer}>
         <Column style={styles.footerDetails}>
-          <Text variant="caption" color="textMuted">
-            {joinDetails(
-              hasRoundName ? formatRoundName(i18n, match) : kickoffTime,
-              match.venue?.name,
-            )}
-          </Text>
-          <Row wrap gap={6}>
+          <Row wrap style={styles.detailLine}>
+            <Text variant="caption" weight="semibold" color="textMuted">
+              {hasRoundName ? formatRoundName(i18n, match) : kickoffTime}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {match.venue?.name}
+            </Text>
+          </Row>
+          <Row wrap style={styles.detailLine}>
             <Text variant="caption" color="textMuted">
               {formatRefereeName(i18n, match)}
             </Text>
@@ -121,5 +119,6 @@ const styles = StyleSheet.create({
   details: { marginTop: -6, paddingHorizontal: 16, paddingBottom: 10 },
   footer: { paddingHorizontal: 16, paddingVertical: 10 },
   footerDetails: { flexGrow: 1, flexBasis: 104 },
+  detailLine: { columnGap: 6 },
   buttons: { maxWidth: '100%' },
 });

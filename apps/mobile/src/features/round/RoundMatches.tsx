@@ -1,5 +1,5 @@
 import type { RoundOverview } from '@league/api';
-import { splitRoundMatches } from '@league/domain';
+import { useRoundSections } from '@league/api/react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowCard, Section, Text } from '../../ui';
@@ -8,10 +8,10 @@ import { AttentionCard, RoundMatchRow } from './RoundMatchRow';
 import { RoundProgressCard } from './RoundProgressCard';
 
 export function RoundMatches({ overview }: { overview: RoundOverview }): ReactNode {
-  const { t } = useTranslation('results');
+  const { t } = useTranslation(['results', 'common']);
   const actions = useMatchActions();
-  const { urgentMatches, remainingMatches, otherRoundMatches } = splitRoundMatches(overview);
-  const unlistedCount = overview.attentionCount - overview.attentionMatches.length;
+  const { urgentMatches, otherRoundMatches, remainingMatches, hiddenCount, expandOtherRounds } =
+    useRoundSections(overview);
   return (
     <>
       <RoundProgressCard matches={overview.matches} />
@@ -23,13 +23,20 @@ export function RoundMatches({ overview }: { overview: RoundOverview }): ReactNo
         </Section>
       )}
       {otherRoundMatches.length > 0 && (
-        <Section title={t('otherRounds')}>
+        <Section
+          title={t('otherRounds')}
+          action={
+            expandOtherRounds
+              ? { label: t('common:seeAll'), onPress: expandOtherRounds }
+              : undefined
+          }
+        >
           {otherRoundMatches.map((match) => (
             <AttentionCard key={match.id} match={match} actions={actions} hasRoundName />
           ))}
-          {unlistedCount > 0 && (
+          {hiddenCount > 0 && (
             <Text variant="caption" color="textMuted" align="center">
-              {t('moreWaiting', { count: unlistedCount })}
+              {t('moreWaiting', { count: hiddenCount })}
             </Text>
           )}
         </Section>

@@ -1,5 +1,5 @@
 import type { LeagueSummary } from '@league/api';
-import { useRoundOverview } from '@league/api/react';
+import { useKnownRounds, useRoundOverview } from '@league/api/react';
 import { useIsFocused } from '@react-navigation/native';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { useState, type ReactNode } from 'react';
@@ -41,9 +41,7 @@ function LeagueRound({ league, leagues, onSelectLeague }: LeagueRoundProps): Rea
   const [selectedRound, setSelectedRound] = useState<number>();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const query = useRoundOverview(league.id, selectedRound, useIsFocused());
-  // The last list of rounds keeps the header usable while another round loads.
-  const [rounds, setRounds] = useState(query.data?.rounds ?? []);
-  if (query.data && query.data.rounds !== rounds) setRounds(query.data.rounds);
+  const rounds = useKnownRounds(query.data);
   const round = selectedRound ?? query.data?.round ?? null;
   const roundProps = { league, rounds, round, onSelectRound: setSelectedRound };
 

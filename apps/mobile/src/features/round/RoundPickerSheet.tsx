@@ -1,8 +1,9 @@
-import type { LeagueSummary } from '@league/api';
-import { formatRoundDates, formatRoundName, joinDetails } from '@league/locales';
+import type { LeagueRound, LeagueSummary } from '@league/api';
+import { formatRoundName, joinDetails } from '@league/locales';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, Divider, Sheet } from '../../ui';
+import { StyleSheet } from 'react-native-unistyles';
+import { Button, Column, Row, Section, Sheet, type ButtonProps } from '../../ui';
 import { OptionRow } from './OptionRow';
 import type { RoundSelectionProps } from './RoundHeader';
 
@@ -10,6 +11,11 @@ interface RoundPickerSheetProps extends RoundSelectionProps {
   leagues: LeagueSummary[];
   onSelectLeague(leagueId: string): void;
   onClose(): void;
+}
+
+function getRoundVariant(item: LeagueRound, selectedRound: number | null): ButtonProps['variant'] {
+  if (item.round === selectedRound) return 'primary';
+  return item.confirmedCount === item.matchCount ? 'subtle' : 'outline';
 }
 
 export function RoundPickerSheet({
@@ -39,25 +45,27 @@ export function RoundPickerSheet({
           />
         ))}
       </Column>
-      {rounds.length > 0 && <Divider />}
-      <Column role="radiogroup">
-        {rounds.map((item) => (
-          <OptionRow
-            key={item.round}
-            role="radio"
-            title={formatRoundName(i18n, item)}
-            subtitle={joinDetails(
-              formatRoundDates(i18n, item, league.timeZone),
-              t('confirmedCount', item),
-            )}
-            isChecked={item.round === round}
-            onPress={() => {
-              onSelectRound(item.round);
-              onClose();
-            }}
-          />
-        ))}
-      </Column>
+      {rounds.length > 0 && (
+        <Section title={t('round')}>
+          <Row wrap gap={8}>
+            {rounds.map((item) => (
+              <Button
+                key={item.round}
+                label={item.knockout ? formatRoundName(i18n, item) : String(item.round)}
+                aria-label={formatRoundName(i18n, item)}
+                variant={getRoundVariant(item, round)}
+                style={styles.roundButton}
+                onPress={() => {
+                  onSelectRound(item.round);
+                  onClose();
+                }}
+              />
+            ))}
+          </Row>
+        </Section>
+      )}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ roundButton: { minWidth: 64 } });

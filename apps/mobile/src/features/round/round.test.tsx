@@ -99,5 +99,5 @@ test("previews the referee's version of a conflict without an unticked goal", as
   await pressButton(/Referee’s phone/, 'radio');
   await pressButton(/Goal · Hugo Nieto/, 'checkbox');
 
-  expect(screen.getByText('Ends as: 1–1 · Reported')).toBeOnTheScreen();
+  expect(await screen.findByText('Ends as: 1–1 · Reported')).toBeOnTheScreen();
 });

@@ -1,34 +1,21 @@
-import { listRefereeOptionsEndpoint, setMatchRefereeEndpoint } from '@league/api';
-import { useApiMutation, useApiQuery, type OrganizerForm } from '@league/api/react';
-import { useState, type ReactNode } from 'react';
+import { useRefereeSelection, type OrganizerForm } from '@league/api/react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Button, Column, ErrorBanner, SkeletonRows, Text } from '../../../ui';
 import { OptionRow } from '../OptionRow';
 import { FormSheet } from './FormSheet';
 
-export function RefereeSheet({
-  match,
-  onSaved,
-  onClose,
-}: Omit<OrganizerForm, 'action'>): ReactNode {
+export function RefereeSheet(props: Omit<OrganizerForm, 'action'>): ReactNode {
   const { t } = useTranslation(['results', 'common']);
-  const params = { id: match.id };
-  const query = useApiQuery(listRefereeOptionsEndpoint, { params });
-  const mutation = useApiMutation(setMatchRefereeEndpoint, { onSuccess: onSaved });
-  const assignedId = match.referee?.id ?? null;
-  const [refereeId, setRefereeId] = useState(assignedId);
+  const { query, refereeId, selectReferee, isChanged, submission } = useRefereeSelection(props);
   const referees = query.data?.referees;
 
   return (
     <FormSheet
       title={t('action.replace_referee')}
-      submission={mutation}
-      onSubmit={
-        refereeId === assignedId
-          ? undefined
-          : () => mutation.mutate({ params, body: { refereeId } })
-      }
-      onClose={onClose}
+      submission={submission}
+      onSubmit={isChanged ? submission.submit : undefined}
+      onClose={props.onClose}
     >
       {query.isPending && <SkeletonRows rowCount={3} />}
       <ErrorBanner error={query.error} />
@@ -43,7 +30,7 @@ export function RefereeSheet({
               key={userId}
               role="radio"
               title={displayName ?? email}
-              subtitle={userId === assignedId ? t('referees.assigned') : undefined}
+              subtitle={userId === props.match.referee?.id ? t('referees.assigned') : undefined}
               trailing={
                 <Badge
                   label={t(`referees.${availability}`)}
@@ -51,14 +38,14 @@ export function RefereeSheet({
                 />
               }
               isChecked={userId === refereeId}
-              onPress={() => setRefereeId(userId)}
+              onPress={() => selectReferee(userId)}
             />
           ))}
           <OptionRow
             role="radio"
             title={t('noReferee')}
             isChecked={refereeId === null}
-            onPress={() => setRefereeId(null)}
+            onPress={() => selectReferee(null)}
           />
         </Column>
       )}

@@ -1,7 +1,7 @@
 import type { MatchReview } from '@league/api';
 import { useMatchReview } from '@league/api/react';
 import { listOrganizerActions } from '@league/domain';
-import { formatMatchContext } from '@league/locales';
+import { formatMatchContext, formatMatchName } from '@league/locales';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -72,10 +72,19 @@ export function MatchReviewScreen({ route }: ScreenProps<'MatchReview'>): ReactN
         {(review) => (
           <>
             <KitGradient variant="header" kit={review.homeTeam.kit} awayKit={review.awayTeam.kit}>
-              <BackHeader color="onKit" title={formatMatchContext(i18n, review)} />
-              <View style={styles.scoreboard}>
-                <Scoreboard match={review} />
-              </View>
+              <BackHeader
+                color="onKit"
+                title={
+                  review.hasConflict
+                    ? formatMatchName(i18n, review)
+                    : formatMatchContext(i18n, review)
+                }
+              />
+              {!review.hasConflict && (
+                <View style={styles.scoreboard}>
+                  <Scoreboard match={review} />
+                </View>
+              )}
             </KitGradient>
             <OfflineNotice query={query} />
             {review.hasConflict ? (

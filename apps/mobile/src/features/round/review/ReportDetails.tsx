@@ -1,6 +1,6 @@
 import type { MatchReview } from '@league/api';
 import { hasMatchStarted } from '@league/domain';
-import { formatDate, formatRefereeName, joinDetails } from '@league/locales';
+import { formatDateAndTime, formatRefereeName, joinDetails } from '@league/locales';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
@@ -13,14 +13,12 @@ export function ReportDetails({ review }: { review: MatchReview }): ReactNode {
   const { t, i18n } = useTranslation(['review', 'match']);
   const { notes, submittedAt, reopenReason } = review.report;
   const locale = { language: i18n.language, timeZone: review.league.timeZone };
-  const formatInstant = (instant: string): string =>
-    `${formatDate(instant, 'shortDate', locale)} ${formatDate(instant, 'time', locale)}`;
   const override = review.events.find((event) => event.type === 'score_override');
   return (
     <>
       <RowCard>
         <ListRow
-          title={formatInstant(review.kickoffAt)}
+          title={formatDateAndTime(review.kickoffAt, locale)}
           subtitle={joinDetails(review.venue?.name, formatRefereeName(i18n, review))}
           trailing={<StatusBadge match={review} />}
         />
@@ -33,7 +31,7 @@ export function ReportDetails({ review }: { review: MatchReview }): ReactNode {
             )}
             {notes !== '' && <Text selectable>{notes}</Text>}
             <Text variant="caption" color="textMuted">
-              {t('submittedAt', { time: formatInstant(submittedAt) })}
+              {t('submittedAt', { time: formatDateAndTime(submittedAt, locale) })}
             </Text>
           </Column>
         )}

@@ -1,0 +1,26 @@
+import type { OrganizerMatch } from '@league/api';
+import { useNow } from '@league/api/react';
+import { getOrganizerStatus } from '@league/domain';
+import { formatLiveMinute, formatOrganizerStatus, joinDetails } from '@league/locales';
+import { ORGANIZER_STATUS_TONES, TONES } from '@league/theme';
+import { Badge } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getColorVariable } from '../../../shared/theme-variables';
+
+const TICK_INTERVAL_MS = 10_000;
+
+export function StatusBadge({ match }: { match: OrganizerMatch }): ReactNode {
+  const { i18n } = useTranslation();
+  const nowMs = useNow(TICK_INTERVAL_MS);
+  const status = getOrganizerStatus(match);
+  const tone = TONES[ORGANIZER_STATUS_TONES[status]];
+  return (
+    <Badge c={getColorVariable(tone.text)} bg={getColorVariable(tone.background)}>
+      {joinDetails(
+        formatOrganizerStatus(i18n, status),
+        status === 'live' && formatLiveMinute(i18n, match, nowMs),
+      )}
+    </Badge>
+  );
+}

@@ -1,0 +1,29 @@
+import {
+  useStatusChangeSubmission,
+  type OrganizerForm,
+  type StatusChangeAction,
+} from '@league/api/react';
+import { formatMatchName } from '@league/locales';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReasonModal } from '../../../ui/ReasonModal';
+import { ReopenNotice } from './ReopenNotice';
+
+export function StatusChangeModal(props: OrganizerForm<StatusChangeAction>): ReactNode {
+  const { match, action, onClose } = props;
+  const { t, i18n } = useTranslation('results');
+  const submission = useStatusChangeSubmission(props);
+  return (
+    <ReasonModal
+      title={t(`action.${action}`)}
+      description={`${formatMatchName(i18n, match)}. ${t(`effect.${action}`)}`}
+      submitLabel={t(`action.${action}`)}
+      isDestructive={action === 'cancel'}
+      mutation={submission}
+      onSubmit={(reason) => submission.submit({ reason })}
+      onClose={onClose}
+    >
+      {action === 'remove_override' && match.status === 'confirmed' && <ReopenNotice />}
+    </ReasonModal>
+  );
+}

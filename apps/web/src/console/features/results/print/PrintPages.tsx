@@ -1,0 +1,115 @@
+import { getMatchRostersEndpoint, type MatchSummary } from '@league/api';
+import { useApiQuery, useRoundOverview } from '@league/api/react';
+import { formatMatchName } from '@league/locales';
+import { Button } from '@mantine/core';
+import { useSearch } from '@tanstack/react-router';
+import { Printer } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLeague } from '../../../shell/league-context';
+import { EmptyState } from '../../../ui/EmptyState';
+import { TextLink } from '../../../ui/links';
+import { PageHeader } from '../../../ui/PageHeader';
+import { QueryView } from '../../../ui/QueryView';
+import { MatchReviewView } from '../match/MatchPage';
+import { MatchSheet } from './MatchSheet';
+import { PrintedReport } from './PrintedReport';
+
+interface PrintPreviewProps {
+  title: string;
+  backLink: ReactNode;
+  children: ReactNode;
+}
+
+function PrintPreview({ title, backLink, children }: PrintPreviewProps): ReactNode {
+  const { t } = useTranslation('matchSheet');
+  return (
+    <>
+      <div className="screen-only">
+        <PageHeader title={title} subtitle={backLink}>
+          <Button leftSection={<Printer size={16} />} onClick={() => window.print()}>
+            {t('print')}
+          </Button>
+        </PageHeader>
+      </div>
+      <div>{children}</div>
+    </>
+  );
+}
+
+function MatchLink({ match }: { match: MatchSummary }): ReactNode {
+  const { i18n } = useTranslation();
+  return (
+    <TextLink
+      inherit
+      to="/leagues/$leagueId/matches/$matchId"
+      params={{ leagueId: match.league.id, matchId: match.id }}
+    >
+      {formatMatchName(i18n, match)}
+    </TextLink>
+  );
+}
+
+export function MatchSheetPage(): ReactNode {
+  const { t } = useTranslation('matchSheet');
+  return (
+    <MatchReviewView>
+      {(review) => (
+        <PrintPreview title={t('sheet')} backLink={<MatchLink match={review} />}>
+          <MatchSheet match={review} rosters={review.rosters} />
+        </PrintPreview>
+      )}
+    </MatchReviewView>
+  );
+}
+
+export function MatchReportPage(): ReactNode {
+  const { t } = useTranslation('review');
+  return (
+    <MatchReviewView>
+      {(review) => (
+        <PrintPreview title={t('title')} backLink={<MatchLink match={review} />}>
+          <PrintedReport review={review} />
+        </PrintPreview>
+      )}
+    </MatchReviewView>
+  );
+}
+
+function RoundMatchSheet({ match }: { match: MatchSummary }): ReactNode {
+  const query = useApiQuery(getMatchRostersEndpoint, { params: { id: match.id } });
+  return (
+    <QueryView query={query}>
+      {(rosters) => <MatchSheet match={match} rosters={rosters} />}
+    </QueryView>
+  );
+}
+
+/** One page for each scheduled match of a round. */
+export function RoundSheetsPage(): ReactNode {
+  const { t } = useTranslation(['matchSheet', 'results']);
+  const leagueId = useLeague().id;
+  const search = useSearch({ from: '/leagues/$leagueId/results/sheets' });
+  const query = useRoundOverview(leagueId, search.round);
+  return (
+    <PrintPreview
+      title={t('roundSheets')}
+      backLink={
+        <TextLink inherit to="/leagues/$leagueId/results" params={{ leagueId }} search={search}>
+          {t('results:title')}
+        </TextLink>
+      }
+    >
+      <QueryView query={query}>
+        {(overview) => {
+          const matches = overview.matches.filter((match) => match.status === 'scheduled');
+          if (matches.length > 0)
+            return matches.map((match) => <RoundMatchSheet key={match.id} match={match} />);
+          return (
+            <EmptyState icon={Printer} title={t('nothingToPrint')} message={t('noRoundSheets')} />
+          );
+        }}
+      </QueryView>
+    </PrintPreview>
+  );
+}

@@ -1,0 +1,69 @@
+.table {
+  container-type: inline-size;
+  margin: 0;
+  padding: 0;
+  list-style: none;
+}
+
+.row {
+  display: grid;
+  grid-template:
+    'kickoff status'
+    'teams teams'
+    'venue actions' / minmax(0, 1fr) auto;
+  gap: 8px;
+  align-items: center;
+  padding: 10px 8px 10px 16px;
+
+  & + & {
+    border-top: 1px solid var(--color-border);
+  }
+}
+
+.kickoff {
+  grid-area: kickoff;
+}
+
+.teams {
+  grid-area: teams;
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) minmax(52px, auto) minmax(0, 1fr);
+  gap: 4px;
+  align-items: center;
+  min-height: 40px;
+  border-radius: var(--mantine-radius-md);
+  color: inherit;
+  text-decoration: none;
+
+  &:hover {
+    background: var(--color-surface-muted);
+  }
+}
+
+.venue {
+  grid-area: venue;
+}
+
+.status {
+  grid-area: status;
+  justify-self: end;
+  display: flex;
+  padding-right: 8px;
+}
+
+.actions {
+  grid-area: actions;
+}
+
+@container (width >= 900px) {
+  .row {
+    grid-template:
+      'kickoff teams venue status actions' / 84px minmax(0, 2.2fr) minmax(0, 1fr)
+      136px 232px;
+    padding-block: 8px;
+  }
+
+  .status {
+    justify-self: start;
+  }
+}

@@ -1,0 +1,89 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { ApiError } from '../client/api-error';
+import {
+  cancelMatchEndpoint,
+  enterResultEndpoint,
+  overrideScoreEndpoint,
+  postponeMatchEndpoint,
+  removeScoreOverrideEndpoint,
+  reopenMatchEndpoint,
+} from '../endpoints/match-results';
+import {
+  listRefereeOptionsEndpoint,
+  setMatchRefereeEndpoint,
+  type RefereeOption,
+} from '../endpoints/staff';
+import { buildResultBody, type ResultAction, type ResultFormValues } from '../forms/result-form';
+import { useApiMutation, useApiQuery } from './query-hooks';
+import type { OrganizerForm } from './use-organizer-actions';
+
+export interface FormSubmission<Values> {
+  submit(values: Values): void;
+  isPending: boolean;
+  error: ApiError | null;
+}
+
+export function useResultSubmission({
+  match,
+  action,
+  onSaved,
+}: OrganizerForm<ResultAction>): FormSubmission<ResultFormValues> {
+  const endpoint = action === 'edit_score' ? overrideScoreEndpoint : enterResultEndpoint;
+  const { mutate, isPending, error } = useApiMutation(endpoint, { onSuccess: onSaved });
+  const params = { id: match.id };
+  return {
+    submit: (values) => mutate({ params, body: buildResultBody(match, action, values) }),
+    isPending,
+    error,
+  };
+}
+
+const STATUS_CHANGE_ENDPOINTS = {
+  reopen: reopenMatchEndpoint,
+  postpone: postponeMatchEndpoint,
+  cancel: cancelMatchEndpoint,
+  remove_override: removeScoreOverrideEndpoint,
+};
+
+/** An action whose form asks for a reason alone. */
+export type StatusChangeAction = keyof typeof STATUS_CHANGE_ENDPOINTS;
+
+export function useStatusChangeSubmission({
+  match,
+  action,
+  onSaved,
+}: OrganizerForm<StatusChangeAction>): FormSubmission<{ reason: string }> {
+  const { mutate, isPending, error } = useApiMutation(STATUS_CHANGE_ENDPOINTS[action], {
+    onSuccess: onSaved,
+  });
+  const shouldReopen = match.status === 'confirmed';
+  return {
+    submit: ({ reason }) => mutate({ params: { id: match.id }, body: { reason, shouldReopen } }),
+    isPending,
+    error,
+  };
+}
+
+interface RefereeSelection {
+  query: UseQueryResult<{ referees: RefereeOption[] }, ApiError>;
+  refereeId: string | null;
+  selectReferee(refereeId: string | null): void;
+  isChanged: boolean;
+  submission: FormSubmission<void>;
+}
+
+export function useRefereeSelection({
+  match,
+  onSaved,
+}: Omit<OrganizerForm, 'action'>): RefereeSelection {
+  const params = { id: match.id };
+  const query = useApiQuery(listRefereeOptionsEndpoint, { params });
+  const { mutate, isPending, error } = useApiMutation(setMatchRefereeEndpoint, {
+    onSuccess: onSaved,
+  });
+  const assignedId = match.referee?.id ?? null;
+  const [refereeId, selectReferee] = useState(assignedId);
+  const submission = { submit: () => mutate({ params, body: { refereeId } }), isPending, error };
+  return { query, refereeId, selectReferee, isChanged: refereeId !== assignedId, submission };
+}
