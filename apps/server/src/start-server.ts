@@ -58,6 +58,8 @@ export async function startServer(dependencies: Dependencies): Promise<RunningSe
     url,
     context,
     async close() {
+      // Otherwise the connection of a request in progress stays open long after its response.
+      app.server.keepAliveTimeout = 1;
       await app.close();
       await pool.end();
     },
