@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -8,10 +8,9 @@ import { startSmtpInbox } from './smtp-inbox';
 import { createTestDatabase } from './test-server';
 
 /** Runs the output of `npm run build` with exactly these environment variables. */
-export function spawnProductionServer(environment) {
-  const child = spawn(process.execPath, [getRepositoryPath('apps/server/dist/main.js')], {
-    env: environment,
-  });
+export function spawnProductionServer(environment, nodeArguments = []) {
+  const mainFile = getRepositoryPath('apps/server/dist/main.js');
+  const child = fork(mainFile, { env: environment, execArgv: nodeArguments, silent: true });
   const server = { child, output: '', exited: once(child, 'close').then(([exitCode]) => exitCode) };
   for (const stream of [child.stdout, child.stderr])
     stream.on('data', (chunk) => (server.output += chunk));
@@ -51,8 +50,8 @@ export async function createDeployment() {
     environment,
     inbox,
     /** The result is also the first parameter of the fixture functions. */
-    async startServer(overrides = {}) {
-      const server = spawnProductionServer({ ...environment, ...overrides });
+    async startServer(overrides = {}, nodeArguments = []) {
+      const server = spawnProductionServer({ ...environment, ...overrides }, nodeArguments);
       servers.push(server);
       return Object.assign(server, {
         baseUrl: await waitForAddress(server),
