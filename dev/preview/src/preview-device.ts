@@ -10,6 +10,7 @@ import initSqlJs from 'sql.js';
 import sqliteWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 import { loadSwitches, subscribeToCommand, takeLaunchOptions } from './preview-controls';
 import { createPreviewImages } from './preview-images';
+import { createPreviewSpeech } from './preview-speech';
 import type { LaunchOptions } from './protocol';
 import { createSqlJsDatabase } from './sql-js-database';
 import { createSwitchableNetwork } from './switchable-network';
@@ -48,6 +49,8 @@ export async function createPreviewDevice(): Promise<Device> {
   const launchOptions = takeLaunchOptions();
   const switches = loadSwitches(phoneName, launchOptions.switches);
   subscribeToCommand('restart', () => location.reload());
+  const speech = createPreviewSpeech(switches);
+  subscribeToCommand('sayPhrase', ({ transcript }) => speech.sayPhrase(transcript));
 
   const device: Device = {
     serverUrl: query.get('server') ?? 'http://127.0.0.1:3000',
@@ -71,6 +74,7 @@ export async function createPreviewDevice(): Promise<Device> {
       readClipboard: () => navigator.clipboard.readText(),
     },
     images: createPreviewImages(switches),
+    speech,
     analytics: {
       setEnabled: () => undefined,
       trackEvent: (event) => console.debug('analytics', event),

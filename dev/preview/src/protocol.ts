@@ -3,6 +3,8 @@
 export const DEFAULT_SWITCHES = {
   isAirplaneMode: false,
   isCameraAllowed: true,
+  isMicrophoneAllowed: true,
+  isVoicePackInstalled: true,
 };
 export type Switches = typeof DEFAULT_SWITCHES;
 
@@ -10,6 +12,7 @@ export type Switches = typeof DEFAULT_SWITCHES;
 export type PreviewCommand =
   | { type: 'setSwitches'; switches: Partial<Switches> }
   | { type: 'openLink'; url: string }
+  | { type: 'sayPhrase'; transcript: string }
   | { type: 'restart' };
 
 /** Applied once, before the app starts. A reload keeps the results, as a restarted phone would. */

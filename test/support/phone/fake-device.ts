@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { createPreviewSpeech } from '@league/preview/preview-speech';
+import { DEFAULT_SWITCHES } from '@league/preview/protocol';
 import { createSqlJsDatabase } from '@league/preview/sql-js-database';
 import { createSwitchableNetwork } from '@league/preview/switchable-network';
 import { createStore } from 'zustand/vanilla';
@@ -17,7 +19,7 @@ function createMemoryStorage() {
  * of the phone, and `answers` sets what the phone replies.
  */
 export function createFakeDevice({ serverUrl, connection, languageTag = 'en-GB' }) {
-  const switches = createStore(() => ({ isAirplaneMode: false }));
+  const switches = createStore(() => DEFAULT_SWITCHES);
   const linkListeners = new Set();
   const calls = {
     analyticsEvents: [],
@@ -39,6 +41,7 @@ export function createFakeDevice({ serverUrl, connection, languageTag = 'en-GB' 
   return {
     calls,
     answers,
+    switches,
     setAirplaneMode: (isAirplaneMode) => switches.setState({ isAirplaneMode }),
     openLink: (url) => linkListeners.forEach((listener) => listener(url)),
 
@@ -70,6 +73,7 @@ export function createFakeDevice({ serverUrl, connection, languageTag = 'en-GB' 
       deleteImage: async () => undefined,
       prefetchImages: async (urls) => void calls.prefetchedUrls.push(...urls),
     },
+    speech: createPreviewSpeech(switches),
     analytics: {
       setEnabled: (isEnabled) => (calls.isAnalyticsEnabled = isEnabled),
       trackEvent: (event) => calls.analyticsEvents.push(event),

@@ -1,4 +1,5 @@
 import type { Analytics } from './analytics';
+import type { Speech } from './speech';
 
 export type Unsubscribe = () => void;
 
@@ -72,6 +73,7 @@ export interface Device {
   links: Links;
   sharing: Sharing;
   images: Images;
+  speech: Speech;
   analytics: Analytics;
   showConfirmDialog(options: ConfirmOptions): Promise<boolean>;
   playHaptic(kind: HapticKind): void;

@@ -5,6 +5,8 @@ import { MatchLiveScreen } from '../features/match-live/MatchLiveScreen';
 import { PlayerScreen } from '../features/player/PlayerScreen';
 import { MatchReviewScreen } from '../features/round/review/MatchReviewScreen';
 import { LeagueScreen } from '../features/league/LeagueScreen';
+import { MatchConsoleScreen } from '../features/referee/console/MatchConsoleScreen';
+import { MatchReportScreen } from '../features/referee/report/MatchReportScreen';
 import { SignInScreen } from '../features/sign-in/SignInScreen';
 import { RefereePayScreen } from '../features/statements/RefereePayScreen';
 import { RefereeStatementScreen } from '../features/statements/RefereeStatementScreen';
@@ -30,6 +32,8 @@ export function RootStack(): ReactNode {
       <Stack.Screen name="Join" component={JoinScreen} />
       <Stack.Screen name="League" component={LeagueScreen} />
       <Stack.Screen name="Match" component={MatchLiveScreen} />
+      <Stack.Screen name="MatchConsole" component={MatchConsoleScreen} />
+      <Stack.Screen name="MatchReport" component={MatchReportScreen} />
       <Stack.Screen name="MatchReview" component={MatchReviewScreen} />
       <Stack.Screen name="Player" component={PlayerScreen} />
       <Stack.Screen name="RefereePay" component={RefereePayScreen} />

@@ -9,6 +9,8 @@ export interface Preferences {
   isSunMode: boolean;
   /** Null follows the phone's language. */
   language: Language | null;
+  /** Null follows the app's language. */
+  voiceLanguage: Language | null;
   hasSkippedSignIn: boolean;
   isAnalyticsEnabled: boolean;
   /** The league that an organizer last chose on the Round tab. */
@@ -18,6 +20,7 @@ export interface Preferences {
 const DEFAULT_PREFERENCES: Preferences = {
   isSunMode: false,
   language: null,
+  voiceLanguage: null,
   hasSkippedSignIn: false,
   isAnalyticsEnabled: true,
   roundLeagueId: null,

@@ -7,3 +7,7 @@ export function useProfile(): Profile | undefined {
   const { user } = useSession();
   return useApiQuery(getProfileEndpoint, {}, { enabled: user !== null }).data;
 }
+
+export function useIsReferee(): boolean {
+  return useProfile()?.roles.some(({ role }) => role === 'referee') ?? false;
+}

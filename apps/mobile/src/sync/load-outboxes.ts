@@ -38,7 +38,9 @@ export async function loadOutboxes(device: Device, storage: KeyValueStorage): Pr
       storeByUserId.get(userId) ??
       createMatchStore(device.database, userId, matchesByUserId.get(userId) ?? {});
     storeByUserId.set(userId, store);
-    const outbox = outboxByClient.get(api) ?? createOutbox({ api, store, deviceId });
+    const outbox =
+      outboxByClient.get(api) ??
+      createOutbox({ api, store, deviceId, analytics: device.analytics });
     outboxByClient.set(api, outbox);
     return outbox;
   };

@@ -18,7 +18,7 @@ export interface EventChange {
   draft?: MatchDraft;
 }
 
-/** The match rules refuse the item, as they do the second Start of a double tap. */
+/** The match rules refuse the item, or it changes nothing: the second half of a double tap. */
 export class ItemNotAllowedError extends Error {}
 
 function appendAllowedItems(stored: StoredMatch, contents: OutboxContent[]): StoredMatch {
@@ -26,7 +26,7 @@ function appendAllowedItems(stored: StoredMatch, contents: OutboxContent[]): Sto
   let record = computeLocalRecord(stored);
   for (const item of next.items.slice(stored.items.length)) {
     const nextRecord = applyOutboxItem(stored.match, record, item);
-    if (!nextRecord) {
+    if (nextRecord === null || nextRecord === record) {
       throw new ItemNotAllowedError(
         `${item.kind} ${item.payload.id} is not allowed while status is ${record.status}`,
       );
@@ -53,6 +53,21 @@ function buildTombstone(event: EventInput, baseVersion: number): OutboxContent {
 
 export function changeDraft(stored: StoredMatch, draft: MatchDraft): StoredMatch {
   return { ...stored, draft: { ...stored.draft, ...draft } };
+}
+
+export function changePresence(
+  stored: StoredMatch,
+  playerIds: string[],
+  isPresent: boolean,
+): StoredMatch {
+  const { home, away } = stored.match.rosters;
+  const presentIds =
+    stored.draft.presentPlayerIds ??
+    [...home, ...away].filter((player) => player.isPresent).map((player) => player.playerId);
+  const otherIds = presentIds.filter((playerId) => !playerIds.includes(playerId));
+  return changeDraft(stored, {
+    presentPlayerIds: isPresent ? [...otherIds, ...playerIds] : otherIds,
+  });
 }
 
 export function changeEvents(stored: StoredMatch, change: EventChange): StoredMatch {

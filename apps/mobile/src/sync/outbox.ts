@@ -1,6 +1,7 @@
-import { getAgendaEndpoint, type EndpointResponse } from '@league/api';
+import { getAgendaEndpoint, getErrorCode, type EndpointResponse } from '@league/api';
 import type { StoreApi } from 'zustand';
 import type { Unsubscribe } from '../device/device';
+import { changeDraft } from './outbox-changes';
 import { getRetryDelayMs } from './retry-delay';
 import {
   isPermanentFailure,
@@ -9,7 +10,6 @@ import {
   sendPendingItems,
   type SyncContext,
 } from './send-items';
-import { changeDraft } from './outbox-changes';
 import type { MatchDraft, StoredMatch, StoredMatches } from './stored-match';
 
 /** The signed-in referee's matches and unsent items; see docs/sync.md. */
@@ -35,7 +35,7 @@ interface MatchQueue {
 }
 
 export function createOutbox(context: SyncContext): Outbox {
-  const { api, store } = context;
+  const { api, store, analytics } = context;
   const queues = new Map<string, MatchQueue>();
   let isRetryEnabled = false;
 
@@ -51,6 +51,10 @@ export function createOutbox(context: SyncContext): Outbox {
         queue.failureCount = 0;
       } catch (error) {
         if (!isRetryEnabled || isPermanentFailure(error)) return;
+        // Once per outage, however long it lasts.
+        if (queue.failureCount === 0) {
+          analytics.trackEvent({ name: 'sync_failed', code: getErrorCode(error) });
+        }
         queue.failureCount += 1;
         const delayMs = getRetryDelayMs(queue.failureCount);
         queue.retryTimer = setTimeout(() => void queueAttempt(matchId), delayMs);

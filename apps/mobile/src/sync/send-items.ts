@@ -9,6 +9,7 @@ import {
   type SyncResult,
 } from '@league/api';
 import { LIMITS } from '@league/domain';
+import type { Analytics } from '../device/analytics';
 import type { MatchStore } from './match-store';
 import type { OutboxItem, OutboxResult } from './stored-match';
 
@@ -17,6 +18,7 @@ export interface SyncContext {
   api: ApiClient;
   store: MatchStore;
   deviceId: string;
+  analytics: Analytics;
 }
 
 /** False for a 401 too: the items wait until their owner has signed in again. */
@@ -94,6 +96,8 @@ export async function sendPendingItems(context: SyncContext, matchId: string): P
   while (getItems().some((item) => item.status === 'pending')) {
     const sentItems = listNextItems(getItems());
     const results = await requestResults(context, matchId, sentItems);
+    const code = results.find((result) => result.errorCode)?.errorCode;
+    if (code) context.analytics.trackEvent({ name: 'sync_failed', code });
     const resultByItem = new Map(sentItems.map((item, index) => [item, results[index]]));
     await context.store.updateMatch(matchId, (stored) => ({
       ...stored,

@@ -8,6 +8,7 @@ export * from './controls/Button';
 export * from './controls/FormTextField';
 export * from './controls/IconButton';
 export * from './controls/ListRow';
+export * from './controls/OptionRow';
 export * from './controls/SegmentedControl';
 export * from './controls/ShareButton';
 export * from './controls/Stepper';

@@ -14,6 +14,8 @@ const ROLES = [...(Object.keys(DEMO_ACCOUNTS) as DemoRole[]), SIGNED_OUT] as con
 const SWITCH_LABELS: Record<keyof Switches, string> = {
   isAirplaneMode: 'Airplane mode',
   isCameraAllowed: 'Camera allowed',
+  isMicrophoneAllowed: 'Microphone allowed',
+  isVoicePackInstalled: 'Voice pack installed',
 };
 
 interface PhonePanelProps {
@@ -80,6 +82,21 @@ export function PhonePanel({ name, initialRole, addresses }: PhonePanelProps): R
         ))}
         <button onClick={() => sendCommand({ type: 'restart' })}>Restart app</button>
       </div>
+      <form
+        className="chips"
+        action={(data) =>
+          sendCommand({ type: 'sayPhrase', transcript: String(data.get('phrase')) })
+        }
+      >
+        <input
+          type="text"
+          name="phrase"
+          aria-label="Phrase"
+          defaultValue="gol del 9 local"
+          required
+        />
+        <button>Say after tapping Voice</button>
+      </form>
     </section>
   );
 }

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { computeMatchClock, formatMatchMinute } from './match-clock';
+import { computeMatchClock, formatMatchMinute, shiftMatchTime } from './match-clock';
 
 const periodStartedAt = '2027-01-09T10:00:00.000Z';
 
@@ -21,3 +21,11 @@ test.each([
     expect(formatMatchMinute(clock)).toBe(expectedText);
   },
 );
+
+it.each([
+  [{ period: 1, minute: 45, addedMinute: 0 }, 1, { period: 1, minute: 45, addedMinute: 1 }],
+  [{ period: 2, minute: 90, addedMinute: 1 }, -1, { period: 2, minute: 90, addedMinute: 0 }],
+  [{ period: 2, minute: 46, addedMinute: 0 }, -1, { period: 1, minute: 45, addedMinute: 0 }],
+])('shiftMatchTime moves %o by %i to %o', (time, minuteCount, expectedTime) => {
+  expect(shiftMatchTime(time, minuteCount, 45)).toEqual(expectedTime);
+});

@@ -12,15 +12,29 @@ export interface MatchClock extends MatchTime {
   elapsedSeconds: number;
 }
 
+function getMatchTime(period: number, runningMinute: number, halfLengthMinutes: number): MatchTime {
+  const minute = Math.min(runningMinute, period * halfLengthMinutes);
+  return { period, minute, addedMinute: Math.min(runningMinute - minute, LIMITS.addedMinute) };
+}
+
 /** Pass Date.now() as `nowMs`: it includes device sleep, and performance.now() does not. */
 export function computeMatchClock(runningPeriod: RunningPeriod, nowMs: number): MatchClock {
   const { period, periodStartedAt, halfLengthMinutes } = runningPeriod;
   const periodSeconds = Math.max(0, Math.floor((nowMs - Date.parse(periodStartedAt)) / 1000));
   const elapsedSeconds = (period - 1) * halfLengthMinutes * 60 + periodSeconds;
   const runningMinute = Math.floor(elapsedSeconds / 60) + 1;
-  const minute = Math.min(runningMinute, period * halfLengthMinutes);
-  const addedMinute = Math.min(runningMinute - minute, LIMITS.addedMinute);
-  return { period, minute, addedMinute, elapsedSeconds };
+  return { ...getMatchTime(period, runningMinute, halfLengthMinutes), elapsedSeconds };
+}
+
+/** Moves forward into the period's added time, or back into the first half. */
+export function shiftMatchTime(
+  time: MatchTime,
+  minuteCount: number,
+  halfLengthMinutes: number,
+): MatchTime {
+  const runningMinute = time.minute + time.addedMinute + minuteCount;
+  const period = runningMinute <= halfLengthMinutes ? 1 : time.period;
+  return getMatchTime(period, runningMinute, halfLengthMinutes);
 }
 
 /** For example `67′` or `45+2′`. */

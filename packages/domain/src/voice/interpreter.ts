@@ -13,7 +13,7 @@ const SINGLE_PLAYER_PATTERNS = ['number', 'for number'];
 /** The one command that accounts for every token, or null. */
 export function interpretTokens(tokens: Token[], language: Language): VoiceCommand | null {
   const kinds = tokens.map(({ kind }) => kind).filter((kind) => kind !== 'filler');
-  if (kinds.includes('invalid')) return null;
+  if (kinds.includes('invalid') || kinds.includes('negation')) return null;
 
   const numbers = tokens.filter(({ kind }) => kind === 'number').map(({ text }) => Number(text));
   if (numbers.some((value) => value < 1 || value > LIMITS.shirtNumber)) return null;

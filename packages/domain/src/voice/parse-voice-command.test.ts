@@ -138,8 +138,17 @@ describe('team names', () => {
 
 describe('parseVoiceAlternatives', () => {
   it('returns the first alternative that parses', () => {
-    const command = parseVoiceAlternatives(['goal mine', 'goal nine', 'goal five'], ENGLISH);
-    expect(command).toEqual(createCommand('goal', 9));
+    const result = parseVoiceAlternatives(['goal mine', 'goal nine', 'goal five'], ENGLISH);
+    expect(result).toEqual({ transcript: 'goal nine', command: createCommand('goal', 9) });
+  });
+
+  it('returns null when a likelier alternative is a negation', () => {
+    expect(parseVoiceAlternatives(['no goal nine', 'goal nine'], ENGLISH)).toBeNull();
+  });
+
+  it('accepts a whole phrase in the other language', () => {
+    const result = parseVoiceAlternatives(['gol del 9 local'], ENGLISH);
+    expect(result.command).toEqual(createCommand('goal', 9, 'home'));
   });
 
   it('returns null when no alternative parses', () => {

@@ -1,3 +1,4 @@
+import { LANGUAGES } from '../language';
 import { interpretTokens } from './interpreter';
 import { tokenizeTranscript } from './tokenizer';
 import type { VoiceCommand, VoiceContext } from './voice-command';
@@ -7,14 +8,24 @@ export function parseVoiceCommand(transcript: string, context: VoiceContext): Vo
   return interpretTokens(tokenizeTranscript(transcript, context), context.language);
 }
 
-/** The command of the first alternative that parses. Recognisers list the likeliest first. */
+function hasNegation(transcript: string, context: VoiceContext): boolean {
+  return tokenizeTranscript(transcript, context).some(({ kind }) => kind === 'negation');
+}
+
+/**
+ * The first of `transcripts` that parses, in `context.language` or else in another. Recognisers list
+ * the likeliest first, so a negation ends the search: a later one may only have lost the "no".
+ */
 export function parseVoiceAlternatives(
   transcripts: readonly string[],
   context: VoiceContext,
-): VoiceCommand | null {
+): { transcript: string; command: VoiceCommand } | null {
   for (const transcript of transcripts) {
-    const command = parseVoiceCommand(transcript, context);
-    if (command) return command;
+    for (const language of new Set([context.language, ...LANGUAGES])) {
+      const command = parseVoiceCommand(transcript, { ...context, language });
+      if (command) return { transcript, command };
+      if (hasNegation(transcript, { ...context, language })) return null;
+    }
   }
   return null;
 }

@@ -57,9 +57,10 @@ export const ENGLISH_VOCABULARY: Vocabulary = {
       'a', 'an', 'the', 'by', 'of', 'from', 'and', 'is', 'gets', 'player', 'team', 'side', 'please',
       'thanks', 'ok', 'okay', 'so', 'now', 'um', 'uh', 'er', 'erm', 'record', 'add',
     ],
+    negation: ['no', 'not', 'never', 'almost', 'nearly', 'disallowed', 'cancel', 'undo', 'offside'],
     invalid: [
-      'no', 'not', 'never', 'almost', 'nearly', 'disallowed', 'cancel', 'undo', 'offside', 'kick',
-      'corner', 'minute', 'away from', 'a red one', 'the red one', 'a yellow one', 'the yellow one',
+      'kick', 'corner', 'minute', 'away from', 'a red one', 'the red one', 'a yellow one',
+      'the yellow one',
     ],
   },
   spellNumber,

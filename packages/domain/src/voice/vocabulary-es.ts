@@ -62,10 +62,8 @@ export const SPANISH_VOCABULARY: Vocabulary = {
       'jugadora', 'equipo', 'en el equipo', 'por favor', 'gracias', 'vale', 'ok', 'bueno', 'pues',
       'ahora', 'a ver', 'eh', 'em', 'apunta', 'anota',
     ],
-    invalid: [
-      'no', 'ni', 'sin', 'nunca', 'casi', 'anulado', 'anulada', 'cancela', 'saque', 'falta',
-      'minuto', 'contra',
-    ],
+    negation: ['no', 'ni', 'sin', 'nunca', 'casi', 'anulado', 'anulada', 'cancela'],
+    invalid: ['saque', 'falta', 'minuto', 'contra'],
   },
   spellNumber,
   misheardNumbers: new Map(Object.entries({ nuevo: 9, dose: 12, trese: 13, veintiun: 21 })),

@@ -15,6 +15,8 @@ export type PhraseKind =
   | 'replaces'
   | 'instead_of'
   | 'filler'
+  // Denies or retracts the event.
+  | 'negation'
   // Unlisted words are invalid too. Listing one keeps it invalid when a team name contains it.
   | 'invalid';
 

@@ -12,6 +12,7 @@ import { createNativeDatabase } from './native-database';
 import { createNativeImages } from './native-images';
 import { createNativeLinks } from './native-links';
 import { createNativeSecureStorage } from './native-secure-storage';
+import { createNativeSpeech } from './native-speech';
 
 function showConfirmDialog(options: ConfirmOptions): Promise<boolean> {
   return new Promise((resolve) => {
@@ -61,6 +62,7 @@ export function createNativeDevice(): Device {
       readClipboard: () => Clipboard.getStringAsync(),
     },
     images: createNativeImages(),
+    speech: createNativeSpeech(),
     analytics: createNativeAnalytics(
       process.env.EXPO_PUBLIC_POSTHOG_KEY,
       process.env.EXPO_PUBLIC_POSTHOG_HOST,

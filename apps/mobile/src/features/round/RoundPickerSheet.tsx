@@ -3,8 +3,7 @@ import { formatRoundName, joinDetails } from '@league/locales';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
-import { Button, Column, Row, Section, Sheet, type ButtonProps } from '../../ui';
-import { OptionRow } from './OptionRow';
+import { Button, Column, OptionRow, Row, Section, Sheet, type ButtonProps } from '../../ui';
 import type { RoundSelectionProps } from './RoundHeader';
 
 interface RoundPickerSheetProps extends RoundSelectionProps {

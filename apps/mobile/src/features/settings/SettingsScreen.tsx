@@ -7,6 +7,7 @@ import { AccountSection } from './AccountSection';
 import { DisplaySection } from './DisplaySection';
 import { PrivacySection } from './PrivacySection';
 import { SignOutRow } from './SignOutRow';
+import { VoiceSection } from './VoiceSection';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation('navigation');
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactNode {
         <AccountSection />
         <RefereePayLink />
         <DisplaySection />
+        <VoiceSection />
         <PrivacySection />
         {user && (
           <RowCard>

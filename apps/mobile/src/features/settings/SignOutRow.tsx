@@ -1,17 +1,24 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../services/services-context';
+import { useOutbox, useServices } from '../../services/services-context';
 import { ListRow, useConfirm } from '../../ui';
 
 export function SignOutRow(): ReactNode {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation(['settings', 'common', 'outbox']);
   const { session } = useServices();
+  const outbox = useOutbox();
   const confirm = useConfirm();
 
   async function confirmSignOut(): Promise<void> {
+    const unsentItems = Object.values(outbox.matches.getState())
+      .flatMap((stored) => stored.items)
+      .filter(({ status }) => status === 'pending' || status === 'failed');
+    const count = unsentItems.length;
     const isConfirmed = await confirm({
       title: t('signOutTitle'),
+      message: count > 0 ? t('outbox:signOutWarning', { count }) : undefined,
+      isDestructive: count > 0,
       confirmLabel: t('common:signOut'),
     });
     if (isConfirmed) await session.signOut();

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useProfile } from '../../services/use-profile';
+import { useIsReferee } from '../../services/use-profile';
 import { IconButton, ListRow, RowCard } from '../../ui';
 
 export function TeamStatementLink({ teamId }: { teamId: string }): ReactNode {
@@ -24,7 +24,7 @@ export function TeamStatementLink({ teamId }: { teamId: string }): ReactNode {
 export function RefereePayLink(): ReactNode {
   const { t } = useTranslation('finances');
   const navigation = useNavigation();
-  const isReferee = useProfile()?.roles.some(({ role }) => role === 'referee');
+  const isReferee = useIsReferee();
   if (!isReferee) return null;
   return (
     <RowCard>

@@ -13,7 +13,7 @@ import { ScrollContent } from '../layout/Screen';
 import { EmptyState } from './EmptyState';
 import { NoticeBar } from './NoticeBar';
 
-interface QueryState<Data> {
+export interface QueryState<Data> {
   data: Data | undefined;
   error: ApiError | null;
   dataUpdatedAt: number;

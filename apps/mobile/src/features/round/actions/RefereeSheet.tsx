@@ -1,8 +1,7 @@
 import { useRefereeSelection, type OrganizerForm } from '@league/api/react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, Column, ErrorBanner, SkeletonRows, Text } from '../../../ui';
-import { OptionRow } from '../OptionRow';
+import { Badge, Button, Column, ErrorBanner, OptionRow, SkeletonRows, Text } from '../../../ui';
 import { FormSheet } from './FormSheet';
 
 export function RefereeSheet(props: Omit<OrganizerForm, 'action'>): ReactNode {

@@ -16,8 +16,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { Controller, useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Banner, Column, Crest, Divider, Row, Stepper, Text } from '../../../ui';
-import { OptionRow } from '../OptionRow';
+import { Banner, Column, Crest, Divider, OptionRow, Row, Stepper, Text } from '../../../ui';
 import { FormSheet } from './FormSheet';
 import { ReasonField } from './ReasonField';
 

@@ -4,9 +4,8 @@ import type { PlayerFlag } from '@league/domain';
 import { formatPlayerName } from '@league/locales';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, Shirt, Text, useToast } from '../../../ui';
+import { Column, OptionRow, Shirt, Text, useToast } from '../../../ui';
 import { FormSheet } from '../actions/FormSheet';
-import { OptionRow } from '../OptionRow';
 
 interface AssignNumberSheetProps {
   review: MatchReview;

@@ -11,6 +11,7 @@ import {
   Card,
   Column,
   EventIcon,
+  OptionRow,
   Row,
   ScreenFooter,
   ScrollContent,
@@ -19,7 +20,6 @@ import {
   useToast,
 } from '../../../ui';
 import { ReasonSheet } from '../actions/ReasonSheet';
-import { OptionRow } from '../OptionRow';
 import { ConflictVersionCard } from './ConflictVersionCard';
 
 function EventMinute({ event }: { event: MatchEvent | null }): ReactNode {

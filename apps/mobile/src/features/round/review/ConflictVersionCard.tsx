@@ -4,8 +4,7 @@ import { formatEventPlayers, formatResultStatus } from '@league/locales';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
-import { Column, Divider, EventIcon, Row, Text, Touchable } from '../../../ui';
-import { OptionMark } from '../OptionRow';
+import { Column, Divider, EventIcon, OptionMark, Row, Text, Touchable } from '../../../ui';
 
 export function ConflictVersionCard({ option }: { option: ConflictVersionOption }): ReactNode {
   const { t, i18n } = useTranslation(['review', 'match']);

@@ -1,4 +1,4 @@
-import type { MatchReview } from '@league/api';
+import type { RefereeMatch } from '@league/api';
 import { TEAM_SIDES } from '@league/domain';
 import { formatPlayerName } from '@league/locales';
 import type { ReactNode } from 'react';
@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
 import { Card, Column, Crest, Row, Section, Text } from '../../../ui';
 
-export function PresentPlayers({ review }: { review: MatchReview }): ReactNode {
+export function PresentPlayers({ review }: { review: RefereeMatch }): ReactNode {
   const { t, i18n } = useTranslation('review');
   const teams = TEAM_SIDES.map((side) => ({
     team: review[`${side}Team`],

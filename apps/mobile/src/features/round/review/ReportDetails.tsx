@@ -1,4 +1,4 @@
-import type { MatchReview } from '@league/api';
+import type { MatchDetail, MatchReview } from '@league/api';
 import { hasMatchStarted } from '@league/domain';
 import { formatDateAndTime, formatRefereeName, joinDetails } from '@league/locales';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
@@ -51,7 +51,7 @@ export function ReportDetails({ review }: { review: MatchReview }): ReactNode {
   );
 }
 
-export function ReportEvents({ review }: { review: MatchReview }): ReactNode {
+export function ReportEvents({ review }: { review: MatchDetail }): ReactNode {
   const { t } = useTranslation('review');
   if (!hasMatchStarted(review.status)) return null;
   const events = review.events.filter((event) => event.type !== 'score_override');

@@ -4,7 +4,10 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { Column, Icon, Text, Touchable } from '../../ui';
+import { Icon } from '../content/Icon';
+import { Text } from '../content/Text';
+import { Column } from '../layout/Flex';
+import { Touchable } from './Touchable';
 
 const MARK_ICONS = {
   radio: { checked: CircleCheck, unchecked: Circle },

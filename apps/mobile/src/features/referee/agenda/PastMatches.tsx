@@ -1,0 +1,33 @@
+import { listRefereedMatchesEndpoint } from '@league/api';
+import { useApiPagedQuery, useNow } from '@league/api/react';
+import { MINUTE_MS } from '@league/domain';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, QueryView, SkeletonRows } from '../../../ui';
+import { AgendaList, formatMatchDay } from './AgendaList';
+
+export function PastMatches(): ReactNode {
+  const { t, i18n } = useTranslation('agenda');
+  const nowMs = useNow(MINUTE_MS);
+  const query = useApiPagedQuery(listRefereedMatchesEndpoint, {});
+  return (
+    <QueryView query={query} skeleton={<SkeletonRows rowCount={4} rowHeight={118} />}>
+      {(matches) => (
+        <AgendaList
+          rows={matches.map((match) => ({ match, heading: formatMatchDay(i18n, match, nowMs) }))}
+          nowMs={nowMs}
+          emptyState={
+            <EmptyState
+              icon={ClipboardCheck}
+              title={t('emptyPast.title')}
+              message={t('emptyPast.message')}
+            />
+          }
+          onRefresh={query.refetch}
+          onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
+        />
+      )}
+    </QueryView>
+  );
+}

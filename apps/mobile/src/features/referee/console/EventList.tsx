@@ -1,0 +1,87 @@
+import type { MatchEvent } from '@league/api';
+import {
+  applyEventDeletion,
+  formatMatchMinute,
+  isPeriodEventType,
+  isPlayerEventType,
+  listTimelineEntries,
+} from '@league/domain';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { useStore } from 'zustand';
+import type { LocalMatch } from '../../../sync/local-match';
+import { RowCard, Text } from '../../../ui';
+import { formatEventSubject, formatEventSummary } from '../event-text';
+import { EventRow } from './EventRow';
+import type { MatchRecorder } from './match-recorder';
+import { UndoBar } from './UndoBar';
+
+/** Any player event, and the one period event that the match rules allow to be undone. */
+function isEditable(match: LocalMatch, event: MatchEvent): boolean {
+  if (!isPeriodEventType(event.type)) return isPlayerEventType(event.type);
+  return applyEventDeletion({ ...match, homeTeamId: match.homeTeam.id }, event.id) !== null;
+}
+
+interface EventListProps {
+  match: LocalMatch;
+  recorder: MatchRecorder;
+  banners: ReactNode;
+  footer: ReactNode;
+  onEdit(eventId: string): void;
+}
+
+/** The console's only scrolling part: Undo, then the events, newest first. */
+export function EventList({ match, recorder, banners, footer, onEdit }: EventListProps): ReactNode {
+  const { t, i18n } = useTranslation('matchConsole');
+  const scrollView = useRef<ScrollView>(null);
+  const lastChange = useStore(recorder.lastChange);
+  const undoBarEventId = lastChange?.addedEvents?.[0]?.id;
+  const entries = listTimelineEntries(match.events, match.homeTeam.id)
+    .filter(({ event }) => event.id !== undoBarEventId)
+    .reverse();
+  const uncountedIds = match.unsettledItems
+    .filter((item) => item.status !== 'pending')
+    .map((item) => item.payload.id);
+
+  useEffect(() => {
+    if (lastChange) scrollView.current?.scrollTo({ y: 0, animated: false });
+  }, [lastChange]);
+
+  return (
+    <ScrollView ref={scrollView} style={styles.list} contentContainerStyle={styles.content}>
+      {lastChange && <UndoBar match={match} change={lastChange} recorder={recorder} />}
+      {banners}
+      {entries.length > 0 && (
+        <RowCard>
+          {entries.map(({ event, type }) => (
+            <EventRow
+              key={event.id}
+              eventId={event.id}
+              type={type}
+              minuteText={formatMatchMinute(event)}
+              subject={formatEventSubject(i18n, event)}
+              summary={formatEventSummary(i18n, event)}
+              team={[match.homeTeam, match.awayTeam].find(({ id }) => id === event.teamId)}
+              isUncounted={uncountedIds.includes(event.id)}
+              onEdit={isEditable(match, event) ? onEdit : undefined}
+            />
+          ))}
+        </RowCard>
+      )}
+      {!match.events.some((event) => isPlayerEventType(event.type)) && (
+        <Text variant="caption" color="textMuted" align="center" style={styles.hint}>
+          {t('noEvents')}
+        </Text>
+      )}
+      {footer}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  list: { flex: 1, marginTop: 12, marginHorizontal: 16, borderRadius: theme.radii.card },
+  content: { gap: 8 },
+  hint: { paddingHorizontal: 16, paddingVertical: 8 },
+}));

@@ -1,0 +1,83 @@
+import { formatMatchMinute } from '@league/domain';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import type { LocalMatch } from '../../../sync/local-match';
+import { buildLocalEvent } from '../../../sync/local-record';
+import { Appear, Button, Column, Icon, Row, Text } from '../../../ui';
+import { formatEventSubject } from '../event-text';
+import { EntryIcon } from './EventRow';
+import type { MatchRecorder, RecordedChange } from './match-recorder';
+
+const UNDO_DURATION_MS = 15_000;
+
+interface UndoBarProps {
+  match: LocalMatch;
+  change: RecordedChange;
+  recorder: MatchRecorder;
+}
+
+/** What was just recorded or deleted, with any warning. */
+export function UndoBar({ match, change, recorder }: UndoBarProps): ReactNode {
+  const { t, i18n } = useTranslation(['matchConsole', 'outbox', 'common']);
+  const { addedEvents = [], removedEvents = [], warning } = change;
+  const [event] = [...addedEvents, ...removedEvents].map((input) => buildLocalEvent(match, input));
+  const isDeletion = addedEvents.length === 0;
+  const eventText = event ? `${formatMatchMinute(event)} · ${formatEventSubject(i18n, event)}` : '';
+  const title = isDeletion ? t('outbox:deleted', { event: eventText }) : eventText;
+  const warningText = warning && t(`warning.${warning.type}`, { shirtNumber: warning.shirtNumber });
+
+  useEffect(() => {
+    const timer = setTimeout(() => recorder.lastChange.setState(null, true), UNDO_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [change, recorder]);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(warningText ?? title);
+  }, [title, warningText]);
+
+  if (!event) return null;
+  return (
+    <Appear key={event.id}>
+      <Row gap={10} style={[styles.bar, warning && styles.warningBar]}>
+        {isDeletion ? (
+          <Icon icon={Trash} />
+        ) : (
+          <EntryIcon type={warning?.type === 'second_yellow' ? warning.type : event.type} />
+        )}
+        <Column grow>
+          <Text weight="semibold" numberOfLines={warning ? 1 : 2} maxFontSizeMultiplier={1.3}>
+            {title}
+          </Text>
+          {warningText && (
+            <Text variant="caption" weight="semibold" color="danger" maxFontSizeMultiplier={1.3}>
+              {warningText}
+            </Text>
+          )}
+        </Column>
+        <Button
+          variant="outline"
+          size="small"
+          hitSlop={12}
+          label={t('common:undo')}
+          onPress={recorder.undoLastChange}
+        />
+      </Row>
+    </Appear>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  bar: {
+    minHeight: 56,
+    paddingLeft: 16,
+    paddingRight: 8,
+    paddingVertical: 4,
+    borderRadius: theme.radii.card,
+    borderWidth: theme.outlineWidth,
+    borderColor: theme.colors.border,
+    backgroundColor: theme.colors.primarySubtle,
+  },
+  warningBar: { borderColor: theme.colors.danger, backgroundColor: theme.colors.dangerSubtle },
+}));
