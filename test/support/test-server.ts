@@ -31,6 +31,7 @@ export async function startTestServer({ settings = {}, ...dependencies } = {}) {
       port: 0,
       trustedProxies: [],
       allowedOrigins: [],
+      site: { contactEmail: 'contact@league.test' },
       webDirectory: getRepositoryPath('apps/web/dist'),
       ...settings,
     },

@@ -1,5 +1,10 @@
 import { fileURLToPath } from 'node:url';
 import * as z from 'zod';
+import {
+  siteEnvironmentSchema,
+  toSiteSettings,
+  type SiteSettings,
+} from './modules/site/site-settings';
 import { StartupError } from './startup-error';
 
 export interface Settings {
@@ -16,6 +21,7 @@ export interface Settings {
   allowedOrigins: (string | RegExp)[];
   /** The build of apps/web. */
   webDirectory: string;
+  site: SiteSettings;
 }
 
 const environmentSchema = z.object({
@@ -30,6 +36,7 @@ const environmentSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string().includes('@', { error: 'must hold an email address' }),
   MEDIA_DIRECTORY: z.string(),
+  ...siteEnvironmentSchema.shape,
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number({ error: 'must be a number' }).int().min(0).max(65_535).default(3000),
   TRUSTED_PROXIES: z.string().default(''),
@@ -67,6 +74,7 @@ export function readProductionSettings(environment: NodeJS.ProcessEnv): Producti
     trustedProxies: values.TRUSTED_PROXIES.split(/[\s,]+/).filter(Boolean),
     allowedOrigins: [],
     webDirectory: fileURLToPath(new URL('../../web/dist', import.meta.url)),
+    site: toSiteSettings(values, values.MAIL_FROM),
     smtpUrl: values.SMTP_URL,
     mailFrom: values.MAIL_FROM,
     mediaDirectory: values.MEDIA_DIRECTORY,

@@ -35,6 +35,7 @@ export async function startDevelopmentApi({
       publicUrl: `http://127.0.0.1:${settings.port}`,
       trustedProxies: [],
       allowedOrigins: [LOOPBACK_ORIGIN],
+      site: { contactEmail: 'contact@demo.example' },
       webDirectory: getRepositoryPath('apps/web/dist'),
     },
     logger,

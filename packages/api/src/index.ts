@@ -24,6 +24,7 @@ export * from './endpoints/player-card';
 export * from './endpoints/players';
 export * from './endpoints/profile';
 export * from './endpoints/schedule';
+export * from './endpoints/site';
 export * from './endpoints/staff';
 export * from './endpoints/standings';
 export * from './endpoints/teams';

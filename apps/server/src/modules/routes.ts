@@ -21,8 +21,10 @@ import { registerMediaRoutes } from './media/routes';
 import { registerPlayerCardRoutes } from './player-card/routes';
 import { registerPlayerRoutes } from './players/routes';
 import { registerProfileRoutes } from './profile/routes';
+import { registerPublicPageRoutes } from './public-pages/routes';
 import { registerRefereeRoutes } from './referees/routes';
 import { registerScheduleRoutes } from './schedule/routes';
+import { registerSiteRoutes } from './site/routes';
 import { registerStandingsRoutes } from './standings/routes';
 import { registerTeamRoutes } from './teams/routes';
 import { registerVenueRoutes } from './venues/routes';
@@ -50,8 +52,10 @@ export const MODULE_ROUTES: ((app: FastifyInstance, context: Context) => void | 
   registerPlayerCardRoutes,
   registerPlayerRoutes,
   registerProfileRoutes,
+  registerPublicPageRoutes,
   registerRefereeRoutes,
   registerScheduleRoutes,
+  registerSiteRoutes,
   registerStandingsRoutes,
   registerTeamRoutes,
   registerVenueRoutes,

@@ -5,8 +5,8 @@ import '@mantine/notifications/styles.layer.css';
 import './ui/console.css';
 import { createI18n, namespaces } from '@league/locales';
 import { createRoot } from 'react-dom/client';
+import { getInitialLanguage, rememberLanguage } from '../shared/language';
 import { ConsoleApp } from './ConsoleApp';
-import { getInitialLanguage, rememberLanguage } from './session/language';
 import { createSession } from './session/session';
 
 const translator = createI18n(getInitialLanguage(), namespaces);

@@ -9,6 +9,7 @@ export async function registerWebRoutes(app: FastifyInstance, context: Context):
   await app.register(fastifyStatic, {
     root: path.join(webDirectory, 'assets'),
     prefix: '/assets/',
+    preCompressed: true,
     immutable: true,
     maxAge: '1y',
   });

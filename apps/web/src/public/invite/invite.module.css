@@ -1,0 +1,16 @@
+.team {
+  justify-items: center;
+  padding-block: 12px;
+  text-align: center;
+}
+
+.actions {
+  max-width: 420px;
+  text-align: center;
+}
+
+.code {
+  font-size: 2.75rem;
+  letter-spacing: 0.12em;
+  user-select: all;
+}

@@ -1,0 +1,24 @@
+.identity {
+  display: flex;
+  align-items: center;
+  gap: 16px;
+}
+
+.leagueLink {
+  display: block;
+  padding-block: 6px 10px;
+  text-decoration: underline;
+  text-underline-offset: 3px;
+}
+
+.count {
+  display: flex;
+  flex: none;
+  align-items: center;
+  gap: 3px;
+  font-size: 0.8125rem;
+}
+
+.suspended {
+  color: var(--color-danger);
+}
