@@ -22,7 +22,7 @@ test.each([
   },
 );
 
-it.each([
+test.each([
   [{ period: 1, minute: 45, addedMinute: 0 }, 1, { period: 1, minute: 45, addedMinute: 1 }],
   [{ period: 2, minute: 90, addedMinute: 1 }, -1, { period: 2, minute: 90, addedMinute: 0 }],
   [{ period: 2, minute: 46, addedMinute: 0 }, -1, { period: 1, minute: 45, addedMinute: 0 }],
