@@ -6,4 +6,4 @@ export type { ImportError, ImportErrorCode } from './import-error';
 export type { FileLayout, ParsedFile, ParseOptions } from './parse-file';
 export * from './parse-match-file';
 export * from './parse-roster-file';
-export type { DateOrder } from './values/date';
+export { listDateReadings, type DateOrder } from './values/date';

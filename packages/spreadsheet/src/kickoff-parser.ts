@@ -22,8 +22,32 @@ export interface ParsedKickoff {
 
 type KickoffCells = Record<'date' | 'time', string>;
 
-/** The order that the file's own dates prove. Throws when it matters and they prove none, or both. */
-export function detectDateOrder(records: TableRecord<'date'>[]): DateOrder {
+type DateRecord = TableRecord<'date'>;
+
+const TWO_DIGIT_DATE = /^\d\d[-/.]\d\d[-/.]\d\d\b/;
+
+function createDateOrderError({ cells, location }: DateRecord): ParseError {
+  const message = `the order of day, month and year in "${cells.date}" is ambiguous; pass dateOrder "dmy", "mdy" or "ymd"`;
+  return new ParseError('ambiguous_date_order', message, cells.date, location);
+}
+
+/** A date such as 26-09-12, when the file's dates fit one season only with the year first. */
+function findYearFirstRecord(records: DateRecord[]): DateRecord | undefined {
+  const candidates = records.filter(({ cells }) => TWO_DIGIT_DATE.test(cells.date));
+  const fitsOneSeason = (yearOffset: number): boolean => {
+    const years = candidates.map(({ cells }) =>
+      Number(cells.date.slice(yearOffset, yearOffset + 2)),
+    );
+    return Math.max(...years) - Math.min(...years) <= 1;
+  };
+  return fitsOneSeason(0) && !fitsOneSeason('dd-mm-'.length) ? candidates[0] : undefined;
+}
+
+/** The order that the file's own dates prove. Throws when it matters and they prove none, or two. */
+export function detectDateOrder(records: DateRecord[]): DateOrder {
+  const yearFirstRecord = findYearFirstRecord(records);
+  if (yearFirstRecord) throw createDateOrderError(yearFirstRecord);
+
   const readings = records.map((record) => ({
     record,
     dmy: readDateTime(record.cells.date, 'dmy'),
@@ -36,10 +60,8 @@ export function detectDateOrder(records: TableRecord<'date'>[]): DateOrder {
 
   const ambiguous =
     readings.find(({ dmy, mdy }) => dmy && mdy && dmy.day !== mdy.day) ?? monthFirstProof;
-  if (!ambiguous) return 'dmy';
-  const { cells, location } = ambiguous.record;
-  const message = `the order of day and month in "${cells.date}" is ambiguous; pass dateOrder "dmy" or "mdy"`;
-  throw new ParseError('ambiguous_date_order', message, cells.date, location);
+  if (ambiguous) throw createDateOrderError(ambiguous.record);
+  return 'dmy';
 }
 
 function hasNoValue(cell: string): boolean {

@@ -37,6 +37,7 @@ test.each([
   '15 Sep 2026, 8pm',
   '15 de septiembre de 2026 a las 20:00 h',
   '15/09/2026 - 20h',
+  '20:00 15/09/2026',
   '46280.8333333333',
   '46280,8333333333',
 ])('reads the date and time %s', async (value) => {
@@ -82,6 +83,18 @@ test('asks for the date order when rows contradict each other', async () => {
   const { errors } = await parseColumn('Date', ['14/01/2018', '01/21/2018']);
 
   expect(errors).toMatchObject([{ code: 'ambiguous_date_order' }]);
+});
+
+test('asks for the date order when two-digit years seem to come first', async () => {
+  const { errors } = await parseColumn('Date', ['26-09-12', '26-09-19']);
+
+  expect(errors).toMatchObject([{ code: 'ambiguous_date_order' }]);
+});
+
+test('reads a two-digit year first with dateOrder ymd', async () => {
+  const { rows } = await parseColumn('Date', ['26-09-12'], { dateOrder: 'ymd' });
+
+  expect(rows).toMatchObject([{ date: '2026-09-12' }]);
 });
 
 test('asks for the year when a date has none', async () => {

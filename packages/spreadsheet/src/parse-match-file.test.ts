@@ -18,6 +18,9 @@ test.each([
   'team1,score1,score2,team2',
   'home,hgoal,vgoal,visitor',
   'Equipo,Goles,Goles,Equipo',
+  'Local,Goles,Goles.1,Visitante',
+  'Local,GF,GC,Visitante',
+  'Local,Resultado,,Visitante',
   'Local,,,Visitante',
 ])('recognizes the headers %s', async (header) => {
   const { rows } = await parseLines([header, 'Ribera,2,1,Norte']);
@@ -147,7 +150,7 @@ test('leaves a field unread when it is mapped to null', async () => {
 });
 
 test('reports each bad row and keeps the others', async () => {
-  const result = await parseLines(['Round,Home,Away', '1,Ribera,', '1,Sur,SUR', '1,Este,Oeste']);
+  const result = await parseLines(['Round,Home,Away', '1,Ribera,TBD', '1,Sur,SUR', '1,Este,Oeste']);
 
   expect(result).toMatchObject({
     rows: [{ rowNumber: 4 }],

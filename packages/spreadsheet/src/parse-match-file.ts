@@ -14,7 +14,7 @@ import { isDateWithYear, readDateTime, type DateOrder } from './values/date';
 import { parseResult, type ParsedResult } from './values/result';
 import { parseRound, readRoundPrefix } from './values/round';
 import { isBye, parseTeamNames, splitTeamNames } from './values/teams';
-import { hasLetters, normalizeValue, parseName } from './values/text';
+import { hasLetters, isAbsent, normalizeValue, parseName } from './values/text';
 
 export interface MatchFileOptions extends ParseOptions<MatchField> {
   /** Answers `ambiguous_date_order`. */
@@ -38,8 +38,11 @@ const DATE_HEADING_START = /^\W*(\d|mon|tue|wed|thu|fri|sat|sun|lun|mar|mie|jue|
 
 function getTeamNames(cells: MatchRecord['cells']): string[] {
   const { homeTeamName, awayTeamName, teamNames } = cells;
-  if (homeTeamName || awayTeamName) return [homeTeamName, awayTeamName];
-  return splitTeamNames(teamNames) ?? [teamNames];
+  const names =
+    homeTeamName || awayTeamName
+      ? [homeTeamName, awayTeamName]
+      : (splitTeamNames(teamNames) ?? [teamNames]);
+  return names.map((name) => (isAbsent(name) ? '' : name));
 }
 
 const isMatchRecord: RecordPredicate<MatchField> = (cells, { filledCellCount }) => {

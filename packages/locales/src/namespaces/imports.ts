@@ -57,9 +57,10 @@ export const imports = defineNamespace({
     },
     question: {
       dateOrder: 'Which date is {{value}}?',
-      dateOrderHint: 'The file doesn’t show whether the day or the month comes first.',
+      dateOrderHint: 'The dates in this file can be read in more than one order.',
       dmy: 'Day first',
       mdy: 'Month first',
+      ymd: 'Year first',
       year: 'In which year is the first match?',
       yearHint: 'The dates have no year. Those after December go into the next one.',
       team: 'Which team are these players in?',
@@ -88,6 +89,7 @@ export const imports = defineNamespace({
       match: 'Match',
       kickoff: 'Kick-off',
       change: 'Change',
+      scoreInFile: 'In the file: {{homeScore}}–{{awayScore}}',
       previousValue: 'Before: {{value}}',
       keptHint:
         'An import never changes a match that has started, was cancelled or is in the playoffs. Correct those in Results.',
@@ -187,9 +189,10 @@ export const imports = defineNamespace({
     },
     question: {
       dateOrder: '¿Qué fecha es {{value}}?',
-      dateOrderHint: 'El archivo no aclara si va primero el día o el mes.',
+      dateOrderHint: 'Las fechas del archivo se pueden leer en más de un orden.',
       dmy: 'Primero el día',
       mdy: 'Primero el mes',
+      ymd: 'Primero el año',
       year: '¿De qué año es el primer partido?',
       yearHint: 'Las fechas no llevan año. Las posteriores a diciembre pasan al siguiente.',
       team: '¿De qué equipo son estos jugadores?',
@@ -218,6 +221,7 @@ export const imports = defineNamespace({
       match: 'Partido',
       kickoff: 'Inicio',
       change: 'Cambio',
+      scoreInFile: 'En el archivo: {{homeScore}}–{{awayScore}}',
       previousValue: 'Antes: {{value}}',
       keptHint:
         'Al importar no cambian los partidos empezados, cancelados ni de eliminatorias. Corrígelos en Resultados.',

@@ -12,12 +12,15 @@ export interface ColumnDefinition<Field extends string> {
 }
 
 const STOP_WORDS = new Set(['de', 'del', 'la', 'el', 'y', 'of', 'the', 'and']);
+// Data tools rename a second "Goles" to "Goles.1", which is not the goals of team 1.
+const DUPLICATE_SUFFIX = /\.\d$/;
 // As in "Date dd/mm/yyyy" and "Time HH:MM".
 const FORMAT_HINT = /^(dd|mm|yy|yyyy|aa|aaaa|hh)$/;
 
 /** "Nº de camiseta" gives "nocamiseta"; "HomeTeam" and "home_team" give "hometeam". */
 export function getHeaderKey(header: string): string {
   return normalizeValue(header)
+    .replace(DUPLICATE_SUFFIX, '')
     .split(/[^\p{L}\d#]+/u)
     .filter((word) => !STOP_WORDS.has(word) && !FORMAT_HINT.test(word))
     .join('');

@@ -82,13 +82,13 @@ export const MATCH_COLUMNS: ColumnDefinition<MatchField>[] = [
   {
     field: 'homeScore',
     headers: ['fthg', ...listGoalHeaders([...HOME_WORDS, ...HOME_LETTERS]), 'hg', 'gl'],
-    ambiguousHeaders: [...GOAL_WORDS, ...HOME_WORDS, 'g1', 'g'],
+    ambiguousHeaders: [...GOAL_WORDS, ...HOME_WORDS, 'g1', 'gf', 'g'],
     isValue: isGoalCount,
   },
   {
     field: 'awayScore',
     headers: ['ftag', ...listGoalHeaders([...AWAY_WORDS, ...AWAY_LETTERS]), 'ag', 'gv'],
-    ambiguousHeaders: [...GOAL_WORDS, ...AWAY_WORDS, 'g2', 'g'],
+    ambiguousHeaders: [...GOAL_WORDS, ...AWAY_WORDS, 'g2', 'gc', 'ga', 'g'],
     isValue: isGoalCount,
   },
   {
@@ -171,6 +171,14 @@ function assignScoreBetweenTeams(indexes: ColumnIndexes<MatchField>, columns: Co
   assignScoreColumns(indexes, candidates);
 }
 
+/** A header merged over both goal columns leaves the second without one, and a dash may part them. */
+function assignUnnamedAwayScore(indexes: ColumnIndexes<MatchField>, columns: Column[]): void {
+  if (indexes.homeScore === undefined) return;
+  const nextColumns = columns.slice(indexes.homeScore + 1, indexes.homeScore + 3);
+  const candidates = nextColumns.filter((column) => column.header === '');
+  assignColumn(indexes, 'awayScore', candidates, isGoalCount);
+}
+
 function assignScoreColumns(indexes: ColumnIndexes<MatchField>, columns: Column[]): void {
   assignColumn(indexes, 'score', columns, isScore);
   assignColumn(indexes, 'homeScore', columns, isGoalCount);
@@ -200,6 +208,7 @@ export const MATCH_FORMAT: TableFormat<MatchField> = {
   refineColumns(recognizedIndexes, columns) {
     const indexes = { ...recognizedIndexes };
     assignScoreBetweenTeams(indexes, columns);
+    assignUnnamedAwayScore(indexes, columns);
     // Beside two goal columns, "Result" names the winner.
     const { score, homeScore, awayScore, ...others } = indexes;
     const hasGoalColumns = homeScore !== undefined && awayScore !== undefined;

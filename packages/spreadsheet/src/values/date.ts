@@ -2,8 +2,8 @@ import { formatExcelSerial } from './excel-serial';
 import { normalizeValue, removeRemarks } from './text';
 import { padNumber, readTime } from './time';
 
-/** How to read 07/01/2018: as 7 January (`dmy`) or as July 1 (`mdy`). */
-export type DateOrder = 'dmy' | 'mdy';
+/** How to read 07/01/18: as 7 January (`dmy`), July 1 (`mdy`) or 18 January 2007 (`ymd`). */
+export type DateOrder = 'dmy' | 'mdy' | 'ymd';
 
 export interface DateParts {
   year: number | null;
@@ -35,6 +35,7 @@ const MONTH_NAMES = [
 const EXCEL_SERIAL = /^[1-7]\d{4}([.,]\d+)?$/;
 const COMPACT_ISO_DATE = /^((?:19|20)\d\d)(\d\d)(\d\d)$/;
 const UTC_OFFSET = /(?<=(?:t\d\d:\d\d|:\d\d:\d\d)(?:\.\d+)?) ?(?:z|([+-]\d\d):?(\d\d)?)$/;
+const LEADING_TIME = /^(\d{1,2}:\d\d(?: ?[ap]m)?)[ ,-]+(.+)$/;
 const TRAILING_TIME = /(?:[ ,@-]|(?<=\d)t)(\d{1,2}(?::\d\d|\.\d\d(?![.\d])| ?[ap]\.? ?m\b| ?h).*)$/;
 const LEAP_YEAR = 2000;
 
@@ -46,9 +47,13 @@ function expandYear(digits: string | undefined): number | null {
   return year + (year < 69 ? 2000 : 1900);
 }
 
+function getTimestampMs({ year, month, day }: DateParts): number {
+  return Date.UTC(year ?? LEAP_YEAR, month - 1, day);
+}
+
 export function isValidDate({ year, month, day }: DateParts): boolean {
   if (year !== null && (year < 1900 || year > 2999)) return false;
-  const date = new Date(Date.UTC(year ?? LEAP_YEAR, month - 1, day));
+  const date = new Date(getTimestampMs({ year, month, day }));
   return date.getUTCMonth() === month - 1 && date.getUTCDate() === day;
 }
 
@@ -72,7 +77,9 @@ function readDateParts(text: string, order: DateOrder): DateParts | null {
     const [day, year] = isYearFirst ? [second, first] : [first, second];
     return { year: expandYear(year), month: namedMonth, day: Number(day) };
   }
-  if (isYearFirst) return { year: Number(first), month: Number(second), day: Number(third) };
+  if (isYearFirst || order === 'ymd') {
+    return { year: expandYear(first), month: Number(second), day: Number(third) };
+  }
   const [day, month] = order === 'dmy' ? [first, second] : [second, first];
   return { year: expandYear(third), month: Number(month), day: Number(day) };
 }
@@ -80,7 +87,9 @@ function readDateParts(text: string, order: DateOrder): DateParts | null {
 /** A date in English or Spanish with an optional weekday and time; null when it is not one. */
 export function readDateTime(cell: string, order: DateOrder): DateTimeParts | null {
   const value = removeRemarks(normalizeValue(cell));
-  const text = EXCEL_SERIAL.test(value) ? formatExcelSerial(value) : value;
+  const text = EXCEL_SERIAL.test(value)
+    ? formatExcelSerial(value)
+    : value.replace(LEADING_TIME, '$2 $1');
   const offsetMatch = UTC_OFFSET.exec(text);
   const localText = text.slice(0, offsetMatch?.index);
   const timeMatch = TRAILING_TIME.exec(localText);
@@ -92,6 +101,18 @@ export function readDateTime(cell: string, order: DateOrder): DateTimeParts | nu
   if (!time || time === '00:00') return { ...date, time: null, utcOffset: null };
   const utcOffset = offsetMatch && `${offsetMatch[1] ?? '+00'}:${offsetMatch[2] ?? '00'}`;
   return { ...date, time, utcOffset };
+}
+
+/** Each order in which `cell` is a date, with that date at midnight UTC. */
+export function listDateReadings(
+  cell: string,
+): { dateOrder: DateOrder; timestampMs: number; hasYear: boolean }[] {
+  return (['dmy', 'mdy', 'ymd'] as const).flatMap((dateOrder) => {
+    const parts = readDateTime(cell, dateOrder);
+    return parts
+      ? { dateOrder, timestampMs: getTimestampMs(parts), hasYear: parts.year !== null }
+      : [];
+  });
 }
 
 export function isDate(cell: string): boolean {

@@ -23,7 +23,7 @@ const POSTPONED =
   /^(p|p ?- ?p|ppd?|pstp?|post|apl|aplaz|susp)\.?$|^(postp|suspended|aplazad|pospuest|postergad|suspendid)/;
 const CANCELLED = /^(c ?- ?c|canc|void)\.?$|^(cancell?ed|cancelad|anulad)/;
 const NOT_PLAYED =
-  /^(vs?\.?|x|x ?- ?x|ns|scheduled|timed|fixture|upcoming|pending|unplayed|not (played|started)|live|in play|half-? ?time|abandoned|abd\.?|a ?- ?a|programad[oa]|pendiente|previsto|proximo|(por|sin) (jugar|disputar|comenzar)(se)?|no (jugado|disputado|iniciado)|en (juego|directo|vivo|curso)|descanso)$/;
+  /^(vs?\.?|x|x ?- ?x|ns|scheduled|timed|fixture|upcoming|pending|unplayed|incomplete|not (played|started)|live|in play|half-? ?time|abandoned|abd\.?|a ?- ?a|programad[oa]|pendiente|previsto|proximo|(por|sin) (jugar|disputar|comenzar)(se)?|no (jugado|disputado|iniciado)|en (juego|directo|vivo|curso)|descanso)$/;
 const NEGATIVE_FLAG = /^(false|falso|no|n|0)$/;
 const CHECK_MARK = /^[xv]$/;
 

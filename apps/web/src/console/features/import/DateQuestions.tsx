@@ -1,5 +1,5 @@
 import { formatDate } from '@league/locales';
-import type { DateOrder, ImportError, MatchFileOptions } from '@league/spreadsheet';
+import { listDateReadings, type ImportError, type MatchFileOptions } from '@league/spreadsheet';
 import { Group, Radio } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,16 +13,7 @@ interface DateQuestionProps {
   onAnswer(answer: DateAnswers): void;
 }
 
-const DATE_ORDERS: DateOrder[] = ['dmy', 'mdy'];
 const YEAR_OFFSETS = [-2, -1, 0, 1];
-
-/** "7 Jan" or "1 Jul" for "07.01.2018"; undefined when `order` gives no month. */
-function formatReading(value: string, order: DateOrder, language: string): string | undefined {
-  const [first = 1, second = 1] = (value.match(/\d+/g) ?? []).map(Number);
-  const [day, month] = order === 'dmy' ? [first, second] : [second, first];
-  if (month > 12) return undefined;
-  return formatDate(Date.UTC(2000, month - 1, day), 'dayMonth', { language, timeZone: 'UTC' });
-}
 
 export function DateOrderQuestion({ errors, answers, onAnswer }: DateQuestionProps): ReactNode {
   const { t, i18n } = useTranslation('imports');
@@ -31,16 +22,17 @@ export function DateOrderQuestion({ errors, answers, onAnswer }: DateQuestionPro
   const value = errors.find(({ code }) => code === 'ambiguous_date_order')?.value ?? answeredValue;
   if (!value) return null;
 
+  const locale = { language: i18n.language, timeZone: 'UTC' };
   const title = t('question.dateOrder', { value });
   return (
     <FormCard title={title} hint={t('question.dateOrderHint')}>
       <Group role="radiogroup" aria-label={title} gap="12px 32px" align="flex-start">
-        {DATE_ORDERS.map((dateOrder) => (
+        {listDateReadings(value).map(({ dateOrder, timestampMs, hasYear }) => (
           <Radio
             key={dateOrder}
             name="dateOrder"
             label={t(`question.${dateOrder}`)}
-            description={formatReading(value, dateOrder, i18n.language)}
+            description={formatDate(timestampMs, hasYear ? 'dayMonthYear' : 'dayMonth', locale)}
             checked={answers.dateOrder === dateOrder}
             onChange={() => {
               setAnsweredValue(value);
