@@ -60,6 +60,14 @@ function applyUntil(expectedText) {
 captureImport('source', { hasVariants: true });
 captureImport('match preview', { lines: MATCH_LINES, hasVariants: true });
 captureImport('roster preview', { lines: ROSTER_LINES, kind: 'roster', hasVariants: true });
+captureImport('long roster', {
+  lines: [
+    'Team,Player',
+    ...Array.from({ length: 400 }, (_, index) => `Club ${index % 20},Player ${index}`),
+  ],
+  kind: 'roster',
+  colorScheme: 'dark',
+});
 captureImport('team question', { lines: ['Muñoz;9'], kind: 'roster' });
 captureImport('unknown columns', { lines: ['Heim,Gast,Ergebnis', 'Ribera,Norte,2:1'] });
 captureImport('unreadable file', { lines: ['\0'] });

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../ui/Banner';
 import { ColumnMapper, type LayoutOptions } from './ColumnMapper';
-import { isFileError } from './error-kinds';
+import { isFileError, isRowError } from './error-kinds';
 
 interface FileCardProps<Field extends string> {
   fileName: string;
@@ -35,6 +35,7 @@ export function FileCard<Field extends string>({
   ...mapperProps
 }: FileCardProps<Field>): ReactNode {
   const { t } = useTranslation('imports');
+  const rowCount = rows.length + errors.filter(isRowError).length;
   return (
     <>
       <FileErrorBanner errors={errors} />
@@ -48,9 +49,9 @@ export function FileCard<Field extends string>({
               <Text fw={600} truncate>
                 {fileName}
               </Text>
-              {rows.length > 0 && (
+              {rowCount > 0 && (
                 <Text size="sm" c="dimmed">
-                  {t('source.rowCount', { count: rows.length })}
+                  {t('source.rowCount', { count: rowCount })}
                 </Text>
               )}
             </Box>

@@ -52,7 +52,7 @@ export function FileRowTable<Row extends FileRow>({
         <Pagination
           mx="auto"
           withControls={false}
-          autoContrast
+          vars={() => ({ root: { '--pagination-active-color': 'var(--color-on-primary)' } })}
           total={pageCount}
           value={page}
           onChange={setSelectedPage}

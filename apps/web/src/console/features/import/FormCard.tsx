@@ -1,5 +1,6 @@
 import { Box, Paper, Text, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
+import classes from './import.module.css';
 
 interface FormCardProps {
   title: string;
@@ -9,14 +10,16 @@ interface FormCardProps {
 
 export function FormCard({ title, hint, children }: FormCardProps): ReactNode {
   return (
-    <Paper p="md">
-      <Title order={2}>{title}</Title>
-      {hint && (
-        <Text size="sm" c="dimmed">
-          {hint}
-        </Text>
-      )}
-      <Box mt="xs">{children}</Box>
+    <Paper p="md" className={classes.formCard}>
+      <Box>
+        <Title order={2}>{title}</Title>
+        {hint && (
+          <Text size="sm" c="dimmed">
+            {hint}
+          </Text>
+        )}
+      </Box>
+      {children}
     </Paper>
   );
 }

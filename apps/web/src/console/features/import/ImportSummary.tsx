@@ -33,11 +33,11 @@ export function ImportSummary({ kind, counts, onRestart }: ImportSummaryProps): 
         {t('done.again')}
       </Button>
       {kind === 'matches' ? (
-        <ButtonLink to="/leagues/$leagueId" params={params}>
+        <ButtonLink to="/leagues/$leagueId/fixtures" params={params}>
           {t('done.seeFixtures')}
         </ButtonLink>
       ) : (
-        <ButtonLink to="/leagues/$leagueId" params={params}>
+        <ButtonLink to="/leagues/$leagueId/teams" params={params}>
           {t('done.seeTeams')}
         </ButtonLink>
       )}

@@ -27,7 +27,7 @@ export function MatchDefaultsCard({
   if (fields.size === 0) return null;
   return (
     <FormCard title={t('defaults.title')} hint={t('defaults.hint')}>
-      <SimpleGrid cols={{ base: 1, md: 3 }} verticalSpacing="sm">
+      <SimpleGrid cols={{ base: 1, md: 2 }} verticalSpacing="sm">
         {fields.has('round') && (
           <NativeSelect
             label={t('defaults.roundRule')}

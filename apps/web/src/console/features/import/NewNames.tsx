@@ -32,11 +32,7 @@ export function NewTeamsCard({ newTeamNames, aliases }: NewTeamsCardProps): Reac
   if (leagueTeamNames.length === 0) return <NameListCard title={title} names={names} />;
   return (
     <FormCard title={title} hint={t('newNames.teamsHint')}>
-      <SimpleGrid
-        cols={{ base: 1, xs: 2, md: 3 }}
-        verticalSpacing="sm"
-        style={{ alignItems: 'end' }}
-      >
+      <SimpleGrid cols={{ base: 1, xs: 2 }} verticalSpacing="sm" style={{ alignItems: 'end' }}>
         {names.map((name) => (
           <NativeSelect
             key={name}

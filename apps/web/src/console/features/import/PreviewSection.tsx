@@ -65,7 +65,7 @@ export function PreviewSection<Row extends FileRow & { action: AcceptedAction }>
               key={filter.name}
               type="radio"
               name="previewFilter"
-              variant="light"
+              variant="outline"
               checked={filter === activeFilter}
               onChange={() => setSelectedName(filter.name)}
             >

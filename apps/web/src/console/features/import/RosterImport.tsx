@@ -50,7 +50,13 @@ function usePlayerColumns(): Column<PlayerPreviewRow>[] {
       header: t('field.shirtNumber'),
       renderCell: ({ input, player, previous }) => (
         <>
-          <Text className="numeral" fz={20} lh={1.1} fs={input.shirtNumber ? undefined : 'italic'}>
+          <Text
+            className="numeral"
+            fz={20}
+            lh={1.1}
+            miw={52}
+            fs={input.shirtNumber ? undefined : 'italic'}
+          >
             {player?.shirtNumber}
           </Text>
           <PreviousValue value={previous?.shirtNumber} current={player?.shirtNumber} />

@@ -52,6 +52,7 @@ function KickoffCell({ row }: { row: MatchPreviewRow }): ReactNode {
 }
 
 function TeamsCell({ row }: { row: MatchPreviewRow }): ReactNode {
+  const { t } = useTranslation(['imports', 'match']);
   const { input, match } = row;
   return (
     <Stack gap={2} maw={300}>
@@ -65,7 +66,15 @@ function TeamsCell({ row }: { row: MatchPreviewRow }): ReactNode {
           )}
         </Group>
       ))}
+      {row.action === 'keep' && (
+        <Text size="xs" c="red">
+          {t('preview.scoreInFile', { homeScore: input.homeScore, awayScore: input.awayScore })}
+        </Text>
+      )}
       <Box hiddenFrom="xs">
+        <Text size="xs" c="dimmed" mt={2} fs={getFontStyle(row, 'round')}>
+          {t('match:round.numbered', { round: match?.round })}
+        </Text>
         <KickoffCell row={row} />
       </Box>
     </Stack>
@@ -77,6 +86,7 @@ export function useMatchColumns(): Column<MatchPreviewRow>[] {
   return [
     {
       header: t('field.round'),
+      visibleFrom: 'xs',
       renderCell: (row) => (
         <>
           <Text size="sm" fw={600} fs={getFontStyle(row, 'round')}>
