@@ -29,8 +29,8 @@ test('shows a captain the fines and what is left after a part payment', async ()
 
   await renderApp({ user, path: `/teams/${home.id}/statement` });
 
-  expect(await screen.findByText('€26.50')).toBeOnTheScreen();
   expect(await screen.findByText('Yellow card × 2')).toBeOnTheScreen();
+  expect(screen.getByText('€26.50')).toBeOnTheScreen();
 });
 
 test("refuses the team's statement to a player who is not a captain", async () => {

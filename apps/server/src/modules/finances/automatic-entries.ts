@@ -1,7 +1,8 @@
 import type { Charge } from '@league/domain';
-import { expressionBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
+import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Transaction } from '../../database/database';
 import type { DB, LedgerEntries } from '../../database/generated-types';
+import { isReversalAutomatic } from './finance-queries';
 
 export type StoredEntry = Selectable<LedgerEntries>;
 export type NewEntry = Omit<StoredEntry, 'id' | 'sequence'>;
@@ -13,17 +14,13 @@ export type PostedCharge = StoredEntry & { isWaived: boolean };
 export function selectPostedCharges(
   transaction: Transaction,
 ): SelectQueryBuilder<DB, 'ledgerEntries', PostedCharge> {
-  const reversals = expressionBuilder<DB, 'ledgerEntries'>()
-    .selectFrom('ledgerEntries as reversal')
-    .select('reversal.id')
-    .whereRef('reversal.reversedEntryId', '=', 'ledgerEntries.id');
   return transaction
     .selectFrom('ledgerEntries')
     .selectAll()
-    .select((eb) => eb.exists(reversals).$castTo<boolean>().as('isWaived'))
+    .select(sql<boolean>`${isReversalAutomatic} is false`.as('isWaived'))
     .where('isAutomatic', '=', true)
     .where('reversedEntryId', 'is', null)
-    .where((eb) => eb.not(eb.exists(reversals.where('reversal.isAutomatic', '=', true))));
+    .where(isReversalAutomatic, 'is not', true);
 }
 
 export function buildAutomaticEntry(

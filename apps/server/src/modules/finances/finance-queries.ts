@@ -7,6 +7,11 @@ import type { DB } from '../../database/generated-types';
 // The sum of bigints is a numeric, which the driver would return as a string.
 export const amountSumColumn = sql<number>`sum(amount_minor_units)::bigint`.as('amountMinorUnits');
 
+/** Null for an entry without a reversal. PostgreSQL plans `exists` here as a scan of every ledger. */
+export const isReversalAutomatic = sql<boolean | null>`(
+  select is_automatic from ledger_entries as reversal where reversal.reversed_entry_id = ledger_entries.id
+)`;
+
 export async function findPrices(database: Database, leagueId: string): Promise<Prices> {
   const row = await database
     .selectFrom('leaguePrices')

@@ -14,8 +14,10 @@ import type { Database } from '../../database/database';
 import type { DB } from '../../database/generated-types';
 import { createPage, decodeCursor } from '../../http/pagination';
 import { requireOrganizer } from '../access/league-access';
+import { selectRefereeSummary } from '../matches/match-queries';
 import { selectTeamSummary } from '../teams/team-queries';
 import { requireAccountAccess, type AccountReference } from './account-access';
+import { isReversalAutomatic } from './finance-queries';
 
 type PageQuery = EndpointQuery<typeof listTeamStatementEndpoint>;
 type EntryRow = LedgerEntry & { sequence: number };
@@ -31,24 +33,12 @@ const teamColumn = sql<LedgerEntry['team']>`(
   select ${selectTeamSummary('teams')} from teams where teams.id = ledger_entries.team_id
 )`;
 
-const refereeColumn = sql<LedgerEntry['referee']>`(
-  select json_build_object('id', users.id, 'displayName', coalesce(users.display_name, (
-    select display_name from league_roles
-    where league_id = ledger_entries.league_id and user_id = users.id and role = 'referee'
-  )))
-  from users where users.id = ledger_entries.referee_id
-)`;
-
 const matchColumn = sql<LedgerEntry['match']>`(
   select json_build_object('id', matches.id, 'homeTeamName', home.name, 'awayTeamName', away.name)
   from matches
   join teams as home on home.id = matches.home_team_id
   join teams as away on away.id = matches.away_team_id
   where matches.id = ledger_entries.match_id
-)`;
-
-const isReversedColumn = sql<boolean>`exists (
-  select from ledger_entries as reversal where reversal.reversed_entry_id = ledger_entries.id
 )`;
 
 function selectEntryPage(
@@ -68,9 +58,9 @@ function selectEntryPage(
       'createdAt',
       'note',
       'reversedEntryId',
-      isReversedColumn.as('isReversed'),
+      sql<boolean>`${isReversalAutomatic} is not null`.as('isReversed'),
       teamColumn.as('team'),
-      refereeColumn.as('referee'),
+      selectRefereeSummary('ledgerEntries').as('referee'),
       matchColumn.as('match'),
     ])
     .where('leagueId', '=', leagueId)

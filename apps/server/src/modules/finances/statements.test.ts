@@ -85,7 +85,10 @@ test('a player who is not a captain reads nothing', async () => {
 
 test("the opponent's captain reads nothing", async () => {
   const match = await createMatchFixture(app);
-  const captain = await createMemberFixture(app, match.league, match.away, { isCaptain: true });
+  const captain = await createMemberFixture(app, match.league, match.away, {
+    isCaptain: true,
+    shirtNumber: 20,
+  });
 
   expect(await listAllowedEndpoints(captain, match)).toEqual([]);
 });

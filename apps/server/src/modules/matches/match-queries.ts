@@ -23,13 +23,19 @@ const venueColumn = sql<MatchSummary['venue']>`(
   from venues where venues.id = matches.venue_id
 )`;
 
-const refereeColumn = sql<MatchSummary['referee']>`(
-  select json_build_object('id', users.id, 'displayName', coalesce(users.display_name, (
-    select display_name from league_roles
-    where league_id = matches.league_id and user_id = users.id and role = 'referee'
-  )))
-  from users where users.id = matches.referee_id
-)`;
+/** Selects the referee of a row of `tableName`, under the name that its league knows. */
+export function selectRefereeSummary(
+  tableName: 'matches' | 'ledgerEntries',
+): RawBuilder<MatchSummary['referee']> {
+  const table = sql.table(tableName);
+  return sql`(
+    select json_build_object('id', users.id, 'displayName', coalesce(users.display_name, (
+      select display_name from league_roles
+      where league_id = ${table}.league_id and user_id = users.id and role = 'referee'
+    )))
+    from users where users.id = ${table}.referee_id
+  )`;
+}
 
 const knockoutColumn = sql<MatchSummary['knockout']>`(
   select json_build_object(
@@ -83,7 +89,7 @@ export function selectMatchSummaries(database: Database): MatchQuery<MatchSummar
       selectTeamColumn('matches.awayTeamId').as('awayTeam'),
       leagueColumn.as('league'),
       venueColumn.as('venue'),
-      refereeColumn.as('referee'),
+      selectRefereeSummary('matches').as('referee'),
       knockoutColumn.as('knockout'),
     ]);
 }

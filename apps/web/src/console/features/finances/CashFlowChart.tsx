@@ -60,7 +60,7 @@ export function CashFlowChart({ months }: Pick<FinanceSummary, 'months'>): React
           textColor="var(--color-text-muted)"
           valueFormatter={formatAmount}
           barProps={{ radius: [6, 6, 0, 0] }}
-          barChartProps={{ title: t('chart.title') }}
+          barChartProps={{ title: t('chart.title'), margin: { top: 12, left: 12 } }}
           yAxisProps={{ width: 'auto', tickFormatter: formatTick, niceTicks: 'snap125' }}
         />
       )}

@@ -1,16 +1,17 @@
 import { listLedgerEntriesEndpoint, type LedgerEntry } from '@league/api';
 import { useApiPagedQuery } from '@league/api/react';
 import type { LedgerEntryType } from '@league/domain';
-import { formatEntryDate, formatEntryDetails } from '@league/locales';
+import { formatEntryDetails } from '@league/locales';
 import { Button, Group, ThemeIcon } from '@mantine/core';
 import { ArrowDownLeft, ArrowRightLeft, ArrowUpRight, ReceiptText, Undo2 } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeague } from '../../shell/league-context';
-import { DataTable, type Column } from '../../ui/DataTable';
+import type { Column } from '../../ui/DataTable';
 import { EmptyState } from '../../ui/EmptyState';
 import { QueryView } from '../../ui/QueryView';
-import { ActionsCell, AmountCell, DescriptionCell } from './EntryCells';
+import { AmountCell, DescriptionCell } from './EntryCells';
+import { EntryTable } from './EntryTable';
 import { formatAccountNames, splitAmount } from './ledger-columns';
 
 function DirectionIcon({ entry }: { entry: LedgerEntry }): ReactNode {
@@ -27,12 +28,6 @@ export function LedgerTable({ type }: { type: LedgerEntryType | undefined }): Re
   const query = useApiPagedQuery(listLedgerEntriesEndpoint, { params: { id }, query: { type } });
   const isIncome = (entry: LedgerEntry): boolean => splitAmount(entry).income > 0;
   const columns: Column<LedgerEntry>[] = [
-    {
-      header: t('columns.date'),
-      width: 128,
-      visibleFrom: 'xs',
-      renderCell: (entry) => formatEntryDate(i18n, entry.date, 'dayMonthYear'),
-    },
     {
       header: t('columns.entry'),
       renderCell: (entry) => (
@@ -72,12 +67,6 @@ export function LedgerTable({ type }: { type: LedgerEntryType | undefined }): Re
         />
       ),
     },
-    {
-      header: t('columns.actions'),
-      isHeaderHidden: true,
-      width: 48,
-      renderCell: (entry) => <ActionsCell entry={entry} />,
-    },
   ];
 
   return (
@@ -91,12 +80,7 @@ export function LedgerTable({ type }: { type: LedgerEntryType | undefined }): Re
           />
         ) : (
           <>
-            <DataTable
-              label={t('tabs.ledger')}
-              columns={columns}
-              rows={entries}
-              getRowKey={(entry) => entry.id}
-            />
+            <EntryTable label={t('tabs.ledger')} columns={columns} entries={entries} />
             {query.hasNextPage && (
               <Button
                 variant="default"

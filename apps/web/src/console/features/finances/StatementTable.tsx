@@ -1,12 +1,13 @@
 import type { StatementEntry } from '@league/api';
 import type { AccountKind } from '@league/domain';
-import { formatEntryDate, formatStatementDetails } from '@league/locales';
+import { formatStatementDetails } from '@league/locales';
 import { ReceiptText } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DataTable, type Column } from '../../ui/DataTable';
+import type { Column } from '../../ui/DataTable';
 import { EmptyState } from '../../ui/EmptyState';
-import { ActionsCell, AmountCell, DescriptionCell } from './EntryCells';
+import { AmountCell, DescriptionCell } from './EntryCells';
+import { EntryTable } from './EntryTable';
 import classes from './finances.module.css';
 import { useMoney } from './use-money';
 
@@ -29,12 +30,6 @@ export function StatementTable({ kind, entries }: StatementTableProps): ReactNod
   }
 
   const columns: Column<StatementEntry>[] = [
-    {
-      header: t('columns.date'),
-      width: 128,
-      visibleFrom: 'xs',
-      renderCell: (entry) => formatEntryDate(i18n, entry.date, 'dayMonthYear'),
-    },
     {
       header: t('columns.entry'),
       renderCell: (entry) => (
@@ -60,19 +55,6 @@ export function StatementTable({ kind, entries }: StatementTableProps): ReactNod
         <span className={classes.amount}>{formatAmount(entry.balanceMinorUnits)}</span>
       ),
     },
-    {
-      header: t('columns.actions'),
-      isHeaderHidden: true,
-      width: 1,
-      renderCell: (entry) => <ActionsCell entry={entry} />,
-    },
   ];
-  return (
-    <DataTable
-      label={t('statement.title')}
-      columns={columns}
-      rows={entries}
-      getRowKey={({ id }) => id}
-    />
-  );
+  return <EntryTable label={t('statement.title')} columns={columns} entries={entries} />;
 }
