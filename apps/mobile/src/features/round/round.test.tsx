@@ -93,11 +93,16 @@ test('keeps the typed reason when saving fails offline', async () => {
   expect(screen.getByLabelText('Reason')).toHaveDisplayValue('The referee phoned');
 });
 
-test("previews the referee's version of a conflict without an unticked goal", async () => {
-  await openReview(await createConflictFixture(app));
+test("resolves a conflict with the referee's version less an unticked goal", async () => {
+  const match = await createConflictFixture(app);
+  await openReview(match);
 
   await pressButton(/Referee’s phone/, 'radio');
   await pressButton(/Goal · Hugo Nieto/, 'checkbox');
+  await pressButton('Resolve conflict');
+  await pressButton('Checked with the referee');
+  await pressButton('Save');
 
-  expect(await screen.findByText('Ends as: 1–1 · Reported')).toBeOnTheScreen();
+  await screen.findByRole('button', { name: 'Confirm result' });
+  expect(await getMatch(match)).toMatchObject({ homeScore: 1, awayScore: 1, hasScoreOverride: false });
 });

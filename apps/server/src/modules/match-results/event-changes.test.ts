@@ -44,6 +44,15 @@ describe('paper sheet', () => {
     expect(await getMatch(match)).toMatchObject({ status: 'reported', homeScore: 0 });
   });
 
+  test('removes the shoot-out when an added goal decides the match', async () => {
+    const match = await createMatchFixture(app, { pointsShootoutWin: 1 });
+    await playAndConfirmMatch(match, [], { homeShootoutScore: 3, awayShootoutScore: 4 });
+
+    await editMatchEvents(match, { addedEvents: [buildSheetEvent('goal', match.home, 9)] });
+
+    expect(await getMatch(match)).toMatchObject({ homeScore: 1, awayShootoutScore: null });
+  });
+
   test('returns 409 when the same sheet is sent twice', async () => {
     const match = await createMatchFixture(app);
     const sheet = { expectedVersion: 0, addedEvents: [buildSheetEvent('goal', match.home, 9)] };

@@ -29,7 +29,7 @@ export function ReasonSheet({ action, ...props }: ReasonSheetProps): ReactNode {
     <FormSheet
       {...props}
       title={label}
-      submitLabel={label}
+      submitLabel={action === 'resolve_conflict' ? undefined : label}
       hasUnsavedInput={form.formState.isDirty}
       onSubmit={form.handleSubmit(props.submission.submit)}
     >

@@ -6,11 +6,8 @@
 }
 
 .row {
-  display: grid;
-  grid-template:
-    'kickoff status'
-    'teams teams'
-    'venue actions' / minmax(0, 1fr) auto;
+  display: flex;
+  flex-wrap: wrap;
   gap: 8px;
   align-items: center;
   padding: 10px 8px 10px 16px;
@@ -22,10 +19,13 @@
 
 .kickoff {
   grid-area: kickoff;
+  flex: 1;
+  order: -1;
 }
 
 .teams {
   grid-area: teams;
+  flex-basis: 100%;
   display: grid;
   grid-template-columns: minmax(0, 1fr) minmax(52px, auto) minmax(0, 1fr);
   gap: 4px;
@@ -42,10 +42,12 @@
 
 .venue {
   grid-area: venue;
+  flex: 1 1 150px;
 }
 
 .status {
   grid-area: status;
+  order: -1;
   justify-self: end;
   display: flex;
   padding-right: 8px;
@@ -53,6 +55,16 @@
 
 .actions {
   grid-area: actions;
+  margin-left: auto;
+}
+
+@container (width >= 680px) {
+  .row {
+    display: grid;
+    grid-template:
+      'kickoff teams status'
+      'venue teams actions' / 140px minmax(0, 1fr) 232px;
+  }
 }
 
 @container (width >= 900px) {

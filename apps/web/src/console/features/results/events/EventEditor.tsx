@@ -28,7 +28,7 @@ function EventRow({ review, line, isSecondYellow, onToggle }: EventRowProps): Re
   const isDeleted = line.state === 'deleted';
   return (
     <Group component="li" gap={10} py={6} wrap="nowrap">
-      <Text className="numeral" fz={18} c="dimmed" miw={40}>
+      <Text className="numeral" fz={18} c="dimmed" miw={46}>
         {minute}
       </Text>
       <EventIcon type={type} />

@@ -19,7 +19,6 @@
   color: var(--color-text);
   font-size: 9pt;
   line-height: 1.3;
-  page: match-document;
 
   h2,
   h3 {
@@ -141,10 +140,6 @@
   font-weight: 700;
   text-align: center;
   text-transform: uppercase;
-}
-
-@page match-document {
-  margin: 10mm;
 }
 
 @media print {
