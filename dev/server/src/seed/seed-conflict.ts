@@ -5,7 +5,9 @@ import type { Demo } from './demo-types';
 /** A goal that reaches the server after its match was confirmed, so the organizer must review it. */
 export async function seedConflict({ sevenASide, users }: Demo): Promise<void> {
   const round = sevenASide.featuredMatch.round - 1;
-  const match = sevenASide.matches.find((item) => item.round === round && item.referee !== users.referee);
+  const match = sevenASide.matches.find(
+    (item) => item.round === round && item.referee !== users.referee,
+  );
   if (!match) throw new Error(`round ${round} has no match of another referee`);
   const sentAt = new Date().toISOString();
   const goal: EventInput = {
@@ -18,5 +20,7 @@ export async function seedConflict({ sevenASide, users }: Demo): Promise<void> {
     source: 'tap',
     createdAt: sentAt,
   };
-  await match.referee.api.request(sendEventBatchEndpoint, { body: { matchId: match.id, sentAt, events: [goal] } });
+  await match.referee.api.request(sendEventBatchEndpoint, {
+    body: { matchId: match.id, sentAt, events: [goal] },
+  });
 }

@@ -6,6 +6,7 @@ import { ELEVEN_A_SIDE, PRIVATE_LEAGUE, SEVEN_A_SIDE, type LeagueDefinition } fr
 import { DemoRandom } from './demo-random';
 import type { Demo, DemoLeague, DemoUser } from './demo-types';
 import { playDemoSeason } from './play-demo-season';
+import { seedConflict } from './seed-conflict';
 import { seedDiscipline } from './seed-discipline';
 import { seedPayments, seedPrices } from './seed-finances';
 import { seedFollows } from './seed-follows';
@@ -18,6 +19,7 @@ const FEATURE_STEPS: ((demo: Demo) => Promise<void>)[] = [
   seedFollows,
   seedSchedule,
   seedDiscipline,
+  seedConflict,
   seedPayments,
 ];
 

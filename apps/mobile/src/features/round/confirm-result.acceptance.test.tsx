@@ -1,4 +1,9 @@
-import { buildPlayerEvent, createMatchFixture, finishMatch, submitReport } from '@league/test-support/match-fixtures';
+import {
+  buildPlayerEvent,
+  createMatchFixture,
+  finishMatch,
+  submitReport,
+} from '@league/test-support/match-fixtures';
 import { app, pressButton, renderApp } from '@league/test-support/phone/render-app';
 import { act, screen } from '@testing-library/react-native';
 

@@ -104,5 +104,9 @@ test("resolves a conflict with the referee's version less an unticked goal", asy
   await pressButton('Save');
 
   await screen.findByRole('button', { name: 'Confirm result' });
-  expect(await getMatch(match)).toMatchObject({ homeScore: 1, awayScore: 1, hasScoreOverride: false });
+  expect(await getMatch(match)).toMatchObject({
+    homeScore: 1,
+    awayScore: 1,
+    hasScoreOverride: false,
+  });
 });

@@ -40,6 +40,12 @@ body {
   --input-bd: var(--color-border-strong);
 }
 
+.mantine-Checkbox-input:not(:checked, :disabled),
+.mantine-Radio-radio:not(:checked, :disabled),
+.mantine-RadioIndicator-indicator:not([data-checked]) {
+  border-color: var(--color-border-strong);
+}
+
 /* iOS zooms into a field whose text is smaller than 16 px. */
 @media (pointer: coarse) {
   .mantine-Input-input {

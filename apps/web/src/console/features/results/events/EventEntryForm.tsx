@@ -102,7 +102,7 @@ export function EventEntryForm({
       <Group gap={8} mt="xs" align="flex-start">
         <TextInput
           label={t('entry.minute')}
-          
+
           flex="1 1 64px"
           {...form.getInputProps('minute')}
         />
