@@ -1,12 +1,14 @@
-import type { ReactNode } from 'react';
+import { lazy, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { InvitePage } from './invite/InvitePage';
-import { LeaguePage } from './league/LeaguePage';
-import { LegalPage } from './legal/LegalPage';
 import { MatchPage } from './match/MatchPage';
-import { StartPage } from './start/StartPage';
-import { TeamPage } from './team/TeamPage';
 import { UnavailableState } from './ui/QueryView';
+
+// The match page is opened at the pitch on a weak signal, so it loads none of the others' code.
+const InvitePage = lazy(() => import('./invite/InvitePage'));
+const LeaguePage = lazy(() => import('./league/LeaguePage'));
+const LegalPage = lazy(() => import('./legal/LegalPage'));
+const StartPage = lazy(() => import('./start/StartPage'));
+const TeamPage = lazy(() => import('./team/TeamPage'));
 
 /** Links load a new document, so each page has the server's title and status, and no router. */
 export function Routes({ pathname }: { pathname: string }): ReactNode {

@@ -5,10 +5,12 @@ import { createApiClient } from '@league/api';
 import { ApiContext, createQueryClient } from '@league/api/react';
 import { createI18n, namespaces } from '@league/locales';
 import { QueryClientProvider } from '@tanstack/react-query';
+import { Suspense } from 'react';
 import { createRoot } from 'react-dom/client';
 import { I18nextProvider } from 'react-i18next';
 import { getInitialLanguage, rememberLanguage } from '../shared/language';
 import { Routes } from './Routes';
+import { PageSkeleton } from './ui/QueryView';
 import { SiteLayout } from './ui/SiteLayout';
 
 // Named one by one, so that the bundle holds no other namespace.
@@ -19,7 +21,6 @@ const translator = createI18n(getInitialLanguage(), {
   errors: namespaces.errors,
   join: namespaces.join,
   league: namespaces.league,
-  legal: namespaces.legal,
   match: namespaces.match,
   matchLive: namespaces.matchLive,
   publicPages: namespaces.publicPages,
@@ -35,7 +36,9 @@ createRoot(document.getElementById('root') as HTMLElement).render(
     <ApiContext value={createApiClient({ baseUrl: location.origin })}>
       <QueryClientProvider client={createQueryClient()}>
         <SiteLayout>
-          <Routes pathname={location.pathname} />
+          <Suspense fallback={<PageSkeleton />}>
+            <Routes pathname={location.pathname} />
+          </Suspense>
         </SiteLayout>
       </QueryClientProvider>
     </ApiContext>

@@ -71,7 +71,7 @@ function Invite({ code, invite }: { code: string; invite: InvitePreview }): Reac
   );
 }
 
-export function InvitePage({ code }: { code: string }): ReactNode {
+export default function InvitePage({ code }: { code: string }): ReactNode {
   const { t } = useTranslation(['errors', 'join']);
   // Each request for an unknown code counts against the reader's hourly limit.
   const query = useApiQuery(

@@ -55,7 +55,7 @@ function LeagueContent({ league }: { league: League }): ReactNode {
   );
 }
 
-export function LeaguePage({ leagueId }: { leagueId: string }): ReactNode {
+export default function LeaguePage({ leagueId }: { leagueId: string }): ReactNode {
   const query = useApiQuery(getLeagueEndpoint, { params: { id: leagueId } });
   return (
     <QueryView query={query} skeleton={<PageSkeleton />}>

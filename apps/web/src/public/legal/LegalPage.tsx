@@ -1,5 +1,7 @@
 import { getSiteEndpoint } from '@league/api';
 import { useApiQuery } from '@league/api/react';
+import { selectLanguage } from '@league/domain';
+import { namespaces } from '@league/locales';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '../ui/QueryView';
@@ -10,16 +12,17 @@ function scrollToLinkedSection(section: HTMLElement | null): void {
   if (section && location.hash === `#${section.id}`) section.scrollIntoView();
 }
 
-export function LegalPage({ name }: { name: 'privacy' | 'terms' }): ReactNode {
-  const { t } = useTranslation(['publicPages', 'legal']);
+export default function LegalPage({ name }: { name: 'privacy' | 'terms' }): ReactNode {
+  const { t, i18n } = useTranslation('publicPages');
   const siteQuery = useApiQuery(getSiteEndpoint, {});
-  const sections = Object.values(t(`legal:${name}`, { returnObjects: true }));
+  // Read without i18next, so that only this page loads the long texts.
+  const texts = namespaces.legal[selectLanguage([i18n.language])];
   return (
     <article className={`container page stack ${classes.article}`}>
       <h1>{t(`${name}.title`)}</h1>
       <p className="muted">{t(`${name}.description`)}</p>
       <div className="card">
-        {sections.map(({ title, body }) => (
+        {Object.values(texts[name]).map(({ title, body }) => (
           <section key={title} className="padded">
             <h2>{title}</h2>
             <p>{body}</p>
@@ -30,7 +33,7 @@ export function LegalPage({ name }: { name: 'privacy' | 'terms' }): ReactNode {
           <QueryView query={siteQuery}>
             {({ contactEmail }) => (
               <p>
-                {t('legal:contact')}{' '}
+                {texts.contact}{' '}
                 <a className="link" href={`mailto:${contactEmail}`}>
                   {contactEmail}
                 </a>

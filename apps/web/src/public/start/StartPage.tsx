@@ -66,7 +66,7 @@ function LeagueResults({ text }: { text: string }): ReactNode {
   );
 }
 
-export function StartPage(): ReactNode {
+export default function StartPage(): ReactNode {
   const { t } = useTranslation(['publicPages', 'discover']);
   const [text, setText] = useSearchParameter('search');
   return (

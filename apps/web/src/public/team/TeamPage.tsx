@@ -98,7 +98,7 @@ function CalendarLinks({ team }: { team: TeamDetail }): ReactNode {
   );
 }
 
-export function TeamPage({ teamId }: { teamId: string }): ReactNode {
+export default function TeamPage({ teamId }: { teamId: string }): ReactNode {
   const query = useApiQuery(getTeamEndpoint, { params: { id: teamId } });
   return (
     <QueryView query={query} skeleton={<PageSkeleton />}>
