@@ -34,6 +34,10 @@ function keepNewerMatch(cached: unknown, received: unknown): unknown {
   return isCachedNewer ? cached : replaceEqualDeep(cached, received);
 }
 
+function isRefusal(error: ApiError | null): boolean {
+  return error !== null && !error.isRetryable;
+}
+
 /** The cached match, kept current by its socket. `loaded` replaces the first request. */
 export function useLiveMatch(matchId: string, loaded?: LoadedMatch): LiveMatch {
   const api = useApi();
@@ -46,12 +50,14 @@ export function useLiveMatch(matchId: string, loaded?: LoadedMatch): LiveMatch {
       initialData: loaded?.match,
       initialDataUpdatedAt: loaded?.updatedAt,
       refetchOnMount: !loaded,
-      refetchInterval: isDisconnected && POLL_INTERVAL_MS,
+      refetchInterval: ({ state }) => isDisconnected && !isRefusal(state.error) && POLL_INTERVAL_MS,
       structuralSharing: keepNewerMatch,
     },
   );
 
+  const isRefused = isRefusal(query.error);
   useEffect(() => {
+    if (isRefused) return;
     const queryKey = getQueryKey(getMatchEndpoint, { params: { id: matchId } });
     const subscription = subscribeToMatch(api, matchId, {
       onMatch(match) {
@@ -70,7 +76,7 @@ export function useLiveMatch(matchId: string, loaded?: LoadedMatch): LiveMatch {
       removeOnlineListener();
       subscription.close();
     };
-  }, [api, matchId, queryClient]);
+  }, [api, isRefused, matchId, queryClient]);
 
   // The request also renews an expired access token for the next socket.
   const { refetch } = query;

@@ -24,10 +24,7 @@ export const matchLive = defineNamespace({
     noForm: 'No results yet',
     meetings: 'Earlier meetings',
     noMeetings: 'This is their first meeting of the season.',
-    emptyRoster: 'No players in this squad yet.',
     notPresent: 'Rest of the squad',
-    captain: 'Captain',
-    suspended: 'Suspended',
     ineligible: 'Not eligible',
   },
   es: {
@@ -52,10 +49,7 @@ export const matchLive = defineNamespace({
     noForm: 'Aún sin resultados',
     meetings: 'Enfrentamientos anteriores',
     noMeetings: 'Es su primer enfrentamiento de la temporada.',
-    emptyRoster: 'Esta plantilla aún no tiene jugadores.',
     notPresent: 'Resto de la plantilla',
-    captain: 'Capitán',
-    suspended: 'Sancionado',
     ineligible: 'No alineable',
   },
 });

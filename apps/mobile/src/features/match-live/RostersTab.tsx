@@ -35,7 +35,7 @@ interface TeamProps {
 }
 
 function PlayerRow({ player, team, entries }: TeamProps & { player: MatchPlayer }): ReactNode {
-  const { t, i18n } = useTranslation(['matchLive', 'match']);
+  const { t, i18n } = useTranslation(['matchLive', 'match', 'roster']);
   const navigation = useNavigation();
   const { playerId, shirtNumber, photoUrl } = player;
   const playerEntries = entries.filter(
@@ -56,12 +56,12 @@ function PlayerRow({ player, team, entries }: TeamProps & { player: MatchPlayer 
           )}
           {player.isCaptain && (
             <Text variant="micro" color="textMuted">
-              {t('captain')}
+              {t('roster:captain')}
             </Text>
           )}
           {(player.isSuspended || player.isIneligible) && (
             <Text variant="micro" color="danger">
-              {t(player.isSuspended ? 'suspended' : 'ineligible')}
+              {t(player.isSuspended ? 'roster:suspended' : 'ineligible')}
             </Text>
           )}
           {playerEntries.map(({ event, type }) => (
@@ -76,7 +76,7 @@ function PlayerRow({ player, team, entries }: TeamProps & { player: MatchPlayer 
 }
 
 function RosterCard({ players, ...props }: TeamProps & { players: MatchPlayer[] }): ReactNode {
-  const { t } = useTranslation('matchLive');
+  const { t } = useTranslation(['matchLive', 'roster']);
   const presentPlayers = players.filter((player) => player.isPresent);
   const otherPlayers = players.filter((player) => !player.isPresent);
   const renderPlayer = (player: MatchPlayer): ReactNode => (
@@ -99,7 +99,7 @@ function RosterCard({ players, ...props }: TeamProps & { players: MatchPlayer[] 
       {otherPlayers.map(renderPlayer)}
       {players.length === 0 && (
         <Text variant="caption" color="textMuted" style={styles.note}>
-          {t('emptyRoster')}
+          {t('roster:empty')}
         </Text>
       )}
     </RowCard>
