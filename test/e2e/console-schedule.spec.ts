@@ -99,7 +99,7 @@ test('gives a postponed match a new date', async ({ app, openWeb }) => {
   const page = await openPage(openWeb, await createRoundFixture(app));
   await chooseRowAction(page, 'Team 1', 'Postpone');
   await page.getByLabel('Reason').fill('Waterlogged');
-  await submitDialog(page, 'Postpone');
+  await submitDialog(page, 'Postpone match');
 
   await chooseRowAction(page, 'Postponed', 'Set a new date');
   await page.getByLabel('Date', { exact: true }).fill('2047-03-06');

@@ -15,6 +15,7 @@ import {
   type RefereeOption,
 } from '../endpoints/staff';
 import { buildResultBody, type ResultAction, type ResultFormValues } from '../forms/result-form';
+import type { MatchSummary } from '../schemas/match';
 import { useApiMutation, useApiQuery } from './query-hooks';
 import type { OrganizerForm } from './use-organizer-actions';
 
@@ -49,11 +50,15 @@ const STATUS_CHANGE_ENDPOINTS = {
 /** An action whose form asks for a reason alone. */
 export type StatusChangeAction = keyof typeof STATUS_CHANGE_ENDPOINTS;
 
+export interface StatusChangeForm extends Omit<OrganizerForm<StatusChangeAction>, 'match'> {
+  match: MatchSummary;
+}
+
 export function useStatusChangeSubmission({
   match,
   action,
   onSaved,
-}: OrganizerForm<StatusChangeAction>): FormSubmission<{ reason: string }> {
+}: StatusChangeForm): FormSubmission<{ reason: string }> {
   const { mutate, isPending, error } = useApiMutation(STATUS_CHANGE_ENDPOINTS[action], {
     onSuccess: onSaved,
   });

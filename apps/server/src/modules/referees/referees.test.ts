@@ -1,5 +1,6 @@
 import {
   assignRefereesEndpoint,
+  listRefereeAssignmentsEndpoint,
   listRefereeOptionsEndpoint,
   listStaffEndpoint,
   removeLeagueRoleEndpoint,
@@ -163,3 +164,13 @@ test.each([
     expect(await listMatchCounts(league)).toEqual(expectedCounts);
   },
 );
+
+test('counts every unassigned match and lists the next 12', async () => {
+  const league = await createLeagueWithTeams(app, 4);
+  await publishSchedule(league, { legCount: 3 });
+  await assignReferees(league, { round: 1 });
+
+  const { matchCount, matches } = await requestAsOrganizer(league, listRefereeAssignmentsEndpoint);
+
+  expect([matchCount, matches.length, matches[0].round]).toEqual([16, 12, 2]);
+});

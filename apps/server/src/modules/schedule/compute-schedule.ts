@@ -1,6 +1,7 @@
 import type { League, SchedulePlan, SchedulePreview } from '@league/api';
 import {
   assignWeeklySlots,
+  getTeamIds,
   groupBy,
   isMatchKept,
   planSeasonPairings,
@@ -30,7 +31,11 @@ export function computeSchedule(
     groupTeams.map((team) => team.id).sort(),
   );
   const existingMatches = leagueMatches.filter((match) => !match.knockoutTieId);
-  const fixedMatches = leagueMatches.filter((match) => match.knockoutTieId || isMatchKept(match));
+  // The walkovers of a withdrawn team keep their future kickoffs, but nobody plays them.
+  const activeTeamIds = new Set(groups.flat());
+  const fixedMatches = leagueMatches
+    .filter((match) => match.knockoutTieId || isMatchKept(match))
+    .filter((match) => getTeamIds(match).every((teamId) => activeTeamIds.has(teamId)));
   const { pairings, droppedMatches } = planSeasonPairings({ groups, legCount, existingMatches });
   return {
     ...assignWeeklySlots(pairings, { ...calendar, timeZone, halfLengthMinutes, fixedMatches }),

@@ -3,6 +3,7 @@ import {
   getSchedulePlanEndpoint,
   postponeMatchEndpoint,
   previewScheduleEndpoint,
+  withdrawTeamEndpoint,
 } from '@league/api';
 import { changeMatch, getMatch, startMatch } from '@league/test-support/match-fixtures';
 import {
@@ -149,4 +150,35 @@ test('cancels a dropped match that has a referee', async () => {
   const matches = await publishSchedule(league, { legCount: 1 });
 
   expect(matches.filter((match) => match.status === 'cancelled')).toHaveLength(6);
+});
+
+test("leaves out a withdrawn team and reuses its walkovers' slots", async () => {
+  const league = await createLeagueWithTeams(app, 4);
+  await publishSchedule(league);
+  await league.organizer.api.request(withdrawTeamEndpoint, {
+    params: { id: league.teams[0].id },
+    body: { results: 'keep', reason: 'Folded' },
+  });
+
+  const matches = await publishSchedule(league, { slotCount: 1 });
+
+  expect(matches.filter((match) => match.status === 'scheduled')).toMatchObject(
+    ['03', '10', '17'].map((day) => ({ kickoffAt: `2047-03-${day}T09:00:00.000Z` })),
+  );
+});
+
+test('schedules the teams of a group only against each other', async () => {
+  const league = await createLeagueWithTeams(app, 4);
+  const stageId = app.database.selectFrom('stages').select('id').where('leagueId', '=', league.id);
+  const { id: groupId } = await app.database
+    .insertInto('groups')
+    .values({ stageId, name: 'A' })
+    .returning('id')
+    .executeTakeFirst();
+  const teamIds = league.teams.slice(0, 2).map((team) => team.id);
+  await app.database.updateTable('teams').set({ groupId }).where('id', 'in', teamIds).execute();
+
+  const matches = await publishSchedule(league);
+
+  expect(matches.map((match) => match.groupId).sort()).toEqual([groupId, null]);
 });

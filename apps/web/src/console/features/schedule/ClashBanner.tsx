@@ -5,7 +5,7 @@ import {
   type ScheduleClash,
 } from '@league/api';
 import { useApiMutation } from '@league/api/react';
-import { formatDate } from '@league/locales';
+import { formatDate, formatMatchName } from '@league/locales';
 import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { TriangleAlert } from 'lucide-react';
@@ -15,7 +15,6 @@ import { useLeagueLocale } from '../../shell/league-context';
 import { Banner } from '../../ui/Banner';
 import { useToast } from '../../ui/use-toast';
 import { useRefereeNames } from '../referees/use-referees';
-import { formatMatchName } from './format-match-name';
 import { MoveMatchModal } from './MoveMatchModal';
 
 interface ClashBannerProps {

@@ -1,11 +1,7 @@
-import {
-  cancelMatchEndpoint,
-  postponeMatchEndpoint,
-  swapMatchSidesEndpoint,
-  type MatchSummary,
-} from '@league/api';
+import { swapMatchSidesEndpoint, type MatchSummary } from '@league/api';
 import { useApiMutation } from '@league/api/react';
 import { hasMatchStarted } from '@league/domain';
+import { formatMatchName } from '@league/locales';
 import { Menu } from '@mantine/core';
 import { useNavigate } from '@tanstack/react-router';
 import {
@@ -18,46 +14,14 @@ import {
 } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ReasonModal } from '../../ui/ReasonModal';
 import { RowMenu } from '../../ui/RowMenu';
 import { useToast } from '../../ui/use-toast';
-import { formatMatchName } from './format-match-name';
+import { StatusChangeModal } from '../results/actions/StatusChangeModal';
 import { MoveMatchModal } from './MoveMatchModal';
 import { SwapSlotsModal } from './SwapSlotsModal';
 
-interface StatusModalProps {
-  match: MatchSummary;
-  action: 'postpone' | 'cancel';
-  onClose(): void;
-}
-
-function StatusModal({ match, action, onClose }: StatusModalProps): ReactNode {
-  const { t, i18n } = useTranslation('schedule');
-  const { showToast } = useToast();
-  const mutation = useApiMutation(
-    action === 'cancel' ? cancelMatchEndpoint : postponeMatchEndpoint,
-    {
-      onSuccess() {
-        showToast(t(`done.${action}`));
-        onClose();
-      },
-    },
-  );
-  return (
-    <ReasonModal
-      title={t(`actions.${action}`)}
-      description={t(`consequence.${action}`, { match: formatMatchName(i18n, match) })}
-      submitLabel={t(`actions.${action}`)}
-      isDestructive={action === 'cancel'}
-      mutation={mutation}
-      onSubmit={(reason) => mutation.mutate({ params: { id: match.id }, body: { reason } })}
-      onClose={onClose}
-    />
-  );
-}
-
 export function MatchMenu({ match }: { match: MatchSummary }): ReactNode {
-  const { t, i18n } = useTranslation('schedule');
+  const { t, i18n } = useTranslation(['schedule', 'results']);
   const navigate = useNavigate();
   const { showToast, showErrorToast } = useToast();
   const [dialog, setDialog] = useState<'move' | 'swapSlots' | 'postpone' | 'cancel' | null>(null);
@@ -103,7 +67,7 @@ export function MatchMenu({ match }: { match: MatchSummary }): ReactNode {
             </Menu.Item>
             <Menu.Divider />
             <Menu.Item leftSection={<Pause size={16} />} onClick={() => setDialog('postpone')}>
-              {t('actions.postpone')}
+              {t('results:action.postpone')}
             </Menu.Item>
           </>
         )}
@@ -113,14 +77,22 @@ export function MatchMenu({ match }: { match: MatchSummary }): ReactNode {
             leftSection={<Ban size={16} />}
             onClick={() => setDialog('cancel')}
           >
-            {t('actions.cancel')}
+            {t('results:action.cancel')}
           </Menu.Item>
         )}
       </RowMenu>
       {dialog === 'move' && <MoveMatchModal match={match} onClose={closeDialog} />}
       {dialog === 'swapSlots' && <SwapSlotsModal match={match} onClose={closeDialog} />}
       {(dialog === 'postpone' || dialog === 'cancel') && (
-        <StatusModal match={match} action={dialog} onClose={closeDialog} />
+        <StatusChangeModal
+          match={match}
+          action={dialog}
+          onSaved={() => {
+            showToast(t(`results:done.${dialog}`));
+            closeDialog();
+          }}
+          onClose={closeDialog}
+        />
       )}
     </>
   );

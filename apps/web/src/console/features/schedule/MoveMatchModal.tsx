@@ -1,12 +1,12 @@
 import { rescheduleMatchEndpoint, type MatchSummary } from '@league/api';
 import { useApiMutation } from '@league/api/react';
 import { convertInstantToLocalTime } from '@league/domain';
+import { formatMatchName } from '@league/locales';
 import { useForm } from '@mantine/form';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormModal } from '../../ui/FormModal';
 import { useToast } from '../../ui/use-toast';
-import { formatMatchName } from './format-match-name';
 import { buildSlotBody, createSlotValidators, MatchSlotFields } from './MatchSlotFields';
 
 interface MoveMatchModalProps {

@@ -1,6 +1,6 @@
 import { listLeagueMatchesEndpoint, swapMatchSlotsEndpoint, type MatchSummary } from '@league/api';
 import { useApiMutation, useApiQuery } from '@league/api/react';
-import { formatDate } from '@league/locales';
+import { formatDate, formatMatchName, joinDetails } from '@league/locales';
 import { Radio, Stack, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,15 +8,16 @@ import { useLeagueLocale } from '../../shell/league-context';
 import { FormModal } from '../../ui/FormModal';
 import { QueryView, SkeletonRows } from '../../ui/QueryView';
 import { useToast } from '../../ui/use-toast';
-import { formatMatchName } from './format-match-name';
 
 function MatchRadios({ matches }: { matches: MatchSummary[] }): ReactNode {
   const { t, i18n } = useTranslation('schedule');
   const locale = useLeagueLocale();
   const formatSlot = ({ kickoffAt, venue }: MatchSummary): string =>
-    [formatDate(kickoffAt, 'time', locale), formatDate(kickoffAt, 'shortDate', locale), venue?.name]
-      .filter(Boolean)
-      .join(' · ');
+    joinDetails(
+      formatDate(kickoffAt, 'time', locale),
+      formatDate(kickoffAt, 'shortDate', locale),
+      venue?.name,
+    );
   if (matches.length === 0) return <Text size="sm">{t('form.noOtherMatch')}</Text>;
   return (
     <Stack gap="sm">

@@ -1,13 +1,12 @@
 import type { MatchSummary, ScheduleClash } from '@league/api';
 import { convertInstantToLocalTime, getMatchInterval, groupBy, MINUTE_MS } from '@league/domain';
-import { formatDate } from '@league/locales';
+import { formatDate, formatMatchName } from '@league/locales';
 import { Box, Paper, Text } from '@mantine/core';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Crest } from '../../../shared/Crest';
 import { useLeague, useLeagueLocale } from '../../shell/league-context';
 import { SectionHeader } from '../../ui/PageHeader';
-import { formatMatchName } from './format-match-name';
 import classes from './schedule.module.css';
 
 const HOUR_MS = 60 * MINUTE_MS;

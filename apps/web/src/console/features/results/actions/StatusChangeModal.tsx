@@ -1,15 +1,11 @@
-import {
-  useStatusChangeSubmission,
-  type OrganizerForm,
-  type StatusChangeAction,
-} from '@league/api/react';
+import { useStatusChangeSubmission, type StatusChangeForm } from '@league/api/react';
 import { formatMatchName } from '@league/locales';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReasonModal } from '../../../ui/ReasonModal';
 import { ReopenNotice } from './ReopenNotice';
 
-export function StatusChangeModal(props: OrganizerForm<StatusChangeAction>): ReactNode {
+export function StatusChangeModal(props: StatusChangeForm): ReactNode {
   const { match, action, onClose } = props;
   const { t, i18n } = useTranslation('results');
   const submission = useStatusChangeSubmission(props);
