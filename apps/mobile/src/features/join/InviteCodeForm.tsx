@@ -3,6 +3,7 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native-unistyles';
 import { useDevice } from '../../services/services-context';
 import { Button, EmptyState, Row, ScrollContent, TextField } from '../../ui';
 
@@ -38,6 +39,7 @@ export function InviteCodeForm({ text, onChangeText, onSubmit }: InviteCodeFormP
           value={text}
           error={isInvalid ? t('codeInvalid') : null}
           isCode
+          style={styles.input}
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
@@ -59,3 +61,5 @@ export function InviteCodeForm({ text, onChangeText, onSubmit }: InviteCodeFormP
     </ScrollContent>
   );
 }
+
+const styles = StyleSheet.create({ input: { letterSpacing: 3 } });

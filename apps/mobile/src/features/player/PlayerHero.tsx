@@ -22,12 +22,13 @@ import {
 export const HERO_OVERLAP = 28;
 const MAX_PORTRAIT_SIZE = 168;
 const MAX_NAME_SIZE = 46;
+const MAX_NAME_LINE_COUNT = 4;
 const CHARACTER_WIDTH_EM = 0.5;
 
-/** The largest font size at which no word breaks and the name takes about three lines at most. */
+/** Estimates the largest font size at which `name` fits its lines without breaking a word. */
 function getNameSize(name: string, columnWidth: number): number {
-  const wordLengths = name.split(/\s+/).map((word) => word.length);
-  const lineLength = Math.max(...wordLengths, name.length / 2.5);
+  const wordLengths = name.split(/[\s-]+/).map((word) => word.length);
+  const lineLength = Math.max(...wordLengths, name.length / MAX_NAME_LINE_COUNT);
   return Math.min(MAX_NAME_SIZE, columnWidth / (lineLength * CHARACTER_WIDTH_EM));
 }
 
@@ -105,7 +106,7 @@ export function PlayerHero({ player, onEditPhoto }: PlayerHeroProps): ReactNode 
 
 const styles = StyleSheet.create((theme) => ({
   hero: { paddingHorizontal: 20, paddingTop: 4, paddingBottom: HERO_OVERLAP + 12 },
-  link: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: 44 },
+  link: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: 44, paddingVertical: 6 },
   photoFrame: {
     overflow: 'hidden',
     borderRadius: theme.radii.sheet,

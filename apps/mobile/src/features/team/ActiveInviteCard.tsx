@@ -68,7 +68,6 @@ export function ActiveInviteCard({ teamName, invite }: ActiveInviteCardProps): R
         <Row gap={8}>
           <Button grow size="small" variant="subtle" label={t('copyLink')} onPress={copyLink} />
           <Button
-            grow
             size="small"
             variant="danger"
             label={t('revoke')}

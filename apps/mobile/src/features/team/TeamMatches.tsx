@@ -36,7 +36,7 @@ function TeamStanding({ team }: { team: TeamDetail }): ReactNode {
   const statistics = [
     { label: t('position'), value: row.position },
     { label: t('column.points'), value: formatStandingsCell(row, 'points') },
-    { label: t('goals'), value: `${row.goalsFor}–${row.goalsAgainst}` },
+    { label: t('column.goalDifference'), value: formatStandingsCell(row, 'goalDifference') },
   ];
   return <StatisticsCard statistics={statistics} />;
 }

@@ -57,7 +57,6 @@ export function TeamRoster({ team, onInvite }: TeamRosterProps): ReactNode {
   const addPlayerAction = { label: t('addPlayer'), onPress: () => setIsAddingPlayer(true) };
   return (
     <>
-      {canManage && <TeamStatementLink teamId={team.id} />}
       {canManage && isRosterClosed && (
         <Banner tone="neutral" icon={Lock} message={t('team:rosterClosed')} />
       )}
@@ -74,6 +73,7 @@ export function TeamRoster({ team, onInvite }: TeamRosterProps): ReactNode {
           <RosterGrid team={team} />
         </Section>
       )}
+      {canManage && <TeamStatementLink teamId={team.id} />}
       {playerId !== null && <LeaveTeamButton team={team} playerId={playerId} />}
       {isAddingPlayer && <AddPlayerSheet team={team} onClose={() => setIsAddingPlayer(false)} />}
     </>

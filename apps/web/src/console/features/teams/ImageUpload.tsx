@@ -1,4 +1,4 @@
-import { Button, FileButton, Group, Stack, Text } from '@mantine/core';
+import { Button, FileButton, Group, Menu, Stack, Text } from '@mantine/core';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '../../ui/Banner';
@@ -53,15 +53,18 @@ export function ImageUpload({
               )}
             </FileButton>
             {hasImage && (
-              <Button
-                variant="light"
-                color="red"
-                size="xs"
-                loading={removal.isPending}
-                onClick={() => removal.mutate({ params })}
-              >
-                {removeLabel}
-              </Button>
+              <Menu withinPortal={false}>
+                <Menu.Target>
+                  <Button variant="light" color="red" size="xs" loading={removal.isPending}>
+                    {removeLabel}
+                  </Button>
+                </Menu.Target>
+                <Menu.Dropdown>
+                  <Menu.Item color="red" onClick={() => removal.mutate({ params })}>
+                    {t('confirmImageRemoval')}
+                  </Menu.Item>
+                </Menu.Dropdown>
+              </Menu>
             )}
           </Group>
           <Text size="xs" c="dimmed">
