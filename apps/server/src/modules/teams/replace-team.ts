@@ -9,17 +9,24 @@ import type { LockedMatch } from '../matches/locked-match';
 import { saveMatch } from '../matches/save-match';
 import { insertTeams } from './create-teams';
 import { isMatchPending, lockTeamMatches } from './team-matches';
+import { listTeams } from './team-queries';
 import { changeTeamAsOrganizer, type TeamRow } from './team-transaction';
 import { markTeamWithdrawn } from './withdraw-team';
 
 /** Includes the future matches that an earlier withdrawal of `team` awarded or cancelled. */
-function isMatchRemaining(match: LockedMatch, team: TeamRow, now: Date): boolean {
+function isMatchRemaining(
+  match: LockedMatch,
+  team: TeamRow,
+  activeTeamIds: Set<string>,
+  now: Date,
+): boolean {
   if (isMatchPending(match)) return true;
   const isFuture = new Date(match.kickoffAt) > now;
   if (!team.isWithdrawn || !isFuture || match.knockoutTieId !== null) return false;
+  const hasOpponent = activeTeamIds.has(match.homeTeamId) || activeTeamIds.has(match.awayTeamId);
   const isAwarded = getAwardedScore(match.outcome, match) !== null;
   const isUnplayed = match.events.every((event) => event.type === 'score_override');
-  return isUnplayed && (isAwarded || match.status === 'cancelled');
+  return hasOpponent && isUnplayed && (isAwarded || match.status === 'cancelled');
 }
 
 function restoreMatch(match: LockedMatch): LockedMatch {
@@ -43,8 +50,10 @@ export function replaceTeam(
     await transaction.updateTable('teams').set({ groupId }).where('id', '=', id).execute();
     await markTeamWithdrawn(transaction, teamId);
 
+    const teams = await listTeams(transaction, leagueId);
+    const activeTeamIds = new Set(teams.filter((row) => !row.isWithdrawn).map((row) => row.id));
     for (const match of await lockTeamMatches(transaction, teamId)) {
-      if (!isMatchRemaining(match, team, now)) continue;
+      if (!isMatchRemaining(match, team, activeTeamIds, now)) continue;
       const teamColumn = match.homeTeamId === teamId ? 'homeTeamId' : 'awayTeamId';
       await saveMatch(context, transaction, {
         previous: match,

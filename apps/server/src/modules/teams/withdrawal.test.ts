@@ -110,3 +110,16 @@ test.each(['keep', 'annul'])(
     });
   },
 );
+
+test('gives a replacement no match against another withdrawn team', async () => {
+  const { league, futureMatch, changeTeam } = await createSeasonFixture();
+  await changeTeam(withdrawTeamEndpoint, { results: 'annul' });
+  await league.organizer.api.request(withdrawTeamEndpoint, {
+    params: futureMatch.home,
+    body: { results: 'annul', reason: 'Too few players' },
+  });
+
+  await changeTeam(replaceTeamEndpoint, { name: 'E' });
+
+  expect((await getMatch(futureMatch)).status).toBe('cancelled');
+});
