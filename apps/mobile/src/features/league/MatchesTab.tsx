@@ -4,7 +4,6 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import {
   EmptyState,
   MATCH_ROW_HEIGHT,
@@ -19,7 +18,7 @@ import { RoundPicker } from './RoundPicker';
 export function MatchesSkeleton(): ReactNode {
   return (
     <>
-      <Skeleton height={57} radius={16} />
+      <Skeleton height={38} radius={16} />
       <SkeletonRows rowCount={5} rowHeight={MATCH_ROW_HEIGHT} />
     </>
   );
@@ -48,15 +47,13 @@ export function MatchesTab({ league }: { league: League }): ReactNode {
         }
         return (
           <>
-            <View style={styles.picker}>
-              <RoundPicker
-                rounds={rounds}
-                selectedRound={selectedRound}
-                currentRoundNumber={currentRound}
-                timeZone={league.timeZone}
-                onSelect={setSelectedNumber}
-              />
-            </View>
+            <RoundPicker
+              rounds={rounds}
+              selectedRound={selectedRound}
+              currentRoundNumber={currentRound}
+              timeZone={league.timeZone}
+              onSelect={setSelectedNumber}
+            />
             <RoundMatches key={selectedRound.round} league={league} round={selectedRound} />
           </>
         );
@@ -64,7 +61,3 @@ export function MatchesTab({ league }: { league: League }): ReactNode {
     </QueryView>
   );
 }
-
-const styles = StyleSheet.create({
-  picker: { paddingHorizontal: 16, paddingTop: 12, paddingBottom: 4 },
-});

@@ -1,5 +1,5 @@
 import type { LeagueRound } from '@league/api';
-import { formatDate, formatRoundName } from '@league/locales';
+import { formatRoundDates, formatRoundName } from '@league/locales';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -7,18 +7,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
-import {
-  Badge,
-  Column,
-  Icon,
-  IconButton,
-  ListRow,
-  Row,
-  RowCard,
-  Sheet,
-  Text,
-  Touchable,
-} from '../../ui';
+import { Badge, Column, Icon, IconButton, ListRow, Row, Sheet, Text, Touchable } from '../../ui';
 
 interface RoundPickerProps {
   rounds: LeagueRound[];
@@ -41,46 +30,37 @@ export function RoundPicker({
   const previous = rounds[selectedIndex - 1];
   const next = rounds[selectedIndex + 1];
 
-  function formatRoundDates({ firstKickoffAt, lastKickoffAt }: LeagueRound): string {
-    const dates = [firstKickoffAt, lastKickoffAt].map((kickoffAt) =>
-      formatDate(kickoffAt, 'dayMonth', { language: i18n.language, timeZone }),
-    );
-    return [...new Set(dates)].join(' – ');
-  }
-
   return (
     <>
-      <RowCard>
-        <Row padding={2}>
-          <IconButton
-            icon={ChevronLeft}
-            label={t('matches.previousRound')}
-            disabled={!previous}
-            onPress={() => previous && onSelect(previous.round)}
-          />
-          <Touchable
-            accessibilityHint={t('matches.chooseRound')}
-            style={styles.title}
-            onPress={() => setIsSheetOpen(true)}
-          >
-            <Row gap={4} justify="center">
-              <Text variant="heading" align="center">
-                {formatRoundName(i18n, selectedRound)}
-              </Text>
-              <Icon icon={ChevronDown} size={16} color="textMuted" />
-            </Row>
-            <Text variant="caption" color="textMuted" align="center">
-              {formatRoundDates(selectedRound)}
+      <Row style={styles.bar}>
+        <IconButton
+          icon={ChevronLeft}
+          label={t('matches.previousRound')}
+          disabled={!previous}
+          onPress={() => previous && onSelect(previous.round)}
+        />
+        <Touchable
+          accessibilityHint={t('matches.chooseRound')}
+          style={styles.title}
+          onPress={() => setIsSheetOpen(true)}
+        >
+          <Row gap={4} justify="center">
+            <Text variant="heading" align="center">
+              {formatRoundName(i18n, selectedRound)}
             </Text>
-          </Touchable>
-          <IconButton
-            icon={ChevronRight}
-            label={t('matches.nextRound')}
-            disabled={!next}
-            onPress={() => next && onSelect(next.round)}
-          />
-        </Row>
-      </RowCard>
+            <Icon icon={ChevronDown} size={16} color="textMuted" />
+          </Row>
+          <Text variant="caption" color="textMuted" align="center">
+            {formatRoundDates(i18n, selectedRound, timeZone)}
+          </Text>
+        </Touchable>
+        <IconButton
+          icon={ChevronRight}
+          label={t('matches.nextRound')}
+          disabled={!next}
+          onPress={() => next && onSelect(next.round)}
+        />
+      </Row>
       {isSheetOpen && (
         <Sheet title={t('matches.chooseRound')} onClose={() => setIsSheetOpen(false)}>
           <Column style={styles.list}>
@@ -95,7 +75,7 @@ export function RoundPicker({
                       <Badge tone="success" label={t('matches.currentRound')} />
                     )}
                     <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
-                      {formatRoundDates(round)}
+                      {formatRoundDates(i18n, round, timeZone)}
                     </Text>
                   </Row>
                 }
@@ -112,7 +92,13 @@ export function RoundPicker({
   );
 }
 
-const styles = StyleSheet.create({
+const styles = StyleSheet.create((theme) => ({
+  bar: {
+    paddingHorizontal: 4,
+    backgroundColor: theme.colors.surface,
+    borderBottomWidth: theme.dividerWidth,
+    borderColor: theme.colors.border,
+  },
   title: { flex: 1, paddingVertical: 6 },
   list: { marginHorizontal: -16 },
-});
+}));
