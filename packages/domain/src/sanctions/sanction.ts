@@ -4,7 +4,7 @@ import type { SanctionReason } from '../league-rules';
 // Every instant here is a UTC string of Date.toISOString(), so string order is time order.
 
 export const SANCTION_ADJUSTMENT_TYPES = ['add', 'extend', 'lift'] as const;
-export type SanctionAdjustmentType = (typeof SANCTION_ADJUSTMENT_TYPES)[number];
+type SanctionAdjustmentType = (typeof SANCTION_ADJUSTMENT_TYPES)[number];
 
 /** An organizer's decision about one sanction. `add` creates a manual sanction. */
 export interface SanctionAdjustment {

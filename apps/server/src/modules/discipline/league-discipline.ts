@@ -5,10 +5,8 @@ import type {
   PlayerDiscipline,
   SuspendedPlayer,
 } from '@league/api';
-import type { Context } from '../../context';
 import { anyOfIds } from '../../database/any-of-ids';
 import type { Database } from '../../database/database';
-import { requireOrganizer } from '../access/league-access';
 import { selectLeaguePlayers } from '../players/league-players';
 import { addPlayerDiscipline } from './player-discipline';
 
@@ -35,12 +33,11 @@ export async function listSuspensions(
   return { items, nextCursor: null };
 }
 
+/** Includes the reasons for organizers' decisions, so it is for organizers only. */
 export async function getDiscipline(
-  { database }: Context,
-  userId: string,
+  database: Database,
   leagueId: string,
 ): Promise<{ players: DisciplinePlayer[] }> {
-  await requireOrganizer(database, userId, leagueId);
   const players = await listLeagueDiscipline(database, leagueId);
   const adjustments = await database
     .selectFrom('sanctionAdjustments')

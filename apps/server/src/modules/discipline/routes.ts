@@ -10,7 +10,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Context } from '../../context';
 import { registerCachedRoute } from '../../http/register-cached-route';
 import { registerRoute } from '../../http/register-route';
-import { requireLeagueVisible } from '../access/league-access';
+import { requireLeagueVisible, requireOrganizer } from '../access/league-access';
 import { getDiscipline, listSuspensions } from './league-discipline';
 import { getMatchRosters } from './match-rosters';
 import { addSanction, changeSanction } from './sanction-adjustments';
@@ -20,9 +20,13 @@ export function registerDisciplineRoutes(app: FastifyInstance, context: Context)
     getVersion: ({ userId, params }) => requireLeagueVisible(context.database, userId, params.id),
     loadResponse: ({ params }) => listSuspensions(context.database, params.id),
   });
-  registerRoute(app, getDisciplineEndpoint, ({ userId, params }) =>
-    getDiscipline(context, userId, params.id),
-  );
+  registerCachedRoute(app, getDisciplineEndpoint, {
+    async getVersion({ userId, params }) {
+      await requireOrganizer(context.database, userId, params.id);
+      return requireLeagueVisible(context.database, userId, params.id);
+    },
+    loadResponse: ({ params }) => getDiscipline(context.database, params.id),
+  });
   registerRoute(app, addSanctionEndpoint, ({ userId, params, body }) =>
     addSanction(context, userId, params.id, body),
   );

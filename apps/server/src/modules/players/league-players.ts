@@ -9,12 +9,20 @@ export function selectLeaguePlayers(
   database: Database,
 ): SelectQueryBuilder<DB, 'players' | 'memberships' | 'teams', LeaguePlayer> {
   const latestMembershipId = sql<string>`(
-    select id from memberships where player_id = players.id order by ended_at desc nulls first limit 1
+    select id from memberships as history where history.player_id = players.id
+    order by ended_at desc nulls first limit 1
   )`;
   return database
     .selectFrom('players')
-    .innerJoin('memberships', (join) => join.on('memberships.id', '=', latestMembershipId))
-    .innerJoin('teams', 'teams.id', 'memberships.teamId')
+    .innerJoin('memberships', 'memberships.playerId', 'players.id')
+    .innerJoin('teams', (join) =>
+      join
+        .onRef('teams.id', '=', 'memberships.teamId')
+        .onRef('teams.leagueId', '=', 'players.leagueId'),
+    )
+    .where((eb) =>
+      eb('memberships.endedAt', 'is', null).or('memberships.id', '=', latestMembershipId),
+    )
     .select([
       'players.id as playerId',
       'players.displayName',

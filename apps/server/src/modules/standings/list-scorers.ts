@@ -29,6 +29,7 @@ export async function listScorers(
       'goals.goalCount',
       sql<number>`rank() over (order by goals.goal_count desc)`.as('position'),
     ])
+    .where('players.leagueId', '=', leagueId)
     .orderBy('goals.goalCount', 'desc')
     .orderBy('players.displayName')
     .orderBy('players.id')
