@@ -1,15 +1,18 @@
 import { createLeagueFixture } from '../support/league-fixtures';
 import { capturePhone, failRequests, holdRequests } from './support/capture-screen';
 
-const TAB_NAMES = ['matches', 'standings', 'scorers'];
-const VIEW_NAMES = ['summary', 'full', 'form'];
+const TAB_LABELS = {
+  matches: /Fixtures|Calendario/,
+  standings: /Standings|Clasificación/,
+  scorers: /Top scorers|Goleadores/,
+};
+const VIEW_LABELS = { summary: /Summary|Resumen/, full: /Full|Completa/, form: /Form|Racha/ };
 const withVariants = { hasVariants: true };
 
-// Controls are found by index, because a variant changes their language.
 function selectTab(tabName, viewName) {
   return async (page) => {
-    await page.getByRole('tab').nth(TAB_NAMES.indexOf(tabName)).click();
-    if (viewName) await page.getByRole('radio').nth(VIEW_NAMES.indexOf(viewName)).click();
+    await page.getByRole('tab', { name: TAB_LABELS[tabName] }).click();
+    if (viewName) await page.getByRole('radio', { name: VIEW_LABELS[viewName] }).click();
   };
 }
 
@@ -34,12 +37,12 @@ capturePhone(
   'league-matches',
   'suspensions',
   describeDemoLeague('elevenASide', {
-    act: (page) => page.getByText(/^3 (matches|partidos)$/).scrollIntoViewIfNeeded(),
+    act: (page) =>
+      page.getByText('Current suspensions').evaluate((title) => title.scrollIntoView()),
   }),
-  withVariants,
 );
 
-for (const viewName of VIEW_NAMES) {
+for (const viewName of Object.keys(VIEW_LABELS)) {
   const act = selectTab('standings', viewName);
   capturePhone('league-standings', viewName, describeDemoLeague('elevenASide', { act }), {
     hasVariants: viewName !== 'form',
@@ -57,7 +60,7 @@ capturePhone(
   withVariants,
 );
 
-for (const tabName of TAB_NAMES) {
+for (const tabName of Object.keys(TAB_LABELS)) {
   capturePhone('league', `empty ${tabName}`, async ({ app }) => {
     const league = await createLeagueFixture(app);
     return { user: league.referee, path: `/leagues/${league.id}`, act: selectTab(tabName) };

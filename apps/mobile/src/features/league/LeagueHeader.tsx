@@ -43,5 +43,5 @@ export function LeagueHeaderSkeleton(): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
   header: { backgroundColor: theme.colors.surface },
-  titleRow: { paddingHorizontal: 16, paddingBottom: 4 },
+  titleRow: { paddingHorizontal: 16, paddingBottom: 8 },
 }));

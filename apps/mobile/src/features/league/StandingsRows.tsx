@@ -31,7 +31,7 @@ export function StandingsHeaderRow({ layout }: { layout: StandingsLayout }): Rea
           {t('team')}
         </Text>
       )}
-      <Row>
+      <Row style={layout.isStacked && styles.stackedCells}>
         {layout.columns.map(({ name, width }) => (
           <Cell key={name} width={width} variant="micro" color="textMuted">
             {t(`shortColumn.${name}`)}
@@ -89,7 +89,7 @@ export function StandingsTeamRow({ row, layout, isHighlighted }: StandingsTeamRo
           )}
         </Column>
       </Row>
-      <Row>
+      <Row style={isStacked && styles.stackedCells}>
         {columns.map(({ name, width }) => (
           <Cell
             key={name}
@@ -117,9 +117,10 @@ const styles = StyleSheet.create((theme) => ({
     justifyContent: 'center',
     rowGap: 4,
     paddingLeft: 6,
-    paddingRight: 8,
+    paddingRight: 10,
     paddingVertical: isStacked ? 8 : 2,
   }),
+  stackedCells: { paddingLeft: 24 },
   headerRow: { minHeight: 34 },
   teamHeader: { flex: 1, alignSelf: 'center', paddingLeft: 52 },
   teamRow: { minHeight: theme.touchTarget },

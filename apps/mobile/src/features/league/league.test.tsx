@@ -12,7 +12,8 @@ import { screen } from '@testing-library/react-native';
 
 async function openLeague(league) {
   const device = await renderApp({ path: `/leagues/${league.id}` });
-  await screen.findByRole('heading', { name: league.name });
+  // The suspensions are the last request of the first tab.
+  await screen.findByText(/^(Nobody is suspended\.|1 match)$/);
   return device;
 }
 

@@ -27,7 +27,7 @@ const COLUMN_WIDTHS: Record<StandingsColumn, number> = {
 };
 const FORM_RESULT_WIDTH = 21;
 // Screen margins, row padding, position and crest.
-const RESERVED_WIDTH = 98;
+const RESERVED_WIDTH = 100;
 const MIN_NAME_WIDTH = 78;
 
 export interface StandingsLayout {
