@@ -43,7 +43,7 @@ export const schedule = defineNamespace({
       round: 'Round',
       chooseTeam: 'Choose a team',
       sameTeam: 'Choose a different team',
-      venuePlaceholder: 'Choose one or type a new name',
+      venuePlaceholder: 'Choose or type',
       timeZone: 'Times are in the league’s time zone, {{timeZone}}.',
       swapDescription:
         '{{match}} trades its kick-off, pitch and referee with the match you choose.',
@@ -122,7 +122,7 @@ export const schedule = defineNamespace({
       round: 'Jornada',
       chooseTeam: 'Elige un equipo',
       sameTeam: 'Elige otro equipo',
-      venuePlaceholder: 'Elige uno o escribe otro',
+      venuePlaceholder: 'Elige o escribe',
       timeZone: 'Las horas son las de la zona de la liga, {{timeZone}}.',
       swapDescription: '{{match}} cambia su hora, campo y árbitro por los del partido que elijas.',
       noOtherMatch: 'No hay otro partido programado en esta jornada.',

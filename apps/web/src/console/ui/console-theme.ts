@@ -19,6 +19,8 @@ function mapColor(name: string, token: string, subtleToken: string): Record<stri
     [`--mantine-color-${name}-light-hover`]: `color-mix(in srgb, ${subtle} 94%, ${color})`,
     [`--mantine-color-${name}-light-color`]: color,
     [`--mantine-color-${name}-outline`]: color,
+    // Menu.Item reads this shade instead of the text colour.
+    [`--mantine-color-${name}-6`]: color,
   };
 }
 

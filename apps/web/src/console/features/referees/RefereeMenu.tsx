@@ -93,14 +93,14 @@ export function RefereeMenu({ match, hasClash }: RefereeMenuProps): ReactNode {
         <Menu.Dropdown mah={380} style={{ overflowY: 'auto' }}>
           <RefereeOptions match={match} onSelect={setReferee} />
           {refereeNames.size > 0 && <Menu.Divider />}
+          <Menu.Item leftSection={<Plus size={16} />} onClick={addDialog.open}>
+            {t('add')}
+          </Menu.Item>
           {referee && (
             <Menu.Item leftSection={<UserX size={16} />} onClick={() => setReferee(null)}>
               {t('unassign')}
             </Menu.Item>
           )}
-          <Menu.Item leftSection={<Plus size={16} />} onClick={addDialog.open}>
-            {t('add')}
-          </Menu.Item>
         </Menu.Dropdown>
       </Menu>
       {isAdding && <AddRefereesModal onClose={addDialog.close} />}

@@ -76,13 +76,17 @@ export function RefereeTable({ referees, onShowMatches }: RefereeTableProps): Re
           },
           {
             header: t('load'),
-            width: '30%',
             renderCell: ({ matchCount }) => (
               <Group gap="xs" wrap="nowrap">
                 <Text className="numeral" fz={20} miw={24}>
                   {matchCount}
                 </Text>
-                <Progress aria-hidden flex={1} value={(100 * matchCount) / maxMatchCount} />
+                <Progress
+                  aria-hidden
+                  w={200}
+                  visibleFrom="sm"
+                  value={(100 * matchCount) / maxMatchCount}
+                />
               </Group>
             ),
           },

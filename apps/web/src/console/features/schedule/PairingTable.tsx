@@ -51,6 +51,11 @@ export function PairingTable<Row extends PairingRow>({
 
   const stackedColumn: Column<Row> = {
     header: t('match'),
+    headerContent: (
+      <Text inherit pl={6}>
+        {label}
+      </Text>
+    ),
     renderCell: (row) => (
       <Stack gap={6} py={6} pl={6}>
         {renderKickoff(row)}

@@ -49,6 +49,20 @@ export function SchedulePage(): ReactNode {
   return (
     <>
       <PageHeader title={t('title')} subtitle={<SeasonProgress rounds={rounds} />}>
+        <RowMenu name={t('title')}>
+          <Menu.Item
+            leftSection={<RefreshCw size={16} />}
+            onClick={() => void navigate({ to: '/leagues/$leagueId/fixtures/generate' })}
+          >
+            {t(selectedRound ? 'regenerate' : 'generate')}
+          </Menu.Item>
+          <Menu.Item
+            leftSection={<MapPin size={16} />}
+            onClick={() => void navigate({ to: '/leagues/$leagueId/fixtures/pitches' })}
+          >
+            {t('venues:title')}
+          </Menu.Item>
+        </RowMenu>
         <ButtonLink
           to="/leagues/$leagueId/import"
           search={{ kind: 'matches' }}
@@ -67,20 +81,6 @@ export function SchedulePage(): ReactNode {
         >
           {t('addMatch')}
         </Button>
-        <RowMenu name={t('title')}>
-          <Menu.Item
-            leftSection={<RefreshCw size={16} />}
-            onClick={() => void navigate({ to: '/leagues/$leagueId/fixtures/generate' })}
-          >
-            {t(selectedRound ? 'regenerate' : 'generate')}
-          </Menu.Item>
-          <Menu.Item
-            leftSection={<MapPin size={16} />}
-            onClick={() => void navigate({ to: '/leagues/$leagueId/fixtures/pitches' })}
-          >
-            {t('venues:title')}
-          </Menu.Item>
-        </RowMenu>
       </PageHeader>
       <QueryView
         query={roundsQuery}

@@ -30,7 +30,6 @@ function ScoreLink({ match }: { match: MatchSummary }): ReactNode {
       params={{ leagueId: match.league.id, matchId: match.id }}
       className="numeral"
       fz={20}
-      miw={40}
       ta="center"
       textWrap="nowrap"
       c={isMatchInPlay(match.status) ? 'red' : 'var(--color-text)'}

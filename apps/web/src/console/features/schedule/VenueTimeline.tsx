@@ -1,5 +1,11 @@
 import type { MatchSummary, ScheduleClash } from '@league/api';
-import { convertInstantToLocalTime, getMatchInterval, groupBy, MINUTE_MS } from '@league/domain';
+import {
+  convertInstantToLocalTime,
+  getMatchDurationMinutes,
+  getMatchInterval,
+  groupBy,
+  MINUTE_MS,
+} from '@league/domain';
 import { formatDate, formatMatchName } from '@league/locales';
 import { Box, Paper, Text } from '@mantine/core';
 import { Fragment, type ReactNode } from 'react';
@@ -12,6 +18,7 @@ import classes from './schedule.module.css';
 const HOUR_MS = 60 * MINUTE_MS;
 const COLUMNS_PER_HOUR = 12;
 const MIN_HOUR_COUNT = 4;
+const MIN_BOOKING_WIDTH = 190;
 
 interface VenueTimelineProps {
   matches: MatchSummary[];
@@ -31,6 +38,7 @@ function DayTimeline({ matches, clashes }: VenueTimelineProps): ReactNode {
   const minutesPastHour = Number(convertInstantToLocalTime(firstStartMs, timeZone).time.slice(3));
   const originMs = firstStartMs - minutesPastHour * MINUTE_MS;
   const hourCount = Math.max(MIN_HOUR_COUNT, Math.ceil((lastEndMs - originMs) / HOUR_MS));
+  const minHourWidth = (MIN_BOOKING_WIDTH * 60) / getMatchDurationMinutes(halfLengthMinutes);
   const getGridLine = (instantMs: number): number =>
     1 + Math.round(((instantMs - originMs) / HOUR_MS) * COLUMNS_PER_HOUR);
   const clashingIds = clashes
@@ -44,7 +52,10 @@ function DayTimeline({ matches, clashes }: VenueTimelineProps): ReactNode {
     <Paper tabIndex={0} style={{ overflowX: 'auto' }}>
       <Box
         className={classes.timeline}
-        style={{ '--hour-count': hourCount, '--column-count': hourCount * COLUMNS_PER_HOUR }}
+        style={{
+          '--min-track-width': `${hourCount * minHourWidth}px`,
+          '--column-count': hourCount * COLUMNS_PER_HOUR,
+        }}
       >
         <span />
         <div className={classes.hours}>

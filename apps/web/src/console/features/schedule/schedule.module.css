@@ -49,7 +49,7 @@
 
 .pairing {
   display: grid;
-  grid-template-columns: minmax(0, 1fr) minmax(24px, auto) minmax(0, 1fr);
+  grid-template-columns: minmax(0, 1fr) minmax(36px, auto) minmax(0, 1fr);
   align-items: center;
   gap: 8px;
   text-align: center;
@@ -57,9 +57,9 @@
 
 .timeline {
   display: grid;
-  grid-template-columns: fit-content(160px) minmax(calc(var(--hour-count) * 130px), 1fr);
+  grid-template-columns: 140px minmax(var(--min-track-width), 1fr);
   align-items: center;
-  gap: 8px 24px;
+  gap: 8px 12px;
   width: 100%;
   min-width: min-content;
   padding: 12px 16px 16px;
@@ -94,4 +94,13 @@
     border-color: color-mix(in srgb, var(--color-warning) 45%, transparent);
     background: var(--color-warning-subtle);
   }
+}
+
+.publishBar {
+  position: sticky;
+  bottom: 0;
+  z-index: 3;
+  margin-block: -8px;
+  padding-block: 12px;
+  background: var(--color-background);
 }

@@ -9,6 +9,7 @@ import { ErrorBanner } from '../../../ui/Banner';
 import { FormModal } from '../../../ui/FormModal';
 import { useToast } from '../../../ui/use-toast';
 import { useAssignRefereesMutation, useRefereesQuery } from '../../referees/use-referees';
+import classes from '../schedule.module.css';
 
 interface PublishBarProps {
   plan: SchedulePlan;
@@ -47,7 +48,7 @@ export function PublishBar({
   return (
     <>
       {!isConfirming && <ErrorBanner error={publication.error} />}
-      <Group justify="flex-end" gap="sm">
+      <Group justify="flex-end" gap="sm" className={classes.publishBar}>
         {hasReferees && (
           <Checkbox
             label={t('assignReferees')}

@@ -46,6 +46,7 @@ export function SeasonFields({ draft, startDateError, onChange }: SeasonFieldsPr
           locale={i18n.language}
           valueFormat="D MMM"
           weekendDays={[]}
+          hideOutsideDates
           defaultDate={startDateError ? undefined : draft.startDate}
           ariaLabels={{ previousMonth: t('previousMonth'), nextMonth: t('nextMonth') }}
           clearable
