@@ -5,7 +5,6 @@ import { searchLeaguesEndpoint, type LeagueListing } from '../endpoints/discover
 import { useApiPagedQuery } from './query-hooks';
 
 const DEBOUNCE_MS = 200;
-const SEARCH_CACHE_TIME_MS = 60_000;
 
 interface LeagueSearch {
   /** The text that `query` is for. It lags behind typing. */
@@ -23,7 +22,8 @@ export function useLeagueSearch(text: string): LeagueSearch {
   const query = useApiPagedQuery(
     searchLeaguesEndpoint,
     { query: { search } },
-    { placeholderData: keepPreviousData, ...(search && { gcTime: SEARCH_CACHE_TIME_MS }) },
+    // Only the unfiltered list stays cached; the phone would otherwise store every search.
+    { placeholderData: keepPreviousData, ...(search && { gcTime: 0 }) },
   );
   return { search, query };
 }

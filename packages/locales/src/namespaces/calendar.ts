@@ -30,7 +30,7 @@ export const calendar = defineNamespace({
     destination: {
       webcal: 'Calendario de Apple',
       google: 'Google Calendar',
-      clipboard: 'Copiar enlace para otro calendario',
+      clipboard: 'Copiar el enlace',
     },
     copied: 'Enlace del calendario copiado',
     openFailed: 'No se ha podido abrir ese calendario. Copia el enlace.',

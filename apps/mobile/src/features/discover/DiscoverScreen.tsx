@@ -26,6 +26,7 @@ export function DiscoverScreen(): ReactNode {
   const navigation = useNavigation();
   const [text, setText] = useState('');
   const { search, query } = useLeagueSearch(text);
+  const listTitle = t(search ? 'results' : 'newest');
   const inviteButton = (
     <Button
       variant="link"
@@ -58,7 +59,11 @@ export function DiscoverScreen(): ReactNode {
       <SearchField value={text} onChange={setText} />
       <QueryView
         query={query}
-        skeleton={<SkeletonRows rowCount={6} rowHeight={LEAGUE_ROW_HEIGHT} />}
+        skeleton={
+          <Section title={listTitle}>
+            <SkeletonRows rowCount={6} rowHeight={LEAGUE_ROW_HEIGHT} />
+          </Section>
+        }
       >
         {(leagues) =>
           leagues.length === 0 ? (
@@ -72,7 +77,7 @@ export function DiscoverScreen(): ReactNode {
                   <LeagueRow league={item} />
                 </CardSegment>
               )}
-              ListHeaderComponent={<Section title={t(search ? 'results' : 'newest')} />}
+              ListHeaderComponent={<Section title={listTitle} />}
               ListHeaderComponentStyle={{ paddingBottom: 8 }}
               ListFooterComponent={
                 query.isFetchingNextPage ? (

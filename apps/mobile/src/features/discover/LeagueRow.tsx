@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { Column, Row, Text, Touchable } from '../../ui';
 import { FollowButton } from '../follows/FollowButton';
 import { LeagueEmblem } from './LeagueEmblem';
@@ -15,13 +15,15 @@ export function LeagueRow({ league }: { league: LeagueListing }): ReactNode {
   const { t } = useTranslation('league');
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
+  const { textScale } = useUnistyles().theme;
+  const hasEmblem = width / (fontScale * textScale) >= MIN_WIDTH_FOR_EMBLEM;
   return (
     <Row style={styles.row}>
       <Touchable
         style={styles.link}
         onPress={() => navigation.navigate('League', { leagueId: league.id })}
       >
-        {width / fontScale >= MIN_WIDTH_FOR_EMBLEM && <LeagueEmblem league={league} />}
+        {hasEmblem && <LeagueEmblem league={league} />}
         <Column grow>
           <Text weight="semibold" numberOfLines={3}>
             {league.name}

@@ -4,16 +4,17 @@ import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native-unistyles';
 import {
   Banner,
   Column,
   EventIcon,
-  ListRow,
   PlayerPortrait,
   Row,
   RowCard,
   Section,
   Text,
+  Touchable,
 } from '../../ui';
 
 export function SuspensionBanners({ players }: { players: HomePlayer[] }): ReactNode {
@@ -60,21 +61,20 @@ function OwnCardRow({ player }: { player: HomePlayer }): ReactNode {
   const navigation = useNavigation();
   const { playerId, shirtNumber, photoUrl, team } = player;
   return (
-    <ListRow
-      leading={
-        <PlayerPortrait kit={team.kit} shirtNumber={shirtNumber} photoUrl={photoUrl} size={48} />
-      }
-      title={formatPlayerName(i18n, player.displayName, shirtNumber)}
-      subtitle={team.name}
-      trailing={
-        <Row gap={16}>
-          <EventCount type="goal" count={player.goalCount} />
-          <EventCount type="yellow" count={player.yellowCardCount} />
-          <EventCount type="red" count={player.redCardCount} />
-        </Row>
-      }
-      onPress={() => navigation.navigate('Player', { playerId })}
-    />
+    <Touchable style={styles.row} onPress={() => navigation.navigate('Player', { playerId })}>
+      <PlayerPortrait kit={team.kit} shirtNumber={shirtNumber} photoUrl={photoUrl} size={48} />
+      <Column grow>
+        <Text weight="semibold" numberOfLines={2}>
+          {formatPlayerName(i18n, player.displayName, shirtNumber)}
+        </Text>
+        <Text variant="caption" color="textMuted" numberOfLines={1}>
+          {team.name}
+        </Text>
+      </Column>
+      <EventCount type="goal" count={player.goalCount} />
+      <EventCount type="yellow" count={player.yellowCardCount} />
+      <EventCount type="red" count={player.redCardCount} />
+    </Touchable>
   );
 }
 
@@ -91,3 +91,13 @@ export function OwnCardsSection({ players }: { players: HomePlayer[] }): ReactNo
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingHorizontal: 16,
+    paddingVertical: 12,
+  },
+});

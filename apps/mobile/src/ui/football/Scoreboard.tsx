@@ -3,7 +3,7 @@ import { hasMatchStarted, isMatchInPlay } from '@league/domain';
 import { formatDate, formatMatchStatus } from '@league/locales';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
@@ -12,6 +12,13 @@ import { Column, Row } from '../layout/Flex';
 import { Crest } from './Crest';
 import { LiveMinute } from './LiveMinute';
 
+const NARROW_WINDOW_WIDTH = 360;
+
+/** Shrinks the text on a narrow phone, where a team's name would break inside a word. */
+function useTextScale(): number {
+  return useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 0.85 : 1;
+}
+
 function ScoreboardTeam({
   team,
   onPress,
@@ -19,10 +26,12 @@ function ScoreboardTeam({
   team: TeamSummary;
   onPress?(teamId: string): void;
 }): ReactNode {
+  const textScale = useTextScale();
   const content = (
     <>
       <Crest team={team} size={60} isOnKit />
       <Text
+        size={15 * textScale}
         weight="semibold"
         color="onKit"
         align="center"
@@ -44,26 +53,28 @@ function ScoreboardTeam({
 
 function ScoreOrKickoff({ match }: { match: MatchSummary }): ReactNode {
   const { i18n } = useTranslation();
+  const textScale = useTextScale();
   if (!hasMatchStarted(match.status)) {
     const time = formatDate(match.kickoffAt, 'time', {
       language: i18n.language,
       timeZone: match.league.timeZone,
     });
     return (
-      <Text variant="numeral" size={44} color="onKit">
+      <Text variant="numeral" size={44 * textScale} color="onKit">
         {match.status === 'scheduled' ? time : '–'}
       </Text>
     );
   }
   const score = `${match.homeScore}–${match.awayScore}`;
+  const isLongScore = score.length > 3;
   return (
     <Appear key={score} offsetY={-12}>
       <Text
         variant="numeral"
-        size={score.length > 3 ? 46 : 64}
+        size={(isLongScore ? 46 : 64) * textScale}
         color="onKit"
         maxFontSizeMultiplier={1}
-        style={styles.score}
+        style={!isLongScore && styles.score}
       >
         {score}
       </Text>

@@ -27,7 +27,7 @@ function TeamRow({ row }: { row: StandingsRow }): ReactNode {
           <Crest team={row.team} />
           <span>
             {row.teamName}
-            {row.adjustments.length > 0 && ' *'}
+            {row.adjustments.length > 0 && '*'}
             {row.isWithdrawn && <small>{t('withdrawn')}</small>}
           </span>
         </a>

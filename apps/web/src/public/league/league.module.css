@@ -14,7 +14,7 @@
 .tabs button {
   flex: 1 0 auto;
   min-height: 48px;
-  padding-inline: 8px;
+  padding-inline: 4px;
   border-bottom: 3px solid transparent;
   color: var(--color-text-muted);
   font-weight: 600;
@@ -57,7 +57,7 @@
 }
 
 .table :is(th, td) {
-  padding: 0 4px;
+  padding: 0 5px;
   font-weight: 400;
 }
 
@@ -125,6 +125,12 @@
 
   .table {
     font-size: 0.875rem;
+  }
+}
+
+@container (width < 320px) {
+  .table :is([data-column='winCount'], [data-column='drawCount'], [data-column='lossCount']) {
+    display: none;
   }
 }
 

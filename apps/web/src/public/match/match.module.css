@@ -104,6 +104,17 @@
   grid-area: away;
 }
 
+@media (width < 360px) {
+  .team,
+  .event {
+    font-size: 0.8125rem;
+  }
+
+  .score {
+    font-size: 2.5rem;
+  }
+}
+
 @media (prefers-reduced-motion: no-preference) {
   .score,
   .event {

@@ -26,8 +26,9 @@ function LeagueRow({ league }: { league: LeagueListing }): ReactNode {
       </span>
       <span className="grow">
         <strong>{league.name}</strong>
+        <small>{league.city}</small>
         <small>
-          {league.city} · {league.season} · {t('teamCount', { count: league.teamCount })}
+          {league.season} · {t('teamCount', { count: league.teamCount })}
         </small>
       </span>
       <ChevronRight aria-hidden size={18} className="muted" />

@@ -17,6 +17,12 @@ body {
   -webkit-text-size-adjust: 100%;
 }
 
+@media (width < 360px) {
+  body {
+    font-size: 0.875rem;
+  }
+}
+
 #root {
   display: grid;
   grid-template-rows: auto 1fr auto;

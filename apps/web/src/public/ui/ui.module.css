@@ -8,7 +8,7 @@
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  column-gap: 20px;
+  column-gap: 16px;
 }
 
 .header a,
@@ -73,6 +73,11 @@
 .emptyState h2 {
   margin-top: 8px;
   font-size: 1.625rem;
+}
+
+.emptyState :is(a, button) {
+  min-width: 200px;
+  margin-top: 8px;
 }
 
 .notice {

@@ -1,0 +1,74 @@
+import { sendPreviewCommand } from '../support/browser/browser-test';
+import { createMatchFixture, startMatch } from '../support/match-fixtures';
+import { capturePhone, failRequests, holdRequests } from './support/capture-screen';
+import {
+  advancePastRefereeTimeout,
+  createExtremeMatch,
+  MATCH_STATES,
+} from './support/match-states';
+
+const ALL_VARIANTS = { hasVariants: true };
+
+function describeLiveMatch(options) {
+  return ({ demo }) => ({ path: `/matches/${demo.elevenASide.featuredMatch.id}`, ...options });
+}
+
+function selectTab(index) {
+  return (page) => page.getByRole('tab').nth(index).click();
+}
+
+capturePhone('match-live', 'timeline', describeLiveMatch(), ALL_VARIANTS);
+capturePhone('match-live', 'rosters', describeLiveMatch({ act: selectTab(1) }), ALL_VARIANTS);
+capturePhone(
+  'match-live',
+  'table scrolled',
+  describeLiveMatch({
+    async act(page) {
+      await selectTab(2)(page);
+      await page.getByText(/^Results count/).scrollIntoViewIfNeeded();
+    },
+  }),
+);
+capturePhone('match-live', 'extremes', async ({ app }) => ({
+  path: `/matches/${(await createExtremeMatch(app)).id}`,
+  language: 'es',
+  viewport: { width: 320, height: 640 },
+}));
+
+for (const [state, createMatch] of Object.entries(MATCH_STATES)) {
+  capturePhone('match-states', state, async (fixtures) => ({
+    path: `/matches/${(await createMatch(fixtures)).id}`,
+  }));
+}
+capturePhone('match-states', 'stale referee', async ({ app }) => {
+  const match = await createMatchFixture(app);
+  await startMatch(match);
+  return { path: `/matches/${match.id}`, beforeOpen: advancePastRefereeTimeout };
+});
+capturePhone(
+  'match-states',
+  'offline',
+  describeLiveMatch({
+    async act(page) {
+      await page.getByText('Timeline').waitFor();
+      await sendPreviewCommand(page, { type: 'setSwitches', switches: { isAirplaneMode: true } });
+      await page.getByText(/^Last updated/).waitFor();
+    },
+  }),
+);
+
+function describePrivateMatch(options) {
+  return ({ demo }) => ({ path: `/matches/${demo.privateLeague.featuredMatch.id}`, ...options });
+}
+
+capturePhone('match-states', 'private', describePrivateMatch());
+capturePhone(
+  'match-states',
+  'loading',
+  describePrivateMatch({ beforeOpen: holdRequests('**/api/matches/*'), isLoading: true }),
+);
+capturePhone(
+  'match-states',
+  'error',
+  describePrivateMatch({ beforeOpen: failRequests('**/api/matches/*') }),
+);
