@@ -1,0 +1,186 @@
+import { mkdir, rm, writeFile } from 'node:fs/promises';
+import {
+  createApiClient,
+  getHealthEndpoint,
+  subscribeToMatch,
+  updatePlayerEndpoint,
+  uploadPlayerPhotoEndpoint,
+} from '@league/api';
+import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { WebSocket } from 'ws';
+import { findFreePort } from '../support/free-port';
+import { connectViewer } from '../support/live-viewer';
+import {
+  buildPlayerEvent,
+  createMatchFixture,
+  getMatch,
+  sendEvents,
+  startMatch,
+} from '../support/match-fixtures';
+import { createImageFile } from '../support/image-fixtures';
+import { createDeployment } from '../support/production-server';
+import { startTcpProxy } from '../support/tcp-proxy';
+import {
+  createAnonymousClient,
+  createEmail,
+  createUserFixture,
+  requestSignInCode,
+} from '../support/user-fixtures';
+
+const deployment = await createDeployment();
+const healthyServer = await deployment.startServer();
+afterAll(() => deployment.close());
+
+const buildGoals = (match, length) =>
+  Array.from({ length }, () => buildPlayerEvent('goal', match.home, 9));
+
+async function startProxy(url) {
+  const proxy = await startTcpProxy(url, 5432);
+  onTestFinished(() => proxy.close());
+  return proxy;
+}
+
+/** Sends 20 batches of 5 goals at once, resending as an outbox does. The fault follows the third reply. */
+async function sendGoalsDuringFault(match, causeFault) {
+  let replyCount = 0;
+  await Promise.all(
+    Array.from({ length: 20 }, async () => {
+      const goals = buildGoals(match, 5);
+      await vi.waitFor(() => sendEvents(match, goals), { timeout: 40_000, interval: 100 });
+      if (++replyCount === 3) await causeFault();
+    }),
+  );
+}
+
+describe('a server killed during batches', () => {
+  async function createMatchOnRestartableServer() {
+    const settings = { PORT: String(await findFreePort()) };
+    const server = await deployment.startServer(settings);
+    const match = await createMatchFixture(server);
+    await startMatch(match);
+    async function restartServer() {
+      server.child.kill('SIGKILL');
+      await server.exited;
+      await deployment.startServer(settings);
+    }
+    return { server, match, restartServer };
+  }
+
+  test('stores every goal exactly once', async () => {
+    const { match, restartServer } = await createMatchOnRestartableServer();
+
+    await sendGoalsDuringFault(match, restartServer);
+
+    expect((await getMatch(match)).homeScore).toBe(100);
+  });
+
+  test('leaves a subscribed viewer with the final score', async () => {
+    const { server, match, restartServer } = await createMatchOnRestartableServer();
+    const api = createApiClient({
+      baseUrl: server.baseUrl,
+      openSocket: (url) => new WebSocket(url),
+    });
+    const listener = { onMatch: vi.fn(), onDisconnect: vi.fn() };
+    onTestFinished(subscribeToMatch(api, match.id, listener).close);
+
+    await sendGoalsDuringFault(match, restartServer);
+
+    await expect.poll(() => listener.onMatch.mock.lastCall?.[0].homeScore).toBe(100);
+  });
+});
+
+describe('cut database connections', () => {
+  async function startServerBehindProxy() {
+    const proxy = await startProxy(deployment.environment.DATABASE_URL);
+    return { proxy, server: await deployment.startServer({ DATABASE_URL: proxy.url }) };
+  }
+
+  test('lose and double no goal', async () => {
+    const { proxy, server } = await startServerBehindProxy();
+    const match = await createMatchFixture(server);
+    await startMatch(match);
+
+    await sendGoalsDuringFault(match, () => proxy.setMode('forward'));
+
+    expect((await getMatch(match)).homeScore).toBe(100);
+  });
+
+  test('delay a goal for a viewer only until LISTEN reconnects', async () => {
+    const { proxy, server } = await startServerBehindProxy();
+    const match = await createMatchFixture(healthyServer);
+    const viewer = await connectViewer(server, match.id);
+    await expect.poll(() => viewer.messages).toHaveLength(1);
+    proxy.setMode('refuse');
+    await startMatch(match, buildGoals(match, 1));
+
+    proxy.setMode('forward');
+
+    await expect.poll(() => viewer.messages.at(-1).homeScore).toBe(1);
+  });
+
+  test('turn the health check to 503', async () => {
+    const { proxy, server } = await startServerBehindProxy();
+
+    proxy.setMode('refuse');
+
+    await expect(
+      createAnonymousClient(server).request(getHealthEndpoint, {}),
+    ).rejects.toMatchObject({ status: 503 });
+  });
+});
+
+test('a stalled SMTP server gives 503 until it answers again', async () => {
+  const proxy = await startProxy(deployment.environment.SMTP_URL);
+  const server = await deployment.startServer({ SMTP_URL: `${proxy.url}?greetingTimeout=1500` });
+  proxy.setMode('stall');
+
+  await expect(requestSignInCode(server, createEmail())).rejects.toMatchObject({ status: 503 });
+
+  proxy.setMode('forward');
+  await expect(createUserFixture(server)).resolves.toHaveProperty('id');
+});
+
+test('an unwritable media directory gives 503 until it is writable again', async () => {
+  const { league, home } = await createMatchFixture(healthyServer);
+  const uploadPhoto = async () =>
+    league.organizer.api.request(uploadPlayerPhotoEndpoint, {
+      params: { id: home.playerIds[9] },
+      file: await createImageFile(),
+    });
+  // A file at the directory's path makes it unwritable for root too.
+  const mediaDirectory = deployment.environment.MEDIA_DIRECTORY;
+  await rm(mediaDirectory, { recursive: true });
+  await writeFile(mediaDirectory, '');
+
+  await expect(uploadPhoto()).rejects.toMatchObject({ status: 503 });
+
+  await rm(mediaDirectory);
+  await mkdir(mediaDirectory);
+  await expect(uploadPhoto()).resolves.toBeDefined();
+});
+
+test('a viewer that never reads is disconnected instead of buffered for', async () => {
+  const match = await createMatchFixture(healthyServer);
+  await startMatch(match);
+  for (let batchIndex = 0; batchIndex < 5; batchIndex++)
+    await sendEvents(match, buildGoals(match, 199));
+  const [stalledViewer, viewer] = await Promise.all(
+    [1, 2].map(() => connectViewer(healthyServer, match.id)),
+  );
+  stalledViewer.socket.pause();
+
+  // Each rename resends about 500 KB of events; 30 exceed the kernel's buffers and the server's limit.
+  for (let renameIndex = 0; renameIndex < 30; renameIndex++) {
+    const body = { displayName: `Name ${renameIndex}` };
+    await match.league.organizer.api.request(updatePlayerEndpoint, {
+      params: { id: match.home.playerIds[9] },
+      body,
+    });
+    await expect
+      .poll(() => viewer.messages.at(-1)?.events?.at(-1).playerName)
+      .toBe(body.displayName);
+  }
+  stalledViewer.socket.resume();
+
+  await expect.poll(() => stalledViewer.closeCode).toBe(1006);
+});
