@@ -17,7 +17,7 @@ async function runProductionServer(): Promise<void> {
     mailer: createSmtpMailer(settings.smtpUrl, settings.mailFrom),
     mediaStore: createDirectoryMediaStore(settings.mediaDirectory),
   });
-  const worker = await startWorker(server.context);
+  const worker = startWorker(server.context);
 
   async function shutDown(signal: NodeJS.Signals): Promise<void> {
     logger.info({ signal }, 'draining requests and jobs');

@@ -43,7 +43,7 @@ export async function startDevelopmentApi({
     mailer: inbox,
     mediaStore: createDirectoryMediaStore(mediaDirectory),
   });
-  const worker = await startWorker(server.context);
+  const worker = startWorker(server.context);
   return {
     ...server,
     inbox,

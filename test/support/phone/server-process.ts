@@ -3,7 +3,7 @@ import fastify from 'fastify';
 import { startTestServer } from '../test-server';
 
 const server = await startTestServer().catch(exitOnStartupError);
-const worker = await startWorker(server.context);
+const worker = startWorker(server.context);
 const inbox = fastify().get('/', () => server.mailer.messages.toReversed());
 
 process.send({
