@@ -72,7 +72,7 @@ test('asks for a shoot-out winner when an edit levels a confirmed score', async 
   await pressButton('Increase Unión Norte penalties');
   await pressButton('Save');
 
-  await screen.findByText('Score changed');
+  await screen.findByText('0–1 on penalties');
   expect(await getMatch(match)).toMatchObject({
     status: 'reported',
     awayScore: 1,
