@@ -17,6 +17,7 @@ export const AUDIT_ACTIONS = [
   'result_entered',
   'score_overridden',
   'score_override_removed',
+  'walkover_score_updated',
   'events_edited',
   'conflict_resolved',
   'points_adjusted',

@@ -21,6 +21,7 @@ export * from './imports/plan-match-import';
 export * from './imports/plan-roster-import';
 export * from './kit';
 export * from './language';
+export * from './league-presets';
 export * from './league-rules';
 export * from './limits';
 export * from './local-time';

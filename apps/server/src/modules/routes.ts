@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { registerAgendaRoutes } from './agenda/routes';
+import { registerAuditRoutes } from './audit/routes';
 import { registerAuthRoutes } from './auth/routes';
 import { registerCalendarRoutes } from './calendars/routes';
 import { registerDisciplineRoutes } from './discipline/routes';
@@ -32,6 +33,7 @@ import { registerWebRoutes } from './web/routes';
 
 export const MODULE_ROUTES: ((app: FastifyInstance, context: Context) => void | Promise<void>)[] = [
   registerAgendaRoutes,
+  registerAuditRoutes,
   registerAuthRoutes,
   registerCalendarRoutes,
   registerDisciplineRoutes,

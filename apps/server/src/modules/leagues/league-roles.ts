@@ -29,7 +29,7 @@ export async function addLeagueRole(
         leagueId,
         userId,
         action: 'role_added',
-        details: { role },
+        details: { role, subjectUserId: staffUser.id },
       });
     }
     return { userId: staffUser.id };
@@ -113,7 +113,7 @@ export async function removeLeagueRole(
       leagueId,
       userId,
       action: 'role_removed',
-      details: { role },
+      details: { role, subjectUserId: staffRole.userId },
     });
   });
 }

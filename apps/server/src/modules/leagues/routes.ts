@@ -1,12 +1,23 @@
-import { addLeagueRoleEndpoint, createLeagueEndpoint, getLeagueEndpoint } from '@league/api';
+import {
+  addLeagueRoleEndpoint,
+  createLeagueEndpoint,
+  deleteLeagueEndpoint,
+  getLeagueEndpoint,
+  getLeagueProgressEndpoint,
+  listOrganizedLeaguesEndpoint,
+  updateLeagueEndpoint,
+} from '@league/api';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../../context';
 import { registerCachedRoute } from '../../http/register-cached-route';
 import { registerRoute } from '../../http/register-route';
 import { requireLeagueVisible } from '../access/league-access';
 import { createLeague } from './create-league';
+import { deleteLeague } from './delete-league';
 import { getLeague } from './get-league';
+import { getLeagueProgress, listOrganizedLeagues } from './league-progress';
 import { addLeagueRole } from './league-roles';
+import { updateLeague } from './update-league';
 
 export function registerLeagueRoutes(app: FastifyInstance, context: Context): void {
   registerRoute(app, createLeagueEndpoint, ({ userId, body }) =>
@@ -16,6 +27,18 @@ export function registerLeagueRoutes(app: FastifyInstance, context: Context): vo
     getVersion: ({ userId, params }) => requireLeagueVisible(context.database, userId, params.id),
     loadResponse: ({ params }) => getLeague(context.database, params.id),
   });
+  registerRoute(app, updateLeagueEndpoint, ({ userId, params, body }) =>
+    updateLeague(context, userId, params.id, body),
+  );
+  registerRoute(app, deleteLeagueEndpoint, ({ userId, params }) =>
+    deleteLeague(context.database, userId, params.id),
+  );
+  registerRoute(app, getLeagueProgressEndpoint, ({ userId, params }) =>
+    getLeagueProgress(context.database, userId, params.id),
+  );
+  registerRoute(app, listOrganizedLeaguesEndpoint, async ({ userId }) => ({
+    leagues: await listOrganizedLeagues(context.database, userId),
+  }));
   registerRoute(app, addLeagueRoleEndpoint, ({ userId, params, body }) =>
     addLeagueRole(context, userId, params.id, body),
   );
