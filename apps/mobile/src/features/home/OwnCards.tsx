@@ -10,7 +10,6 @@ import {
   Column,
   EventIcon,
   PlayerPortrait,
-  Row,
   RowCard,
   Section,
   Text,

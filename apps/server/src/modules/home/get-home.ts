@@ -47,7 +47,10 @@ async function listOwnPlayers(database: Database, userId: string): Promise<HomeP
   }));
 }
 
-export async function getHome(context: Context, userId: string): Promise<Home> {
+async function getFollowedContent(
+  context: Context,
+  userId: string,
+): Promise<Omit<Home, 'players'>> {
   const [teams, leagues] = await Promise.all([
     listFollowedTeams(context.database, userId),
     listFollowedLeagues(context.database, userId),
@@ -56,11 +59,18 @@ export async function getHome(context: Context, userId: string): Promise<Home> {
     teamIds: teams.map((team) => team.id),
     leagueIds: leagues.map((league) => league.id),
   };
-  const [liveMatches, nextMatches, latestResults, players] = await Promise.all([
+  const [liveMatches, nextMatches, latestResults] = await Promise.all([
     listLiveMatches(context, followed),
     listNextMatches(context, followed),
     listLatestResults(context, followed),
+  ]);
+  return { liveMatches, nextMatches, latestResults, teams, leagues };
+}
+
+export async function getHome(context: Context, userId: string): Promise<Home> {
+  const [followedContent, players] = await Promise.all([
+    getFollowedContent(context, userId),
     listOwnPlayers(context.database, userId),
   ]);
-  return { liveMatches, nextMatches, latestResults, teams, leagues, players };
+  return { ...followedContent, players };
 }
