@@ -13,6 +13,23 @@ export class FakeMailer {
   }
 }
 
+export class FakePushSender {
+  pushes = [];
+  /** By token, the failure of every attempt. */
+  failures = new Map();
+
+  async sendPush(message, tokens) {
+    this.pushes.push(...tokens.map((token) => ({ ...message, token })));
+    return tokens
+      .filter((token) => this.failures.has(token))
+      .map((token) => ({ token, reason: 'FakePushSender.failures', ...this.failures.get(token) }));
+  }
+
+  listPushes(token) {
+    return this.pushes.filter((push) => push.token === token);
+  }
+}
+
 /** Runs at real speed, and jumps forward on request. */
 export class FakeClock {
   offsetMs = 0;

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { getRepositoryPath } from '@league/dev-server/paths';
 import { createDatabaseIfMissing, dropDatabase } from '@league/dev-server/postgres-server';
 import { createDirectoryMediaStore, createLogger, runDueJobs, startServer } from '@league/server';
-import { FakeClock, FakeMailer } from './fakes';
+import { FakeClock, FakeMailer, FakePushSender } from './fakes';
 
 export async function createTestDatabase() {
   const databaseName = `league_test_${randomUUID().replaceAll('-', '')}`;
@@ -18,8 +18,10 @@ export async function startTestServer({ settings = {}, ...dependencies } = {}) {
   const { databaseUrl, drop } = await createTestDatabase();
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'league-media-'));
   const fakes = { clock: new FakeClock(), mailer: new FakeMailer() };
+  const pushSender = new FakePushSender();
   const server = await startServer({
     ...fakes,
+    pushSenders: { ios: pushSender, android: pushSender },
     logger: createLogger('error'),
     mediaStore: createDirectoryMediaStore(mediaDirectory),
     ...dependencies,
@@ -38,6 +40,7 @@ export async function startTestServer({ settings = {}, ...dependencies } = {}) {
   });
   return {
     ...fakes,
+    pushSender,
     baseUrl: server.url,
     context: server.context,
     database: server.context.database,

@@ -2,6 +2,7 @@ import type { i18n } from 'i18next';
 import type { Logger } from 'pino';
 import type { Mailer } from './adapters/mailer';
 import type { MediaStore } from './adapters/media-store';
+import type { PushSenders } from './adapters/push-sender';
 import type { Database } from './database/database';
 import type { Settings } from './settings';
 
@@ -16,6 +17,7 @@ export interface Dependencies {
   clock: Clock;
   mailer: Mailer;
   mediaStore: MediaStore;
+  pushSenders: PushSenders;
 }
 
 /** The first parameter of every use case and job. */

@@ -1,5 +1,6 @@
 export type { Mailer, MailMessage } from './adapters/mailer';
 export { createDirectoryMediaStore } from './adapters/media-store';
+export type { PushMessage, PushSender } from './adapters/push-sender';
 export { systemClock, type Clock, type Context, type Dependencies } from './context';
 export { createDatabase, createPool } from './database/database';
 export { migrateDatabase } from './database/migrate';

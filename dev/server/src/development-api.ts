@@ -7,6 +7,7 @@ import {
   systemClock,
 } from '@league/server';
 import type { DevelopmentApi } from './demo-sign-in';
+import { LoggingPushSender } from './logging-push-sender';
 import { MailInbox } from './mail-inbox';
 import { getRepositoryPath } from './paths';
 
@@ -28,6 +29,7 @@ export async function startDevelopmentApi({
   await mkdir(getRepositoryPath('apps/web/dist/assets'), { recursive: true });
   const inbox = new MailInbox();
   const logger = createLogger('warn');
+  const pushSender = new LoggingPushSender(createLogger('info'));
   const server = await startServer({
     settings: {
       ...settings,
@@ -42,6 +44,7 @@ export async function startDevelopmentApi({
     clock: systemClock,
     mailer: inbox,
     mediaStore: createDirectoryMediaStore(mediaDirectory),
+    pushSenders: { ios: pushSender, android: pushSender },
   });
   const worker = startWorker(server.context);
   return {

@@ -15,6 +15,10 @@ const COLUMN_TYPES = {
   'audit_entries.details': 'AuditDetailsColumn',
   'leagues.tie_breakers': 'TieBreakers',
   'match_reports.content': 'ReportInput',
+  'muted_notification_categories.category': 'NotificationCategory',
+  'notification_causes.audience': 'NotificationAudienceColumn',
+  'notification_causes.details': 'NotificationDetails',
+  'notification_causes.type': 'NotificationType',
   'pending_sync_items.event': 'PendingEventColumn',
   'pending_sync_items.report': 'PendingReportColumn',
 };

@@ -22,6 +22,7 @@ export * from './endpoints/match-results';
 export * from './endpoints/match-review';
 export * from './endpoints/match-sync';
 export * from './endpoints/matches';
+export * from './endpoints/notifications';
 export * from './endpoints/player-card';
 export * from './endpoints/players';
 export * from './endpoints/profile';

@@ -41,6 +41,7 @@ export * from './match/shootout';
 export * from './match/timeline';
 export * from './match/timeline-entries';
 export * from './name-list';
+export * from './notifications';
 export * from './roster-deadline';
 export * from './rounds';
 export * from './sanctions/card-totals';

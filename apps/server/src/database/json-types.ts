@@ -1,11 +1,13 @@
 import type { MatchEvent, ReportInput } from '@league/api';
 import type { TieBreaker } from '@league/domain';
 import type { Generated } from 'kysely';
+import type { NotificationAudience } from '../modules/notifications/notification-cause';
 
 // Column types that generated-types.ts imports; generate-database-types.ts assigns them.
 
 export type { ReportInput } from '@league/api';
-export type { AuditAction } from '@league/domain';
+export type { AuditAction, NotificationCategory, NotificationType } from '@league/domain';
+export type { NotificationDetails } from '../modules/notifications/notification-cause';
 
 export type TieBreakers = TieBreaker[];
 
@@ -20,3 +22,5 @@ export type PendingEvent = Omit<MatchEvent, 'playerName' | 'incomingPlayerName'>
 };
 export type PendingEventColumn = PendingEvent | null;
 export type PendingReportColumn = ReportInput | null;
+
+export type NotificationAudienceColumn = NotificationAudience | null;

@@ -15,6 +15,7 @@ const UNAUTHENTICATED_WRITES_PER_MINUTE = 2000;
 
 export type RouteInput<E extends Endpoint> = EndpointInput<E> & {
   userId: E['authentication'] extends 'required' ? string : string | null;
+  sessionId: E['authentication'] extends 'required' ? string : string | null;
   request: FastifyRequest;
   reply: FastifyReply;
 };
@@ -57,7 +58,8 @@ export function getRouteInput<E extends Endpoint>(
   reply: FastifyReply,
 ): RouteInput<E> {
   const { params, query, body, caller } = request;
-  return { userId: caller?.userId ?? null, params, query, body, request, reply } as RouteInput<E>;
+  const { userId = null, sessionId = null } = caller ?? {};
+  return { userId, sessionId, params, query, body, request, reply } as RouteInput<E>;
 }
 
 export function registerRoute<E extends Endpoint>(

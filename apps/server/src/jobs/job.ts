@@ -6,6 +6,8 @@ export interface Job<Payload> {
   name: string;
   /** Five-field cron expression, in UTC, for a job that recurs. */
   schedule?: string;
+  /** For a job that can stall: it runs in a worker pool of this name, apart from other jobs. */
+  poolName?: string;
   /** A job that throws runs again with backoff, so `run` must be idempotent. */
   run(context: Context, payload: Payload): Promise<void>;
 }

@@ -1,5 +1,6 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
+import { groupBy } from '@league/domain';
 import {
   Logger,
   run,
@@ -8,21 +9,25 @@ import {
   type Runner,
   type RunnerOptions,
   type Task,
+  type WorkerEvents,
 } from 'graphile-worker';
 import type { Context } from '../context';
 import { MODULE_JOBS } from '../modules/jobs';
+import type { Job } from './job';
+import { startHeartbeat } from './worker-heartbeat';
 
 const RESTART_DELAY_MS = 1000;
-const CONCURRENT_JOB_COUNT = 4;
+const DEFAULT_POOL_CONCURRENCY = 4;
+const NAMED_POOL_CONCURRENCY = 2;
 
-function getRunnerOptions(context: Context): RunnerOptions {
-  const tasks = MODULE_JOBS.map((job): [string, Task] => [
+function getRunnerOptions(context: Context, jobs = MODULE_JOBS): RunnerOptions {
+  const tasks = jobs.map((job): [string, Task] => [
     job.name,
     (payload) => job.run(context, payload),
   ]);
   return {
     connectionString: context.settings.databaseUrl,
-    maxPoolSize: CONCURRENT_JOB_COUNT,
+    maxPoolSize: DEFAULT_POOL_CONCURRENCY,
     noHandleSignals: true,
     taskList: Object.fromEntries(tasks),
     logger: new Logger(() => (level, message) => {
@@ -37,23 +42,43 @@ export function migrateJobQueue(context: Context): Promise<void> {
   return runMigrations(getRunnerOptions(context));
 }
 
-function startRunner(context: Context): Promise<Runner> {
-  const crontab = MODULE_JOBS.filter((job) => job.schedule)
+function startRunner(
+  context: Context,
+  jobs: Job<unknown>[],
+  events: WorkerEvents,
+): Promise<Runner> {
+  const concurrency = jobs[0]?.poolName ? NAMED_POOL_CONCURRENCY : DEFAULT_POOL_CONCURRENCY;
+  const crontab = jobs
+    .filter((job) => job.schedule)
     .map((job) => `${job.schedule} ${job.name}`)
     .join('\n');
-  return run({ ...getRunnerOptions(context), concurrency: CONCURRENT_JOB_COUNT, crontab });
+  return run({
+    ...getRunnerOptions(context, jobs),
+    concurrency,
+    maxPoolSize: concurrency,
+    crontab,
+    events,
+  });
 }
 
 /** A runner stops for good when it loses the database at the wrong moment, so it is replaced. */
-async function runUntilAborted(context: Context, signal: AbortSignal): Promise<void> {
+async function runUntilAborted(
+  context: Context,
+  jobs: Job<unknown>[],
+  signal: AbortSignal,
+): Promise<void> {
   const aborted = once(signal, 'abort');
   while (!signal.aborted) {
+    const events = new EventEmitter() as WorkerEvents;
+    const stopHeartbeat = startHeartbeat(context, events);
     try {
-      const runner = await startRunner(context);
+      const runner = await startRunner(context, jobs, events);
       await Promise.race([runner.promise, aborted]);
       if (signal.aborted) return await runner.stop();
     } catch (error) {
       context.logger.warn({ err: error }, 'job runner failed');
+    } finally {
+      stopHeartbeat();
     }
     await delay(RESTART_DELAY_MS);
   }
@@ -62,11 +87,14 @@ async function runUntilAborted(context: Context, signal: AbortSignal): Promise<v
 /** Runs queued and recurring jobs. Each job runs in one of the processes that share the database. */
 export function startWorker(context: Context): { stop(): Promise<void> } {
   const shutdown = new AbortController();
-  const running = runUntilAborted(context, shutdown.signal);
+  const jobsByPool = groupBy(MODULE_JOBS, (job) => job.poolName);
+  const runs = [...jobsByPool.values()].map((jobs) =>
+    runUntilAborted(context, jobs, shutdown.signal),
+  );
   return {
-    stop() {
+    async stop() {
       shutdown.abort();
-      return running;
+      await Promise.all(runs);
     },
   };
 }

@@ -2,10 +2,19 @@ import type { Job } from '../jobs/job';
 import { deleteExpiredCredentialsJob } from './auth/delete-expired-credentials';
 import { deleteOldInviteAttemptsJob } from './invites/invite-lookup';
 import { deleteImagesJob } from './media/stored-images';
+import { enqueueKickoffRemindersJob } from './notifications/causes/kickoff-reminders';
+import { SEND_PUSH_JOBS } from './notifications/send-pushes';
+import { deleteOldNotificationsJob } from './notifications/user-notifications';
+import { writeNotificationsJob } from './notifications/write-notifications';
 
 export const MODULE_JOBS: Job<unknown>[] = [
   // One line per job.
   deleteExpiredCredentialsJob,
   deleteImagesJob,
   deleteOldInviteAttemptsJob,
+  deleteOldNotificationsJob,
+  enqueueKickoffRemindersJob,
+  SEND_PUSH_JOBS.android,
+  SEND_PUSH_JOBS.ios,
+  writeNotificationsJob,
 ];

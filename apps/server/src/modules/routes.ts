@@ -19,6 +19,7 @@ import { registerMatchResultRoutes } from './match-results/routes';
 import { registerMatchSyncRoutes } from './match-sync/routes';
 import { registerMatchRoutes } from './matches/routes';
 import { registerMediaRoutes } from './media/routes';
+import { registerNotificationRoutes } from './notifications/routes';
 import { registerPlayerCardRoutes } from './player-card/routes';
 import { registerPlayerRoutes } from './players/routes';
 import { registerProfileRoutes } from './profile/routes';
@@ -51,6 +52,7 @@ export const MODULE_ROUTES: ((app: FastifyInstance, context: Context) => void | 
   registerMatchRoutes,
   registerMatchSyncRoutes,
   registerMediaRoutes,
+  registerNotificationRoutes,
   registerPlayerCardRoutes,
   registerPlayerRoutes,
   registerProfileRoutes,

@@ -24,6 +24,7 @@ const homeSchema = z.object({
   leagues: z.array(leagueListingSchema),
   /** The caller's own cards, one per league in which they are a member. */
   players: z.array(homePlayerSchema),
+  unreadNotificationCount: z.int(),
 });
 export type Home = z.infer<typeof homeSchema>;
 

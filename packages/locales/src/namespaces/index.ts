@@ -24,6 +24,7 @@ export { matchLive } from './match-live';
 export { matchReport } from './match-report';
 export { matchSheet } from './match-sheet';
 export { navigation } from './navigation';
+export { notificationMessages } from './notification-messages';
 export { outbox } from './outbox';
 export { player } from './player';
 export { publicPages } from './public-pages';

@@ -9,6 +9,8 @@ import { results } from './0070-results';
 import { finances } from './0080-finances';
 import { discovery } from './0090-discovery';
 import { calendarFeeds } from './0095-calendar-feeds';
+import { notifications } from './0120-notifications';
+import { workerHeartbeats } from './0121-worker-heartbeats';
 
 /** SQL by migration name. Names sort in execution order, and a released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -23,4 +25,6 @@ export const MIGRATIONS: Record<string, string> = {
   '0080-finances': finances,
   '0090-discovery': discovery,
   '0095-calendar-feeds': calendarFeeds,
+  '0120-notifications': notifications,
+  '0121-worker-heartbeats': workerHeartbeats,
 };

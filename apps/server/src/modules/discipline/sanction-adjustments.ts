@@ -12,6 +12,8 @@ import { createNotFoundError, RequestError } from '../../http/request-error';
 import { requireOrganizer, requireVisibleLeagueId } from '../access/league-access';
 import { insertAuditEntry } from '../audit/audit-entries';
 import { runLeagueTransaction } from '../leagues/league-transaction';
+import { createAdjustmentCause } from '../notifications/causes/player-causes';
+import { enqueueNotification } from '../notifications/enqueue-notification';
 import { listDisciplineRecords } from './discipline-records';
 
 interface SanctionChange {
@@ -21,7 +23,7 @@ interface SanctionChange {
   reason: string;
 }
 
-/** Stores and audits `adjustment`. The caller has checked access and holds the league lock. */
+/** Stores, audits and announces `adjustment`. The caller has checked access and locked the league. */
 async function insertSanctionAdjustment(
   transaction: Transaction,
   userId: string,
@@ -38,6 +40,7 @@ async function insertSanctionAdjustment(
     reason,
     details: { type, matchCount },
   });
+  await enqueueNotification(transaction, createAdjustmentCause(leagueId, adjustment));
 }
 
 async function getCausingKickoff(

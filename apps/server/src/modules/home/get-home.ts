@@ -4,6 +4,7 @@ import type { Database } from '../../database/database';
 import { addPlayerDiscipline } from '../discipline/player-discipline';
 import { selectLeagueListings } from '../discovery/league-listings';
 import { selectVisibleFollows } from '../follows/follows';
+import { countUnreadNotifications } from '../notifications/user-notifications';
 import { selectLeaguePlayers } from '../players/league-players';
 import { countGoalsByPlayerId } from '../teams/get-team';
 import { selectTeamSummary } from '../teams/team-queries';
@@ -50,7 +51,7 @@ async function listOwnPlayers(database: Database, userId: string): Promise<HomeP
 async function getFollowedContent(
   context: Context,
   userId: string,
-): Promise<Omit<Home, 'players'>> {
+): Promise<Omit<Home, 'players' | 'unreadNotificationCount'>> {
   const [teams, leagues] = await Promise.all([
     listFollowedTeams(context.database, userId),
     listFollowedLeagues(context.database, userId),
@@ -68,9 +69,10 @@ async function getFollowedContent(
 }
 
 export async function getHome(context: Context, userId: string): Promise<Home> {
-  const [followedContent, players] = await Promise.all([
+  const [followedContent, players, unreadNotificationCount] = await Promise.all([
     getFollowedContent(context, userId),
     listOwnPlayers(context.database, userId),
+    countUnreadNotifications(context.database, userId),
   ]);
-  return { ...followedContent, players };
+  return { ...followedContent, players, unreadNotificationCount };
 }

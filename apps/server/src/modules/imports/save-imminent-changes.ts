@@ -32,7 +32,7 @@ function createScheduleChange(
 
 /**
  * Saves the schedule changes of the next two weeks one by one, so that teams and referees are
- * notified of them. Returns the other rows, which are written in bulk without notifications.
+ * notified of them. Returns the other rows, which are written in bulk under one summary notice.
  */
 export async function saveImminentChanges(
   context: Context,

@@ -7,6 +7,7 @@ import { insertRows } from '../../database/insert-rows';
 import { reconcileMatchLedger } from '../finances/match-ledger';
 import { getRoundRobinStageId } from '../leagues/get-league';
 import type { ChangeScope } from '../match-results/organizer-change';
+import { enqueueScheduleSummary } from '../notifications/causes/schedule-causes';
 import { upsertVenues } from '../venues/upsert-venues';
 import type { TeamLookup } from './import-steps';
 
@@ -75,6 +76,19 @@ async function insertScoreOverrides(
   `.execute(transaction);
 }
 
+async function announceUpcomingMatches(
+  { transaction, leagueId, now }: ImportScope,
+  matchIds: string[],
+): Promise<void> {
+  const matches = await transaction
+    .selectFrom('matches')
+    .select(['homeTeamId', 'awayTeamId', 'refereeId'])
+    .where('id', '=', anyOfIds(matchIds))
+    .where('kickoffAt', '>', now.toISOString())
+    .execute();
+  await enqueueScheduleSummary(transaction, leagueId, matches);
+}
+
 /**
  * The set-based equivalent of `saveMatch`, which would take minutes for 10,000 rows. The caller's
  * league lock already tells viewers to reload.
@@ -103,4 +117,6 @@ export async function writePlannedMatches(
   const confirmedIds = matches.filter(({ status }) => status === 'confirmed').map(({ id }) => id);
   await insertScoreOverrides(scope, confirmedIds);
   await reconcileMatchLedger(context, transaction, leagueId, confirmedIds);
+  const matchIds = matches.map(({ id }) => id);
+  await announceUpcomingMatches(scope, matchIds);
 }

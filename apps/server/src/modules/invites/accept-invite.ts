@@ -4,6 +4,7 @@ import type { Transaction } from '../../database/database';
 import { RequestError } from '../../http/request-error';
 import { requireRosterOpen } from '../access/team-access';
 import { runLeagueTransaction } from '../leagues/league-transaction';
+import { enqueueClaimNotification } from '../notifications/causes/player-causes';
 import { followOwnTeam, startMembership, updateActiveMembership } from '../players/memberships';
 import { claimPlayer, releasePlayer } from '../players/player-claims';
 import type { PlayerRecord } from '../players/player-records';
@@ -29,6 +30,8 @@ async function joinByClaim(scope: JoinScope, playerId: string): Promise<string> 
   }
   if (formerPlayer) await releasePlayer(transaction, formerPlayer);
   await claimPlayer(transaction, userId, player);
+  const { leagueId, teamId } = invite;
+  await enqueueClaimNotification(transaction, { leagueId, teamId, playerId });
   return playerId;
 }
 

@@ -3,6 +3,8 @@ import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
 import { RequestError } from '../../http/request-error';
 import { lockMatch, type LockedMatch } from '../matches/locked-match';
+import { createReminderCause } from '../notifications/causes/result-causes';
+import { enqueueNotification } from '../notifications/enqueue-notification';
 import { requireMatchOrganizer } from './organizer-change';
 
 async function requireReminderAllowed(
@@ -35,6 +37,7 @@ async function sendRefereeReminder(
     .values({ matchId: match.id, remindedAt })
     .onConflict((conflict) => conflict.column('matchId').doUpdateSet({ remindedAt }))
     .execute();
+  await enqueueNotification(transaction, createReminderCause(match, remindedAt));
 }
 
 export async function remindReferee(

@@ -5,6 +5,8 @@ import { RequestError } from '../../http/request-error';
 import { hasLeagueRole, requireOrganizer } from '../access/league-access';
 import { getRoundRobinStageId } from '../leagues/get-league';
 import { runLeagueTransaction } from '../leagues/league-transaction';
+import { listAssignmentCauses } from '../notifications/causes/schedule-causes';
+import { enqueueNotifications } from '../notifications/enqueue-notification';
 import { requireTeamsInLeague } from '../teams/team-queries';
 import { upsertVenue } from '../venues/upsert-venues';
 
@@ -30,7 +32,7 @@ export async function createMatch(
   return runLeagueTransaction(context.database, leagueId, async (transaction) => {
     await requireTeamsInLeague(transaction, leagueId, { homeTeamId, awayTeamId });
     if (refereeId) await requireRefereeInLeague(transaction, leagueId, refereeId);
-    return transaction
+    const row = await transaction
       .insertInto('matches')
       .values({
         ...match,
@@ -39,7 +41,9 @@ export async function createMatch(
         groupId: transaction.selectFrom('teams').select('groupId').where('id', '=', homeTeamId),
         venueId: await upsertVenue(transaction, leagueId, venue),
       })
-      .returning('id')
+      .returningAll()
       .executeTakeFirstOrThrow();
+    await enqueueNotifications(transaction, listAssignmentCauses(row, null, userId));
+    return { id: row.id };
   });
 }

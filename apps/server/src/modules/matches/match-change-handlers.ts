@@ -1,6 +1,7 @@
 import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
 import { updateLedgerOnMatchChange } from '../finances/match-ledger';
+import { enqueueMatchNotifications } from '../notifications/match-notifications';
 import type { MatchChange } from './locked-match';
 
 type MatchChangeHandler = (
@@ -13,4 +14,7 @@ type MatchChangeHandler = (
  * What follows from a match change, in its transaction. A handler that throws refuses the change.
  * A referee's change holds no league lock, so a handler must not take it.
  */
-export const MATCH_CHANGE_HANDLERS: MatchChangeHandler[] = [updateLedgerOnMatchChange];
+export const MATCH_CHANGE_HANDLERS: MatchChangeHandler[] = [
+  updateLedgerOnMatchChange,
+  enqueueMatchNotifications,
+];

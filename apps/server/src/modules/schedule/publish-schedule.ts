@@ -11,6 +11,7 @@ import { requireOrganizer } from '../access/league-access';
 import { insertAuditEntry } from '../audit/audit-entries';
 import { getRoundRobinStageId } from '../leagues/get-league';
 import { runLeagueTransaction } from '../leagues/league-transaction';
+import { enqueueScheduleSummary } from '../notifications/causes/schedule-causes';
 import { listTeams } from '../teams/team-queries';
 import { upsertVenues } from '../venues/upsert-venues';
 import { computeSchedule } from './compute-schedule';
@@ -95,6 +96,7 @@ export async function publishSchedule(
       updates.push({ match, fields: { status: 'cancelled' } });
     }
     await insertRows(transaction, 'matches', newRows);
+    await enqueueScheduleSummary(transaction, leagueId, newRows);
     await saveScheduleUpdates(context, transaction, userId, updates);
 
     const details = { matchCount: schedule.matches.length };

@@ -5,6 +5,7 @@ import type { Database, Transaction } from '../../database/database';
 import type { Matches } from '../../database/generated-types';
 import { lockMatch } from '../matches/locked-match';
 import { saveMatch } from '../matches/save-match';
+import { enqueueUpdateSummaries } from '../notifications/causes/schedule-causes';
 
 // One round of the largest league.
 const MAX_INDIVIDUAL_UPDATES = LIMITS.teamsPerLeague / 2;
@@ -24,6 +25,7 @@ type ScheduleFields = Pick<Selectable<Matches>, (typeof SCHEDULE_COLUMNS)[number
 
 export interface ScheduleMatch extends ScheduleFields, TimeInterval {
   id: string;
+  leagueId: string;
   knockoutTieId: string | null;
   hasConflict: boolean;
   /** The venue's name. */
@@ -47,6 +49,7 @@ export async function listScheduleMatches(
     .select(SCHEDULE_COLUMNS)
     .select([
       'matches.id',
+      'matches.leagueId',
       'knockoutTieId',
       'hasConflict',
       'halfLengthMinutes',
@@ -80,7 +83,11 @@ function hasChanges({ match, fields }: ScheduleUpdate): boolean {
 
 /** Sets `version` and `organizer_version` as `saveMatch` does. */
 async function updateInBulk(transaction: Transaction, updates: ScheduleUpdate[]): Promise<void> {
-  const rows = updates.map(({ match, fields }) => ({ ...match, ...fields }));
+  const changes = updates.map(({ match, fields }) => ({
+    previous: match,
+    current: { ...match, ...fields },
+  }));
+  const rows = changes.map((change) => change.current);
   await sql`
     update matches set
       group_id = next."groupId",
@@ -102,11 +109,12 @@ async function updateInBulk(transaction: Transaction, updates: ScheduleUpdate[])
     )
     where matches.id = next.id
   `.execute(transaction);
+  await enqueueUpdateSummaries(transaction, changes);
 }
 
 /**
  * Saves the updates that change a match from `lockScheduleMatches`. A few go through `saveMatch`
- * and its change handlers; many take one statement, which runs no handler.
+ * and its change handlers; many take one statement, and a summary notice replaces the handlers.
  */
 export async function saveScheduleUpdates(
   context: Context,

@@ -1,0 +1,101 @@
+import { randomUUID } from 'node:crypto';
+import type { NotificationType } from '@league/domain';
+import type { Selectable } from 'kysely';
+import type { Transaction } from '../../../database/database';
+import type { Matches } from '../../../database/generated-types';
+import type { MatchChange } from '../../matches/locked-match';
+import { enqueueNotifications } from '../enqueue-notification';
+import {
+  createMatchCause,
+  listRefereeIds,
+  listTeamIds,
+  type NotificationCause,
+} from '../notification-cause';
+
+type Schedule = Pick<
+  Selectable<Matches>,
+  'leagueId' | 'homeTeamId' | 'awayTeamId' | 'kickoffAt' | 'venueId' | 'refereeId' | 'status'
+>;
+
+function classifyScheduleChange(previous: Schedule, current: Schedule): NotificationType | null {
+  if (current.status !== previous.status) {
+    if (current.status === 'postponed') return 'match_postponed';
+    if (current.status === 'cancelled') return 'match_cancelled';
+  }
+  if (current.status !== 'scheduled') return null;
+  const hasNewTeam = listTeamIds(current).some((id) => !listTeamIds(previous).includes(id));
+  if (hasNewTeam) return 'opponent_changed';
+  const isMoved =
+    previous.status === 'postponed' ||
+    previous.status === 'cancelled' ||
+    Date.parse(current.kickoffAt) !== Date.parse(previous.kickoffAt) ||
+    current.venueId !== previous.venueId;
+  return isMoved ? 'match_moved' : null;
+}
+
+/** Notices for the referee of `match` and the one before, unless they made the change. */
+export function listAssignmentCauses(
+  match: Selectable<Matches>,
+  previousRefereeId: string | null,
+  excludedUserId: string,
+): NotificationCause[] {
+  const { refereeId, kickoffAt } = match;
+  if (refereeId === previousRefereeId) return [];
+  const createCauses = (type: NotificationType, userId: string | null): NotificationCause[] =>
+    userId
+      ? [createMatchCause(type, match, { userIds: [userId], excludedUserId }, { kickoffAt })]
+      : [];
+  return [
+    ...createCauses('referee_unassigned', previousRefereeId),
+    ...createCauses('referee_assigned', refereeId),
+  ];
+}
+
+export function listScheduleCauses({ previous, current, actor }: MatchChange): NotificationCause[] {
+  const type = classifyScheduleChange(previous, current);
+  if (!type) return [];
+  // A new referee gets the assignment, which has the same date and venue.
+  const userIds = current.refereeId === previous.refereeId ? listRefereeIds(current) : [];
+  const audience = { teamIds: listTeamIds(current), userIds, excludedUserId: actor.userId };
+  return [createMatchCause(type, current, audience, { kickoffAt: current.kickoffAt })];
+}
+
+async function enqueueSummary(
+  transaction: Transaction,
+  type: 'schedule_changed' | 'assignments_changed',
+  leagueId: string,
+  { teamIds = [], userIds }: { teamIds?: string[]; userIds: string[] },
+): Promise<void> {
+  if (teamIds.length + userIds.length === 0) return;
+  const audience = { teamIds: [...new Set(teamIds)], userIds: [...new Set(userIds)] };
+  await enqueueNotifications(transaction, [{ type, causeKey: randomUUID(), leagueId, audience }]);
+}
+
+/** One notice for the teams and referees of matches that were written without `saveMatch`. */
+export function enqueueScheduleSummary(
+  transaction: Transaction,
+  leagueId: string,
+  matches: { homeTeamId: string; awayTeamId: string; refereeId?: string | null }[],
+): Promise<void> {
+  return enqueueSummary(transaction, 'schedule_changed', leagueId, {
+    teamIds: matches.flatMap(listTeamIds),
+    userIds: matches.flatMap(listRefereeIds),
+  });
+}
+
+/** The summaries of one league's bulk update, which can change schedules, referees or both. */
+export async function enqueueUpdateSummaries(
+  transaction: Transaction,
+  changes: { previous: Schedule; current: Schedule }[],
+): Promise<void> {
+  const leagueId = changes[0]?.current.leagueId;
+  if (!leagueId) return;
+  const rescheduledMatches = changes
+    .filter(({ previous, current }) => classifyScheduleChange(previous, current))
+    .map(({ current }) => current);
+  await enqueueScheduleSummary(transaction, leagueId, rescheduledMatches);
+  const userIds = changes
+    .filter(({ previous, current }) => previous.refereeId !== current.refereeId)
+    .flatMap(({ previous, current }) => [previous, current].flatMap(listRefereeIds));
+  await enqueueSummary(transaction, 'assignments_changed', leagueId, { userIds });
+}

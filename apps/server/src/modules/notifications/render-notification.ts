@@ -1,0 +1,103 @@
+import type { UserNotification } from '@league/api';
+import { formatMatchMinute } from '@league/domain';
+import {
+  formatDate,
+  formatPlayerName,
+  formatSanctionReason,
+  joinDetails,
+  type DateStyle,
+} from '@league/locales';
+import type { i18n } from 'i18next';
+import type { CauseRow } from './cause-queries';
+
+function getLinkPath({ type, leagueId, matchId, teamId, playerId }: CauseRow): string {
+  switch (type) {
+    case 'schedule_changed':
+      return `/leagues/${leagueId}`;
+    case 'sanction':
+    case 'sanction_extended':
+    case 'sanction_lifted':
+      return `/players/${playerId}`;
+    case 'player_claimed':
+      return `/teams/${teamId}`;
+    case 'referee_assigned':
+    case 'referee_unassigned':
+    case 'assignments_changed':
+      return '/agenda';
+    case 'report_reminder':
+    case 'report_reopened':
+      return `/matches/${matchId}/report`;
+    case 'report_submitted':
+    case 'conflict':
+      return `/matches/${matchId}/review`;
+    case 'content_reported':
+      return `/community?leagueId=${leagueId}`;
+    default:
+      return `/matches/${matchId}`;
+  }
+}
+
+function formatKickoff({ language }: i18n, cause: CauseRow, style: DateStyle): string {
+  const { details, timeZone } = cause;
+  return details.kickoffAt ? formatDate(details.kickoffAt, style, { language, timeZone }) : '';
+}
+
+/** "Atlético Ribera 2–1 Unión Norte", or the pairing when the cause has no score. */
+function formatMatch(translator: i18n, { match, details: { score } }: CauseRow): string | null {
+  if (!match) return null;
+  const { homeTeamName: home, awayTeamName: away } = match;
+  if (!score) return translator.t('match:versus', { home, away });
+  return `${home} ${score.homeScore}–${score.awayScore} ${away}`;
+}
+
+/** "Diego Salas 64′", or the minute alone for a goal without a number. */
+function formatGoal(translator: i18n, { playerName, details: { goal } }: CauseRow): string | null {
+  if (!goal) return null;
+  const minute = formatMatchMinute(goal);
+  const scorer = formatPlayerName(translator, playerName, goal.shirtNumber);
+  const text = goal.shirtNumber === null ? minute : `${scorer} ${minute}`;
+  return goal.isOwnGoal ? translator.t('notificationMessages:ownGoal', { goal: text }) : text;
+}
+
+/** Every fact that the cause holds, in one line. */
+function formatFacts(translator: i18n, cause: CauseRow): string {
+  const { outcome = 'played', shootout, kickoffAt, sanction } = cause.details;
+  const date = formatKickoff(translator, cause, 'shortDate');
+  const time = formatKickoff(translator, cause, 'time');
+  return joinDetails(
+    sanction && formatSanctionReason(translator, sanction.reason, cause),
+    formatMatch(translator, cause),
+    formatGoal(translator, cause),
+    outcome !== 'played' && translator.t(`match:outcome.${outcome}`),
+    shootout && translator.t('match:shootout', shootout),
+    kickoffAt && cause.type !== 'kickoff' && `${date} ${time}`,
+    kickoffAt && cause.match?.venueName,
+  );
+}
+
+export function renderNotification(
+  translator: i18n,
+  cause: CauseRow,
+): Pick<UserNotification, 'title' | 'text' | 'path'> {
+  const { t } = translator;
+  const { type, details } = cause;
+  const values = {
+    league: cause.leagueName,
+    team: cause.team?.name,
+    player: formatPlayerName(translator, cause.playerName, null),
+    time: formatKickoff(translator, cause, 'time'),
+    matches: details.sanction && t('standings:matchCount', { count: details.sanction.matchCount }),
+  };
+  const hasFixedText =
+    type === 'schedule_changed' ||
+    type === 'assignments_changed' ||
+    type === 'player_claimed' ||
+    type === 'content_reported';
+  return {
+    title: t(`notificationMessages:title.${type}`, values),
+    text: hasFixedText
+      ? t(`notificationMessages:text.${type}`, values)
+      : formatFacts(translator, cause),
+    path: getLinkPath(cause),
+  };
+}

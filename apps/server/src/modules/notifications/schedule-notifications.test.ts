@@ -1,0 +1,159 @@
+import {
+  assignRefereesEndpoint,
+  cancelMatchEndpoint,
+  postponeMatchEndpoint,
+  rescheduleMatchEndpoint,
+  withdrawTeamEndpoint,
+} from '@league/api';
+import { createTeamFixture } from '@league/test-support/league-fixtures';
+import {
+  changeMatch,
+  createMatchFixture,
+  scheduleMatch,
+} from '@league/test-support/match-fixtures';
+import {
+  createFollowedMatchFixture,
+  createFollowerFixture,
+  listNotifications,
+  listNotificationTypes,
+} from '@league/test-support/notification-fixtures';
+import {
+  createLeagueWithTeams,
+  publishSchedule,
+  requestAsOrganizer,
+} from '@league/test-support/schedule-fixtures';
+import { createTestApp } from '@league/test-support/test-app';
+import dayjs from 'dayjs';
+import { describe, expect, test } from 'vitest';
+import { enqueueKickoffRemindersJob } from './causes/kickoff-reminders';
+
+const app = await createTestApp();
+
+describe('single changes', () => {
+  test.each([
+    { endpoint: postponeMatchEndpoint, expectedType: 'match_postponed' },
+    { endpoint: cancelMatchEndpoint, expectedType: 'match_cancelled' },
+  ])('announces $expectedType', async ({ endpoint, expectedType }) => {
+    const { match, follower } = await createFollowedMatchFixture(app);
+
+    await changeMatch(match, endpoint);
+
+    expect(await listNotificationTypes(app, follower)).toEqual([expectedType]);
+  });
+
+  test("gives a moved match's kickoff in the league's time zone", async () => {
+    const { match, follower } = await createFollowedMatchFixture(app);
+
+    await changeMatch(match, rescheduleMatchEndpoint, { kickoffAt: '2040-01-15T09:30:00Z' });
+
+    expect(await listNotifications(app, follower)).toMatchObject([
+      { text: 'Atlético Ribera v Unión Norte · Sun 15 Jan 10:30 · Campo Municipal 1' },
+    ]);
+  });
+
+  test('tells a referee of an assignment', async () => {
+    const { league } = await createMatchFixture(app);
+
+    expect(await listNotificationTypes(app, league.referee)).toEqual(['referee_assigned']);
+  });
+});
+
+describe('bulk changes', () => {
+  async function withdrawTeamWithThreeMatches(results) {
+    const { match, follower } = await createFollowedMatchFixture(app);
+    const { league, home, away } = match;
+    const opponentFollower = await createFollowerFixture(app, away);
+    const thirdTeam = await createTeamFixture(league, 'El Faro');
+    for (const round of [2, 3]) await scheduleMatch(league, home, thirdTeam, { round });
+    await league.organizer.api.request(withdrawTeamEndpoint, {
+      params: { id: home.id },
+      body: { results, reason: 'Left the league' },
+    });
+    return { follower, opponentFollower };
+  }
+
+  test.each(['annul', 'keep'])('summarises a withdrawal with results: %s', async (results) => {
+    const { follower } = await withdrawTeamWithThreeMatches(results);
+
+    expect(await listNotificationTypes(app, follower)).toEqual(['schedule_changed']);
+  });
+
+  test('names the match to a user for whom only one changed', async () => {
+    const { opponentFollower } = await withdrawTeamWithThreeMatches('annul');
+
+    expect(await listNotificationTypes(app, opponentFollower)).toEqual(['match_cancelled']);
+  });
+
+  test('summarises a published season', async () => {
+    const league = await createLeagueWithTeams(app, 4);
+    const follower = await createFollowerFixture(app, league.teams[0]);
+
+    await publishSchedule(league);
+
+    expect(await listNotificationTypes(app, follower)).toEqual(['schedule_changed']);
+  });
+
+  // 12 teams play 66 matches, which is past the limit for saving them one by one.
+  test.each([4, 12])("summarises a referee's assignments among %i teams", async (teamCount) => {
+    const league = await createLeagueWithTeams(app, teamCount);
+    const slots = [1, 2, 3, 4, 5, 6].map((weekday) => ({
+      weekday,
+      time: '20:00',
+      venue: 'Campo 1',
+    }));
+    await publishSchedule(league, { slots });
+
+    await requestAsOrganizer(league, assignRefereesEndpoint, { body: {} });
+
+    expect(await listNotificationTypes(app, league.referee)).toEqual(['assignments_changed']);
+  });
+});
+
+describe('kickoff reminders', () => {
+  function moveKickoff(match, leadMinutes) {
+    const kickoffAt = dayjs().add(leadMinutes, 'minute').toISOString();
+    return changeMatch(match, rescheduleMatchEndpoint, { kickoffAt });
+  }
+
+  async function countReminders(follower) {
+    return (await listNotificationTypes(app, follower)).filter((type) => type === 'kickoff').length;
+  }
+
+  const runReminderJob = () => enqueueKickoffRemindersJob.run(app.context, {});
+
+  test.each([
+    { leadMinutes: 70, expectedCount: 0 },
+    { leadMinutes: 59, expectedCount: 1 },
+  ])(
+    'sends $expectedCount in two runs $leadMinutes minutes before',
+    async ({ leadMinutes, expectedCount }) => {
+      const { match, follower } = await createFollowedMatchFixture(app);
+      await moveKickoff(match, leadMinutes);
+
+      await Promise.all([runReminderJob(), runReminderJob()]);
+
+      expect(await countReminders(follower)).toBe(expectedCount);
+    },
+  );
+
+  test('reminds again of a new kickoff time', async () => {
+    const { match, follower } = await createFollowedMatchFixture(app);
+    await moveKickoff(match, 30);
+    await runReminderJob();
+    await moveKickoff(match, 50);
+
+    await runReminderJob();
+
+    expect(await countReminders(follower)).toBe(2);
+  });
+
+  test('does not remind of a postponed match', async () => {
+    const { match, follower } = await createFollowedMatchFixture(app);
+    await moveKickoff(match, 30);
+    await changeMatch(match, postponeMatchEndpoint);
+
+    await runReminderJob();
+
+    expect(await countReminders(follower)).toBe(0);
+  });
+});
