@@ -8,6 +8,11 @@ import { DisciplinePage } from './features/discipline/DisciplinePage';
 import { financesSearchSchema } from './features/finances/finances-search';
 import { validateImportSearch } from './features/import/import-search';
 import { LeagueListPage } from './features/leagues/LeagueListPage';
+import { OverviewPage } from './features/leagues/overview/OverviewPage';
+import { RulesPage } from './features/leagues/rules/RulesPage';
+import { SettingsPage } from './features/leagues/settings/SettingsPage';
+import { NewLeaguePage } from './features/leagues/setup/NewLeaguePage';
+import { setupSearchSchema } from './features/leagues/setup/setup-steps';
 import { RefereesPage } from './features/referees/RefereesPage';
 import { MatchPage } from './features/results/match/MatchPage';
 import {
@@ -31,74 +36,82 @@ const inRoot = { getParentRoute: () => rootRoute };
 const leagueRoute = createRoute({ ...inRoot, path: 'leagues/$leagueId', component: LeagueLayout });
 const inLeague = { getParentRoute: () => leagueRoute };
 
-const routeTree = rootRoute.addChildren([
+// Routes are declared outside addChildren, whose parameter type would widen their search to `any`.
+const leagueRoutes = [
+  createRoute({ ...inLeague, path: '/', component: OverviewPage }),
+  createRoute({ ...inLeague, path: 'rules', component: RulesPage }),
+  createRoute({ ...inLeague, path: 'settings', component: SettingsPage }),
+  createRoute({
+    ...inLeague,
+    path: 'fixtures',
+    validateSearch: scheduleSearchSchema,
+    component: SchedulePage,
+  }),
+  createRoute({
+    ...inLeague,
+    path: 'fixtures/generate',
+    component: lazyRouteComponent(
+      () => import('./features/schedule/GenerateSchedulePage'),
+      'GenerateSchedulePage',
+    ),
+  }),
+  createRoute({ ...inLeague, path: 'fixtures/pitches', component: VenuesPage }),
+  createRoute({
+    ...inLeague,
+    path: 'results',
+    validateSearch: scheduleSearchSchema,
+    component: ResultsPage,
+  }),
+  createRoute({
+    ...inLeague,
+    path: 'results/sheets',
+    validateSearch: scheduleSearchSchema,
+    component: RoundSheetsPage,
+  }),
+  createRoute({ ...inLeague, path: 'matches/$matchId', component: MatchPage }),
+  createRoute({ ...inLeague, path: 'matches/$matchId/sheet', component: MatchSheetPage }),
+  createRoute({ ...inLeague, path: 'matches/$matchId/report', component: MatchReportPage }),
+  createRoute({ ...inLeague, path: 'referees', component: RefereesPage }),
+  createRoute({
+    ...inLeague,
+    path: 'import',
+    validateSearch: validateImportSearch,
+    component: lazyRouteComponent(() => import('./features/import/ImportPage'), 'ImportPage'),
+  }),
+  createRoute({ ...inLeague, path: 'standings', component: StandingsPage }),
+  createRoute({ ...inLeague, path: 'discipline', component: DisciplinePage }),
+  createRoute({
+    ...inLeague,
+    path: 'finances',
+    validateSearch: financesSearchSchema,
+    component: lazyRouteComponent(() => import('./features/finances/FinancesPage'), 'FinancesPage'),
+  }),
+  createRoute({
+    ...inLeague,
+    path: 'finances/$accountId',
+    component: lazyRouteComponent(
+      () => import('./features/finances/StatementPage'),
+      'StatementPage',
+    ),
+  }),
+  createRoute({ ...inLeague, path: 'teams', component: TeamsPage }),
+  createRoute({ ...inLeague, path: 'teams/$teamId', component: TeamPage }),
+] as const;
+
+const topLevelRoutes = [
   createRoute({ ...inRoot, path: '/', component: LeagueListPage }),
-  leagueRoute.addChildren([
-    // One line per page.
-    createRoute({ ...inLeague, path: '/' }),
-    createRoute({
-      ...inLeague,
-      path: 'fixtures',
-      validateSearch: scheduleSearchSchema,
-      component: SchedulePage,
-    }),
-    createRoute({
-      ...inLeague,
-      path: 'fixtures/generate',
-      component: lazyRouteComponent(
-        () => import('./features/schedule/GenerateSchedulePage'),
-        'GenerateSchedulePage',
-      ),
-    }),
-    createRoute({ ...inLeague, path: 'fixtures/pitches', component: VenuesPage }),
-    createRoute({
-      ...inLeague,
-      path: 'results',
-      validateSearch: scheduleSearchSchema,
-      component: ResultsPage,
-    }),
-    createRoute({
-      ...inLeague,
-      path: 'results/sheets',
-      validateSearch: scheduleSearchSchema,
-      component: RoundSheetsPage,
-    }),
-    createRoute({ ...inLeague, path: 'matches/$matchId', component: MatchPage }),
-    createRoute({ ...inLeague, path: 'matches/$matchId/sheet', component: MatchSheetPage }),
-    createRoute({ ...inLeague, path: 'matches/$matchId/report', component: MatchReportPage }),
-    createRoute({ ...inLeague, path: 'referees', component: RefereesPage }),
-    createRoute({
-      ...inLeague,
-      path: 'import',
-      validateSearch: validateImportSearch,
-      component: lazyRouteComponent(() => import('./features/import/ImportPage'), 'ImportPage'),
-    }),
-    createRoute({ ...inLeague, path: 'standings', component: StandingsPage }),
-    createRoute({ ...inLeague, path: 'discipline', component: DisciplinePage }),
-    createRoute({
-      ...inLeague,
-      path: 'finances',
-      validateSearch: financesSearchSchema,
-      component: lazyRouteComponent(
-        () => import('./features/finances/FinancesPage'),
-        'FinancesPage',
-      ),
-    }),
-    createRoute({
-      ...inLeague,
-      path: 'finances/$accountId',
-      component: lazyRouteComponent(
-        () => import('./features/finances/StatementPage'),
-        'StatementPage',
-      ),
-    }),
-    createRoute({ ...inLeague, path: 'teams', component: TeamsPage }),
-    createRoute({ ...inLeague, path: 'teams/$teamId', component: TeamPage }),
-  ]),
-]);
+  createRoute({ ...inRoot, path: 'new', component: NewLeaguePage }),
+  createRoute({
+    ...inRoot,
+    path: 'setup/$leagueId',
+    validateSearch: setupSearchSchema,
+    component: lazyRouteComponent(() => import('./features/leagues/setup/SetupPage'), 'SetupPage'),
+  }),
+  leagueRoute.addChildren(leagueRoutes),
+] as const;
 
 export const router = createRouter({
-  routeTree,
+  routeTree: rootRoute.addChildren(topLevelRoutes),
   basepath: '/console',
   scrollRestoration: true,
   defaultNotFoundComponent: NotFound,

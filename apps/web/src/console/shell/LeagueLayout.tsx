@@ -5,20 +5,16 @@ import { useDisclosure, useMediaQuery } from '@mantine/hooks';
 import { Outlet, useParams } from '@tanstack/react-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NotFound, QueryView } from '../ui/QueryView';
+import { ResumeSetupLink } from '../features/leagues/setup/ResumeSetupLink';
 import { AccountMenu } from './AccountMenu';
-import { LeagueContext } from './league-context';
 import { LeagueNavigation } from './LeagueNavigation';
+import { LeagueProvider } from './LeagueProvider';
 import { LeagueSwitcher } from './LeagueSwitcher';
-import { useOrganizedLeaguesQuery } from './use-organized-leagues';
 
 export function LeagueLayout(): ReactNode {
   const { t } = useTranslation('consoleShell');
   const { leagueId } = useParams({ from: '/leagues/$leagueId' });
   const leagueQuery = useApiQuery(getLeagueEndpoint, { params: { id: leagueId } });
-  const organizedLeagues = useOrganizedLeaguesQuery();
-  const isDenied =
-    !organizedLeagues.isFetching && organizedLeagues.data?.every(({ id }) => id !== leagueId);
   const [isMenuOpen, menu] = useDisclosure();
   const isNarrow = useMediaQuery('(width < 62em)');
 
@@ -45,17 +41,14 @@ export function LeagueLayout(): ReactNode {
       <AppShell.Navbar p={12} inert={isNarrow && !isMenuOpen}>
         <LeagueSwitcher league={leagueQuery.data} onNavigate={menu.close} />
         <LeagueNavigation leagueId={leagueId} onNavigate={menu.close} />
+        <ResumeSetupLink leagueId={leagueId} />
         <AccountMenu />
       </AppShell.Navbar>
       <AppShell.Main>
         <Stack maw={1160} mx="auto" gap="md">
-          <QueryView query={leagueQuery}>
-            {(league) => (
-              <LeagueContext key={league.id} value={league}>
-                {isDenied ? <NotFound /> : <Outlet />}
-              </LeagueContext>
-            )}
-          </QueryView>
+          <LeagueProvider leagueId={leagueId}>
+            <Outlet />
+          </LeagueProvider>
         </Stack>
       </AppShell.Main>
     </AppShell>

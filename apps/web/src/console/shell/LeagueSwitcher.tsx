@@ -1,7 +1,7 @@
 import type { LeagueSummary } from '@league/api';
 import { Box, Menu, Text, UnstyledButton } from '@mantine/core';
 import { useNavigate } from '@tanstack/react-router';
-import { Check, ChevronsUpDown, LayoutGrid } from 'lucide-react';
+import { Check, ChevronsUpDown, LayoutGrid, Plus } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import logoUrl from '../../shared/logo.svg';
@@ -55,6 +55,9 @@ export function LeagueSwitcher({ league, onNavigate }: LeagueSwitcherProps): Rea
           onClick={() => void navigate({ to: '/' })}
         >
           {t('allLeagues')}
+        </Menu.Item>
+        <Menu.Item leftSection={<Plus size={16} />} onClick={() => void navigate({ to: '/new' })}>
+          {t('newLeague')}
         </Menu.Item>
       </Menu.Dropdown>
     </Menu>

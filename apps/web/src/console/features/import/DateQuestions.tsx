@@ -3,7 +3,7 @@ import { listDateReadings, type ImportError, type MatchFileOptions } from '@leag
 import { Group, Radio } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormCard } from './FormCard';
+import { FormCard } from '../../ui/FormCard';
 
 type DateAnswers = Pick<MatchFileOptions, 'dateOrder' | 'firstYear'>;
 

@@ -8,7 +8,7 @@ import {
 import { NativeSelect, SimpleGrid, TextInput } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormCard } from './FormCard';
+import { FormCard } from '../../ui/FormCard';
 
 interface MatchDefaultsCardProps {
   /** The fields that at least one new match lacks. */

@@ -3,7 +3,7 @@ import { NativeSelect, SimpleGrid, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeague } from '../../shell/league-context';
-import { FormCard } from './FormCard';
+import { FormCard } from '../../ui/FormCard';
 import type { TeamAliases } from './use-team-aliases';
 
 export function NameListCard({ title, names }: { title: string; names: string[] }): ReactNode {

@@ -22,7 +22,7 @@ import { SkeletonRows } from '../../ui/QueryView';
 import type { LayoutOptions } from './ColumnMapper';
 import { isRowError } from './error-kinds';
 import { FileCard } from './FileCard';
-import { FormCard } from './FormCard';
+import { FormCard } from '../../ui/FormCard';
 import { ImportedTeam } from './ImportedTeam';
 import { ImportReview } from './ImportReview';
 import { PreviousValue } from './PreviewSection';

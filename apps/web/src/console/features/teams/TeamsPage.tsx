@@ -13,7 +13,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { ButtonLink } from '../../ui/links';
 import { PageHeader } from '../../ui/PageHeader';
 import { QueryView } from '../../ui/QueryView';
-import { AddTeamsModal } from './AddTeamsModal';
+import { AddTeamsModal } from './AddTeamsForm';
 import { InviteCaptainsButton } from './invites/InviteCaptainsButton';
 import { RosterExportMenu } from './roster/RosterExportMenu';
 import { TeamsTable } from './TeamsTable';

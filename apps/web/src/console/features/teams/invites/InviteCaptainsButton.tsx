@@ -15,7 +15,7 @@ import { CopyTextButton } from './CopyTextButton';
 
 type CaptainInvite = Invite & { team: TeamSummary };
 
-function CaptainInviteList({ invites }: { invites: CaptainInvite[] }): ReactNode {
+export function CaptainInviteList({ invites }: { invites: CaptainInvite[] }): ReactNode {
   const { t } = useTranslation(['consoleTeams', 'roster', 'standings']);
   const columns: Column<CaptainInvite>[] = [
     { header: t('standings:team'), renderCell: ({ team }) => <TeamLabel team={team} /> },

@@ -1,6 +1,6 @@
 import { Box, Paper, Text, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
-import classes from './import.module.css';
+import classes from './form-card.module.css';
 
 interface FormCardProps {
   title: string;

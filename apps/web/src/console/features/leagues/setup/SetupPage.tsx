@@ -1,0 +1,55 @@
+import { Button, Group } from '@mantine/core';
+import { useNavigate, useParams, useSearch } from '@tanstack/react-router';
+import { ArrowRight } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LeagueProvider } from '../../../shell/LeagueProvider';
+import { ButtonLink } from '../../../ui/links';
+import { PageHeader } from '../../../ui/PageHeader';
+import { ScheduleGenerator } from '../../schedule/ScheduleGenerator';
+import { useLeagueProgressQuery } from '../use-league-progress';
+import { listPendingSteps, SETUP_STEPS } from './setup-steps';
+import { SetupLayout } from './SetupLayout';
+import { CaptainsStep, RefereesStep, TeamsStep } from './SetupSteps';
+
+const ROUTE_PATH = '/setup/$leagueId';
+
+export function SetupPage(): ReactNode {
+  const { t } = useTranslation(['setup', 'common']);
+  const params = useParams({ from: ROUTE_PATH });
+  const { step } = useSearch({ from: ROUTE_PATH });
+  const navigate = useNavigate();
+  const progress = useLeagueProgressQuery(params.leagueId).data;
+  const isComplete = progress && !listPendingSteps(progress).includes(step);
+  const nextStep = SETUP_STEPS[SETUP_STEPS.indexOf(step) + 1];
+  const continueLabel = nextStep ? t('common:continue') : t('finish');
+
+  function openNextStep(): void {
+    if (nextStep) void navigate({ to: ROUTE_PATH, params, search: { step: nextStep } });
+    else void navigate({ to: '/leagues/$leagueId', params });
+  }
+
+  return (
+    <SetupLayout leagueId={params.leagueId}>
+      <LeagueProvider leagueId={params.leagueId}>
+        <PageHeader title={t(`${step}.title`)} subtitle={t(`${step}.hint`)} />
+        {step === 'teams' && <TeamsStep onAdded={openNextStep} />}
+        {step === 'referees' && <RefereesStep onAdded={openNextStep} />}
+        {step === 'schedule' && <ScheduleGenerator onPublished={openNextStep} />}
+        {step === 'captains' && <CaptainsStep />}
+        <Group justify="space-between" gap="xs">
+          <ButtonLink variant="subtle" color="gray" px="xs" to="/leagues/$leagueId" params={params}>
+            {t('finishLater')}
+          </ButtonLink>
+          <Button
+            variant={isComplete ? 'filled' : 'subtle'}
+            rightSection={<ArrowRight size={16} />}
+            onClick={openNextStep}
+          >
+            {isComplete ? continueLabel : t('skip')}
+          </Button>
+        </Group>
+      </LeagueProvider>
+    </SetupLayout>
+  );
+}
