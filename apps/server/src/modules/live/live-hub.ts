@@ -1,11 +1,11 @@
 import { HEARTBEAT_INTERVAL_MS } from '@league/api';
-import type { WebSocket } from 'ws';
 import type { Context } from '../../context';
 import { listenForChanges, type ChangeChannel } from '../../database/change-channel';
 import { MatchChannel } from './match-channel';
+import type { Viewer } from './viewer';
 
 export interface LiveHub {
-  addViewer(matchId: string, socket: WebSocket, userId: string | null): void;
+  addViewer(matchId: string, viewer: Viewer): void;
   close(): Promise<void>;
 }
 
@@ -34,12 +34,12 @@ export function startLiveHub(context: Context): LiveHub {
   );
 
   return {
-    addViewer(matchId, socket, userId) {
+    addViewer(matchId, viewer) {
       const channel = channels.get(matchId) ?? new MatchChannel(context, matchId);
       channels.set(matchId, channel);
-      channel.addViewer(socket, userId);
-      socket.once('close', () => {
-        channel.removeViewer(socket);
+      channel.addViewer(viewer);
+      viewer.socket.once('close', () => {
+        channel.removeViewer(viewer);
         if (channel.viewerCount === 0) channels.delete(matchId);
       });
     },

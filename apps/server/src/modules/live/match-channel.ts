@@ -4,23 +4,14 @@ import {
   type LiveMessage,
   type MatchDetail,
 } from '@league/api';
-import type { WebSocket } from 'ws';
 import type { Context } from '../../context';
 import { isLeagueVisible } from '../access/league-access';
 import { findMatchDetail } from '../matches/match-queries';
-
-// A viewer with more unsent data than this has stopped reading, and reloads when it reconnects.
-const MAX_BUFFERED_BYTES = 1024 * 1024;
-const TEXT_FRAME = { binary: false };
-
-function serializeMessage(message: LiveMessage): Buffer {
-  return Buffer.from(JSON.stringify(message));
-}
+import { encodeFrame, sendFrame, type Viewer } from './viewer';
 
 /** The viewers of one match in this process. A change is loaded and serialised once for all. */
 export class MatchChannel {
-  /** The user behind each socket; null for one admitted because the league is public. */
-  private readonly viewers = new Map<WebSocket, string | null>();
+  private readonly viewers = new Set<Viewer>();
   private readonly context: Context;
   private readonly matchId: string;
   private match: MatchDetail | undefined;
@@ -42,17 +33,17 @@ export class MatchChannel {
     return this.match?.league.id;
   }
 
-  addViewer(socket: WebSocket, userId: string | null): void {
-    this.viewers.set(socket, userId);
+  addViewer(viewer: Viewer): void {
+    this.viewers.add(viewer);
     if (this.match) {
-      this.snapshot ??= serializeMessage({ type: 'snapshot', ...this.match });
-      socket.send(this.snapshot, TEXT_FRAME);
+      this.snapshot ??= encodeFrame({ type: 'snapshot', ...this.match });
+      sendFrame(viewer, this.snapshot);
     }
     void this.loadWhileStale();
   }
 
-  removeViewer(socket: WebSocket): void {
-    this.viewers.delete(socket);
+  removeViewer(viewer: Viewer): void {
+    this.viewers.delete(viewer);
   }
 
   markStale(): void {
@@ -68,11 +59,8 @@ export class MatchChannel {
   }
 
   private broadcast(message: LiveMessage): void {
-    const data = serializeMessage(message);
-    for (const socket of this.viewers.keys()) {
-      if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
-      else socket.send(data, TEXT_FRAME);
-    }
+    const frame = encodeFrame(message);
+    for (const viewer of this.viewers) sendFrame(viewer, frame);
   }
 
   /** Changes that arrive during a load are merged into the next one. */
@@ -106,7 +94,7 @@ export class MatchChannel {
 
   private async closeViewersWithoutAccess(leagueId: string): Promise<void> {
     const viewers = [...this.viewers];
-    const userIds = viewers.flatMap(([, userId]) => userId ?? []);
+    const userIds = viewers.flatMap(({ userId }) => userId ?? []);
     const permittedUsers = await this.context.database
       .selectFrom(['users', 'leagues'])
       .select('users.id')
@@ -121,7 +109,7 @@ export class MatchChannel {
     permittedUserIds: Set<string | null>,
     viewers = [...this.viewers],
   ): void {
-    for (const [socket, userId] of viewers) {
+    for (const { socket, userId } of viewers) {
       if (!permittedUserIds.has(userId)) socket.close(CLOSE_CODE_NOT_FOUND, 'not_found');
     }
   }

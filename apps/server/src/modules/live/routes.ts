@@ -6,6 +6,7 @@ import type { Context } from '../../context';
 import { isLeagueVisible } from '../access/league-access';
 import { findCaller } from '../auth/sessions';
 import { startLiveHub, type LiveHub } from './live-hub';
+import type { Viewer } from './viewer';
 
 const TOKEN_TIMEOUT_MS = 5000;
 const MAX_MESSAGE_BYTES = 4096;
@@ -38,7 +39,7 @@ async function isMatchVisible(
 async function admitViewer(
   context: Context,
   hub: LiveHub,
-  socket: WebSocket,
+  { socket, connection }: Omit<Viewer, 'userId'>,
   matchId: string,
 ): Promise<void> {
   const firstMessage = readFirstMessage(socket);
@@ -48,7 +49,7 @@ async function admitViewer(
     if (!(await isMatchVisible(context, userId, matchId)))
       return socket.close(CLOSE_CODE_NOT_FOUND, 'not_found');
   }
-  if (socket.readyState === socket.OPEN) hub.addViewer(matchId, socket, userId);
+  if (socket.readyState === socket.OPEN) hub.addViewer(matchId, { socket, connection, userId });
 }
 
 export async function registerLiveRoutes(app: FastifyInstance, context: Context): Promise<void> {
@@ -59,7 +60,8 @@ export async function registerLiveRoutes(app: FastifyInstance, context: Context)
     '/api/matches/:id/live',
     { websocket: true, schema: { params: idParamsSchema } },
     (socket, request) => {
-      admitViewer(context, hub, socket, request.params.id).catch((error: unknown) => {
+      const viewer = { socket, connection: request.socket };
+      admitViewer(context, hub, viewer, request.params.id).catch((error: unknown) => {
         context.logger.warn({ err: error }, 'viewer was not admitted');
         socket.close(CLOSE_CODE_INTERNAL_ERROR);
       });
