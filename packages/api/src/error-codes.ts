@@ -59,6 +59,17 @@ export const ERROR_STATUSES = {
   nothing_to_schedule: 409,
   venue_name_taken: 409,
 
+  // Playoffs and seasons
+  knockout_exists: 409,
+  knockout_started: 409,
+  next_match_started: 409,
+  next_season_exists: 409,
+  round_in_knockout: 409,
+  shootout_required: 409,
+  team_in_knockout: 409,
+  tie_lacks_teams: 409,
+  tie_needs_winner: 409,
+
   // Finances
   currency_in_use: 409,
   entry_already_reversed: 409,

@@ -14,6 +14,10 @@ const CONSTRAINT_ERRORS: Record<string, ErrorBody> = {
     code: 'currency_in_use',
     message: 'currency cannot change once the league has ledger entries',
   },
+  leagues_previous_season_id_key: {
+    code: 'next_season_exists',
+    message: 'the league already has a next season',
+  },
   leagues_walkover_score_check: {
     code: 'invalid_input',
     message: 'walkoverWinnerScore must be greater than walkoverLoserScore',
@@ -21,6 +25,10 @@ const CONSTRAINT_ERRORS: Record<string, ErrorBody> = {
   ledger_entries_reversed_entry_id_key: {
     code: 'entry_already_reversed',
     message: 'entryId already has a reversal',
+  },
+  matches_knockout_round_check: {
+    code: 'round_in_knockout',
+    message: 'round of a round-robin match must be below the first round of the knockout stage',
   },
   matches_shootout_check: {
     code: 'invalid_input',

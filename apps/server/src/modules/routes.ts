@@ -12,6 +12,7 @@ import { registerHealthRoutes } from './health/routes';
 import { registerHomeRoutes } from './home/routes';
 import { registerImportRoutes } from './imports/routes';
 import { registerInviteRoutes } from './invites/routes';
+import { registerKnockoutRoutes } from './knockout/routes';
 import { registerLeagueRoutes } from './leagues/routes';
 import { registerLiveRoutes } from './live/routes';
 import { registerMatchPreviewRoutes } from './match-preview/routes';
@@ -26,6 +27,7 @@ import { registerProfileRoutes } from './profile/routes';
 import { registerPublicPageRoutes } from './public-pages/routes';
 import { registerRefereeRoutes } from './referees/routes';
 import { registerScheduleRoutes } from './schedule/routes';
+import { registerSeasonRoutes } from './seasons/routes';
 import { registerSiteRoutes } from './site/routes';
 import { registerStandingsRoutes } from './standings/routes';
 import { registerTeamRoutes } from './teams/routes';
@@ -45,6 +47,7 @@ export const MODULE_ROUTES: ((app: FastifyInstance, context: Context) => void | 
   registerHomeRoutes,
   registerImportRoutes,
   registerInviteRoutes,
+  registerKnockoutRoutes,
   registerLeagueRoutes,
   registerLiveRoutes,
   registerMatchPreviewRoutes,
@@ -59,6 +62,7 @@ export const MODULE_ROUTES: ((app: FastifyInstance, context: Context) => void | 
   registerPublicPageRoutes,
   registerRefereeRoutes,
   registerScheduleRoutes,
+  registerSeasonRoutes,
   registerSiteRoutes,
   registerStandingsRoutes,
   registerTeamRoutes,

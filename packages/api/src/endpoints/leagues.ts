@@ -10,11 +10,19 @@ import {
 } from '../schemas/league';
 import { teamSummarySchema } from '../schemas/team';
 
+const seasonLinkSchema = leagueSummarySchema.pick({ id: true, season: true }).nullable();
+
 const leagueSchema = leagueSummarySchema.extend({
   ...leagueRulesSchema.shape,
   currency: z.string(),
   rosterDeadlineAt: z.string().nullable(),
   stages: z.array(z.object({ id: z.string(), type: z.enum(STAGE_TYPES) })),
+  /** It has a bracket and no round-robin match, so it has no table. */
+  isKnockoutOnly: z.boolean(),
+  previousSeason: seasonLinkSchema,
+  nextSeason: seasonLinkSchema,
+  /** False once the next season exists and no match of this one is left to play. */
+  isCurrentSeason: z.boolean(),
   teams: z.array(
     teamSummarySchema.extend({ groupId: z.string().nullable(), isWithdrawn: z.boolean() }),
   ),

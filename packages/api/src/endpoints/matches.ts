@@ -14,7 +14,9 @@ import { createPageSchema, pageQuerySchema } from '../schemas/page';
 const leagueRoundSchema = z.object({
   round: z.int(),
   /** Set for a round of the knockout stage, as in a match's `knockout`. */
-  knockout: z.object({ teamCount: z.int(), leg: z.int(), legCount: z.int() }).nullable(),
+  knockout: z
+    .object({ teamCount: z.int(), isThirdPlace: z.boolean(), leg: z.int(), legCount: z.int() })
+    .nullable(),
   firstKickoffAt: z.string(),
   lastKickoffAt: z.string(),
   /** Cancelled matches are not counted. */

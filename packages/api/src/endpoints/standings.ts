@@ -25,6 +25,8 @@ const standingsRowSchema = z.object({
   teamName: z.string(),
   team: teamSummarySchema,
   isWithdrawn: z.boolean(),
+  /** In the bracket or, until there is one, in a position that qualifies for it. */
+  isQualifying: z.boolean(),
   matchCount: z.int(),
   winCount: z.int(),
   drawCount: z.int(),

@@ -1,4 +1,5 @@
 import {
+  LEVEL_TIE_RULES,
   LIMITS,
   MATCH_EVENT_TYPES,
   MATCH_OUTCOMES,
@@ -92,7 +93,13 @@ export const matchSummarySchema = z.object({
   round: z.int(),
   /** Set in a knockout stage. `teamCount` is 2 for the final, 4 for the semi-finals, and so on. */
   knockout: z
-    .object({ teamCount: z.int(), isThirdPlace: z.boolean(), leg: z.int(), legCount: z.int() })
+    .object({
+      teamCount: z.int(),
+      isThirdPlace: z.boolean(),
+      leg: z.int(),
+      legCount: z.int(),
+      levelTieRule: z.enum(LEVEL_TIE_RULES),
+    })
     .nullable(),
   homeTeam: teamSummarySchema,
   awayTeam: teamSummarySchema,

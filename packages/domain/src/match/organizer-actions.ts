@@ -55,6 +55,7 @@ interface ActionMatch {
   hasConflict: boolean;
   hasScoreOverride: boolean;
   referee: object | null;
+  knockout: object | null;
   attentionReason: AttentionReason | null;
 }
 
@@ -70,7 +71,7 @@ export function listOrganizerActions(match: ActionMatch): OrganizerAction[] {
     remind_referee: match.referee !== null && match.attentionReason === 'missing_report',
     replace_referee: isReportExpected(status) || status === 'postponed',
     postpone: getNextMatchStatus(status, 'postpone') !== null,
-    cancel: getNextMatchStatus(status, 'cancel') !== null,
+    cancel: !match.knockout && getNextMatchStatus(status, 'cancel') !== null,
   };
   return ORGANIZER_ACTIONS.filter((action) => isAvailable[action]);
 }

@@ -53,6 +53,20 @@ export const errors = defineNamespace<Record<ApiErrorCode, string>>({
     referee_not_in_league: 'That person isn’t a referee in this league.',
     reminded_recently: 'The referee was reminded less than 10 minutes ago.',
 
+    knockout_exists: 'The playoff bracket is already drawn. Remove it first.',
+    knockout_started: 'A playoff match has started, so the bracket can’t be removed.',
+    next_match_started:
+      'This result can’t be reopened: the playoff match that follows from it has already started.',
+    next_season_exists: 'The next season has already been started.',
+    round_in_knockout:
+      'League matches must be in a round before the playoffs. Choose an earlier round, or remove the bracket first.',
+    shootout_required:
+      'The tie is level. Enter the result of its last match with the penalty shoot-out, then confirm.',
+    team_in_knockout:
+      'This team is in the playoff bracket. Withdraw it, or remove the bracket first.',
+    tie_lacks_teams:
+      'This match is waiting for its teams. Confirm the previous playoff round first.',
+    tie_needs_winner: 'A playoff match can’t be cancelled. Postpone it or enter a walkover.',
     match_not_in_league: 'That match isn’t in this league.',
     not_enough_slots:
       'A round has more matches than the week has slots. Add a pitch or a kick-off time.',
@@ -122,6 +136,21 @@ export const errors = defineNamespace<Record<ApiErrorCode, string>>({
     referee_not_in_league: 'Esa persona no arbitra en esta liga.',
     reminded_recently: 'Ya se envió un aviso hace menos de 10 minutos.',
 
+    knockout_exists: 'El cuadro de eliminatorias ya está creado. Elimínalo primero.',
+    knockout_started:
+      'Ya ha empezado un partido de las eliminatorias, así que el cuadro no se puede eliminar.',
+    next_match_started:
+      'Este resultado no se puede reabrir: el partido de la siguiente ronda ya ha empezado.',
+    next_season_exists: 'La siguiente temporada ya está creada.',
+    round_in_knockout:
+      'Los partidos de liga van antes de las eliminatorias. Elige una jornada anterior o elimina primero el cuadro.',
+    shootout_required:
+      'La eliminatoria está empatada. Introduce el resultado del último partido con la tanda de penaltis y confírmalo.',
+    team_in_knockout:
+      'Este equipo está en el cuadro de eliminatorias. Retíralo o elimina primero el cuadro.',
+    tie_lacks_teams: 'Este partido aún no tiene equipos. Confirma primero la ronda anterior.',
+    tie_needs_winner:
+      'Un partido de eliminatoria no se puede cancelar. Aplázalo o registra una incomparecencia.',
     match_not_in_league: 'Ese partido no es de esta liga.',
     not_enough_slots:
       'La jornada tiene más partidos que franjas la semana. Añade un campo o un horario.',

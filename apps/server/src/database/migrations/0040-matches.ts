@@ -55,7 +55,7 @@ export const matches = /* sql */ `
   create index on matches (league_id, kickoff_at, id);
   create index on matches (stage_id);
   create index on matches (group_id) where group_id is not null;
-  create index on matches (knockout_tie_id) where knockout_tie_id is not null;
+  create unique index on matches (knockout_tie_id, leg) where knockout_tie_id is not null;
   create index on matches (home_team_id, kickoff_at);
   create index on matches (away_team_id, kickoff_at);
   create index on matches (venue_id);

@@ -2,6 +2,7 @@ import { accounts } from './0010-accounts';
 import { leagues } from './0020-leagues';
 import { knockout } from './0030-knockout';
 import { matches } from './0040-matches';
+import { knockoutMatches } from './0042-knockout-matches';
 import { schedulePlans } from './0045-schedule-plans';
 import { standings } from './0050-standings';
 import { invites } from './0060-invites';
@@ -18,6 +19,7 @@ export const MIGRATIONS: Record<string, string> = {
   '0020-leagues': leagues,
   '0030-knockout': knockout,
   '0040-matches': matches,
+  '0042-knockout-matches': knockoutMatches,
   '0045-schedule-plans': schedulePlans,
   '0050-standings': standings,
   '0060-invites': invites,

@@ -11,6 +11,7 @@ import * as z from 'zod';
 import type { Database } from '../../database/database';
 import type { DB } from '../../database/generated-types';
 import { createPage, decodeCursor } from '../../http/pagination';
+import { isSeasonCurrent } from '../seasons/season-queries';
 import { selectTeamSummary } from '../teams/team-queries';
 
 const PAGE_SIZE = 20;
@@ -42,7 +43,7 @@ export async function searchLeagues(
   { search, cursor }: EndpointQuery<typeof searchLeaguesEndpoint>,
 ): Promise<Page<LeagueListing>> {
   const lastKey = decodeCursor(cursor, cursorSchema);
-  let query = selectLeagueListings(database).where('isPublic', '=', true);
+  let query = selectLeagueListings(database).where('isPublic', '=', true).where(isSeasonCurrent);
   if (search) query = query.where(sql<SqlBool>`search_vector @@ build_search_query(${search})`);
   if (lastKey) {
     query = query.where((eb) => eb(eb.refTuple('createdAt', 'id'), '<', eb.tuple(...lastKey)));

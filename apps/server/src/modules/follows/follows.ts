@@ -9,6 +9,7 @@ import {
   requireLeagueVisible,
   requireVisibleLeagueId,
 } from '../access/league-access';
+import { isSeasonCurrent } from '../seasons/season-queries';
 
 /** A follow outlives the follower's access to its league, so every reader filters by access. */
 export function selectVisibleFollows(
@@ -68,12 +69,15 @@ export async function addFollow(
       .values({ userId, ...targetColumns })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
-    const follows = await listFollows(transaction, userId);
-    if (follows.items.length > LIMITS.followsPerUser) {
+    const currentFollows = await selectVisibleFollows(transaction, userId)
+      .select('targetId')
+      .where(isSeasonCurrent)
+      .execute();
+    if (currentFollows.length > LIMITS.followsPerUser) {
       const message = `a user can follow at most ${LIMITS.followsPerUser} leagues and teams`;
       throw new RequestError('too_many_follows', message);
     }
-    return follows;
+    return listFollows(transaction, userId);
   });
 }
 

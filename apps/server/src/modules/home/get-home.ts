@@ -6,6 +6,7 @@ import { selectLeagueListings } from '../discovery/league-listings';
 import { selectVisibleFollows } from '../follows/follows';
 import { countUnreadNotifications } from '../notifications/user-notifications';
 import { selectLeaguePlayers } from '../players/league-players';
+import { isSeasonCurrent } from '../seasons/season-queries';
 import { countGoalsByPlayerId } from '../teams/get-team';
 import { selectTeamSummary } from '../teams/team-queries';
 import { listLatestResults, listLiveMatches, listNextMatches } from './home-matches';
@@ -14,6 +15,7 @@ async function listFollowedTeams(database: Database, userId: string): Promise<Ho
   const rows = await selectVisibleFollows(database, userId)
     .innerJoin('teams', 'teams.id', 'follows.teamId')
     .select([selectTeamSummary('teams').as('summary'), 'leagues.name as leagueName', 'season'])
+    .where(isSeasonCurrent)
     .orderBy('leagues.createdAt', 'desc')
     .orderBy('teams.normalizedName')
     .execute();
@@ -23,6 +25,7 @@ async function listFollowedTeams(database: Database, userId: string): Promise<Ho
 function listFollowedLeagues(database: Database, userId: string): Promise<Home['leagues']> {
   return selectLeagueListings(database)
     .where('id', 'in', selectVisibleFollows(database, userId).select('targetId'))
+    .where(isSeasonCurrent)
     .orderBy('createdAt', 'desc')
     .execute();
 }
@@ -33,6 +36,7 @@ async function listOwnPlayers(database: Database, userId: string): Promise<HomeP
     .select(['leagues.timeZone', 'leagues.yellowsForSuspension'])
     .where('players.userId', '=', userId)
     .where('memberships.endedAt', 'is', null)
+    .where(isSeasonCurrent)
     .orderBy('leagues.createdAt', 'desc')
     .execute();
   if (rows.length === 0) return [];

@@ -1,13 +1,26 @@
 import type { League } from '@league/api';
+import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 import { createNotFoundError } from '../../http/request-error';
+import { isSeasonCurrent, nextSeasonColumn, previousSeasonColumn } from '../seasons/season-queries';
 import { listTeams } from '../teams/team-queries';
+
+// Round-robin matches come before the first round of a knockout stage.
+const isKnockoutOnly = sql<boolean>`exists (
+  select from stages where stages.league_id = leagues.id and stages.first_round = 1
+)`;
 
 export async function getLeague(database: Database, leagueId: string): Promise<League> {
   const [league, stages, teams] = await Promise.all([
     database
       .selectFrom('leagues')
       .selectAll()
+      .select([
+        isKnockoutOnly.as('isKnockoutOnly'),
+        previousSeasonColumn.as('previousSeason'),
+        nextSeasonColumn.as('nextSeason'),
+        isSeasonCurrent.as('isCurrentSeason'),
+      ])
       .where('id', '=', leagueId)
       .executeTakeFirstOrThrow(createNotFoundError),
     database

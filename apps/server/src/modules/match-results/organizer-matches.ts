@@ -7,9 +7,12 @@ import { listMatchRosters } from '../discipline/match-rosters';
 import { listMatchDetails, selectMatchSummaries } from '../matches/match-queries';
 import { getReportContent, listLatestReports } from './report-queries';
 
-// The teams of a tie swap sides between its legs.
+// The teams of a tie swap sides between its legs, unless an organizer has swapped those of one leg.
 const firstLegScoreColumn = sql<MatchReview['firstLegScore']>`(
-  select json_build_object('homeScore', first_leg.away_score, 'awayScore', first_leg.home_score)
+  select case when first_leg.home_team_id = matches.home_team_id
+    then json_build_object('homeScore', first_leg.home_score, 'awayScore', first_leg.away_score)
+    else json_build_object('homeScore', first_leg.away_score, 'awayScore', first_leg.home_score)
+  end
   from matches as first_leg
   where first_leg.knockout_tie_id = matches.knockout_tie_id and first_leg.leg < matches.leg
 )`;

@@ -12,12 +12,16 @@ interface MatchRow {
   leg: number;
   legCount: number | null;
   teamCount: number | null;
+  isThirdPlace: boolean | null;
 }
 
 /** `matches` is sorted by kickoff and not empty. */
 function summarizeRound(round: number, matches: MatchRow[], teams: League['teams']): LeagueRound {
-  const [{ kickoffAt, teamCount, leg, legCount }] = matches as [MatchRow];
-  const knockout = teamCount && legCount ? { teamCount, leg, legCount } : null;
+  const [{ kickoffAt, teamCount, isThirdPlace, leg, legCount }] = matches as [MatchRow];
+  const knockout =
+    teamCount && legCount
+      ? { teamCount, isThirdPlace: isThirdPlace === true, leg, legCount }
+      : null;
   const playingTeamIds = new Set(matches.flatMap((match) => [match.homeTeamId, match.awayTeamId]));
   const idleTeams = teams.filter((team) => !team.isWithdrawn && !playingTeamIds.has(team.id));
   return {
@@ -51,6 +55,7 @@ export async function listLeagueRounds(
         'matches.leg',
         'knockoutTies.legCount',
         'knockoutTies.teamCount',
+        'knockoutTies.isThirdPlace',
       ])
       .where('matches.leagueId', '=', leagueId)
       .orderBy('matches.round')

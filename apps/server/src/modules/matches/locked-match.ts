@@ -20,6 +20,9 @@ export interface MatchChange {
   actor: { userId: string; role: 'referee' | 'organizer' };
 }
 
+/** Saves another match as a consequence of a change, with the same transaction and actor. */
+export type SaveRelatedMatch = (previous: LockedMatch, next: LockedMatch) => Promise<LockedMatch>;
+
 export async function lockMatch(transaction: Transaction, matchId: string): Promise<LockedMatch> {
   const match = await transaction
     .selectFrom('matches')

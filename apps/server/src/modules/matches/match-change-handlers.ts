@@ -1,13 +1,15 @@
 import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
 import { updateLedgerOnMatchChange } from '../finances/match-ledger';
+import { updateBracketOnMatchChange } from '../knockout/advance-bracket';
 import { enqueueMatchNotifications } from '../notifications/match-notifications';
-import type { MatchChange } from './locked-match';
+import type { MatchChange, SaveRelatedMatch } from './locked-match';
 
 type MatchChangeHandler = (
   context: Context,
   transaction: Transaction,
   change: MatchChange,
+  saveRelatedMatch: SaveRelatedMatch,
 ) => Promise<void>;
 
 /**
@@ -17,4 +19,5 @@ type MatchChangeHandler = (
 export const MATCH_CHANGE_HANDLERS: MatchChangeHandler[] = [
   updateLedgerOnMatchChange,
   enqueueMatchNotifications,
+  updateBracketOnMatchChange,
 ];

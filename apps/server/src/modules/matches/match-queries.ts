@@ -39,7 +39,8 @@ export function selectRefereeSummary(
 
 const knockoutColumn = sql<MatchSummary['knockout']>`(
   select json_build_object(
-    'teamCount', team_count, 'isThirdPlace', is_third_place, 'leg', matches.leg, 'legCount', leg_count
+    'teamCount', team_count, 'isThirdPlace', is_third_place,
+    'leg', matches.leg, 'legCount', leg_count, 'levelTieRule', level_tie_rule
   )
   from knockout_ties where knockout_ties.id = matches.knockout_tie_id
 )`;

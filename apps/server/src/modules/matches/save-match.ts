@@ -3,7 +3,7 @@ import type { Context } from '../../context';
 import { notifyChange } from '../../database/change-channel';
 import type { Transaction } from '../../database/database';
 import { insertRows } from '../../database/insert-rows';
-import type { LockedMatch, MatchChange, StoredEvent } from './locked-match';
+import type { LockedMatch, MatchChange, SaveRelatedMatch, StoredEvent } from './locked-match';
 import { MATCH_CHANGE_HANDLERS } from './match-change-handlers';
 
 interface MatchUpdate {
@@ -68,7 +68,9 @@ export async function saveMatch(
   }
   await updateMatchRow(transaction, change.current);
   await notifyChange(transaction, 'match_changed', change.current.id);
+  const saveRelatedMatch: SaveRelatedMatch = (previous, next) =>
+    saveMatch(context, transaction, { previous, next, actor: update.actor });
   for (const handleChange of MATCH_CHANGE_HANDLERS)
-    await handleChange(context, transaction, change);
+    await handleChange(context, transaction, change, saveRelatedMatch);
   return change.current;
 }

@@ -9,7 +9,15 @@ import { encodeImage, type EncodedImage, type ImageKind } from './encode-image';
 
 const RANDOM_NAME_BYTES = 16;
 
-async function saveImageFiles(context: Context, url: string, encoded: EncodedImage): Promise<void> {
+function createImageUrl(extension: string): string {
+  return `/media/${randomBytes(RANDOM_NAME_BYTES).toString('hex')}.${extension}`;
+}
+
+async function saveImageFiles(
+  context: Context,
+  url: string,
+  encoded: Omit<EncodedImage, 'extension'>,
+): Promise<void> {
   try {
     await context.mediaStore.saveFile(path.basename(url), encoded.image);
     await context.mediaStore.saveFile(path.basename(getThumbnailUrl(url)), encoded.thumbnail);
@@ -24,6 +32,12 @@ async function deleteImageFiles({ mediaStore }: Context, url: string): Promise<v
   await mediaStore.deleteFile(path.basename(getThumbnailUrl(url)));
 }
 
+function deleteUnusedImage(context: Context, url: string): Promise<void> {
+  return deleteImageFiles(context, url).catch((error: unknown) =>
+    context.logger.warn({ err: error }, 'unused image was not deleted'),
+  );
+}
+
 /**
  * Writes an upload and its thumbnail, then calls `saveUrl`, which stores the URL in the database.
  * The files are deleted again if either step fails.
@@ -35,14 +49,42 @@ export async function storeImage<Result>(
   saveUrl: (url: string) => Promise<Result>,
 ): Promise<Result> {
   const encoded = await encodeImage(bytes, kind);
-  const url = `/media/${randomBytes(RANDOM_NAME_BYTES).toString('hex')}.${encoded.extension}`;
+  const url = createImageUrl(encoded.extension);
   try {
     await saveImageFiles(context, url, encoded);
     return await saveUrl(url);
   } catch (error) {
-    await deleteImageFiles(context, url).catch((deleteError: unknown) =>
-      context.logger.warn({ err: deleteError }, 'unused image was not deleted'),
-    );
+    await deleteUnusedImage(context, url);
+    throw error;
+  }
+}
+
+/** Returns the URL of a new copy, or null when `url` is null or its files are missing. */
+export type CopyImage = (url: string | null) => Promise<string | null>;
+
+/**
+ * Two rows never share a file, because deleting either would delete it. The copies that `saveUrls`
+ * makes are deleted again if it fails.
+ */
+export async function runWithImageCopies<Result>(
+  context: Context,
+  saveUrls: (copyImage: CopyImage) => Promise<Result>,
+): Promise<Result> {
+  const copyUrls: string[] = [];
+  const copyImage: CopyImage = async (url) => {
+    if (url === null) return null;
+    const image = await context.mediaStore.readFile(path.basename(url));
+    const thumbnail = await context.mediaStore.readFile(path.basename(getThumbnailUrl(url)));
+    if (!image || !thumbnail) return null;
+    const copyUrl = createImageUrl(path.extname(url).slice(1));
+    copyUrls.push(copyUrl);
+    await saveImageFiles(context, copyUrl, { image, thumbnail });
+    return copyUrl;
+  };
+  try {
+    return await saveUrls(copyImage);
+  } catch (error) {
+    for (const url of copyUrls) await deleteUnusedImage(context, url);
     throw error;
   }
 }

@@ -3,6 +3,7 @@ import { computeStandings, type StageRecord, type TeamMatchResult } from '@leagu
 import type { Database } from '../../database/database';
 import { createNotFoundError } from '../../http/request-error';
 import { selectCardEvents } from '../discipline/discipline-records';
+import { listQualifyingTeamIds } from '../knockout/seeded-teams';
 import { listTeams } from '../teams/team-queries';
 
 interface StoredStageRecord extends StageRecord {
@@ -81,5 +82,11 @@ export async function listStandingsTables(
     }));
     return { group, rows };
   });
-  return tables.filter((table) => table.rows.length > 0);
+  const qualifyingTeamIds = await listQualifyingTeamIds(database, leagueId, tables);
+  return tables
+    .filter((table) => table.rows.length > 0)
+    .map(({ group, rows }) => ({
+      group,
+      rows: rows.map((row) => ({ ...row, isQualifying: qualifyingTeamIds.includes(row.teamId) })),
+    }));
 }

@@ -2,6 +2,7 @@ import type { EndpointBody, updateTeamEndpoint } from '@league/api';
 import { hasMatchStarted, normalizeText } from '@league/domain';
 import type { Context } from '../../context';
 import { RequestError } from '../../http/request-error';
+import { requireTeamNotSeeded } from '../knockout/seeded-teams';
 import type { LockedMatch } from '../matches/locked-match';
 import { enqueueImageDeletion } from '../media/stored-images';
 import { lockTeamMatches } from './team-matches';
@@ -25,15 +26,15 @@ export function updateTeam(
 
 /** An annulled match still has its events, and a conflict holds a referee's unreviewed ones. */
 function isMatchDeletable(match: LockedMatch): boolean {
-  const hasRecord = hasMatchStarted(match.status) || match.events.length > 0 || match.hasConflict;
-  return !hasRecord && match.knockoutTieId === null;
+  return !hasMatchStarted(match.status) && match.events.length === 0 && !match.hasConflict;
 }
 
 export function deleteTeam(context: Context, userId: string, teamId: string): Promise<void> {
   return changeTeamAsOrganizer(context, userId, teamId, async (transaction, team) => {
+    await requireTeamNotSeeded(transaction, teamId);
     const matches = await lockTeamMatches(transaction, teamId);
     if (!matches.every(isMatchDeletable)) {
-      throw new RequestError('team_has_matches', `team ${teamId} has a started or knockout match`);
+      throw new RequestError('team_has_matches', `team ${teamId} has a started match`);
     }
     await transaction
       .deleteFrom('matches')

@@ -3,6 +3,7 @@ import type { EndpointBody, replaceTeamEndpoint } from '@league/api';
 import { getAwardedScore } from '@league/domain';
 import type { Context } from '../../context';
 import { insertAuditEntry } from '../audit/audit-entries';
+import { requireTeamNotSeeded } from '../knockout/seeded-teams';
 import { applyMatchAction } from '../match-results/organizer-change';
 import { removeScoreOverride } from '../match-results/score-changes';
 import type { LockedMatch } from '../matches/locked-match';
@@ -22,7 +23,7 @@ function isMatchRemaining(
 ): boolean {
   if (isMatchPending(match)) return true;
   const isFuture = new Date(match.kickoffAt) > now;
-  if (!team.isWithdrawn || !isFuture || match.knockoutTieId !== null) return false;
+  if (!team.isWithdrawn || !isFuture) return false;
   const hasOpponent = activeTeamIds.has(match.homeTeamId) || activeTeamIds.has(match.awayTeamId);
   const isAwarded = getAwardedScore(match.outcome, match) !== null;
   const isUnplayed = match.events.every((event) => event.type === 'score_override');
@@ -43,6 +44,7 @@ export function replaceTeam(
   { name, reason }: EndpointBody<typeof replaceTeamEndpoint>,
 ): Promise<{ id: string }> {
   return changeTeamAsOrganizer(context, userId, teamId, async (transaction, team) => {
+    await requireTeamNotSeeded(transaction, teamId);
     const { leagueId, groupId } = team;
     const now = context.clock.now();
     const id = randomUUID();

@@ -2,6 +2,7 @@ import type { EndpointBody, withdrawTeamEndpoint } from '@league/api';
 import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
 import { insertAuditEntry } from '../audit/audit-entries';
+import { markSeedWithdrawn } from '../knockout/seeded-teams';
 import {
   applyMatchAction,
   saveOrganizerChange,
@@ -70,6 +71,7 @@ export function withdrawTeam(
   return changeTeamAsOrganizer(context, userId, teamId, async (transaction, { leagueId }) => {
     await requireTeamNotWithdrawn(transaction, teamId);
     await markTeamWithdrawn(transaction, teamId);
+    await markSeedWithdrawn(transaction, teamId, context.clock.now());
     for (const match of await lockTeamMatches(transaction, teamId)) {
       const change = selectMatchChange(match, teamId, withdrawal);
       if (!change) continue;

@@ -1,0 +1,23 @@
+import type { League } from '@league/api';
+import { sql } from 'kysely';
+
+// Each of these is an SQL expression on a joined `leagues` row.
+
+export const previousSeasonColumn = sql<League['previousSeason']>`(
+  select json_build_object('id', id, 'season', season)
+  from leagues as previous_season where previous_season.id = leagues.previous_season_id
+)`;
+
+export const nextSeasonColumn = sql<League['nextSeason']>`(
+  select json_build_object('id', id, 'season', season)
+  from leagues as next_season where next_season.previous_season_id = leagues.id
+)`;
+
+/** False once the next season exists and no match of this one is left to play. */
+export const isSeasonCurrent = sql<boolean>`(
+  not exists (select from leagues as next_season where next_season.previous_season_id = leagues.id)
+  or exists (
+    select from matches
+    where matches.league_id = leagues.id and matches.status in ('scheduled', 'live', 'halftime')
+  )
+)`;

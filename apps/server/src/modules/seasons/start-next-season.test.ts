@@ -1,0 +1,127 @@
+import { randomUUID } from 'node:crypto';
+import {
+  getHomeEndpoint,
+  getLeagueEndpoint,
+  searchLeaguesEndpoint,
+  setGroupsEndpoint,
+  getStandingsEndpoint,
+  uploadTeamCrestEndpoint,
+} from '@league/api';
+import { followLeague, followTeam } from '@league/test-support/follow-fixtures';
+import { createImageFile } from '@league/test-support/image-fixtures';
+import { createMemberFixture } from '@league/test-support/invite-fixtures';
+import {
+  changeLeague,
+  createLeagueWithTeams,
+  startNextSeason,
+} from '@league/test-support/knockout-fixtures';
+import { createLeagueFixture } from '@league/test-support/league-fixtures';
+import {
+  buildPlayerEvent,
+  createMatchFixture,
+  playAndConfirmMatch,
+} from '@league/test-support/match-fixtures';
+import { readLeagueResource } from '@league/test-support/standings-fixtures';
+import { createTestApp } from '@league/test-support/test-app';
+import { createUserFixture } from '@league/test-support/user-fixtures';
+import { expect, test } from 'vitest';
+
+const app = await createTestApp();
+
+test('links the two seasons to each other', async () => {
+  const league = await createLeagueFixture(app);
+
+  const next = await startNextSeason(league);
+
+  expect((await readLeagueResource(league, getLeagueEndpoint)).nextSeason.id).toBe(next.id);
+  expect((await readLeagueResource(next, getLeagueEndpoint)).previousSeason.id).toBe(league.id);
+});
+
+test('copies the rules and the staff of a private league', async () => {
+  const league = await createLeagueFixture(app, { isPublic: false, pointsWin: 2 });
+
+  const { id } = await startNextSeason(league);
+
+  const next = await league.referee.api.request(getLeagueEndpoint, { params: { id } });
+  expect(next).toMatchObject({ season: '2027/28', isPublic: false, pointsWin: 2 });
+});
+
+test('copies the teams into their groups', async () => {
+  const { league, teams } = await createLeagueWithTeams(app, ['A1', 'A2']);
+  const groups = [{ name: 'A', teamIds: teams.map((team) => team.id) }];
+  await changeLeague(league, setGroupsEndpoint, { groups });
+
+  const { tables } = await readLeagueResource(await startNextSeason(league), getStandingsEndpoint);
+
+  expect(tables).toMatchObject([
+    { group: { name: 'A' }, rows: [{ teamName: 'A1' }, { teamName: 'A2' }] },
+  ]);
+});
+
+test("carries an unserved suspension over to the member's new card", async () => {
+  const match = await createMatchFixture(app);
+  const member = await createMemberFixture(app, match.league, match.home, { shirtNumber: 20 });
+  await playAndConfirmMatch(match, [buildPlayerEvent('red', match.home, 20)]);
+
+  await startNextSeason(match.league);
+
+  const { players } = await member.api.request(getHomeEndpoint, {});
+  expect(players).toMatchObject([
+    { shirtNumber: 20, redCardCount: 0, suspension: { matchesRemaining: 1 } },
+  ]);
+});
+
+test("shows only the new season on a follower's Home", async () => {
+  const { league, teams } = await createLeagueWithTeams(app, ['A']);
+  const fan = await createUserFixture(app);
+  await followLeague(fan, league);
+  await followTeam(fan, teams[0]);
+
+  const { id } = await startNextSeason(league);
+
+  expect(await fan.api.request(getHomeEndpoint, {})).toMatchObject({
+    leagues: [{ id }],
+    teams: [{ name: 'A', season: '2027/28' }],
+  });
+});
+
+test('keeps the old season on Home while it has a match to play', async () => {
+  const { league } = await createMatchFixture(app);
+  await followLeague(league.referee, league);
+
+  await startNextSeason(league);
+
+  expect((await league.referee.api.request(getHomeEndpoint, {})).leagues).toHaveLength(2);
+});
+
+test('finds only the new season in a search', async () => {
+  const league = await createLeagueFixture(app, { name: randomUUID() });
+
+  const { id } = await startNextSeason(league);
+
+  const { items } = await league.referee.api.request(searchLeaguesEndpoint, {
+    query: { search: league.name },
+  });
+  expect(items).toMatchObject([{ id }]);
+});
+
+test('gives the copy of a team its own crest file', async () => {
+  const { league, teams } = await createLeagueWithTeams(app, ['A']);
+  await league.organizer.api.request(uploadTeamCrestEndpoint, {
+    params: { id: teams[0].id },
+    file: await createImageFile(),
+  });
+  const [original] = (await readLeagueResource(league, getLeagueEndpoint)).teams;
+
+  const [copy] = (await readLeagueResource(await startNextSeason(league), getLeagueEndpoint)).teams;
+
+  expect(copy.crestUrl).not.toBe(original.crestUrl);
+  expect((await fetch(new URL(copy.crestUrl, app.baseUrl))).status).toBe(200);
+});
+
+test('refuses a second next season', async () => {
+  const league = await createLeagueFixture(app);
+  await startNextSeason(league);
+
+  await expect(startNextSeason(league)).rejects.toMatchObject({ code: 'next_season_exists' });
+});
