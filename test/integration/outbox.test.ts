@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { postponeMatchEndpoint, resolveConflictEndpoint } from '@league/api';
+import { deleteLeagueEndpoint, postponeMatchEndpoint, resolveConflictEndpoint } from '@league/api';
 import { ItemNotAllowedError, retryFailedItems } from '@league/mobile/src/sync/outbox-changes';
 import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import {
@@ -256,6 +256,19 @@ describe('results', () => {
     await phone.outbox.commitChange(match.id, retryFailedItems);
 
     await expect.poll(() => getMatch(match)).toMatchObject({ homeScore: 1 });
+  });
+
+  it('keeps the items of a deleted league as failed, with the reason', async () => {
+    const { match, phone } = await createPhoneFixture();
+    const { id, organizer } = match.league;
+    await organizer.api.request(deleteLeagueEndpoint, { params: { id } });
+    await phone.recordEvents(match, buildOpeningGoal(match));
+
+    await phone.outbox.sendAllItems();
+    await phone.outbox.loadAgenda();
+
+    const expectedItem = { status: 'failed', errorCode: 'not_found' };
+    expect(phone.listItems(match)).toMatchObject([expectedItem, expectedItem]);
   });
 
   async function createConflictFixture() {

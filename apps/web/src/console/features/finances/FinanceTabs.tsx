@@ -15,7 +15,7 @@ import { useLeague } from '../../shell/league-context';
 import { ExportMenu } from '../../ui/ExportMenu';
 import { listAccounts, type Account } from './accounts';
 import { AccountsTable } from './AccountsTable';
-import { FINANCE_TABS, financesSearchSchema, type FinancesSearch } from './finances-search';
+import { FINANCE_TABS, financesSearchSchema } from './finances-search';
 import classes from './finances.module.css';
 import { LedgerTable } from './LedgerTable';
 import { useExportTables } from './use-export-tables';
@@ -30,7 +30,7 @@ export function FinanceTabs({ summary, onPay }: FinanceTabsProps): ReactNode {
   const api = useApi();
   const league = useLeague();
   const { buildAccountsTable, buildLedgerTable } = useExportTables();
-  const { tab = 'teams' }: FinancesSearch = useSearch({ from: '/leagues/$leagueId/finances' });
+  const { tab = 'teams' } = useSearch({ from: '/leagues/$leagueId/finances' });
   const navigate = useNavigate();
   const [type, setType] = useState<LedgerEntryType>();
   const accountKind = tab === 'referees' ? 'referee' : 'team';

@@ -5,4 +5,3 @@ export const FINANCE_TABS = ['teams', 'referees', 'ledger'] as const;
 export const financesSearchSchema = z.object({
   tab: z.enum(FINANCE_TABS).optional().catch(undefined),
 });
-export type FinancesSearch = z.infer<typeof financesSearchSchema>;

@@ -4,7 +4,7 @@ import { useNavigate, useSearch } from '@tanstack/react-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PageHeader } from '../../ui/PageHeader';
-import { IMPORT_KINDS, type ImportSearch } from './import-search';
+import { IMPORT_KINDS } from './import-search';
 import { ImportSummary } from './ImportSummary';
 import { MatchImport } from './MatchImport';
 import { RosterImport } from './RosterImport';
@@ -21,7 +21,7 @@ const ROUTE_PATH = '/leagues/$leagueId/import';
 
 export function ImportPage(): ReactNode {
   const { t } = useTranslation('imports');
-  const { kind = 'matches' }: ImportSearch = useSearch({ from: ROUTE_PATH });
+  const { kind = 'matches' } = useSearch({ from: ROUTE_PATH });
   const navigate = useNavigate({ from: ROUTE_PATH });
   const [step, setStep] = useState<Step>({ name: 'source' });
   const resetStep = (): void => setStep({ name: 'source' });
