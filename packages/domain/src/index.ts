@@ -61,6 +61,7 @@ export * from './scheduling/round-robin';
 export * from './scheduling/round-shift';
 export * from './scheduling/season-pairings';
 export * from './scheduling/weekly-slots';
+export * from './season-name';
 export * from './standings/standings';
 export type { TeamMatchResult } from './standings/team-totals';
 export { DECIDING_CRITERIA } from './standings/tie-breakers';

@@ -1,3 +1,4 @@
+export * from './bracket-text';
 export * from './create-i18n';
 export * from './format-date';
 export * from './format-money';

@@ -62,13 +62,14 @@ export default async function startBrowserStack() {
   const startPage = await createStartPageServer(api, previewUrl);
   servers.push(preview, startPage);
 
-  const { users, elevenASide, sevenASide, privateLeague } = steps[0].value;
+  const { users, elevenASide, sevenASide, privateLeague, cup } = steps[0].value;
   process.env.BROWSER_STACK = JSON.stringify({
     serverUrl: api.url,
     databaseUrl,
     previewUrl,
     startPageUrl: await startPage.listen(LOOPBACK),
     demo: {
+      cup,
       users,
       elevenASide: describeDemoLeague(elevenASide),
       sevenASide: describeDemoLeague(sevenASide),

@@ -13,6 +13,8 @@ import { RulesPage } from './features/leagues/rules/RulesPage';
 import { SettingsPage } from './features/leagues/settings/SettingsPage';
 import { NewLeaguePage } from './features/leagues/setup/NewLeaguePage';
 import { setupSearchSchema } from './features/leagues/setup/setup-steps';
+import { PlayoffsPage } from './features/playoffs/PlayoffsPage';
+import { KnockoutSetupPage } from './features/playoffs/setup/KnockoutSetupPage';
 import { RefereesPage } from './features/referees/RefereesPage';
 import { MatchPage } from './features/results/match/MatchPage';
 import {
@@ -79,6 +81,8 @@ const leagueRoutes = [
     component: lazyRouteComponent(() => import('./features/import/ImportPage'), 'ImportPage'),
   }),
   createRoute({ ...inLeague, path: 'standings', component: StandingsPage }),
+  createRoute({ ...inLeague, path: 'playoffs', component: PlayoffsPage }),
+  createRoute({ ...inLeague, path: 'playoffs/setup', component: KnockoutSetupPage }),
   createRoute({ ...inLeague, path: 'discipline', component: DisciplinePage }),
   createRoute({
     ...inLeague,

@@ -15,6 +15,7 @@ import { SiteLayout } from './ui/SiteLayout';
 
 // Named one by one, so that the bundle holds no other namespace.
 const translator = createI18n(getInitialLanguage(), {
+  bracket: namespaces.bracket,
   calendar: namespaces.calendar,
   common: namespaces.common,
   discover: namespaces.discover,

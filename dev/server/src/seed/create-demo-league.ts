@@ -17,7 +17,11 @@ const DAY_MS = 24 * 60 * MINUTE_MS;
 /** Today's round: one match in play, three that have ended, and one to come. */
 const TODAY_KICKOFF_OFFSET_MINUTES = [-81, -200, -200, -320, 90];
 
-function getKickoffAt(definition: LeagueDefinition, round: number, matchIndex: number): string {
+export function getKickoffAt(
+  definition: LeagueDefinition,
+  round: number,
+  matchIndex: number,
+): string {
   const dayOffset = definition.daysUntilCurrentRound + 7 * (round - definition.currentRound);
   if (dayOffset === 0) {
     const kickoffMs = Date.now() + (TODAY_KICKOFF_OFFSET_MINUTES[matchIndex] ?? 0) * MINUTE_MS;
@@ -28,7 +32,7 @@ function getKickoffAt(definition: LeagueDefinition, round: number, matchIndex: n
   return kickoff.toISOString();
 }
 
-async function createTeams(
+export async function createTeams(
   api: ApiClient,
   leagueId: string,
   definition: LeagueDefinition,

@@ -104,3 +104,19 @@ export const PRIVATE_LEAGUE: LeagueDefinition = {
   currentRound: 3,
   daysUntilCurrentRound: 4,
 };
+
+export const CUP: LeagueDefinition = {
+  details: { ...SHARED_DETAILS, name: 'Trofeo de la Bahía', city: 'Cádiz', halfLengthMinutes: 25 },
+  teams: [
+    { name: 'La Caleta' },
+    { name: 'Puntales CF' },
+    { name: 'Salinas United' },
+    { name: 'CD Levante' },
+    { name: 'Astilleros' },
+    { name: 'Peña La Viña' },
+  ],
+  shirtNumbers: [1, 4, 5, 7, 9, 10, 11],
+  venues: ['Campo del Sur'],
+  currentRound: 4,
+  daysUntilCurrentRound: 3,
+};

@@ -40,4 +40,5 @@ export interface Demo {
   elevenASide: DemoLeague;
   sevenASide: DemoLeague;
   privateLeague: DemoLeague;
+  cup: { id: string };
 }

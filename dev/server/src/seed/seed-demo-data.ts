@@ -11,6 +11,7 @@ import { seedDiscipline } from './seed-discipline';
 import { seedPayments, seedPrices } from './seed-finances';
 import { seedFollows } from './seed-follows';
 import { seedMembers } from './seed-members';
+import { seedCup, seedQualifiers } from './seed-playoffs';
 import { seedSchedule } from './seed-schedule';
 
 /** They run in order, after the leagues are played. */
@@ -18,6 +19,7 @@ const FEATURE_STEPS: ((demo: Demo) => Promise<void>)[] = [
   seedMembers,
   seedFollows,
   seedSchedule,
+  seedQualifiers,
   seedDiscipline,
   seedConflict,
   seedPayments,
@@ -62,10 +64,11 @@ export async function seedDemoData(server: DevelopmentApi): Promise<Demo> {
   }
 
   // The console and the phone list the newest league first.
+  const cup = await seedCup(users.organizer);
   const privateLeague = await seedLeague(PRIVATE_LEAGUE, otherReferees);
   const sevenASide = await seedLeague(SEVEN_A_SIDE, [users.referee, ...otherReferees]);
   const elevenASide = await seedLeague(ELEVEN_A_SIDE, [users.referee, ...otherReferees]);
-  const demo = { server, users, elevenASide, sevenASide, privateLeague };
+  const demo = { server, users, elevenASide, sevenASide, privateLeague, cup };
   for (const runStep of FEATURE_STEPS) await runStep(demo);
   return demo;
 }

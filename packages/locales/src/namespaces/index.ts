@@ -1,5 +1,6 @@
 export { agenda } from './agenda';
 export { audit } from './audit';
+export { bracket } from './bracket';
 export { calendar } from './calendar';
 export { common } from './common';
 export { consoleDiscipline } from './console-discipline';
@@ -31,6 +32,7 @@ export { notificationMessages } from './notification-messages';
 export { outbox } from './outbox';
 export { overview } from './overview';
 export { player } from './player';
+export { playoffs } from './playoffs';
 export { publicPages } from './public-pages';
 export { referees } from './referees';
 export { reportFlags } from './report-flags';

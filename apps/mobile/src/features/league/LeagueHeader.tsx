@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { BackHeader, Column, Row, ShareButton, Skeleton, Text } from '../../ui';
 import { FollowButton } from '../follows/FollowButton';
+import { SeasonLinks } from './SeasonLinks';
 
 export function LeagueHeader({ league }: { league: League }): ReactNode {
   const { t } = useTranslation('league');
@@ -23,8 +24,11 @@ export function LeagueHeader({ league }: { league: League }): ReactNode {
             )}
           </Text>
         </Column>
-        <FollowButton targetType="league" targetId={league.id} name={league.name} />
+        {league.isCurrentSeason && (
+          <FollowButton targetType="league" targetId={league.id} name={league.name} />
+        )}
       </Row>
+      <SeasonLinks league={league} />
     </View>
   );
 }

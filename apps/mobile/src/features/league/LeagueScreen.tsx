@@ -1,28 +1,42 @@
-import { getLeagueEndpoint } from '@league/api';
+import { getLeagueEndpoint, type League } from '@league/api';
 import { useApiQuery } from '@league/api/react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
 import { BackHeader, QueryView, Screen, TopTabs } from '../../ui';
+import { BracketTab } from './bracket/BracketTab';
 import { LeagueHeader, LeagueHeaderSkeleton } from './LeagueHeader';
 import { MatchesSkeleton, MatchesTab } from './MatchesTab';
 import { ScorersTab } from './ScorersTab';
 import { StandingsTab } from './StandingsTab';
 
-type LeagueTab = 'matches' | 'standings' | 'scorers';
+const TAB_LABEL_KEYS = {
+  bracket: 'bracket:title',
+  matches: 'matches.title',
+  standings: 'standings:title',
+  scorers: 'standings:scorers',
+} as const;
+type LeagueTab = keyof typeof TAB_LABEL_KEYS;
+
+/** The screen opens on the first tab. */
+function listTabs(league: League | undefined): [LeagueTab, ...LeagueTab[]] {
+  if (league?.isKnockoutOnly) return ['bracket', 'matches', 'scorers'];
+  const hasBracket = league?.stages.some((stage) => stage.type === 'knockout');
+  return hasBracket
+    ? ['bracket', 'matches', 'standings', 'scorers']
+    : ['matches', 'standings', 'scorers'];
+}
 
 export function LeagueScreen({ route }: ScreenProps<'League'>): ReactNode {
-  const { t } = useTranslation(['league', 'standings']);
+  const { t } = useTranslation(['league', 'standings', 'bracket']);
   const { leagueId } = route.params;
-  const [tab, setTab] = useState<LeagueTab>('matches');
+  const [selectedTab, setTab] = useState<LeagueTab | null>(null);
   const query = useApiQuery(getLeagueEndpoint, { params: { id: leagueId } });
+  const tabNames = listTabs(query.data);
+  const tab = tabNames.find((name) => name === selectedTab) ?? tabNames[0];
   const tabs = (
     <TopTabs<LeagueTab>
-      tabs={[
-        { value: 'matches', label: t('matches.title') },
-        { value: 'standings', label: t('standings:title') },
-        { value: 'scorers', label: t('standings:scorers') },
-      ]}
+      tabs={tabNames.map((value) => ({ value, label: t(TAB_LABEL_KEYS[value]) }))}
       value={tab}
       onChange={setTab}
     />
@@ -45,6 +59,7 @@ export function LeagueScreen({ route }: ScreenProps<'League'>): ReactNode {
           <>
             <LeagueHeader league={league} />
             {tabs}
+            {tab === 'bracket' && <BracketTab key={leagueId} league={league} />}
             {tab === 'matches' && <MatchesTab key={leagueId} league={league} />}
             {tab === 'standings' && <StandingsTab leagueId={leagueId} />}
             {tab === 'scorers' && (

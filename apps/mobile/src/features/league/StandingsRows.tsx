@@ -54,12 +54,13 @@ interface StandingsTeamRowProps {
 }
 
 export function StandingsTeamRow({ row, layout, isHighlighted }: StandingsTeamRowProps): ReactNode {
-  const { t } = useTranslation(['standings', 'match']);
+  const { t } = useTranslation(['standings', 'match', 'bracket']);
   const navigation = useNavigation();
   const { columns, formLength, formWidth, textVariant, isStacked } = layout;
   const form = formLength > 0 ? row.form.slice(-formLength) : [];
   const label = [
     `${row.position}. ${row.teamName}`,
+    ...(row.isQualifying ? [t('bracket:qualifying')] : []),
     ...(row.isWithdrawn ? [t('withdrawn')] : []),
     ...columns.map(({ name }) => `${t(`column.${name}`)} ${formatStandingsCell(row, name)}`),
     ...form.map((result) => t(`match:result.${result}`)),
@@ -71,6 +72,7 @@ export function StandingsTeamRow({ row, layout, isHighlighted }: StandingsTeamRo
       style={[styles.row(isStacked), styles.teamRow, isHighlighted && styles.highlighted]}
       onPress={() => navigation.navigate('Team', { teamId: row.teamId })}
     >
+      {row.isQualifying && <View style={styles.qualifyingMarker} />}
       <Row gap={6} grow={!isStacked}>
         <Row>
           <Cell width={24} variant={textVariant}>
@@ -124,5 +126,14 @@ const styles = StyleSheet.create((theme) => ({
   headerRow: { minHeight: 34 },
   teamHeader: { flex: 1, alignSelf: 'center', paddingLeft: 52 },
   teamRow: { minHeight: theme.touchTarget },
+  qualifyingMarker: {
+    position: 'absolute',
+    top: 8,
+    bottom: 8,
+    left: 0,
+    width: 3,
+    borderRadius: 2,
+    backgroundColor: theme.colors.primary,
+  },
   highlighted: { backgroundColor: theme.colors.primarySubtle },
 }));

@@ -2,8 +2,9 @@ import type { StandingsTable as Table } from '@league/api';
 import { formatAdjustmentNotes, formatGroupName, formatTieBreakNotes } from '@league/locales';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Column, RowCard, Section, Text } from '../../ui';
+import { Column, Row, RowCard, Section, Text } from '../../ui';
 import { StandingsHeaderRow, StandingsTeamRow } from './StandingsRows';
 import { useStandingsLayout, type StandingsView } from './use-standings-layout';
 
@@ -19,7 +20,7 @@ export function StandingsTable({
   highlightedTeamIds,
   view = 'summary',
 }: StandingsTableProps): ReactNode {
-  const { i18n } = useTranslation();
+  const { t, i18n } = useTranslation('bracket');
   const layout = useStandingsLayout(view);
   const notes = [
     ...formatAdjustmentNotes(i18n, table.rows).map((note) => `* ${note}`),
@@ -39,6 +40,14 @@ export function StandingsTable({
           />
         ))}
       </RowCard>
+      {table.rows.some((row) => row.isQualifying) && (
+        <Row gap={6} style={styles.note}>
+          <View style={styles.qualifyingLegend} />
+          <Text variant="caption" color="textMuted">
+            {t('qualifying')}
+          </Text>
+        </Row>
+      )}
       {notes.map((note, index) => (
         <Text key={index} variant="caption" color="textMuted" style={styles.note}>
           {note}
@@ -48,4 +57,7 @@ export function StandingsTable({
   );
 }
 
-const styles = StyleSheet.create({ note: { paddingHorizontal: 4 } });
+const styles = StyleSheet.create((theme) => ({
+  note: { paddingHorizontal: 4 },
+  qualifyingLegend: { width: 8, height: 8, borderRadius: 2, backgroundColor: theme.colors.primary },
+}));

@@ -7,19 +7,20 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
 import { BackHeader, QueryView, Screen, ScrollContent, SkeletonRows, TopTabs } from '../../ui';
 import { ConnectionNotice } from './ConnectionNotice';
+import { KnockoutTab } from './KnockoutTab';
 import { MatchHeader, MatchHeaderSkeleton, MatchTitleBar } from './MatchHeader';
 import { OverviewTab } from './OverviewTab';
 import { RostersTab } from './RostersTab';
 import { TableTab } from './TableTab';
 import { useScoreAnnouncements } from './use-score-announcements';
 
-type MatchTab = 'overview' | 'rosters' | 'standings';
+type MatchTab = 'overview' | 'rosters' | 'standings' | 'bracket';
 
 /** The scroll offset at which the score has moved under the title bar. */
 const SCORE_HIDDEN_OFFSET = 70;
 
 function MatchContent({ match, live }: { match: MatchDetail; live: LiveMatch }): ReactNode {
-  const { t } = useTranslation('matchLive');
+  const { t } = useTranslation(['matchLive', 'bracket']);
   const queryClient = useQueryClient();
   const [tab, setTab] = useState<MatchTab>('overview');
   const [isScoreHidden, setIsScoreHidden] = useState(false);
@@ -33,7 +34,9 @@ function MatchContent({ match, live }: { match: MatchDetail; live: LiveMatch }):
         tabs={[
           { value: 'overview', label: overviewLabel },
           { value: 'rosters', label: t('tab.rosters') },
-          { value: 'standings', label: t('tab.standings') },
+          match.knockout
+            ? { value: 'bracket', label: t('bracket:title') }
+            : { value: 'standings', label: t('tab.standings') },
         ]}
         value={tab}
         onChange={setTab}
@@ -54,6 +57,7 @@ function MatchContent({ match, live }: { match: MatchDetail; live: LiveMatch }):
         {tab === 'overview' && <OverviewTab match={match} />}
         {tab === 'rosters' && <RostersTab match={match} />}
         {tab === 'standings' && <TableTab match={match} />}
+        {tab === 'bracket' && <KnockoutTab match={match} />}
       </ScrollContent>
     </>
   );

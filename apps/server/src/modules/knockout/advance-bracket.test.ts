@@ -4,9 +4,11 @@ import {
   reopenMatchEndpoint,
   setMatchRefereeEndpoint,
   swapMatchSidesEndpoint,
+  updateLeagueEndpoint,
   withdrawTeamEndpoint,
 } from '@league/api';
 import {
+  changeLeague,
   createCupFixture,
   getBracket,
   listRoundMatches,
@@ -31,9 +33,9 @@ async function playSemiFinals(planOptions) {
   return { league, semiFinal: semiFinals[0], nextMatch };
 }
 
-async function startWithReferee(match, events) {
+async function startWithReferee(match) {
   await changeMatch(match, setMatchRefereeEndpoint, { refereeId: match.league.referee.id });
-  await startMatch(match, events);
+  await startMatch(match);
 }
 
 function withdrawTeam(league, { id }) {
@@ -136,6 +138,18 @@ test('keeps the first-leg goals with their team after the sides are swapped', as
 
   const review = await league.organizer.api.request(getMatchReviewEndpoint, { params: { id } });
   expect(review.firstLegScore).toEqual({ homeScore: 2, awayScore: 0 });
+});
+
+test("keeps the winner of a tie when the league's walkover score changes", async () => {
+  const { league } = await createCupFixture(app, ['A', 'B'], { legCount: 2 });
+  const [firstLeg] = await listRoundMatches(league, 1);
+  const [secondLeg] = await listRoundMatches(league, 2);
+  await enterAndConfirmResult(firstLeg, 3, 0, { outcome: 'home_walkover' });
+  await enterAndConfirmResult(secondLeg, 2, 0);
+
+  await changeLeague(league, updateLeagueEndpoint, { walkoverWinnerScore: 1 });
+
+  expect((await getBracket(league)).champion.name).toBe('B');
 });
 
 test('eliminates a team that withdraws with a first-leg lead', async () => {

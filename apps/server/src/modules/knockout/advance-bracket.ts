@@ -9,6 +9,7 @@ import {
   type MatchChange,
   type SaveRelatedMatch,
 } from '../matches/locked-match';
+import { enqueueScheduleSummary } from '../notifications/causes/schedule-causes';
 import { loadBracket, type StoredTie } from './load-bracket';
 
 /** Creates the matches of each tie that has both its teams for the first time. */
@@ -29,6 +30,7 @@ export async function insertTieMatches(
     }));
   });
   await insertRows(transaction, 'matches', rows);
+  await enqueueScheduleSummary(transaction, leagueId, rows);
 }
 
 /**

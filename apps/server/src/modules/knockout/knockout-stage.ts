@@ -9,6 +9,7 @@ import { requireOrganizer } from '../access/league-access';
 import { insertAuditEntry } from '../audit/audit-entries';
 import { getLeague } from '../leagues/get-league';
 import { runLeagueTransaction } from '../leagues/league-transaction';
+import { enqueueScheduleSummary } from '../notifications/causes/schedule-causes';
 import { upsertVenues } from '../venues/upsert-venues';
 import { insertTieMatches } from './advance-bracket';
 import { findKnockoutStageId, loadBracket } from './load-bracket';
@@ -93,13 +94,14 @@ export async function removeKnockout(
     if (!stageId) throw createNotFoundError();
     const matches = await transaction
       .selectFrom('matches')
-      .select(['id', 'status', 'hasConflict'])
+      .select(['id', 'status', 'hasConflict', 'homeTeamId', 'awayTeamId', 'refereeId'])
       .where('stageId', '=', stageId)
       .forUpdate()
       .execute();
     const started = matches.find((match) => hasMatchStarted(match.status) || match.hasConflict);
     if (started) throw new RequestError('knockout_started', `match ${started.id} has started`);
     await transaction.deleteFrom('stages').where('id', '=', stageId).execute();
+    await enqueueScheduleSummary(transaction, leagueId, matches);
     await insertAuditEntry(transaction, {
       leagueId,
       userId,

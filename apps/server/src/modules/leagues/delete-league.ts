@@ -1,6 +1,7 @@
 import type { Database } from '../../database/database';
 import { requireOrganizer } from '../access/league-access';
 import { enqueueImageDeletion } from '../media/stored-images';
+import { lockLinkedSeasons } from '../seasons/season-queries';
 import { runLeagueTransaction } from './league-transaction';
 
 async function listImageUrls(database: Database, leagueId: string): Promise<(string | null)[]> {
@@ -22,7 +23,8 @@ export async function deleteLeague(
   leagueId: string,
 ): Promise<void> {
   await requireOrganizer(database, userId, leagueId);
-  await runLeagueTransaction(database, leagueId, async (transaction) => {
+  await runLeagueTransaction(database, leagueId, async (transaction, league) => {
+    await lockLinkedSeasons(transaction, league);
     await enqueueImageDeletion(transaction, await listImageUrls(transaction, leagueId));
     await transaction.deleteFrom('leagues').where('id', '=', leagueId).execute();
   });

@@ -17,6 +17,7 @@ import { saveOrganizerChange, type OrganizerChange } from '../match-results/orga
 import { setScoreOverride } from '../match-results/score-changes';
 import { lockScheduleMatches, saveScheduleUpdates } from '../schedule/schedule-matches';
 import { getLeague } from './get-league';
+import { lockLinkedSeasons } from '../seasons/season-queries';
 import { runLeagueTransaction, type LeagueRow } from './league-transaction';
 
 interface LeagueChange {
@@ -58,7 +59,10 @@ async function auditChangedSettings(
   }
 }
 
-/** A walkover whose score differs from the previous rule was set by an organizer, and keeps it. */
+/**
+ * A walkover whose score differs from the previous rule was set by an organizer, and keeps it.
+ * So does a knockout leg, where another score could change the winner of a decided tie.
+ */
 async function updateWalkoverScores(
   context: Context,
   transaction: Transaction,
@@ -71,6 +75,7 @@ async function updateWalkoverScores(
     .selectFrom('matches')
     .select('id as matchId')
     .where('leagueId', '=', current.id)
+    .where('knockoutTieId', 'is', null)
     .where((eb) =>
       eb.or([
         eb.and({ outcome: 'home_walkover', homeScore: winnerScore, awayScore: loserScore }),
@@ -120,6 +125,7 @@ export async function updateLeague(
         .returningAll()
         .executeTakeFirstOrThrow();
       const change = { userId, previous, current };
+      await lockLinkedSeasons(transaction, current);
       await auditChangedSettings(transaction, change);
       await updateWalkoverScores(context, transaction, change);
       if (keepsLocalKickoffTimes) await moveKickoffsToTimeZone(context, transaction, change);

@@ -1,16 +1,20 @@
 import type { League } from '@league/api';
 import { sql } from 'kysely';
+import type { Transaction } from '../../database/database';
+import { lockLeague, type LeagueRow } from '../leagues/league-transaction';
 
-// Each of these is an SQL expression on a joined `leagues` row.
+// SQL expressions on a joined `leagues` row. A public season never names a private one.
 
 export const previousSeasonColumn = sql<League['previousSeason']>`(
   select json_build_object('id', id, 'season', season)
-  from leagues as previous_season where previous_season.id = leagues.previous_season_id
+  from leagues as linked
+  where linked.id = leagues.previous_season_id and (linked.is_public or not leagues.is_public)
 )`;
 
 export const nextSeasonColumn = sql<League['nextSeason']>`(
   select json_build_object('id', id, 'season', season)
-  from leagues as next_season where next_season.previous_season_id = leagues.id
+  from leagues as linked
+  where linked.previous_season_id = leagues.id and (linked.is_public or not leagues.is_public)
 )`;
 
 /** False once the next season exists and no match of this one is left to play. */
@@ -21,3 +25,16 @@ export const isSeasonCurrent = sql<boolean>`(
     where matches.league_id = leagues.id and matches.status in ('scheduled', 'live', 'halftime')
   )
 )`;
+
+/** Expires the cached responses of the seasons before and after `league`, which link to it. */
+export async function lockLinkedSeasons(
+  transaction: Transaction,
+  league: LeagueRow,
+): Promise<void> {
+  const linkedSeasons = await transaction
+    .selectFrom('leagues')
+    .select('id')
+    .where((eb) => eb('id', '=', league.previousSeasonId).or('previousSeasonId', '=', league.id))
+    .execute();
+  for (const { id } of linkedSeasons) await lockLeague(transaction, id);
+}

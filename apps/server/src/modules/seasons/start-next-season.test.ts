@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  deleteLeagueEndpoint,
   getHomeEndpoint,
   getLeagueEndpoint,
   searchLeaguesEndpoint,
@@ -35,6 +36,16 @@ test('links the two seasons to each other', async () => {
 
   expect((await readLeagueResource(league, getLeagueEndpoint)).nextSeason.id).toBe(next.id);
   expect((await readLeagueResource(next, getLeagueEndpoint)).previousSeason.id).toBe(league.id);
+});
+
+test('removes the link to a next season that is deleted', async () => {
+  const league = await createLeagueFixture(app);
+  const next = await startNextSeason(league);
+  await readLeagueResource(league, getLeagueEndpoint);
+
+  await changeLeague(next, deleteLeagueEndpoint);
+
+  expect((await readLeagueResource(league, getLeagueEndpoint)).nextSeason).toBeNull();
 });
 
 test('copies the rules and the staff of a private league', async () => {

@@ -20,7 +20,7 @@ import classes from './league.module.css';
 function TeamRow({ row }: { row: StandingsRow }): ReactNode {
   const { t } = useTranslation('standings');
   return (
-    <tr>
+    <tr className={row.isQualifying ? classes.qualifying : undefined}>
       <td>{row.position}</td>
       <th scope="row" className={classes.team}>
         <a href={`/teams/${row.teamId}`}>
@@ -45,7 +45,7 @@ function TeamRow({ row }: { row: StandingsRow }): ReactNode {
 }
 
 function GroupTable({ table: { group, rows } }: { table: StandingsTable }): ReactNode {
-  const { t, i18n } = useTranslation('standings');
+  const { t, i18n } = useTranslation(['standings', 'bracket']);
   return (
     <>
       {group && <h2>{formatGroupName(i18n, group.name)}</h2>}
@@ -76,6 +76,9 @@ function GroupTable({ table: { group, rows } }: { table: StandingsTable }): Reac
           </tbody>
         </table>
       </div>
+      {rows.some((row) => row.isQualifying) && (
+        <small className={classes.qualifyingLegend}>{t('bracket:qualifying')}</small>
+      )}
       {formatAdjustmentNotes(i18n, rows).map((note, index) => (
         <small key={index}>* {note}</small>
       ))}

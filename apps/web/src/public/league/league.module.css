@@ -4,6 +4,12 @@
   background: var(--color-surface);
 }
 
+.seasonLink {
+  display: inline-block;
+  margin-right: 16px;
+  padding-block: 10px;
+}
+
 .tabs {
   display: flex;
   max-width: 480px;
@@ -82,6 +88,20 @@
 
 .table tr > :first-child {
   padding-left: 12px;
+}
+
+.qualifying > :first-child {
+  background: linear-gradient(var(--color-primary) 0 0) left / 3px 70% no-repeat;
+}
+
+.qualifyingLegend::before {
+  display: inline-block;
+  width: 8px;
+  height: 8px;
+  margin-right: 6px;
+  border-radius: 2px;
+  background: var(--color-primary);
+  content: '';
 }
 
 .table .team {

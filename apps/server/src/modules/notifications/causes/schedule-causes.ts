@@ -54,6 +54,8 @@ export function listAssignmentCauses(
 export function listScheduleCauses({ previous, current, actor }: MatchChange): NotificationCause[] {
   const type = classifyScheduleChange(previous, current);
   if (!type) return [];
+  // A knockout match is cancelled only until a reopened result is confirmed again.
+  if (type === 'match_cancelled' && current.knockoutTieId !== null) return [];
   // A new referee gets the assignment, which has the same date and venue.
   const userIds = current.refereeId === previous.refereeId ? listRefereeIds(current) : [];
   const audience = { teamIds: listTeamIds(current), userIds, excludedUserId: actor.userId };

@@ -71,7 +71,7 @@ export function MatchMenu({ match }: { match: MatchSummary }): ReactNode {
             </Menu.Item>
           </>
         )}
-        {isUnplayed && match.status !== 'cancelled' && (
+        {isUnplayed && match.status !== 'cancelled' && !match.knockout && (
           <Menu.Item
             color="red"
             leftSection={<Ban size={16} />}

@@ -1,12 +1,12 @@
-import { dateSchema, listVenuesEndpoint, roundSchema, timeSchema } from '@league/api';
-import { useApiQuery } from '@league/api/react';
+import { dateSchema, roundSchema, timeSchema } from '@league/api';
 import { convertLocalTimeToInstant, LIMITS, type LocalTime } from '@league/domain';
-import { Autocomplete, Grid, NumberInput, Text, TextInput } from '@mantine/core';
+import { Grid, NumberInput, Text, TextInput } from '@mantine/core';
 import type { GetInputPropsReturnType } from '@mantine/form';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeague } from '../../shell/league-context';
 import { createValidator } from '../../ui/create-validator';
+import { VenueInput } from '../venues/VenueInput';
 
 interface MatchSlotValues extends LocalTime {
   venue: string;
@@ -37,9 +37,8 @@ interface MatchSlotFieldsProps {
 }
 
 export function MatchSlotFields({ isRoundFixed, getInputProps }: MatchSlotFieldsProps): ReactNode {
-  const { t } = useTranslation(['schedule', 'match']);
-  const { id, timeZone } = useLeague();
-  const venuesQuery = useApiQuery(listVenuesEndpoint, { params: { id } });
+  const { t } = useTranslation('schedule');
+  const { timeZone } = useLeague();
   return (
     <>
       <Grid>
@@ -50,14 +49,7 @@ export function MatchSlotFields({ isRoundFixed, getInputProps }: MatchSlotFields
           <TextInput type="time" label={t('kickoff')} {...getInputProps('time')} />
         </Grid.Col>
         <Grid.Col span={7}>
-          <Autocomplete
-            label={t('match:venue')}
-            placeholder={t('form.venuePlaceholder')}
-            maxLength={LIMITS.nameLength}
-            data={venuesQuery.data?.venues.map((venue) => venue.name)}
-            filter={({ options }) => options}
-            {...getInputProps('venue')}
-          />
+          <VenueInput {...getInputProps('venue')} />
         </Grid.Col>
         <Grid.Col span={5}>
           <NumberInput

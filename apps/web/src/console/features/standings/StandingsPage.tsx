@@ -23,7 +23,7 @@ export function StandingsPage(): ReactNode {
   const league = useLeague();
   const [isAdjusting, adjustModal] = useDisclosure();
   const query = useApiQuery(getStandingsEndpoint, { params: { id: league.id } });
-  const tables = query.data?.tables ?? [];
+  const tables = league.isKnockoutOnly ? [] : (query.data?.tables ?? []);
   const rows = tables.flatMap((table) => table.rows);
   const confirmedCount = sumBy(rows, (row) => row.matchCount) / 2;
 
@@ -49,7 +49,7 @@ export function StandingsPage(): ReactNode {
       </PageHeader>
       <QueryView query={query}>
         {() =>
-          rows.length === 0 ? (
+          league.teams.length === 0 ? (
             <EmptyState icon={ListOrdered} title={t('emptyTitle')} message={t('emptyMessage')}>
               <ButtonLink to="/leagues/$leagueId/teams" params={{ leagueId: league.id }}>
                 {t('addTeams')}

@@ -15,10 +15,11 @@ import { SectionHeader } from '../../ui/PageHeader';
 import { TeamLabel } from '../../ui/TeamLabel';
 
 function TeamCell({ row }: { row: StandingsRow }): ReactNode {
-  const { t } = useTranslation('standings');
+  const { t } = useTranslation(['standings', 'bracket']);
   return (
     <Group gap={8}>
       <TeamLabel team={row.team} />
+      {row.isQualifying && <Badge visibleFrom="xs">{t('bracket:qualifying')}</Badge>}
       {row.isWithdrawn && <Badge color="gray">{t('withdrawn')}</Badge>}
       {row.adjustments.map(({ id, points, reason }) => (
         <Badge key={id} color={points < 0 ? 'red' : 'green'} title={reason}>

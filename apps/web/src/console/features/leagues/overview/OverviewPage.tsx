@@ -50,7 +50,8 @@ function CurrentRound({ overview }: { overview: RoundOverview }): ReactNode {
 }
 
 function SeasonOverview({ progress }: { progress: LeagueProgress }): ReactNode {
-  const query = useRoundOverview(useLeague().id);
+  const { id, isKnockoutOnly } = useLeague();
+  const query = useRoundOverview(id);
   return (
     <QueryView query={query} skeleton={SKELETON}>
       {(overview) => (
@@ -58,10 +59,14 @@ function SeasonOverview({ progress }: { progress: LeagueProgress }): ReactNode {
           <SimpleGrid cols={COLUMN_COUNTS}>
             <Stack>
               <AttentionList progress={progress} overview={overview} />
-              <PublicLink />
+              {!isKnockoutOnly && <PublicLink />}
             </Stack>
             <Stack>
-              <LeadingTeams isFinal={progress.confirmedMatchCount === progress.matchCount} />
+              {isKnockoutOnly ? (
+                <PublicLink />
+              ) : (
+                <LeadingTeams isFinal={progress.confirmedMatchCount === progress.matchCount} />
+              )}
             </Stack>
           </SimpleGrid>
           <CurrentRound overview={overview} />
