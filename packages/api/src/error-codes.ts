@@ -41,6 +41,11 @@ export const ERROR_STATUSES = {
   too_many_follows: 409,
   too_many_unknown_invites: 429,
 
+  // Community
+  follow_required: 403,
+  posting_barred: 403,
+  text_not_allowed: 400,
+
   // Images
   image_invalid: 400,
   image_too_large: 413,

@@ -46,6 +46,7 @@ const CONSTRAINT_ERRORS: Record<string, ErrorBody> = {
     code: 'team_name_taken',
     message: 'name is used by another team of the league',
   },
+  user_blocks_blocked_user_id_fkey: { code: 'not_found', message: 'id is not a user' },
 };
 
 function describeError(error: FastifyError): ErrorBody {

@@ -1,5 +1,7 @@
 import type { Job } from '../jobs/job';
+import { deleteAccountJob } from './account-deletion/delete-account';
 import { deleteExpiredCredentialsJob } from './auth/delete-expired-credentials';
+import { deleteUnusedPostImagesJob } from './community/post-images';
 import { deleteOldInviteAttemptsJob } from './invites/invite-lookup';
 import { deleteImagesJob } from './media/stored-images';
 import { enqueueKickoffRemindersJob } from './notifications/causes/kickoff-reminders';
@@ -9,6 +11,7 @@ import { writeNotificationsJob } from './notifications/write-notifications';
 
 export const MODULE_JOBS: Job<unknown>[] = [
   // One line per job.
+  deleteAccountJob,
   deleteExpiredCredentialsJob,
   deleteImagesJob,
   deleteOldInviteAttemptsJob,
@@ -17,4 +20,5 @@ export const MODULE_JOBS: Job<unknown>[] = [
   SEND_PUSH_JOBS.android,
   SEND_PUSH_JOBS.ios,
   writeNotificationsJob,
+  deleteUnusedPostImagesJob,
 ];

@@ -1,9 +1,11 @@
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
+import { registerAccountDeletionRoutes } from './account-deletion/routes';
 import { registerAgendaRoutes } from './agenda/routes';
 import { registerAuditRoutes } from './audit/routes';
 import { registerAuthRoutes } from './auth/routes';
 import { registerCalendarRoutes } from './calendars/routes';
+import { registerCommunityRoutes } from './community/routes';
 import { registerDisciplineRoutes } from './discipline/routes';
 import { registerDiscoveryRoutes } from './discovery/routes';
 import { registerFinanceRoutes } from './finances/routes';
@@ -35,10 +37,12 @@ import { registerVenueRoutes } from './venues/routes';
 import { registerWebRoutes } from './web/routes';
 
 export const MODULE_ROUTES: ((app: FastifyInstance, context: Context) => void | Promise<void>)[] = [
+  registerAccountDeletionRoutes,
   registerAgendaRoutes,
   registerAuditRoutes,
   registerAuthRoutes,
   registerCalendarRoutes,
+  registerCommunityRoutes,
   registerDisciplineRoutes,
   registerDiscoveryRoutes,
   registerFinanceRoutes,

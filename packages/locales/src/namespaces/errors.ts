@@ -47,6 +47,10 @@ export const errors = defineNamespace<Record<ApiErrorCode, string>>({
     image_too_large: 'That picture is too large. Use one of up to 5 MB and 50 megapixels.',
     media_unavailable: 'Pictures can’t be saved right now. Try again later.',
 
+    follow_required: 'Follow this league to post and comment.',
+    posting_barred: 'The organizers have barred you from posting in this league.',
+    text_not_allowed: 'That includes offensive language. Reword it and try again.',
+
     invalid_match_status: 'That can’t be done at this point of the match.',
     match_changed: 'The match changed while you were looking. Check it again.',
     match_has_conflict: 'Review the conflict before you confirm.',
@@ -129,6 +133,10 @@ export const errors = defineNamespace<Record<ApiErrorCode, string>>({
     image_invalid: 'Ese archivo no es una imagen JPEG o PNG.',
     image_too_large: 'La imagen es demasiado grande. Usa una de hasta 5 MB y 50 megapíxeles.',
     media_unavailable: 'Ahora no se pueden guardar imágenes. Prueba más tarde.',
+
+    follow_required: 'Sigue esta liga para publicar y comentar.',
+    posting_barred: 'La organización te ha retirado el permiso para publicar en esta liga.',
+    text_not_allowed: 'El texto incluye lenguaje ofensivo. Cámbialo y vuelve a probar.',
 
     invalid_match_status: 'No se puede hacer en este momento del partido.',
     match_changed: 'El partido ha cambiado mientras lo mirabas. Revísalo de nuevo.',

@@ -12,6 +12,7 @@ import { discovery } from './0090-discovery';
 import { calendarFeeds } from './0095-calendar-feeds';
 import { notifications } from './0120-notifications';
 import { workerHeartbeats } from './0121-worker-heartbeats';
+import { community } from './0130-community';
 
 /** SQL by migration name. Names sort in execution order, and a released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -29,4 +30,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0095-calendar-feeds': calendarFeeds,
   '0120-notifications': notifications,
   '0121-worker-heartbeats': workerHeartbeats,
+  '0130-community': community,
 };

@@ -63,11 +63,11 @@ export async function requireOrganizer(
   throw new RequestError('forbidden', `the caller is not an organizer of league ${leagueId}`);
 }
 
-/** The league of a team, player or match. Throws 404 unless it is visible to `userId`. */
+/** The league of a team, player, match, venue or post. Throws 404 unless it is visible to `userId`. */
 export async function requireVisibleLeagueId(
   database: Database,
   userId: string | null,
-  table: 'teams' | 'players' | 'matches' | 'venues',
+  table: 'teams' | 'players' | 'matches' | 'venues' | 'posts',
   id: string,
 ): Promise<string> {
   const league = await database

@@ -73,7 +73,10 @@ export function listStaff(
   return query.execute();
 }
 
-async function requireRemainingOrganizer(database: Database, leagueId: string): Promise<void> {
+export async function requireRemainingOrganizer(
+  database: Database,
+  leagueId: string,
+): Promise<void> {
   const organizers = await listStaff(database, leagueId, 'organizer');
   if (organizers.length === 0) {
     throw new RequestError('last_organizer', `league ${leagueId} must keep one organizer`);
