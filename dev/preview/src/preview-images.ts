@@ -36,6 +36,7 @@ export function createPreviewImages(switches: StoreApi<Switches>): Images {
     },
     readImage: async (uri) => (await fetch(uri)).blob(),
     deleteImage: () => Promise.resolve(),
+    clearCache: () => Promise.resolve(),
     async prefetchImages(urls) {
       for (const url of urls) new Image().src = url;
     },

@@ -6,6 +6,7 @@ export * from './ledger-text';
 export * from './match-live-text';
 export * from './match-text';
 export * as namespaces from './namespaces';
+export * from './post-text';
 export * from './report-flag-text';
 export * from './results-text';
 export * from './standings-text';

@@ -71,6 +71,7 @@ export function createFakeDevice({ serverUrl, connection, languageTag = 'en-GB' 
       pickImage: async () => answers.pickedImage,
       readImage: async (dataUrl) => (await fetch(dataUrl)).blob(),
       deleteImage: async () => undefined,
+      clearCache: async () => undefined,
       prefetchImages: async (urls) => void calls.prefetchedUrls.push(...urls),
     },
     speech: createPreviewSpeech(switches),

@@ -59,6 +59,8 @@ export interface Images {
   deleteImage(uri: string): Promise<void>;
   /** Stores remote images on disk, so that they show offline. */
   prefetchImages(urls: string[]): Promise<void>;
+  /** Deletes every remote image that is stored on disk. */
+  clearCache(): Promise<void>;
 }
 
 export type HapticKind = 'selection' | 'success' | 'warning' | 'error';

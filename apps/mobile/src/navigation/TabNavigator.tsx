@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { CommunityScreen } from '../features/community/CommunityScreen';
 import { DiscoverScreen } from '../features/discover/DiscoverScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { AgendaScreen } from '../features/referee/agenda/AgendaScreen';
@@ -25,6 +26,7 @@ export function TabNavigator(): ReactNode {
         <Tab.Screen name="Discover" component={DiscoverScreen} />
         <Tab.Screen name="Agenda" component={AgendaScreen} />
         <Tab.Screen name="Round" component={RoundOverviewScreen} />
+        <Tab.Screen name="Community" component={CommunityScreen} />
         <Tab.Screen name="Settings" component={SettingsScreen} />
       </Tab.Navigator>
       <RefereeStartup />

@@ -27,6 +27,7 @@ const LINK_CONFIG: LinkingOptions<RootStackParamList>['config'] = {
     MatchReview: 'matches/:matchId/review',
     Notifications: 'notifications',
     Player: 'players/:playerId',
+    Post: 'posts/:postId',
     RefereePay: 'pay',
     SignIn: 'sign-in',
     Team: 'teams/:teamId',

@@ -12,6 +12,8 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  BlockedUsers: undefined;
+  DeleteAccount: undefined;
   Join: { code: string } | undefined;
   League: { leagueId: string };
   Match: { matchId: string };
@@ -20,8 +22,10 @@ export type RootStackParamList = {
   MatchReview: { matchId: string };
   Notifications: undefined;
   Player: { playerId: string };
+  Post: { postId: string };
   RefereePay: undefined;
   RefereeStatement: { leagueId: string; refereeId: string };
+  ReportedPosts: { leagueId: string };
   SignIn: undefined;
   Team: { teamId: string };
   TeamStatement: { teamId: string };

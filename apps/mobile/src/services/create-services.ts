@@ -5,6 +5,7 @@ import type { StoreApi } from 'zustand';
 import type { Device, KeyValueStorage } from '../device/device';
 import { loadOutboxes, type GetOutbox } from '../sync/load-outboxes';
 import { createKeyValueStorage, migrateLocalDatabase } from '../sync/local-database';
+import { loadPostDrafts, type PostDrafts } from './post-drafts';
 import { loadPreferences, type Preferences } from './preferences';
 import { loadSession, type Session } from './session';
 
@@ -15,16 +16,18 @@ export interface Services {
   preferences: StoreApi<Preferences>;
   session: Session;
   getOutbox: GetOutbox;
+  postDrafts: PostDrafts;
   i18n: i18n;
 }
 
 export async function createServices(device: Device): Promise<Services> {
   await migrateLocalDatabase(device.database);
   const storage = createKeyValueStorage(device.database);
-  const [preferences, session, getOutbox] = await Promise.all([
+  const [preferences, session, getOutbox, postDrafts] = await Promise.all([
     loadPreferences(storage),
     loadSession(device),
     loadOutboxes(device, storage),
+    loadPostDrafts(storage, device.images),
   ]);
 
   device.analytics.setEnabled(preferences.getState().isAnalyticsEnabled);
@@ -38,5 +41,5 @@ export async function createServices(device: Device): Promise<Services> {
     if (language !== previous.language) void translator.changeLanguage(language ?? phoneLanguage);
   });
 
-  return { device, storage, preferences, session, getOutbox, i18n: translator };
+  return { device, storage, preferences, session, getOutbox, postDrafts, i18n: translator };
 }

@@ -15,6 +15,8 @@ export interface Preferences {
   isAnalyticsEnabled: boolean;
   /** The league that an organizer last chose on the Round tab. */
   roundLeagueId: string | null;
+  /** The league that was last chosen on the Community tab. */
+  communityLeagueId: string | null;
 }
 
 const DEFAULT_PREFERENCES: Preferences = {
@@ -24,6 +26,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   hasSkippedSignIn: false,
   isAnalyticsEnabled: true,
   roundLeagueId: null,
+  communityLeagueId: null,
 };
 
 /** A store whose every `setState` is saved. */

@@ -92,3 +92,8 @@ export async function deleteObsoleteMatches(execute: ExecuteSql, kickoffAt: stri
     [kickoffAt],
   );
 }
+
+export async function deleteUserMatches(execute: ExecuteSql, userId: string): Promise<void> {
+  await execute('delete from outbox_items where user_id = ?', [userId]);
+  await execute('delete from stored_matches where user_id = ?', [userId]);
+}

@@ -63,3 +63,9 @@ export function removeSettledItems(stored: StoredMatch): StoredMatch {
     resultVersion !== null && resultVersion <= version && (status === 'accepted' || !hasConflict);
   return { ...stored, items: stored.items.filter((item) => !isSettled(item)) };
 }
+
+export function countUnsentItems(matches: StoredMatches): number {
+  return Object.values(matches)
+    .flatMap((stored) => stored.items)
+    .filter(({ status }) => status === 'pending' || status === 'failed').length;
+}

@@ -4,6 +4,7 @@ import {
   createRouter,
   lazyRouteComponent,
 } from '@tanstack/react-router';
+import { CommunityPage } from './features/community/CommunityPage';
 import { DisciplinePage } from './features/discipline/DisciplinePage';
 import { financesSearchSchema } from './features/finances/finances-search';
 import { validateImportSearch } from './features/import/import-search';
@@ -84,6 +85,7 @@ const leagueRoutes = [
   createRoute({ ...inLeague, path: 'playoffs', component: PlayoffsPage }),
   createRoute({ ...inLeague, path: 'playoffs/setup', component: KnockoutSetupPage }),
   createRoute({ ...inLeague, path: 'discipline', component: DisciplinePage }),
+  createRoute({ ...inLeague, path: 'community', component: CommunityPage }),
   createRoute({
     ...inLeague,
     path: 'finances',

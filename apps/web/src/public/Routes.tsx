@@ -4,6 +4,7 @@ import { MatchPage } from './match/MatchPage';
 import { UnavailableState } from './ui/QueryView';
 
 // The match page is opened at the pitch on a weak signal, so it loads none of the others' code.
+const DeleteAccountPage = lazy(() => import('./delete-account/DeleteAccountPage'));
 const InvitePage = lazy(() => import('./invite/InvitePage'));
 const LeaguePage = lazy(() => import('./league/LeaguePage'));
 const LegalPage = lazy(() => import('./legal/LegalPage'));
@@ -18,6 +19,8 @@ export function Routes({ pathname }: { pathname: string }): ReactNode {
   switch (id ? `/${section}/:id` : pathname) {
     case '/':
       return <StartPage />;
+    case '/delete-account':
+      return <DeleteAccountPage />;
     case '/join/:id':
       return <InvitePage code={id} />;
     case '/leagues/:id':

@@ -1,11 +1,12 @@
-import { createApiClient, updateProfileEndpoint } from '@league/api';
-import { signInDemoUser, type DevelopmentApi } from '../demo-sign-in';
+import type { DevelopmentApi } from '../demo-sign-in';
 import { createDemoLeague } from './create-demo-league';
+import { createDemoUser } from './create-demo-user';
 import { DEMO_ACCOUNTS, OTHER_REFEREES } from './demo-accounts';
 import { ELEVEN_A_SIDE, PRIVATE_LEAGUE, SEVEN_A_SIDE, type LeagueDefinition } from './demo-leagues';
 import { DemoRandom } from './demo-random';
 import type { Demo, DemoLeague, DemoUser } from './demo-types';
 import { playDemoSeason } from './play-demo-season';
+import { seedCommunity } from './seed-community';
 import { seedConflict } from './seed-conflict';
 import { seedDiscipline } from './seed-discipline';
 import { seedPayments, seedPrices } from './seed-finances';
@@ -23,21 +24,8 @@ const FEATURE_STEPS: ((demo: Demo) => Promise<void>)[] = [
   seedDiscipline,
   seedConflict,
   seedPayments,
+  seedCommunity,
 ];
-
-async function createDemoUser(
-  server: DevelopmentApi,
-  { email, displayName }: { email: string; displayName: string },
-): Promise<DemoUser> {
-  const { user, accessToken } = await signInDemoUser(server, email);
-  const credentials = {
-    getAccessToken: () => accessToken,
-    refreshAccessToken: () => Promise.resolve(),
-  };
-  const api = createApiClient({ baseUrl: server.url, credentials });
-  await api.request(updateProfileEndpoint, { body: { displayName } });
-  return { id: user.id, email, api };
-}
 
 /** Creates the demo leagues through the HTTP API, dated from today. */
 export async function seedDemoData(server: DevelopmentApi): Promise<Demo> {

@@ -34,6 +34,7 @@ const leagueProgressSchema = seasonCountsSchema.extend({
   /** Teams with a captain who has an account. */
   captainedTeamCount: z.int(),
   hasInvites: z.boolean(),
+  reportedPostCount: z.number(),
 });
 export type LeagueProgress = z.infer<typeof leagueProgressSchema>;
 

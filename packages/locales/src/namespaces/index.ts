@@ -1,8 +1,11 @@
+export { accountDeletion } from './account-deletion';
 export { agenda } from './agenda';
 export { audit } from './audit';
 export { bracket } from './bracket';
 export { calendar } from './calendar';
 export { common } from './common';
+export { community } from './community';
+export { consoleCommunity } from './console-community';
 export { consoleDiscipline } from './console-discipline';
 export { consoleFinances } from './console-finances';
 export { consoleShell } from './console-shell';

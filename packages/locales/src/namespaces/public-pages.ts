@@ -18,6 +18,10 @@ export const publicPages = defineNamespace({
       title: 'Privacy',
       description: 'What Matchday stores, who sees it and how to delete it.',
     },
+    deleteAccount: {
+      title: 'Delete account',
+      description: 'Delete your Matchday account and personal data, with or without the app.',
+    },
     terms: { title: 'Terms', description: 'The rules for using Matchday and posting in a league.' },
     invite: {
       title: 'Join {{team}}',
@@ -52,6 +56,10 @@ export const publicPages = defineNamespace({
     privacy: {
       title: 'Privacidad',
       description: 'Qué guarda Matchday, quién lo ve y cómo borrarlo.',
+    },
+    deleteAccount: {
+      title: 'Eliminar cuenta',
+      description: 'Elimina tu cuenta de Matchday y tus datos personales, con o sin la app.',
     },
     terms: {
       title: 'Condiciones',

@@ -55,5 +55,8 @@ export function createNativeImages(): Images {
     async prefetchImages(urls) {
       if (urls.length > 0) await Image.prefetch(urls, 'disk');
     },
+    async clearCache() {
+      await Image.clearDiskCache();
+    },
   };
 }

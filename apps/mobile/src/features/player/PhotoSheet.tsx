@@ -2,7 +2,6 @@ import { removePlayerPhotoEndpoint, uploadPlayerPhotoEndpoint, type PlayerCard }
 import { useApiMutation } from '@league/api/react';
 import { useMutation } from '@tanstack/react-query';
 import Camera from 'lucide-react-native/icons/camera';
-import CameraOff from 'lucide-react-native/icons/camera-off';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Images from 'lucide-react-native/icons/images';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -10,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import type { ImageSource } from '../../device/device';
 import { useDevice } from '../../services/services-context';
 import { Banner, Button, Column, ErrorBanner, Sheet, Text, useConfirm } from '../../ui';
+import { PickFailureBanner } from './PickFailureBanner';
 
 const SOURCE_BUTTONS = [
   { source: 'camera', labelKey: 'takePhoto', icon: Camera, variant: 'primary' },
@@ -23,7 +23,7 @@ interface PhotoSheetProps {
 
 export function PhotoSheet({ player, onClose }: PhotoSheetProps): ReactNode {
   const { t } = useTranslation(['player', 'roster', 'common', 'errors']);
-  const { images, links } = useDevice();
+  const { images } = useDevice();
   const confirm = useConfirm();
   const params = { id: player.playerId };
   const [imageUri, setImageUri] = useState<string>();
@@ -54,17 +54,7 @@ export function PhotoSheet({ player, onClose }: PhotoSheetProps): ReactNode {
   return (
     <Sheet title={t('photo')} onClose={onClose}>
       <Text color="textMuted">{t('photoMessage')}</Text>
-      {pickPhoto.data === 'denied' && (
-        <Banner
-          tone="warning"
-          icon={CameraOff}
-          message={t('cameraDenied')}
-          action={{ label: t('openSettings'), onPress: () => links.openSystemSettings() }}
-        />
-      )}
-      {pickPhoto.isError && (
-        <Banner tone="danger" icon={CircleAlert} message={t('photoUnreadable')} />
-      )}
+      <PickFailureBanner isDenied={pickPhoto.data === 'denied'} isError={pickPhoto.isError} />
       {uploadPhoto.isError && (
         <Banner
           tone="danger"

@@ -1,12 +1,11 @@
 import type { LeagueRound, LeagueSummary } from '@league/api';
 import { formatRoundDates, formatRoundName, joinDetails } from '@league/locales';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
-import { Icon, IconButton, Row, Text, TitleHeader, Touchable } from '../../ui';
+import { HeaderPicker, IconButton, Row, TitleHeader } from '../../ui';
 
 export interface RoundSelectionProps {
   league: LeagueSummary;
@@ -29,17 +28,14 @@ export function RoundHeader({
     <TitleHeader
       title={current ? formatRoundName(i18n, current) : t('round')}
       subtitle={
-        <Touchable
-          accessibilityHint={t('switchTitle')}
-          hitSlop={{ top: 24, bottom: 8 }}
-          style={styles.picker}
+        <HeaderPicker
+          label={joinDetails(
+            league.name,
+            current && formatRoundDates(i18n, current, league.timeZone),
+          )}
+          hint={t('switchTitle')}
           onPress={onOpenPicker}
-        >
-          <Text variant="caption" color="textMuted" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-            {joinDetails(league.name, current && formatRoundDates(i18n, current, league.timeZone))}
-          </Text>
-          <Icon icon={ChevronDown} size={16} color="textMuted" />
-        </Touchable>
+        />
       }
       actions={
         rounds.length > 1 && (
@@ -64,7 +60,6 @@ export function RoundHeader({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  picker: { flexDirection: 'row', alignItems: 'center', gap: 2, minHeight: 24 },
   arrows: {
     borderRadius: theme.radii.pill,
     backgroundColor: theme.colors.surface,

@@ -1,9 +1,9 @@
 import type { LeagueRound, LeagueSummary } from '@league/api';
-import { formatRoundName, joinDetails } from '@league/locales';
+import { formatRoundName } from '@league/locales';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
-import { Button, Column, OptionRow, Row, Section, Sheet, type ButtonProps } from '../../ui';
+import { Button, LeagueOptions, Row, Section, Sheet, type ButtonProps } from '../../ui';
 import type { RoundSelectionProps } from './RoundHeader';
 
 interface RoundPickerSheetProps extends RoundSelectionProps {
@@ -29,21 +29,14 @@ export function RoundPickerSheet({
   const { t, i18n } = useTranslation('results');
   return (
     <Sheet title={t('switchTitle')} onClose={onClose}>
-      <Column role="radiogroup">
-        {leagues.map((item) => (
-          <OptionRow
-            key={item.id}
-            role="radio"
-            title={item.name}
-            subtitle={joinDetails(item.season, item.city)}
-            isChecked={item.id === league.id}
-            onPress={() => {
-              onSelectLeague(item.id);
-              onClose();
-            }}
-          />
-        ))}
-      </Column>
+      <LeagueOptions
+        leagues={leagues}
+        selectedId={league.id}
+        onSelect={(leagueId) => {
+          onSelectLeague(leagueId);
+          onClose();
+        }}
+      />
       {rounds.length > 0 && (
         <Section title={t('round')}>
           <Row wrap gap={8}>

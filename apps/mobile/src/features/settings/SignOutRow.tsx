@@ -2,6 +2,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOutbox, useServices } from '../../services/services-context';
+import { countUnsentItems } from '../../sync/stored-match';
 import { ListRow, useConfirm } from '../../ui';
 
 export function SignOutRow(): ReactNode {
@@ -11,10 +12,7 @@ export function SignOutRow(): ReactNode {
   const confirm = useConfirm();
 
   async function confirmSignOut(): Promise<void> {
-    const unsentItems = Object.values(outbox.matches.getState())
-      .flatMap((stored) => stored.items)
-      .filter(({ status }) => status === 'pending' || status === 'failed');
-    const count = unsentItems.length;
+    const count = countUnsentItems(outbox.matches.getState());
     const isConfirmed = await confirm({
       title: t('signOutTitle'),
       message: count > 0 ? t('outbox:signOutWarning', { count }) : undefined,

@@ -115,7 +115,7 @@ test('leaves no trace of a deleted user in any table or in the media directory',
   await app.runDueJobs();
 
   expect(await findTraces(user)).toEqual({
-    // The audit entry of the payment keeps the random id, which no longer refers to a row.
+    // Audit entries about the user keep the random id, which no longer refers to a row.
     id: ['audit_entries'],
     email: [],
     name: [],

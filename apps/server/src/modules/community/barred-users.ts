@@ -58,7 +58,13 @@ export async function barUser(
       .returning('leagueId')
       .executeTakeFirst();
     if (!inserted) return;
-    await insertAuditEntry(transaction, { ...inserted, userId, action: 'user_barred', reason });
+    await insertAuditEntry(transaction, {
+      ...inserted,
+      userId,
+      action: 'user_barred',
+      reason,
+      details: { subjectUserId: target.userId },
+    });
   });
 }
 
@@ -75,6 +81,11 @@ export async function unbarUser(
       .returning('leagueId')
       .executeTakeFirst();
     if (!deleted) return;
-    await insertAuditEntry(transaction, { ...deleted, userId, action: 'user_unbarred' });
+    await insertAuditEntry(transaction, {
+      ...deleted,
+      userId,
+      action: 'user_unbarred',
+      details: { subjectUserId: target.userId },
+    });
   });
 }

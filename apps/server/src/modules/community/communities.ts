@@ -6,6 +6,12 @@ import type { DB } from '../../database/generated-types';
 import { createNotFoundError, RequestError } from '../../http/request-error';
 import { isLeagueVisible, requireLeagueVisible } from '../access/league-access';
 
+/** The posts and comments of a joined `leagues` row that have an open report. */
+export const REPORTED_POST_COUNT = sql<number>`(
+  select count(distinct post_id) from content_reports
+  where league_id = leagues.id and resolved_at is null
+)`;
+
 /** The leagues in which `userId` is a follower of the league or a team, a member or staff. */
 function selectCommunities(
   database: Database,
@@ -23,10 +29,7 @@ function selectCommunities(
   const isBarred = sql<boolean>`exists (
     select from barred_users where league_id = leagues.id and user_id = ${userId}
   )`;
-  const reportedCount = sql<number>`(
-    select count(distinct post_id) from content_reports
-    where league_id = leagues.id and resolved_at is null and ${isOrganizer}
-  )`;
+  const reportedCount = sql<number>`case when ${isOrganizer} then ${REPORTED_POST_COUNT} else 0 end`;
   return database
     .selectFrom('leagues')
     .select(['id', 'name', 'city', 'season', 'timeZone', 'isPublic'])

@@ -4,6 +4,7 @@ import {
   listBarredUsersEndpoint,
   listCommunitiesEndpoint,
   listModeratedPostsEndpoint,
+  listNotificationsEndpoint,
   unbarUserEndpoint,
   unblockUserEndpoint,
 } from '@league/api';
@@ -40,6 +41,16 @@ test('counts one report per user', async () => {
   await reportPost(league.referee, post, 'abuse');
 
   expect(await listReported(league)).toMatchObject([{ reportReasons: ['abuse', 'spam'] }]);
+});
+
+test('notifies an organizer once about a post that two users report', async () => {
+  const { league, reader, post } = await createPostFixture(app);
+
+  await Promise.all([reportPost(reader, post), reportPost(league.referee, post)]);
+  await app.runDueJobs();
+
+  const { items } = await league.organizer.api.request(listNotificationsEndpoint, {});
+  expect(items).toMatchObject([{ type: 'content_reported' }]);
 });
 
 test('removes a reported post from the feed of the reporter only', async () => {

@@ -7,9 +7,10 @@ import type {
 } from '@league/api';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
-import type { Database } from '../../database/database';
+import type { Database, Transaction } from '../../database/database';
 import { createNotFoundError, RequestError } from '../../http/request-error';
 import { requireOrganizer, requireVisibleLeagueId } from '../access/league-access';
+import { enqueueNotification } from '../notifications/enqueue-notification';
 import { selectPosts } from './post-queries';
 import { fetchSequencePage } from './sequence-page';
 
@@ -25,6 +26,21 @@ const isAuthorBarredColumn = sql<boolean>`exists (
   select from barred_users where league_id = posts.league_id and user_id = posts.author_id
 )`;
 
+/** Keyed by the oldest open report, so that further reports notify only after a review. */
+async function notifyOrganizers(transaction: Transaction, postId: string): Promise<void> {
+  const report = await transaction
+    .selectFrom('contentReports')
+    .select(['id as causeKey', 'leagueId'])
+    .where('postId', '=', postId)
+    .where('resolvedAt', 'is', null)
+    .orderBy('createdAt')
+    .limit(1)
+    .executeTakeFirst();
+  if (!report) return;
+  const audience = { isForOrganizers: true };
+  await enqueueNotification(transaction, { ...report, type: 'content_reported', audience });
+}
+
 /** Each user's report of a post counts once. A post that is already hidden needs none. */
 export async function reportPost(
   { database, clock }: Context,
@@ -38,7 +54,7 @@ export async function reportPost(
       .selectFrom('posts')
       .select(['authorId', 'isHidden'])
       .where('id', '=', postId)
-      .forShare()
+      .forNoKeyUpdate()
       .executeTakeFirstOrThrow(createNotFoundError);
     if (post.authorId === userId) {
       throw new RequestError('forbidden', `the caller is the author of post ${postId}`);
@@ -50,6 +66,7 @@ export async function reportPost(
       .values({ leagueId, postId, reporterId: userId, reason, createdAt })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
+    await notifyOrganizers(transaction, postId);
   });
 }
 

@@ -26,6 +26,7 @@ test('counts teams, captains, referees and matches', async () => {
     teamCount: 2,
     captainedTeamCount: 1,
     hasInvites: true,
+    reportedPostCount: 0,
     refereeCount: 1,
     matchCount: 2,
     confirmedMatchCount: 1,

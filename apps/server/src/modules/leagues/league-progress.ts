@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 import { createNotFoundError } from '../../http/request-error';
 import { requireOrganizer } from '../access/league-access';
+import { REPORTED_POST_COUNT } from '../community/communities';
 
 const SEASON_COUNTS = [
   sql<number>`(
@@ -45,6 +46,7 @@ export async function getLeagueProgress(
     .selectFrom('leagues')
     .select(SEASON_COUNTS)
     .select(SETUP_COLUMNS)
+    .select(REPORTED_POST_COUNT.as('reportedPostCount'))
     .where('id', '=', leagueId)
     .executeTakeFirstOrThrow(createNotFoundError);
 }

@@ -89,7 +89,7 @@ const describeInvitePage: DescribePage = async (context, { translator, id, ipAdd
   };
 };
 
-function describeStaticPage(name: 'start' | 'privacy' | 'terms'): DescribePage {
+function describeStaticPage(name: 'start' | 'privacy' | 'terms' | 'deleteAccount'): DescribePage {
   return (_, { translator }) => ({
     title: translator.t(`publicPages:${name}.title`),
     description: translator.t(`publicPages:${name}.description`),
@@ -99,6 +99,7 @@ function describeStaticPage(name: 'start' | 'privacy' | 'terms'): DescribePage {
 /** By path. apps/web/src/public/Routes.tsx lists the same paths. */
 export const PUBLIC_PAGES: Record<string, DescribePage> = {
   '/': describeStaticPage('start'),
+  '/delete-account': describeStaticPage('deleteAccount'),
   '/join/:id': describeInvitePage,
   '/leagues/:id': describeLeaguePage,
   '/matches/:id': describeMatchPage,

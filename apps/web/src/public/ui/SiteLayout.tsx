@@ -40,6 +40,7 @@ export function SiteLayout({ children }: { children: ReactNode }): ReactNode {
         <nav className="container" aria-label={t('common:more')}>
           <a href="/privacy">{t('privacy.title')}</a>
           <a href="/terms">{t('terms.title')}</a>
+          <a href="/delete-account">{t('deleteAccount.title')}</a>
           <a href="/privacy#contact">{t('contact')}</a>
           <button lang={otherLanguage} onClick={() => void i18n.changeLanguage(otherLanguage)}>
             <Languages aria-hidden size={16} />

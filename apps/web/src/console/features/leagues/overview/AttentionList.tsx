@@ -11,6 +11,7 @@ import {
   ClipboardX,
   Flag,
   GitCompareArrows,
+  MessagesSquare,
   Ticket,
 } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -24,6 +25,7 @@ import classes from '../leagues.module.css';
 const ITEMS = [
   { name: 'conflicts', icon: GitCompareArrows, color: 'red', page: 'results' },
   { name: 'missingReports', icon: ClipboardX, color: 'red', page: 'results' },
+  { name: 'reportedPosts', icon: MessagesSquare, color: 'red', page: 'community' },
   { name: 'reportedMatches', icon: ClipboardCheck, color: 'yellow', page: 'results' },
   { name: 'otherMatches', icon: ClipboardList, color: 'yellow', page: 'results' },
   { name: 'clashes', icon: CalendarX, color: 'yellow', page: 'fixtures' },
@@ -47,6 +49,7 @@ function computeCounts(
   return {
     conflicts: countMatches('conflict'),
     missingReports: countMatches('missing_report'),
+    reportedPosts: progress.reportedPostCount,
     reportedMatches: countMatches('reported'),
     otherMatches: attentionCount - attentionMatches.length,
     clashes: clashCount,

@@ -1,0 +1,42 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ComponentProps, ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, VirtualList } from '../../ui';
+
+interface PagedListProps<Item> extends Omit<ComponentProps<typeof VirtualList<Item>>, 'data'> {
+  query: UseInfiniteQueryResult<Item[]>;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+/** Loads the next page at the end of the list. The button shows progress, and retries a failure. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  ...props
+}: PagedListProps<Item>): ReactNode {
+  const { t } = useTranslation();
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  }
+
+  return (
+    <VirtualList
+      data={query.data}
+      keyExtractor={({ id }) => id}
+      ListFooterComponent={
+        query.hasNextPage ? (
+          <Button
+            variant="link"
+            label={t('more')}
+            isLoading={query.isFetching}
+            onPress={loadNextPage}
+          />
+        ) : null
+      }
+      onEndReached={loadNextPage}
+      onRefresh={query.refetch}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import { createPostEndpoint, getErrorCode, uploadPostImageEndpoint } from '@league/api';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import type { PostDraft } from '../../services/post-drafts';
+import { useServices, useSession } from '../../services/services-context';
+import { useToast } from '../../ui';
+
+type DraftContent = Pick<PostDraft, 'body' | 'imageUri' | 'errorCode'>;
+
+const EMPTY_CONTENT: DraftContent = { body: '', imageUri: null, errorCode: null };
+
+export interface DraftEditor {
+  draft: DraftContent;
+  isPublishing: boolean;
+  updateDraft(changes: Partial<DraftContent>): void;
+  discardDraft(): Promise<void>;
+  publishDraft(): void;
+}
+
+/** A user's one draft in a league. Each change is saved on the phone. */
+export function usePostDraft(
+  userId: string,
+  leagueId: string,
+  onPublished: () => void,
+): DraftEditor {
+  const { device, postDrafts } = useServices();
+  const { api } = useSession();
+  const { showErrorToast } = useToast();
+  const queryClient = useQueryClient();
+  const isOwnDraft = (draft: PostDraft): boolean =>
+    draft.userId === userId && draft.leagueId === leagueId;
+  const savedDraft = useStore(postDrafts.store, (drafts) => drafts.find(isOwnDraft));
+  const discardDraft = (): Promise<void> => postDrafts.deleteDrafts(isOwnDraft);
+
+  const publication = useMutation({
+    async mutationFn({ id, body, imageUri }: PostDraft) {
+      const params = { id: leagueId };
+      const file = imageUri ? await device.images.readImage(imageUri) : undefined;
+      const image = file && (await api.request(uploadPostImageEndpoint, { params, file }));
+      await api.request(createPostEndpoint, { params, body: { id, body, imageId: image?.id } });
+    },
+    async onSuccess() {
+      onPublished();
+      void queryClient.invalidateQueries();
+      await discardDraft();
+    },
+    onError: (error, draft) => postDrafts.saveDraft({ ...draft, errorCode: getErrorCode(error) }),
+  });
+
+  return {
+    draft: savedDraft ?? EMPTY_CONTENT,
+    isPublishing: publication.isPending,
+    updateDraft(changes) {
+      const draft = savedDraft ?? { ...EMPTY_CONTENT, id: device.createUuid(), userId, leagueId };
+      postDrafts.saveDraft({ ...draft, errorCode: null, ...changes }).catch(showErrorToast);
+    },
+    discardDraft,
+    publishDraft: () => savedDraft && publication.mutate(savedDraft),
+  };
+}
