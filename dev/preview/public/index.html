@@ -18,6 +18,13 @@
       * {
         scrollbar-width: none;
       }
+      #root:empty::after {
+        content: 'Starting the app. The first build takes about a minute.';
+        margin: auto;
+        padding: 48px;
+        font: 15px system-ui;
+        text-align: center;
+      }
     </style>
   </head>
   <body>

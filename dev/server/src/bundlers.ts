@@ -26,6 +26,12 @@ export async function runExpo(
   return stdout;
 }
 
+/** Metro builds on the first request, so this starts the build before anyone opens the page. */
+async function requestBundle(previewUrl: string): Promise<void> {
+  const html = await (await fetch(previewUrl)).text();
+  await fetch(previewUrl + html.match(/<script src="([^"]+)"/)?.[1]);
+}
+
 /** Starts Metro for the phone preview. `ready` resolves once it answers. */
 export function startPreviewBundler(port: number): {
   bundler: ChildProcess;
@@ -49,6 +55,8 @@ export function startPreviewBundler(port: number): {
         throw new StartupError(`The phone preview's bundler exited with code ${bundler.exitCode}`);
       await delay(PREVIEW_POLL_INTERVAL_MS);
     }
+    // The preview shows a failed build itself.
+    requestBundle(url).catch(() => undefined);
   }
   return { bundler, url, ready: waitUntilReady() };
 }

@@ -91,7 +91,7 @@ button[aria-pressed='true'],
 }
 iframe {
   width: 375px;
-  height: clamp(640px, 100vh - 210px, 812px);
+  height: clamp(640px, 100vh - 290px, 812px);
   border: 8px solid #101613;
   border-radius: 28px;
   background: #f2f4f1;
