@@ -10,6 +10,7 @@ import initSqlJs from 'sql.js';
 import sqliteWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 import { loadSwitches, subscribeToCommand, takeLaunchOptions } from './preview-controls';
 import { createPreviewImages } from './preview-images';
+import { createPreviewPush } from './preview-push';
 import { createPreviewSpeech } from './preview-speech';
 import type { LaunchOptions } from './protocol';
 import { createSqlJsDatabase } from './sql-js-database';
@@ -49,6 +50,13 @@ export async function createPreviewDevice(): Promise<Device> {
   const launchOptions = takeLaunchOptions();
   const switches = loadSwitches(phoneName, launchOptions.switches);
   subscribeToCommand('restart', () => location.reload());
+  // The app reads a permission again when it returns from system settings to the foreground.
+  switches.subscribe((state, previous) => {
+    const hasPermissionChanged =
+      state.isPushAllowed !== previous.isPushAllowed ||
+      state.isPushPromptAnswered !== previous.isPushPromptAnswered;
+    if (hasPermissionChanged) document.dispatchEvent(new Event('visibilitychange'));
+  });
   const speech = createPreviewSpeech(switches);
   subscribeToCommand('sayPhrase', ({ transcript }) => speech.sayPhrase(transcript));
 
@@ -75,6 +83,7 @@ export async function createPreviewDevice(): Promise<Device> {
     },
     images: createPreviewImages(switches),
     speech,
+    push: createPreviewPush(switches, `preview-${phoneName}`),
     analytics: {
       setEnabled: () => undefined,
       trackEvent: (event) => console.debug('analytics', event),

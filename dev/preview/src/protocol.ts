@@ -4,6 +4,8 @@ export const DEFAULT_SWITCHES = {
   isAirplaneMode: false,
   isCameraAllowed: true,
   isMicrophoneAllowed: true,
+  isPushAllowed: true,
+  isPushPromptAnswered: true,
   isVoicePackInstalled: true,
 };
 export type Switches = typeof DEFAULT_SWITCHES;

@@ -1,5 +1,6 @@
 export * from './bracket-text';
 export * from './create-i18n';
+export * from './day-heading';
 export * from './format-date';
 export * from './format-money';
 export * from './ledger-text';

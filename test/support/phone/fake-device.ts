@@ -4,6 +4,7 @@ import { DEFAULT_SWITCHES } from '@league/preview/protocol';
 import { createSqlJsDatabase } from '@league/preview/sql-js-database';
 import { createSwitchableNetwork } from '@league/preview/switchable-network';
 import { createStore } from 'zustand/vanilla';
+import { createFakePush } from './fake-push';
 
 function createMemoryStorage() {
   const values = new Map();
@@ -75,6 +76,7 @@ export function createFakeDevice({ serverUrl, connection, languageTag = 'en-GB' 
       prefetchImages: async (urls) => void calls.prefetchedUrls.push(...urls),
     },
     speech: createPreviewSpeech(switches),
+    push: createFakePush(switches),
     analytics: {
       setEnabled: (isEnabled) => (calls.isAnalyticsEnabled = isEnabled),
       trackEvent: (event) => calls.analyticsEvents.push(event),

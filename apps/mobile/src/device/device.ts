@@ -1,4 +1,5 @@
 import type { Analytics } from './analytics';
+import type { Push } from './push';
 import type { Speech } from './speech';
 
 export type Unsubscribe = () => void;
@@ -76,6 +77,7 @@ export interface Device {
   sharing: Sharing;
   images: Images;
   speech: Speech;
+  push: Push;
   analytics: Analytics;
   showConfirmDialog(options: ConfirmOptions): Promise<boolean>;
   playHaptic(kind: HapticKind): void;

@@ -4,6 +4,7 @@ import {
   type InitialState,
 } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { PushController } from '../features/notifications/PushController';
 import { NameScreen } from '../features/sign-in/NameScreen';
 import { QueryProvider } from '../services/QueryProvider';
 import { useServices, useSession } from '../services/services-context';
@@ -25,7 +26,7 @@ export function AppNavigation(): ReactNode {
   const { user } = useSession();
   const theme = useNavigationTheme();
   const navigation = useNavigationContainerRef();
-  const openPendingLink = useDeepLinks(navigation);
+  const { openLink, openPendingLink } = useDeepLinks(navigation);
   const latestState = useRef<InitialState>(undefined);
   const [initialState, setInitialState] = useState<InitialState>();
 
@@ -56,6 +57,7 @@ export function AppNavigation(): ReactNode {
           <RootStack />
         </NavigationContainer>
       )}
+      {user && <PushController onOpenLink={openLink} />}
     </QueryProvider>
   );
 }

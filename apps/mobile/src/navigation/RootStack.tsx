@@ -8,6 +8,8 @@ import { MatchLiveScreen } from '../features/match-live/MatchLiveScreen';
 import { PlayerScreen } from '../features/player/PlayerScreen';
 import { MatchReviewScreen } from '../features/round/review/MatchReviewScreen';
 import { LeagueScreen } from '../features/league/LeagueScreen';
+import { NotificationSettingsScreen } from '../features/notifications/NotificationSettingsScreen';
+import { NotificationsScreen } from '../features/notifications/NotificationsScreen';
 import { MatchConsoleScreen } from '../features/referee/console/MatchConsoleScreen';
 import { MatchReportScreen } from '../features/referee/report/MatchReportScreen';
 import { DeleteAccountScreen } from '../features/settings/DeleteAccountScreen';
@@ -41,6 +43,8 @@ export function RootStack(): ReactNode {
       <Stack.Screen name="MatchConsole" component={MatchConsoleScreen} />
       <Stack.Screen name="MatchReport" component={MatchReportScreen} />
       <Stack.Screen name="MatchReview" component={MatchReviewScreen} />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
       <Stack.Screen name="Player" component={PlayerScreen} />
       <Stack.Screen name="Post" component={PostScreen} />
       <Stack.Screen name="RefereePay" component={RefereePayScreen} />

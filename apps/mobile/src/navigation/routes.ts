@@ -21,6 +21,7 @@ export type RootStackParamList = {
   MatchReport: { matchId: string };
   MatchReview: { matchId: string };
   Notifications: undefined;
+  NotificationSettings: undefined;
   Player: { playerId: string };
   Post: { postId: string };
   RefereePay: undefined;

@@ -3,10 +3,15 @@ import { useCallback, useEffect, useRef } from 'react';
 import { useDevice } from '../services/services-context';
 import { getLinkAction } from './deep-links';
 
-/** Opens incoming links. One that arrives before the navigator waits for the returned callback. */
+interface DeepLinks {
+  openLink(url: string): void;
+  openPendingLink(): void;
+}
+
+/** Opens incoming links. One that arrives before the navigator waits for `openPendingLink`. */
 export function useDeepLinks(
   navigation: NavigationContainerRefWithCurrent<ReactNavigation.RootParamList>,
-): () => void {
+): DeepLinks {
   const { links } = useDevice();
   const pendingUrl = useRef<string | null>(null);
 
@@ -17,14 +22,18 @@ export function useDeepLinks(
     if (action) navigation.dispatch(action);
   }, [navigation]);
 
-  useEffect(() => {
-    function openLink(url: string | null): void {
+  const openLink = useCallback(
+    (url: string | null) => {
       pendingUrl.current = url ?? pendingUrl.current;
       openPendingLink();
-    }
+    },
+    [openPendingLink],
+  );
+
+  useEffect(() => {
     void links.getInitialUrl().then(openLink);
     return links.subscribeToUrls(openLink);
-  }, [links, openPendingLink]);
+  }, [links, openLink]);
 
-  return openPendingLink;
+  return { openLink, openPendingLink };
 }

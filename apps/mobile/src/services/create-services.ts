@@ -7,6 +7,7 @@ import { loadOutboxes, type GetOutbox } from '../sync/load-outboxes';
 import { createKeyValueStorage, migrateLocalDatabase } from '../sync/local-database';
 import { loadPostDrafts, type PostDrafts } from './post-drafts';
 import { loadPreferences, type Preferences } from './preferences';
+import { loadPushPermission, type PushPermissionService } from './push-permission';
 import { loadSession, type Session } from './session';
 
 /** What the app builds once from its Device. Nothing here needs React or the network. */
@@ -15,6 +16,7 @@ export interface Services {
   storage: KeyValueStorage;
   preferences: StoreApi<Preferences>;
   session: Session;
+  pushPermission: PushPermissionService;
   getOutbox: GetOutbox;
   postDrafts: PostDrafts;
   i18n: i18n;
@@ -29,6 +31,7 @@ export async function createServices(device: Device): Promise<Services> {
     loadOutboxes(device, storage),
     loadPostDrafts(storage, device.images),
   ]);
+  const pushPermission = await loadPushPermission(device.push, preferences);
 
   device.analytics.setEnabled(preferences.getState().isAnalyticsEnabled);
   preferences.subscribe(({ isAnalyticsEnabled }) =>
@@ -41,5 +44,14 @@ export async function createServices(device: Device): Promise<Services> {
     if (language !== previous.language) void translator.changeLanguage(language ?? phoneLanguage);
   });
 
-  return { device, storage, preferences, session, getOutbox, postDrafts, i18n: translator };
+  return {
+    device,
+    storage,
+    preferences,
+    session,
+    pushPermission,
+    getOutbox,
+    postDrafts,
+    i18n: translator,
+  };
 }

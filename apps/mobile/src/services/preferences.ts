@@ -12,6 +12,8 @@ export interface Preferences {
   /** Null follows the app's language. */
   voiceLanguage: Language | null;
   hasSkippedSignIn: boolean;
+  hasRequestedPushPermission: boolean;
+  hasDismissedPushOffer: boolean;
   isAnalyticsEnabled: boolean;
   /** The league that an organizer last chose on the Round tab. */
   roundLeagueId: string | null;
@@ -24,6 +26,8 @@ const DEFAULT_PREFERENCES: Preferences = {
   language: null,
   voiceLanguage: null,
   hasSkippedSignIn: false,
+  hasRequestedPushPermission: false,
+  hasDismissedPushOffer: false,
   isAnalyticsEnabled: true,
   roundLeagueId: null,
   communityLeagueId: null,

@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 import type { Device } from '../device/device';
+import type { PushPermission } from '../device/push';
 import type { Outbox } from '../sync/outbox';
 import type { Services } from './create-services';
 import type { Preferences } from './preferences';
@@ -20,6 +21,10 @@ export function useDevice(): Device {
 
 export function useSession(): SessionState {
   return useStore(useServices().session.store);
+}
+
+export function usePushPermission(): PushPermission {
+  return useStore(useServices().pushPermission.store);
 }
 
 export function useOutbox(): Outbox {

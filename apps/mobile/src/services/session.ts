@@ -2,7 +2,6 @@ import {
   createApiClient,
   getErrorCode,
   refreshTokensEndpoint,
-  signOutEndpoint,
   type ApiClient,
   type Credentials,
   type EndpointResponse,
@@ -10,6 +9,7 @@ import {
 } from '@league/api';
 import { createStore, type StoreApi } from 'zustand';
 import type { Device } from '../device/device';
+import { loadPendingSignOuts } from './pending-sign-outs';
 
 export const SESSION_STORAGE_KEY = 'session';
 
@@ -80,6 +80,9 @@ export async function loadSession(device: Device): Promise<Session> {
     store.setState({ user: session.user, api, hasExpired: false });
   }
 
+  const pendingSignOuts = await loadPendingSignOuts(secureStorage, anonymousApi);
+  network.subscribeToConnectivity(() => void pendingSignOuts.sendSignOuts());
+
   const savedSession = await secureStorage.getItem(SESSION_STORAGE_KEY);
   if (savedSession) startSession(JSON.parse(savedSession) as StoredSession);
 
@@ -98,10 +101,10 @@ export async function loadSession(device: Device): Promise<Session> {
     },
     async signOut() {
       if (!current) return;
-      const body = { refreshToken: current.refreshToken };
+      const { refreshToken } = current;
       await endSession(false);
-      // Offline, the token is gone from the phone and expires on the server by itself.
-      anonymousApi.request(signOutEndpoint, { body }).catch(() => undefined);
+      await pendingSignOuts.addSignOut(refreshToken);
+      void pendingSignOuts.sendSignOuts();
     },
   };
 }

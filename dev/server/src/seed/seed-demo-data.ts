@@ -12,6 +12,7 @@ import { seedDiscipline } from './seed-discipline';
 import { seedPayments, seedPrices } from './seed-finances';
 import { seedFollows } from './seed-follows';
 import { seedMembers } from './seed-members';
+import { seedNotifications } from './seed-notifications';
 import { seedCup, seedQualifiers } from './seed-playoffs';
 import { seedSchedule } from './seed-schedule';
 
@@ -25,6 +26,7 @@ const FEATURE_STEPS: ((demo: Demo) => Promise<void>)[] = [
   seedConflict,
   seedPayments,
   seedCommunity,
+  seedNotifications,
 ];
 
 /** Creates the demo leagues through the HTTP API, dated from today. */

@@ -15,6 +15,8 @@ const SWITCH_LABELS: Record<keyof Switches, string> = {
   isAirplaneMode: 'Airplane mode',
   isCameraAllowed: 'Camera allowed',
   isMicrophoneAllowed: 'Microphone allowed',
+  isPushAllowed: 'Notifications allowed',
+  isPushPromptAnswered: 'Notification prompt answered',
   isVoicePackInstalled: 'Voice pack installed',
 };
 

@@ -32,6 +32,7 @@ export { matchReport } from './match-report';
 export { matchSheet } from './match-sheet';
 export { navigation } from './navigation';
 export { notificationMessages } from './notification-messages';
+export { notifications } from './notifications';
 export { outbox } from './outbox';
 export { overview } from './overview';
 export { player } from './player';

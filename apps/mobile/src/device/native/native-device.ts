@@ -11,6 +11,7 @@ import { createNativeAnalytics } from './native-analytics';
 import { createNativeDatabase } from './native-database';
 import { createNativeImages } from './native-images';
 import { createNativeLinks } from './native-links';
+import { createNativePush } from './native-push';
 import { createNativeSecureStorage } from './native-secure-storage';
 import { createNativeSpeech } from './native-speech';
 
@@ -63,6 +64,7 @@ export function createNativeDevice(): Device {
     },
     images: createNativeImages(),
     speech: createNativeSpeech(),
+    push: createNativePush(),
     analytics: createNativeAnalytics(
       process.env.EXPO_PUBLIC_POSTHOG_KEY,
       process.env.EXPO_PUBLIC_POSTHOG_HOST,

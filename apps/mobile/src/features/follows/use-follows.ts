@@ -6,7 +6,7 @@ import {
 } from '@league/api';
 import { getQueryKey, useApi, useApiQuery } from '@league/api/react';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useSession } from '../../services/services-context';
+import { useServices, useSession } from '../../services/services-context';
 import { useToast } from '../../ui';
 
 /** The ids of the followed leagues and teams. Empty while signed out. */
@@ -26,6 +26,7 @@ export function useFollow(target: FollowTarget): FollowState {
   const api = useApi();
   const queryClient = useQueryClient();
   const followedIds = useFollowedIds();
+  const { pushPermission } = useServices();
   const { showErrorToast } = useToast();
   const mutation = useMutation({
     // Mutations of one scope run in order, so the last tap decides.
@@ -34,9 +35,10 @@ export function useFollow(target: FollowTarget): FollowState {
       shouldFollow
         ? api.request(addFollowEndpoint, { body: target })
         : api.request(removeFollowEndpoint, { params: { id: target.targetId } }),
-    onSuccess(follows) {
+    onSuccess(follows, isFollowing) {
       queryClient.setQueryData(getQueryKey(listFollowsEndpoint, {}), follows);
       void queryClient.invalidateQueries();
+      if (isFollowing) void pushPermission.requestPermissionOnce();
     },
     onError: showErrorToast,
   });

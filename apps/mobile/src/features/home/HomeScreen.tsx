@@ -14,6 +14,7 @@ import {
   SkeletonRows,
   TitleHeader,
 } from '../../ui';
+import { NotificationBell } from '../notifications/NotificationBell';
 import { FollowsSection } from './FollowsSection';
 import { HomeEmptyState } from './HomeEmptyState';
 import { LiveMatches } from './LiveMatches';
@@ -80,7 +81,7 @@ export function HomeScreen(): ReactNode {
   const { user } = useSession();
   return (
     <Screen>
-      <TitleHeader title={t('Home')} />
+      <TitleHeader title={t('Home')} actions={user && <NotificationBell />} />
       {user ? (
         <SignedInHome />
       ) : (

@@ -4,7 +4,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDevice, useSession } from '../../services/services-context';
+import { useServices, useSession } from '../../services/services-context';
 import {
   Banner,
   Button,
@@ -32,7 +32,7 @@ interface JoinFormProps {
 export function JoinForm({ code, invite, onRefused }: JoinFormProps): ReactNode {
   const { t } = useTranslation('join');
   const navigation = useNavigation();
-  const device = useDevice();
+  const { device, pushPermission } = useServices();
   const { showToast } = useToast();
   const form = usePlayerForm(useSession().user?.displayName);
   const [mode, setMode] = useState<JoinMode>('claim');
@@ -42,6 +42,7 @@ export function JoinForm({ code, invite, onRefused }: JoinFormProps): ReactNode 
       device.playHaptic('success');
       showToast(t('joined', { team: invite.team.name }));
       navigation.dispatch(StackActions.replace('Team', { teamId }));
+      void pushPermission.requestPermissionOnce();
     },
     onError(error) {
       if (!error.isRetryable) onRefused();

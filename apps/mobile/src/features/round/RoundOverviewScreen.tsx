@@ -17,6 +17,7 @@ import {
   SkeletonRows,
   TitleHeader,
 } from '../../ui';
+import { PushOffer } from '../notifications/PushOffer';
 import { RoundHeader } from './RoundHeader';
 import { RoundMatches } from './RoundMatches';
 import { RoundPickerSheet } from './RoundPickerSheet';
@@ -60,6 +61,7 @@ function LeagueRound({ league, leagues, onSelectLeague }: LeagueRoundProps): Rea
       >
         {(overview) => (
           <ScrollContent key={overview.round} onRefresh={query.refetch}>
+            <PushOffer leagueRole="organizer" />
             {overview.matches.length === 0 ? (
               <ConsoleEmptyState cause="noMatches" />
             ) : (

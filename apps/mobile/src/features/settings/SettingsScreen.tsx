@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../services/services-context';
 import { RowCard, Screen, ScrollContent, TitleHeader } from '../../ui';
+import { NotificationSettingsLink } from '../notifications/NotificationSettingsLink';
 import { RefereePayLink } from '../statements/StatementLinks';
 import { AccountSection } from './AccountSection';
 import { DisplaySection } from './DisplaySection';
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactNode {
       <TitleHeader title={t('Settings')} />
       <ScrollContent>
         <AccountSection />
+        {user && <NotificationSettingsLink />}
         <RefereePayLink />
         <DisplaySection />
         <VoiceSection />

@@ -31,7 +31,7 @@ function getLinkPath({ type, leagueId, matchId, teamId, playerId }: CauseRow): s
     case 'conflict':
       return `/matches/${matchId}/review`;
     case 'content_reported':
-      return `/community?leagueId=${leagueId}`;
+      return `/leagues/${leagueId}/reported-posts`;
     default:
       return `/matches/${matchId}`;
   }

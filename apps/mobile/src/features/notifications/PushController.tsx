@@ -1,0 +1,49 @@
+import { useApi } from '@league/api/react';
+import { useEffect, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+import * as z from 'zod';
+import { usePushPermission, useServices } from '../../services/services-context';
+import { startTokenRegistration } from './token-registration';
+import { useNotificationActions } from './use-notification-actions';
+
+// FCM carries only strings, and Android adds keys of its own after a background tap.
+const pushDataSchema = z.object({ path: z.string(), notificationId: z.coerce.number() });
+
+/** Registers the phone for pushes and handles them. Mount it while a user is signed in. */
+export function PushController({ onOpenLink }: { onOpenLink(path: string): void }): ReactNode {
+  const api = useApi();
+  const { device, pushPermission } = useServices();
+  const isGranted = usePushPermission() === 'granted';
+  const { markAsRead, refreshNotifications } = useNotificationActions();
+
+  useEffect(() => {
+    void pushPermission.refreshPermission();
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void pushPermission.refreshPermission();
+    });
+    return () => subscription.remove();
+  }, [pushPermission]);
+
+  useEffect(
+    () => (isGranted ? startTokenRegistration(device, api) : undefined),
+    [api, device, isGranted],
+  );
+
+  useEffect(
+    () => device.push.subscribeToPushes(refreshNotifications),
+    [device, refreshNotifications],
+  );
+
+  useEffect(
+    () =>
+      device.push.subscribeToTaps((pushData) => {
+        const { data } = pushDataSchema.safeParse(pushData);
+        if (!data) return;
+        onOpenLink(data.path);
+        markAsRead({ id: data.notificationId });
+      }),
+    [device, markAsRead, onOpenLink],
+  );
+
+  return null;
+}

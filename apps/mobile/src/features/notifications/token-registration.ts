@@ -1,0 +1,34 @@
+import { registerDeviceTokenEndpoint, type ApiClient, type DeviceToken } from '@league/api';
+import { AppState } from 'react-native';
+import type { Device, Unsubscribe } from '../../device/device';
+
+/** Keeps the server's token current. A failure is repeated at the next reconnection or foreground. */
+export function startTokenRegistration({ push, network }: Device, api: ApiClient): Unsubscribe {
+  let sentToken: string | null = null;
+
+  async function sendToken(body: DeviceToken): Promise<void> {
+    if (body.token === sentToken) return;
+    sentToken = body.token;
+    try {
+      await api.request(registerDeviceTokenEndpoint, { body });
+    } catch {
+      sentToken = null;
+    }
+  }
+
+  function sendCurrentToken(): void {
+    push.getToken().then(sendToken, () => undefined);
+  }
+
+  sendCurrentToken();
+  const unsubscribeFromTokens = push.subscribeToTokens(sendToken);
+  const unsubscribeFromConnectivity = network.subscribeToConnectivity(sendCurrentToken);
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') sendCurrentToken();
+  });
+  return () => {
+    unsubscribeFromTokens();
+    unsubscribeFromConnectivity();
+    appStateSubscription.remove();
+  };
+}
