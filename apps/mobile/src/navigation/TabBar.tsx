@@ -11,7 +11,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { useProfile } from '../services/use-profile';
+import { useRoles } from '../services/use-profile';
 import { Icon, Text, Touchable } from '../ui';
 import type { TabParamList } from './routes';
 
@@ -28,7 +28,7 @@ const TABS: Record<TabName, { icon: LucideIcon; role?: LeagueRole }> = {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation('navigation');
-  const roles = useProfile()?.roles.map(({ role }) => role) ?? [];
+  const roles = useRoles();
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>

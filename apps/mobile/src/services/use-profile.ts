@@ -1,6 +1,8 @@
 import { getProfileEndpoint, type Profile } from '@league/api';
 import { useApiQuery } from '@league/api/react';
-import { useSession } from './services-context';
+import type { LeagueRole } from '@league/domain';
+import { useStore } from 'zustand';
+import { useOutbox, useSession } from './services-context';
 
 /** Undefined while signed out, and before the first load. */
 export function useProfile(): Profile | undefined {
@@ -8,6 +10,17 @@ export function useProfile(): Profile | undefined {
   return useApiQuery(getProfileEndpoint, {}, { enabled: user !== null }).data;
 }
 
+/** Without a cached profile, stored matches still give a referee their Agenda offline. */
+export function useRoles(): LeagueRole[] {
+  const profile = useProfile();
+  const hasStoredMatches = useStore(
+    useOutbox().matches,
+    (matches) => Object.keys(matches).length > 0,
+  );
+  if (profile) return profile.roles.map(({ role }) => role);
+  return hasStoredMatches ? ['referee'] : [];
+}
+
 export function useIsReferee(): boolean {
-  return useProfile()?.roles.some(({ role }) => role === 'referee') ?? false;
+  return useRoles().includes('referee');
 }

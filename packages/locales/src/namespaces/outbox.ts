@@ -14,7 +14,7 @@ export const outbox = defineNamespace({
       failed_other: '{{count}} not accepted',
     },
     explanation: {
-      pending: 'They are sent by themselves once there is a signal. You can close the app.',
+      pending: 'They are sent by themselves once there is a signal, and kept if the app closes.',
       pending_review:
         'The match was also changed elsewhere. The organizer has both versions and decides what counts.',
       failed: 'These don’t count yet. Retry, or share the match report with the organizer.',
@@ -47,7 +47,7 @@ export const outbox = defineNamespace({
       failed_other: '{{count}} no aceptados',
     },
     explanation: {
-      pending: 'Se envía solo en cuanto haya cobertura. Puedes cerrar la app.',
+      pending: 'Se envía solo en cuanto haya cobertura, y no se pierde si la app se cierra.',
       pending_review:
         'El partido también se cambió en otro sitio. La organización tiene las dos versiones y decide qué cuenta.',
       failed: 'Esto aún no cuenta. Reinténtalo o comparte el acta con la organización.',

@@ -9,6 +9,8 @@ interface SegmentedControlProps<Value> {
   label: string;
   options: { value: Value; label: string }[];
   value: Value;
+  /** Keeps labels of any length on one row. */
+  hasEqualWidths?: boolean;
   onChange(value: Value): void;
 }
 
@@ -16,6 +18,7 @@ export function SegmentedControl<Value>({
   label,
   options,
   value,
+  hasEqualWidths,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   return (
@@ -28,10 +31,15 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             hitSlop={4}
-            style={styles.segment(isSelected)}
+            style={[styles.segment(isSelected), hasEqualWidths && styles.equalWidth]}
             onPress={() => onChange(option.value)}
           >
-            <Text weight="semibold" color={isSelected ? 'onPrimary' : 'textMuted'} align="center">
+            <Text
+              weight="semibold"
+              color={isSelected ? 'onPrimary' : 'textMuted'}
+              align="center"
+              numberOfLines={hasEqualWidths ? 1 : undefined}
+            >
               {option.label}
             </Text>
           </Touchable>
@@ -51,6 +59,7 @@ const styles = StyleSheet.create((theme) => ({
     borderWidth: theme.dividerWidth,
     borderColor: theme.colors.border,
   },
+  equalWidth: { flexBasis: 0 },
   segment: (isSelected: boolean) => ({
     flexGrow: 1,
     flexShrink: 1,

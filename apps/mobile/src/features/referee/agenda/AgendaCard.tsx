@@ -58,7 +58,7 @@ function MatchBadges({ match, nowMs }: { match: LocalMatch; nowMs: number }): Re
 }
 
 export function AgendaCard({ match, nowMs }: AgendaCardProps): ReactNode {
-  const { i18n } = useTranslation();
+  const { t, i18n } = useTranslation('match');
   const openMatch = useOpenMatch(match);
   return (
     <RowCard>
@@ -67,6 +67,12 @@ export function AgendaCard({ match, nowMs }: AgendaCardProps): ReactNode {
           {formatMatchContext(i18n, match)}
         </Text>
         {isStoredMatch(match) && <MatchBadges match={match} nowMs={nowMs} />}
+        {!isStoredMatch(match) && hasMatchEnded(match.status) && (
+          <Badge
+            tone={match.status === 'confirmed' ? 'success' : 'neutral'}
+            label={t(`status.${match.status}`)}
+          />
+        )}
       </Row>
       <MatchRow match={match} onPress={openMatch} />
       {match.venue && !hasMatchEnded(match.status) && <VenueRow venue={match.venue} />}
@@ -99,7 +105,7 @@ export function FeaturedAgendaCard({ match, nowMs }: AgendaCardProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 40, paddingLeft: 16, paddingRight: 12, paddingVertical: 8 },
+  header: { paddingLeft: 16, paddingRight: 12, paddingVertical: 8 },
   badges: { flexShrink: 1 },
   scoreboardButton: { padding: 4 },
   actions: { paddingHorizontal: 12, paddingTop: 6, paddingBottom: 10 },

@@ -109,9 +109,9 @@ export function ConsoleScore({ match }: { match: LocalMatch }): ReactNode {
   );
 }
 
-// The negative margins take back the empty line height around the large digits.
+// The negative margins take back empty line height around the large digits.
 const styles = StyleSheet.create({
-  score: { marginTop: -4, marginBottom: -4, paddingHorizontal: 16, pointerEvents: 'none' },
+  score: { marginTop: -4, marginBottom: 2, paddingHorizontal: 16, pointerEvents: 'none' },
   clock: { minWidth: 120 },
   caption: { marginTop: -6 },
 });

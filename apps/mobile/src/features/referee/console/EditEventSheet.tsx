@@ -1,5 +1,5 @@
 import type { MatchEvent } from '@league/api';
-import { TEAM_SIDES, type PlayerEventType } from '@league/domain';
+import type { PlayerEventType } from '@league/domain';
 import { formatPlayerName } from '@league/locales';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
@@ -10,6 +10,7 @@ import { Button, ListRow, Row, RowCard, SegmentedControl, Sheet, Shirt } from '.
 import type { MatchRecorder } from './match-recorder';
 import { NumberGrid } from './NumberGrid';
 import { findPlayer, type PlayerEntry } from './player-entry';
+import { TeamSelector } from './TeamSelector';
 import { useMinuteFields } from './use-minute-fields';
 
 const SINGLE_PLAYER_TYPES = ['goal', 'own_goal', 'yellow', 'red'] as const;
@@ -40,7 +41,9 @@ export function EditEventSheet(props: EditEventSheetProps): ReactNode {
   async function saveEntry(): Promise<void> {
     const time = minuteFields.readTime();
     const isCard = entry.type === 'yellow' || entry.type === 'red';
+    const isSameNumber = isSubstitution && entry.shirtNumber === entry.shirtNumberIn;
     if (isCard && entry.shirtNumber === null) setPickedField('shirtNumber');
+    else if (isSameNumber) setPickedField('shirtNumberIn');
     else if (time && (await recorder.editEvent(event, { ...entry, time }))) onClose();
   }
 
@@ -104,10 +107,9 @@ export function EditEventSheet(props: EditEventSheetProps): ReactNode {
           onChange={(type) => setEntry({ ...entry, type })}
         />
       )}
-      <SegmentedControl
-        label={t('form.team')}
-        value={entry.side}
-        options={TEAM_SIDES.map((value) => ({ value, label: match[`${value}Team`].name }))}
+      <TeamSelector
+        match={match}
+        side={entry.side}
         onChange={(side) => setEntry({ ...entry, side })}
       />
       <RowCard style={styles.players}>

@@ -169,7 +169,7 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.borderStrong,
   },
   team: { height: 36 },
-  compactTeam: { height: 24 },
+  compactTeam: { height: 26 },
   button: {
     alignItems: 'center',
     justifyContent: 'center',

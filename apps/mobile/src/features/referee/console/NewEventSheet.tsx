@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
 import { useDevice } from '../../../services/services-context';
 import { Button, Column, Crest, Row, Sheet, Text, type ButtonProps } from '../../../ui';
+import { DOUBLE_TAP_INTERVAL_MS } from './DoubleTapGuard';
 import type { EventButtonChoice } from './EventButtons';
 import type { MatchRecorder } from './match-recorder';
 import { MinuteStepper } from './MinuteStepper';
@@ -34,6 +35,7 @@ export const NewEventSheet = memo(function NewEventSheet({
   // As of the first tap, so that no number moves under the finger when a response arrives.
   const [match] = useState(recorder.getMatch);
   const [eventId] = useState(() => device.createUuid());
+  const [openedAtMs] = useState(Date.now);
   const [clockTime, setClockTime] = useState(() => getCurrentMatchTime(match));
   const [isOwnGoal, setIsOwnGoal] = useState(false);
   const [outgoingNumber, setOutgoingNumber] = useState<number | null>(null);
@@ -59,6 +61,11 @@ export const NewEventSheet = memo(function NewEventSheet({
     if (step === 'sub') setOutgoingNumber(shirtNumber);
     else if (step === 'incoming') void saveEntry(outgoingNumber, shirtNumber);
     else void saveEntry(shirtNumber, null);
+  }
+
+  // The second half of a double tap on an event button hits the backdrop.
+  function dismissSheet(): void {
+    if (Date.now() - openedAtMs > DOUBLE_TAP_INTERVAL_MS) onClose();
   }
 
   const header = (
@@ -105,7 +112,7 @@ export const NewEventSheet = memo(function NewEventSheet({
     </Row>
   );
   return (
-    <Sheet title={t(`question.${step}`)} header={header} footer={footer} onClose={onClose}>
+    <Sheet title={t(`question.${step}`)} header={header} footer={footer} onClose={dismissSheet}>
       <NumberGrid
         key={step}
         match={match}

@@ -145,6 +145,6 @@ const styles = StyleSheet.create((theme) => ({
   },
   restricted: { borderColor: theme.colors.danger, backgroundColor: theme.colors.dangerSubtle },
   selected: { backgroundColor: theme.colors.primarySubtle },
-  caption: { maxWidth: '100%' },
+  caption: { maxWidth: '100%', paddingHorizontal: 1 },
   card: { position: 'absolute', top: 6, right: 4 },
 }));

@@ -32,7 +32,7 @@ function PlayerRow({ player, kit, onPress }: PlayerRowProps): ReactNode {
   const { displayName, shirtNumber, photoUrl, isPresent } = player;
   return (
     <Touchable role="checkbox" aria-checked={isPresent} style={styles.row} onPress={onPress}>
-      <PlayerPortrait photoUrl={photoUrl} kit={kit} shirtNumber={shirtNumber} size={52} />
+      <PlayerPortrait photoUrl={photoUrl} kit={kit} shirtNumber={null} size={52} />
       <Text variant="title" align="center" style={styles.shirtNumber}>
         {shirtNumber}
       </Text>

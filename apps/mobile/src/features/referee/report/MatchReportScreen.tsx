@@ -14,7 +14,6 @@ import {
   QueryView,
   Screen,
   ScreenFooter,
-  ScrollContent,
   Section,
   Skeleton,
   SkeletonRows,
@@ -25,7 +24,7 @@ import { ReportEvents } from '../../round/review/ReportDetails';
 import { useLocalMatch } from '../use-local-match';
 import { OpenReport } from './OpenReport';
 import { ReportFlags } from './ReportFlags';
-import { ReportHeader } from './ReportHeader';
+import { ReportLayout } from './ReportLayout';
 
 function DeliveryBanner({ match }: { match: LocalMatch }): ReactNode {
   const { t } = useTranslation('matchReport');
@@ -61,7 +60,7 @@ function ClosedReport({ match, onRefresh }: ClosedReportProps): ReactNode {
   const navigation = useNavigation();
   return (
     <>
-      <ScrollContent header={<ReportHeader match={match} />} onRefresh={onRefresh}>
+      <ReportLayout match={match} onRefresh={onRefresh}>
         <DeliveryBanner match={match} />
         <ReportFlags match={match} />
         {match.report.notes !== '' && (
@@ -73,7 +72,12 @@ function ClosedReport({ match, onRefresh }: ClosedReportProps): ReactNode {
         )}
         <ReportEvents review={match} />
         <PresentPlayers review={match} />
-      </ScrollContent>
+        <Button
+          variant="link"
+          label={t('openMatchPage')}
+          onPress={() => navigation.navigate('Match', { matchId: match.id })}
+        />
+      </ReportLayout>
       <ScreenFooter>
         <Button
           variant="subtle"

@@ -16,7 +16,6 @@ import {
   OptionRow,
   RowCard,
   ScreenFooter,
-  ScrollContent,
   Section,
   Sheet,
   Stepper,
@@ -26,7 +25,7 @@ import {
 import { ReportEvents } from '../../round/review/ReportDetails';
 import { SquadsSection } from '../console/SquadsSection';
 import { ReportFlags } from './ReportFlags';
-import { ReportHeader } from './ReportHeader';
+import { ReportLayout } from './ReportLayout';
 import { useReportForm, type ReportForm } from './use-report-form';
 
 interface FieldProps {
@@ -118,7 +117,7 @@ export function OpenReport({ match }: { match: LocalMatch }): ReactNode {
   const form = useReportForm(match);
   return (
     <>
-      <ScrollContent header={<ReportHeader match={form.reportedMatch} />}>
+      <ReportLayout match={form.reportedMatch}>
         <ReportFlags match={match} />
         {match.status !== 'finished' && (
           <Section title={t('results:form.outcome')}>
@@ -139,7 +138,7 @@ export function OpenReport({ match }: { match: LocalMatch }): ReactNode {
         />
         <ReportEvents review={match} />
         {hasMatchStarted(match.status) && <CorrectionRows match={match} form={form} />}
-      </ScrollContent>
+      </ReportLayout>
       <ScreenFooter>
         {form.errorMessage && (
           <Text role="alert" variant="caption" weight="medium" color="danger" align="center">

@@ -3,31 +3,37 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../../services/services-context';
 import type { LocalMatch } from '../../../sync/local-match';
-import { BackHeader, IconButton, KitGradient, Row, Scoreboard } from '../../../ui';
+import { BackHeader, IconButton, ScrollContent } from '../../../ui';
 import { OutboxButton } from '../outbox/OutboxButton';
+import { ScoreboardCard } from '../ScoreboardCard';
 import { formatReportText } from './report-text';
 
-export function ReportHeader({ match }: { match: LocalMatch }): ReactNode {
+interface ReportLayoutProps {
+  match: LocalMatch;
+  children: ReactNode;
+  onRefresh?(): Promise<unknown>;
+}
+
+export function ReportLayout({ match, children, onRefresh }: ReportLayoutProps): ReactNode {
   const { t, i18n } = useTranslation('matchReport');
   const { sharing } = useDevice();
   return (
-    <KitGradient variant="header" kit={match.homeTeam.kit} awayKit={match.awayTeam.kit}>
+    <>
       <BackHeader
-        color="onKit"
-        title={t('title')}
+        // "All sent" above a report that is not submitted yet would mislead.
+        title={match.unsettledItems.length > 0 ? <OutboxButton match={match} /> : t('title')}
         actions={
           <IconButton
             icon={Share}
-            color="onKit"
             label={t('share')}
             onPress={() => sharing.shareText(formatReportText(i18n, match))}
           />
         }
       />
-      <Scoreboard match={match} />
-      <Row justify="center">
-        <OutboxButton match={match} />
-      </Row>
-    </KitGradient>
+      <ScrollContent onRefresh={onRefresh}>
+        <ScoreboardCard match={match} />
+        {children}
+      </ScrollContent>
+    </>
   );
 }
