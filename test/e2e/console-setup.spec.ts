@@ -92,12 +92,11 @@ test("defaults to the browser's time zone and currency", async ({ app, openWeb }
   const page = await openWeb({
     user,
     path: '/console',
-    locale: 'es-MX',
     timezoneId: 'America/Mexico_City',
   });
 
-  await expect(page.getByLabel('Zona horaria')).toHaveValue('America/Mexico City');
-  await expect(page.getByLabel('Moneda')).toHaveValue(/^MXN/);
+  await expect(page.getByLabel('Time zone')).toHaveValue('America/Mexico City');
+  await expect(page.getByLabel('Currency')).toHaveValue(/^MXN/);
 });
 
 test('resumes at the first incomplete step', async ({ app, openWeb }) => {
@@ -107,4 +106,15 @@ test('resumes at the first incomplete step', async ({ app, openWeb }) => {
   await openPage(page, 'Resume set-up');
 
   await expect(page.getByRole('heading', { name: 'Publish the fixtures' })).toBeVisible();
+});
+
+test('asks before a skipped step discards pasted names', async ({ app, openWeb }) => {
+  const league = await createLeagueWithTeams(app, 1);
+  const page = await openWeb({ user: league.organizer, path: `/console/setup/${league.id}` });
+  await page.getByLabel('Team names').fill('Alameda');
+
+  await clickButton(page, 'Skip this step');
+  await clickButton(page, 'Leave');
+
+  await expect(page.getByRole('heading', { name: 'Add the referees' })).toBeVisible();
 });

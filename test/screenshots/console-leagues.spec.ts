@@ -60,6 +60,11 @@ async function submitInvalidRules(page) {
   await clickButton(page, 'Save changes');
 }
 
+async function openNameDialog(page) {
+  await clickButton(page, 'Account');
+  await page.getByRole('menuitem', { name: 'Change your name' }).click();
+}
+
 async function leaveUnsavedRules(page) {
   await page.getByLabel('Points for a win').fill('2');
   await page.getByRole('link', { name: 'Teams' }).click();
@@ -76,6 +81,7 @@ captureWeb(
   'league invalid',
   describeFirstRun((page) => clickButton(page, 'Create league')),
 );
+captureWeb('setup', 'another league', describeDemoPage('', { path: '/console/new' }));
 for (const step of ['teams', 'referees', 'schedule', 'captains']) {
   captureWeb('setup', step, describeSetupStep(step));
 }
@@ -90,6 +96,11 @@ captureWeb(
 );
 
 captureWeb('league-list', 'loaded', describeDemoPage('', { path: '/console' }), WITH_VARIANTS);
+captureWeb(
+  'league-list',
+  'change name',
+  describeDemoPage('', { path: '/console', act: openNameDialog }),
+);
 
 captureWeb('overview', 'loaded', describeDemoPage(''), WITH_VARIANTS);
 captureWeb('overview', 'empty', describeEmptyLeaguePage(''));

@@ -29,7 +29,7 @@ export const leagueRules = defineNamespace({
       '{{halfLengthMinutes}}-minute halves, a ban at {{yellowsForSuspension}} yellows, {{walkoverWinnerScore}}–{{walkoverLoserScore}} walkovers',
     matches: 'Matches',
     matchesHint:
-      'A format fills in the four values. Earlier walkovers take a new walkover score too, unless you gave them their own.',
+      'A format fills in the four values. Earlier walkovers take a new walkover score too, except in playoffs or where you set another.',
     points: 'Points',
     pointsHint:
       'With extra points above 0, every draw goes to a shoot-out, and its winner adds them to the points for the draw.',
@@ -105,7 +105,7 @@ export const leagueRules = defineNamespace({
       'Partes de {{halfLengthMinutes}} minutos, sanción a las {{yellowsForSuspension}} amarillas, {{walkoverWinnerScore}}–{{walkoverLoserScore}} por incomparecencia',
     matches: 'Partidos',
     matchesHint:
-      'La modalidad rellena los cuatro valores. Las incomparecencias anteriores toman el nuevo marcador, salvo que les pusieras otro.',
+      'La modalidad rellena los cuatro valores. Las incomparecencias anteriores toman el nuevo marcador, salvo en eliminatorias o si les pusiste otro.',
     points: 'Puntos',
     pointsHint:
       'Si hay puntos extra, cada empate va a los penaltis y el ganador los suma a los del empate.',

@@ -52,7 +52,12 @@ function auditEntry(transaction: Transaction, userId: string, entry: StoredEntry
     teamId: entry.teamId ?? undefined,
     matchId: entry.matchId ?? undefined,
     reason: reason ?? undefined,
-    details: { entryId: entry.id, type: entry.type, amountMinorUnits: entry.amountMinorUnits },
+    details: {
+      entryId: entry.id,
+      type: entry.type,
+      amountMinorUnits: entry.amountMinorUnits,
+      subjectUserId: entry.refereeId,
+    },
   });
 }
 

@@ -1,9 +1,11 @@
 import {
   addPointAdjustmentEndpoint,
   deleteLeagueEndpoint,
+  getLeagueEndpoint,
   uploadPlayerPhotoEndpoint,
   uploadTeamCrestEndpoint,
 } from '@league/api';
+import { createPost, listFeed, uploadPostImage } from '@league/test-support/community-fixtures';
 import {
   createPricedMatchFixture,
   recordEntry,
@@ -11,6 +13,7 @@ import {
 } from '@league/test-support/finance-fixtures';
 import { createImageFile } from '@league/test-support/image-fixtures';
 import { createMemberFixture } from '@league/test-support/invite-fixtures';
+import { createCupFixture, startNextSeason } from '@league/test-support/knockout-fixtures';
 import { createLeagueFixture } from '@league/test-support/league-fixtures';
 import { connectViewer } from '@league/test-support/live-viewer';
 import {
@@ -84,6 +87,37 @@ test('deletes the image files', async () => {
 
   const responses = await Promise.all([crestUrl, photoUrl].map((url) => fetch(app.baseUrl + url)));
   expect(responses.map((response) => response.status)).toEqual([404, 404]);
+});
+
+test('deletes the image file of a post', async () => {
+  const league = await createLeagueFixture(app);
+  const image = await uploadPostImage(league.organizer, league, await createImageFile());
+  await createPost(league.organizer, league, { imageId: image.id });
+  const [{ imageUrl }] = await listFeed(league.organizer, league);
+  expect((await fetch(app.baseUrl + imageUrl)).status).toBe(200);
+
+  await deleteLeague(league);
+  await app.runDueJobs();
+
+  expect((await fetch(app.baseUrl + imageUrl)).status).toBe(404);
+});
+
+test('leaves no row of a cup with a bracket', async () => {
+  const { league } = await createCupFixture(app, ['Alameda', 'Bahía', 'Cantera', 'Dehesa']);
+
+  await deleteLeague(league);
+
+  expect(await listTablesContaining([league.id])).toEqual([]);
+});
+
+test('keeps the following season', async () => {
+  const { league } = await createMatchFixture(app);
+  const { id } = await startNextSeason(league);
+
+  await deleteLeague(league);
+
+  const nextSeason = await league.organizer.api.request(getLeagueEndpoint, { params: { id } });
+  expect(nextSeason.teams).toHaveLength(2);
 });
 
 test("refuses a referee's later events with an error that is not retried", async () => {

@@ -1,5 +1,6 @@
 import type { Database } from '../../database/database';
 import { requireOrganizer } from '../access/league-access';
+import { deletePostImages } from '../community/post-images';
 import { enqueueImageDeletion } from '../media/stored-images';
 import { lockLinkedSeasons } from '../seasons/season-queries';
 import { runLeagueTransaction } from './league-transaction';
@@ -26,6 +27,8 @@ export async function deleteLeague(
   await runLeagueTransaction(database, leagueId, async (transaction, league) => {
     await lockLinkedSeasons(transaction, league);
     await enqueueImageDeletion(transaction, await listImageUrls(transaction, leagueId));
+    const postIds = transaction.selectFrom('posts').select('id').where('leagueId', '=', leagueId);
+    await deletePostImages(transaction, (eb) => eb('postId', 'in', postIds));
     await transaction.deleteFrom('leagues').where('id', '=', leagueId).execute();
   });
 }

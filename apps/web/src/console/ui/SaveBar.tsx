@@ -1,9 +1,9 @@
 import { Button, Group, Paper, Stack, Text } from '@mantine/core';
-import { useBlocker } from '@tanstack/react-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from './Banner';
-import { FormModal, type FormModalProps } from './FormModal';
+import type { FormModalProps } from './FormModal';
+import { NavigationGuard } from './NavigationGuard';
 
 interface SaveBarProps {
   mutation: FormModalProps['mutation'];
@@ -13,7 +13,6 @@ interface SaveBarProps {
 /** Mount it in a form while that has unsaved changes. Leaving the page then asks first. */
 export function SaveBar({ mutation, onDiscard }: SaveBarProps): ReactNode {
   const { t } = useTranslation('consoleShell');
-  const blocker = useBlocker({ shouldBlockFn: isPageChange, withResolver: true });
   return (
     <Paper
       pos="sticky"
@@ -36,24 +35,7 @@ export function SaveBar({ mutation, onDiscard }: SaveBarProps): ReactNode {
           </Button>
         </Group>
       </Stack>
-      {blocker.status === 'blocked' && (
-        <FormModal
-          title={t('unsaved.title')}
-          description={t('unsaved.message')}
-          submitLabel={t('unsaved.leave')}
-          isDestructive
-          mutation={mutation}
-          onSubmit={blocker.proceed}
-          onClose={blocker.reset}
-        />
-      )}
+      <NavigationGuard />
     </Paper>
   );
-}
-
-function isPageChange({
-  current,
-  next,
-}: Record<'current' | 'next', { pathname: string }>): boolean {
-  return current.pathname !== next.pathname;
 }

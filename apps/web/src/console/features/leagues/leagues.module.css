@@ -68,7 +68,7 @@ a.row:hover {
   align-items: center;
   gap: 4px;
   min-height: 44px;
-  border-top: 5px solid var(--color-border-strong);
+  border-top: 5px solid color-mix(in srgb, var(--color-border-strong) 40%, transparent);
   color: var(--color-text-muted);
   font-size: clamp(0.6875rem, 3vw, 0.875rem);
   font-weight: 600;

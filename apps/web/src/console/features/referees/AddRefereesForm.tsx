@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useLeague } from '../../shell/league-context';
 import { ErrorBanner } from '../../ui/Banner';
 import { FormModal, type FormModalProps } from '../../ui/FormModal';
+import { NavigationGuard } from '../../ui/NavigationGuard';
 import { useToast } from '../../ui/use-toast';
 
 interface RefereeListForm {
@@ -78,6 +79,7 @@ export function AddRefereesForm({ onAdded }: { onAdded?(): void }): ReactNode {
       <Button ml="auto" loading={mutation.isPending} onClick={() => submitList()}>
         {t('add')}
       </Button>
+      {textareaProps.value !== '' && !mutation.isPending && <NavigationGuard />}
     </Stack>
   );
 }

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useLeague } from '../../shell/league-context';
 import { ErrorBanner } from '../../ui/Banner';
 import { FormModal, type FormModalProps } from '../../ui/FormModal';
+import { NavigationGuard } from '../../ui/NavigationGuard';
 
 interface TeamListForm extends Pick<
   FormModalProps,
@@ -19,7 +20,12 @@ function useTeamListForm(onAdded: () => void): TeamListForm {
   const { t } = useTranslation(['consoleTeams', 'errors']);
   const league = useLeague();
   const [text, setText] = useState('');
-  const createTeams = useApiMutation(createTeamsEndpoint, { onSuccess: onAdded });
+  const createTeams = useApiMutation(createTeamsEndpoint, {
+    onSuccess() {
+      setText('');
+      onAdded();
+    },
+  });
   const enteredNames = parseNameList(text);
   const existingNames = league.teams.map((team) => team.name);
   const names = selectNewNames(enteredNames, existingNames);
@@ -69,6 +75,7 @@ export function AddTeamsForm({ onAdded }: { onAdded(): void }): ReactNode {
       <Button ml="auto" disabled={isSubmitDisabled} loading={mutation.isPending} onClick={onSubmit}>
         {submitLabel}
       </Button>
+      {!isSubmitDisabled && !mutation.isPending && <NavigationGuard />}
     </Stack>
   );
 }

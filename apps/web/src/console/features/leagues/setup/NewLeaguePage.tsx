@@ -7,7 +7,16 @@ import {
 } from '@league/api';
 import { useApi, useApiQuery } from '@league/api/react';
 import { LEAGUE_PRESETS, LIMITS, type PresetName } from '@league/domain';
-import { Button, Divider, Paper, SimpleGrid, Skeleton, Stack, TextInput } from '@mantine/core';
+import {
+  Button,
+  Divider,
+  Group,
+  Paper,
+  SimpleGrid,
+  Skeleton,
+  Stack,
+  TextInput,
+} from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useNavigate } from '@tanstack/react-router';
@@ -15,6 +24,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '../../../ui/Banner';
 import { createValidator } from '../../../ui/create-validator';
+import { ButtonLink } from '../../../ui/links';
 import { PageHeader } from '../../../ui/PageHeader';
 import { QueryView } from '../../../ui/QueryView';
 import { DetailFields } from '../fields/DetailFields';
@@ -30,6 +40,7 @@ function NewLeagueForm({ profile }: { profile: Profile }): ReactNode {
   const queryClient = useQueryClient();
   const navigate = useNavigate();
   const validateName = createValidator(nameSchema, t('common:required'));
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   const initialValues = {
     displayName: profile.displayName ?? '',
     name: '',
@@ -37,8 +48,8 @@ function NewLeagueForm({ profile }: { profile: Profile }): ReactNode {
     season: getDefaultSeason(new Date()),
     preset: 'eleven' as PresetName,
     isPublic: true,
-    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-    currency: getDefaultCurrency(navigator.language),
+    timeZone,
+    currency: getDefaultCurrency(timeZone),
   };
   const form = useForm({
     initialValues,
@@ -111,9 +122,16 @@ function NewLeagueForm({ profile }: { profile: Profile }): ReactNode {
           </Stack>
         </Paper>
         <ErrorBanner error={creation.error} />
-        <Button type="submit" size="md" ml="auto" loading={creation.isPending}>
-          {t('league.create')}
-        </Button>
+        <Group>
+          {profile.roles.some(({ role }) => role === 'organizer') && (
+            <ButtonLink variant="subtle" color="gray" px="xs" to="/">
+              {t('common:cancel')}
+            </ButtonLink>
+          )}
+          <Button type="submit" size="md" ml="auto" loading={creation.isPending}>
+            {t('league.create')}
+          </Button>
+        </Group>
       </Stack>
     </form>
   );

@@ -1,41 +1,47 @@
-const CURRENCIES_BY_REGION: Record<string, string> = {
-  AR: 'ARS',
-  AU: 'AUD',
-  BO: 'BOB',
-  BR: 'BRL',
-  CA: 'CAD',
-  CH: 'CHF',
-  CL: 'CLP',
-  CO: 'COP',
-  CR: 'CRC',
-  DO: 'DOP',
-  EC: 'USD',
-  GB: 'GBP',
-  GH: 'GHS',
-  GT: 'GTQ',
-  HN: 'HNL',
-  IN: 'INR',
-  KE: 'KES',
-  MX: 'MXN',
-  NG: 'NGN',
-  NI: 'NIO',
-  NZ: 'NZD',
-  PA: 'USD',
-  PE: 'PEN',
-  PR: 'USD',
-  PY: 'PYG',
-  SV: 'USD',
-  US: 'USD',
-  UY: 'UYU',
-  VE: 'VES',
-  ZA: 'ZAR',
+/** Parts of IANA time zone names, by currency. The first match wins. */
+const TIME_ZONE_PARTS: Record<string, string[]> = {
+  ARS: ['Argentina', 'Buenos_Aires', 'Cordoba', 'Mendoza'],
+  AUD: ['Australia'],
+  BOB: ['La_Paz'],
+  BRL: ['Sao_Paulo'],
+  CAD: ['Edmonton', 'Halifax', 'Regina', 'St_Johns', 'Toronto', 'Vancouver', 'Winnipeg'],
+  CHF: ['Zurich'],
+  CLP: ['Santiago'],
+  COP: ['Bogota'],
+  CRC: ['Costa_Rica'],
+  DOP: ['Santo_Domingo'],
+  GBP: ['London'],
+  GTQ: ['Guatemala'],
+  HNL: ['Tegucigalpa'],
+  INR: ['Calcutta', 'Kolkata'],
+  KES: ['Nairobi'],
+  MXN: [
+    'Cancun',
+    'Chihuahua',
+    'Hermosillo',
+    'Mazatlan',
+    'Merida',
+    'Mexico_City',
+    'Monterrey',
+    'Tijuana',
+  ],
+  NGN: ['Lagos'],
+  NIO: ['Managua'],
+  NZD: ['Auckland'],
+  PEN: ['Lima'],
+  PYG: ['Asuncion'],
+  UYU: ['Montevideo'],
+  ZAR: ['Johannesburg'],
+  USD: ['America'],
 };
 const JULY_INDEX = 6;
 
-/** The currency of the region of a BCP 47 tag, or the euro. */
-export function getDefaultCurrency(languageTag: string): string {
-  const { region = '' } = new Intl.Locale(languageTag).maximize();
-  return CURRENCIES_BY_REGION[region] ?? 'EUR';
+/** The time zone identifies the country more reliably than the browser's language does. */
+export function getDefaultCurrency(timeZone: string): string {
+  for (const [currency, parts] of Object.entries(TIME_ZONE_PARTS)) {
+    if (timeZone.split('/').some((part) => parts.includes(part))) return currency;
+  }
+  return 'EUR';
 }
 
 /** "2027" until June, and "2027/28" from July. */
