@@ -29,9 +29,10 @@ async function createBracketWithTwoLeggedSemiFinals(page) {
   await page.getByRole('button', { name: 'Remove bracket' }).waitFor();
 }
 
-async function confirmMatchAt(league, round, matchIndex, score) {
+async function confirmNamedMatch(league, round, matchName, score) {
   const matches = await listRoundMatches(league, round);
-  await enterAndConfirmResult(matches[matchIndex], ...score);
+  const match = matches.find(({ name }) => name === matchName);
+  await enterAndConfirmResult(match, ...score);
 }
 
 async function enterAndConfirmInConsole(page, valuesByLabel) {
@@ -67,9 +68,9 @@ test('takes two groups through the playoffs and into the next season', async ({
   });
 
   await test.step('decides a level aggregate by a shoot-out', async () => {
-    await confirmMatchAt(league, 4, 0, [2, 1]);
-    await confirmMatchAt(league, 4, 1, [0, 0]);
-    await confirmMatchAt(league, 5, 1, [2, 0]);
+    await confirmNamedMatch(league, 4, 'Dehesa v Alameda', [2, 1]);
+    await confirmNamedMatch(league, 4, 'Cantera v Betania', [0, 0]);
+    await confirmNamedMatch(league, 5, 'Betania v Cantera', [2, 0]);
     await semiFinal.getByRole('link', { name: '2nd leg' }).click();
     await enterAndConfirmInConsole(page, {
       'Alameda goals': '1',

@@ -107,12 +107,7 @@ capturePhone('bracket', 'in play', describePage(LEAGUE, getDemoCup));
 capturePhone(
   'bracket',
   'two legs',
-  describePage(LEAGUE, getDemoCup, {
-    act: (page) =>
-      page
-        .getByRole('heading', { name: /^Semi/ })
-        .evaluate((title) => title.scrollIntoView({ inline: 'start', block: 'nearest' })),
-  }),
+  describePage(LEAGUE, getDemoCup, describeClick('button', /‹ Semi/)),
   withVariants,
 );
 capturePhone('bracket', 'unplayed', describePage(LEAGUE, createUnplayedCup));
@@ -124,3 +119,8 @@ capturePhone(
   'group tables',
   describePage(LEAGUE, createGroupedLeague, describeClick('tab', 'Standings')),
 );
+capturePhone('bracket', 'in a match', async (fixtures) => {
+  const cup = await createUnplayedCup(fixtures);
+  const [{ id }] = await listRoundMatches(cup, 1);
+  return { user: cup.referee, path: `/matches/${id}`, ...describeClick('tab', 'Bracket') };
+});

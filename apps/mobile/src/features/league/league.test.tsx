@@ -1,3 +1,4 @@
+import { createCupFixture, listRoundMatches } from '@league/test-support/knockout-fixtures';
 import { createTeamFixture } from '@league/test-support/league-fixtures';
 import {
   buildPlayerEvent,
@@ -86,4 +87,15 @@ test("shares the league's public link", async () => {
   expect(device.calls.sharedTexts).toEqual([
     `Liga del Barrio\n${app.baseUrl}/leagues/${league.id}`,
   ]);
+});
+
+test('opens a knockout-only cup on its bracket, without a table', async () => {
+  const { league } = await createCupFixture(app, ['El Faro', 'Real Molino']);
+  const [final] = await listRoundMatches(league, 1);
+  await enterAndConfirmResult(final, 1, 1, { homeShootoutScore: 3, awayShootoutScore: 4 });
+
+  await renderApp({ path: `/leagues/${league.id}` });
+
+  expect(await screen.findByText('4–3 on penalties')).toBeOnTheScreen();
+  expect(screen.queryByRole('tab', { name: 'Standings' })).toBeNull();
 });

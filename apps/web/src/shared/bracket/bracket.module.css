@@ -39,7 +39,7 @@
 /* A narrower bracket is a list of rounds. */
 @container (width >= 560px) {
   .bracket {
-    grid-template-columns: repeat(var(--round-count), minmax(260px, 400px));
+    grid-template-columns: repeat(var(--round-count), minmax(260px, 560px));
   }
 
   .ties {
@@ -140,7 +140,6 @@
 
 .decision {
   padding: 2px 0 2px 22px;
-  color: var(--color-primary);
   font-weight: 600;
 }
 
@@ -166,7 +165,8 @@
 }
 
 .legs a {
-  color: var(--color-text);
+  color: var(--color-primary);
+  font-weight: 500;
   outline-offset: -2px;
 }
 

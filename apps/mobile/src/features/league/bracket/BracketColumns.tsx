@@ -1,8 +1,9 @@
 import type { Bracket } from '@league/api';
-import { formatBracketRoundName } from '@league/locales';
+import { formatBracketRoundName, formatKnockoutRoundName } from '@league/locales';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
 import { Row, Section } from '../../../ui';
 import { TieCard } from './TieCard';
@@ -31,13 +32,13 @@ function findCurrentRoundIndex(rounds: Bracket['rounds']): number {
  */
 export function BracketColumns({ rounds, timeZone }: BracketColumnsProps): ReactNode {
   const { i18n } = useTranslation();
+  const isMotionReduced = useReducedMotion();
   const scrollView = useRef<ScrollView>(null);
   const currentRoundIndex = findCurrentRoundIndex(rounds);
   const [visibleRoundIndex, setVisibleRoundIndex] = useState(0);
   const [cardHeight, setCardHeight] = useState(MIN_CARD_HEIGHT);
   const contentWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
-  const cardWidth =
-    rounds.length > 1 ? Math.min(contentWidth - NEXT_ROUND_WIDTH, MAX_CARD_WIDTH) : contentWidth;
+  const cardWidth = Math.min(contentWidth - NEXT_ROUND_WIDTH, MAX_CARD_WIDTH);
   const columnWidth = cardWidth + 2 * LINE_WIDTH;
   const rowHeight = cardHeight + CARD_GAP;
   const height = rowHeight * (rounds[visibleRoundIndex]?.ties.length ?? 1);
@@ -45,6 +46,17 @@ export function BracketColumns({ rounds, timeZone }: BracketColumnsProps): React
   useEffect(() => {
     scrollView.current?.scrollTo({ x: currentRoundIndex * columnWidth, animated: false });
   }, [currentRoundIndex, columnWidth]);
+
+  function createRoundLink(index: number): { label: string; onPress(): void } | undefined {
+    const round = rounds[index];
+    return (
+      round && {
+        label: `‹ ${formatKnockoutRoundName(i18n, round.teamCount)}`,
+        onPress: () =>
+          scrollView.current?.scrollTo({ x: index * columnWidth, animated: !isMotionReduced }),
+      }
+    );
+  }
 
   function measureCard({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     setCardHeight((maxHeight) => Math.max(maxHeight, layout.height));
@@ -65,19 +77,28 @@ export function BracketColumns({ rounds, timeZone }: BracketColumnsProps): React
       }
     >
       {rounds.map((round, index) => (
-        <Section key={round.teamCount} title={formatBracketRoundName(i18n, round)}>
+        <Section
+          key={round.teamCount}
+          title={formatBracketRoundName(i18n, round)}
+          action={createRoundLink(index - 1)}
+        >
           <View style={styles.ties(height)}>
             {round.ties.map((tie) => (
               <Row
                 key={tie.position}
                 style={{ height: Math.max(rowHeight, height / round.ties.length) }}
               >
-                <View style={{ width: cardWidth }} onLayout={measureCard}>
+                <View
+                  style={{ width: round.teamCount === 2 ? contentWidth : cardWidth }}
+                  onLayout={measureCard}
+                >
                   <TieCard tie={tie} timeZone={timeZone} />
                 </View>
-                {index < rounds.length - 1 && (
+                {round.teamCount > 2 && (
                   <View style={styles.lines}>
-                    {!rounds[index + 1]?.isReseeded && <WinnerLine position={tie.position} />}
+                    {index >= visibleRoundIndex && !rounds[index + 1]?.isReseeded && (
+                      <WinnerLine position={tie.position} />
+                    )}
                   </View>
                 )}
               </Row>
