@@ -32,6 +32,8 @@ export const versionSchema = z.int32().min(0);
 /** An ISO 8601 instant in a request. */
 export const instantSchema = z.iso
   .datetime({ offset: true })
+  // PostgreSQL refuses a very long fraction of a second.
+  .max('YYYY-MM-DDTHH:mm:ss.SSSSSSSSS+HH:mm'.length)
   .regex(
     /^(19|2\d)\d\d-.*(Z|[+-](0\d|1[0-4]):\d\d)$/,
     'must be in the years 1900 to 2999, with an offset under 15 hours',

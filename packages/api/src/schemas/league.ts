@@ -20,6 +20,7 @@ export const leagueRulesSchema = z.object({
   pointsShootoutWin: pointsSchema.min(0),
   tieBreakers: z
     .array(z.enum(TIE_BREAKERS))
+    .max(TIE_BREAKERS.length)
     .refine((items) => new Set(items).size === items.length, 'must not repeat a criterion'),
   halfLengthMinutes: z
     .int()

@@ -79,8 +79,7 @@ export async function unbarUser(
       .deleteFrom('barredUsers')
       .where((eb) => eb.and(target))
       .returning('leagueId')
-      .executeTakeFirst();
-    if (!deleted) return;
+      .executeTakeFirstOrThrow(createNotFoundError);
     await insertAuditEntry(transaction, {
       ...deleted,
       userId,

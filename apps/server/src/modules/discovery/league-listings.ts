@@ -15,7 +15,7 @@ import { isSeasonCurrent } from '../seasons/season-queries';
 import { selectTeamSummary } from '../teams/team-queries';
 
 const PAGE_SIZE = 20;
-const cursorSchema = z.tuple([instantSchema.max(32), idSchema]);
+const cursorSchema = z.tuple([instantSchema, idSchema]);
 
 const teamCountColumn = sql<number>`(
   select count(*) from teams where league_id = leagues.id and not is_withdrawn
