@@ -13,7 +13,7 @@ import { createDeployment, spawnProductionServer } from '../support/production-s
 import { startPushGateways } from '../support/push-gateways/start-push-gateways';
 
 const GOAL_TITLE = 'Goal for Atlético Ribera';
-const GOAL_TEXT = 'Atlético Ribera 1–0 Unión Norte · Diego Salas 10′';
+const GOAL_TEXT = 'Atlético Ribera 1–0 Unión Norte\nDiego Salas 10′';
 
 const gateways = await startPushGateways();
 const deployment = await createDeployment();

@@ -19,6 +19,7 @@ function describeSettings(role, options) {
   return describeList(role, { path: '/notifications/settings', ...options });
 }
 
+capturePhone('notifications', 'bell', describeList('fan', { path: '/home' }));
 capturePhone('notifications', 'fan', describeList('fan'), ALL_VARIANTS);
 capturePhone('notifications', 'referee', describeList('referee', NOT_ASKED));
 capturePhone('notifications', 'organizer', describeList('organizer', DENIED));

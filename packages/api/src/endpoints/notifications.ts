@@ -1,16 +1,18 @@
-import { NOTIFICATION_CATEGORIES, PUSH_PLATFORMS } from '@league/domain';
+import { LANGUAGES, NOTIFICATION_CATEGORIES, PUSH_PLATFORMS } from '@league/domain';
 import * as z from 'zod';
 import { defineEndpoint } from '../endpoint';
 import { emptyResponseSchema } from '../schemas/fields';
 import { createPageSchema, pageQuerySchema } from '../schemas/page';
 import { teamSummarySchema } from '../schemas/team';
 
+/** The language of the text. The default is that of the caller's account. */
+const languageSchema = z.enum(LANGUAGES).optional();
+
 const notificationSchema = z.object({
   id: z.int(),
   /** A NotificationType. It is open, so that an older app can list a newer server's types. */
   type: z.string(),
   matchId: z.string().nullable(),
-  /** `title` and `text` are in the language of the caller's account. */
   title: z.string(),
   text: z.string(),
   /** The app link that a tap opens, such as `/matches/<id>`. */
@@ -39,7 +41,7 @@ export const listNotificationsEndpoint = defineEndpoint({
   path: '/me/notifications',
   summary: "List the caller's notifications, newest first",
   authentication: 'required',
-  query: pageQuerySchema,
+  query: pageQuerySchema.extend({ language: languageSchema }),
   response: createPageSchema(notificationSchema).extend({ unreadCount: z.int() }),
 });
 
@@ -74,6 +76,6 @@ export const registerDeviceTokenEndpoint = defineEndpoint({
   path: '/me/device-token',
   summary: "Set the push token of the caller's session; signing out removes it",
   authentication: 'required',
-  body: deviceTokenSchema,
+  body: deviceTokenSchema.extend({ language: languageSchema }),
   response: emptyResponseSchema,
 });

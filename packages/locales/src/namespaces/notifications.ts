@@ -5,7 +5,6 @@ export const notifications = defineNamespace({
     title: 'Notifications',
     titleWithUnread: 'Notifications, {{unread}} unread',
     unread: 'Unread',
-    showOlder: 'Show older',
     signedOut: 'Sign in for alerts',
     empty: {
       title: 'No notifications yet',
@@ -48,7 +47,6 @@ export const notifications = defineNamespace({
     title: 'Notificaciones',
     titleWithUnread: 'Notificaciones, {{unread}} sin leer',
     unread: 'Sin leer',
-    showOlder: 'Ver anteriores',
     signedOut: 'Inicia sesión para recibir avisos',
     empty: {
       title: 'Aún no hay notificaciones',

@@ -10,7 +10,7 @@ interface PagedListProps<Item> extends Omit<ComponentProps<typeof VirtualList<It
 }
 
 /** Loads the next page at the end of the list. The button shows progress, and retries a failure. */
-export function PagedList<Item extends { id: string }>({
+export function PagedList<Item extends { id: string | number }>({
   query,
   ...props
 }: PagedListProps<Item>): ReactNode {
@@ -23,7 +23,7 @@ export function PagedList<Item extends { id: string }>({
   return (
     <VirtualList
       data={query.data}
-      keyExtractor={({ id }) => id}
+      keyExtractor={({ id }) => String(id)}
       ListFooterComponent={
         query.hasNextPage ? (
           <Button

@@ -1,6 +1,6 @@
 import { listNotificationsEndpoint, type UserNotification } from '@league/api';
 import { useApiPagedQuery, useNow } from '@league/api/react';
-import { MINUTE_MS } from '@league/domain';
+import { MINUTE_MS, selectLanguage } from '@league/domain';
 import { formatDayHeading, getCalendarDate } from '@league/locales';
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
@@ -17,8 +17,8 @@ import {
   Section,
   Skeleton,
   SkeletonRows,
-  VirtualList,
 } from '../../ui';
+import { PagedList } from '../community/PagedList';
 import { NotificationRow } from './NotificationRow';
 import { PushPermissionBanner } from './PushPermissionBanner';
 import { useNotificationActions } from './use-notification-actions';
@@ -42,10 +42,11 @@ function NoNotifications(): ReactNode {
 }
 
 export function NotificationList(): ReactNode {
-  const { t, i18n } = useTranslation('notifications');
+  const { i18n } = useTranslation();
   const navigation = useNavigation();
   const nowMs = useNow(MINUTE_MS);
-  const query = useApiPagedQuery(listNotificationsEndpoint, {});
+  const language = selectLanguage([i18n.language]);
+  const query = useApiPagedQuery(listNotificationsEndpoint, { query: { language } });
   const { markAsRead } = useNotificationActions();
   const newestId = query.data?.[0]?.id;
 
@@ -64,8 +65,6 @@ export function NotificationList(): ReactNode {
     if (action) navigation.dispatch(action);
   }
 
-  const loadOlder = (): void => void query.fetchNextPage({ cancelRefetch: false });
-
   return (
     <QueryView
       query={query}
@@ -77,9 +76,8 @@ export function NotificationList(): ReactNode {
       }
     >
       {(notifications) => (
-        <VirtualList
-          data={notifications}
-          keyExtractor={({ id }) => String(id)}
+        <PagedList
+          query={query}
           renderItem={({ item, index }) => {
             const isFirstOfDay = !isSameDay(item, notifications[index - 1]);
             const isLastOfDay = !isSameDay(item, notifications[index + 1]);
@@ -94,18 +92,6 @@ export function NotificationList(): ReactNode {
           }}
           ListHeaderComponent={<PushPermissionBanner marginBottom={12} />}
           ListEmptyComponent={<NoNotifications />}
-          ListFooterComponent={
-            query.hasNextPage ? (
-              <Button
-                variant="subtle"
-                label={t('showOlder')}
-                isLoading={query.isFetchingNextPage}
-                onPress={loadOlder}
-              />
-            ) : null
-          }
-          onEndReached={query.hasNextPage ? loadOlder : undefined}
-          onRefresh={query.refetch}
         />
       )}
     </QueryView>

@@ -1,5 +1,7 @@
 import { useApi } from '@league/api/react';
+import { selectLanguage } from '@league/domain';
 import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import * as z from 'zod';
 import { usePushPermission, useServices } from '../../services/services-context';
@@ -12,6 +14,7 @@ const pushDataSchema = z.object({ path: z.string(), notificationId: z.coerce.num
 /** Registers the phone for pushes and handles them. Mount it while a user is signed in. */
 export function PushController({ onOpenLink }: { onOpenLink(path: string): void }): ReactNode {
   const api = useApi();
+  const language = selectLanguage([useTranslation().i18n.language]);
   const { device, pushPermission } = useServices();
   const isGranted = usePushPermission() === 'granted';
   const { markAsRead, refreshNotifications } = useNotificationActions();
@@ -25,8 +28,8 @@ export function PushController({ onOpenLink }: { onOpenLink(path: string): void 
   }, [pushPermission]);
 
   useEffect(
-    () => (isGranted ? startTokenRegistration(device, api) : undefined),
-    [api, device, isGranted],
+    () => (isGranted ? startTokenRegistration(device, api, language) : undefined),
+    [api, device, isGranted, language],
   );
 
   useEffect(

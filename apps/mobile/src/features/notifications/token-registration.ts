@@ -1,16 +1,21 @@
 import { registerDeviceTokenEndpoint, type ApiClient, type DeviceToken } from '@league/api';
+import type { Language } from '@league/domain';
 import { AppState } from 'react-native';
 import type { Device, Unsubscribe } from '../../device/device';
 
 /** Keeps the server's token current. A failure is repeated at the next reconnection or foreground. */
-export function startTokenRegistration({ push, network }: Device, api: ApiClient): Unsubscribe {
+export function startTokenRegistration(
+  { push, network }: Device,
+  api: ApiClient,
+  language: Language,
+): Unsubscribe {
   let sentToken: string | null = null;
 
-  async function sendToken(body: DeviceToken): Promise<void> {
-    if (body.token === sentToken) return;
-    sentToken = body.token;
+  async function sendToken({ platform, token }: DeviceToken): Promise<void> {
+    if (token === sentToken) return;
+    sentToken = token;
     try {
-      await api.request(registerDeviceTokenEndpoint, { body });
+      await api.request(registerDeviceTokenEndpoint, { body: { platform, token, language } });
     } catch {
       sentToken = null;
     }

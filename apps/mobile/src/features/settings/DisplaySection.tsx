@@ -17,7 +17,7 @@ export function DisplaySection(): ReactNode {
 
   function changeLanguage(nextLanguage: Language | null): void {
     setLanguage(nextLanguage);
-    // The server writes notifications in the account's language.
+    // The account's language is the server's default for text that it writes.
     const body = { language: nextLanguage ?? selectLanguage(device.getLanguageTags()) };
     if (user) updateProfile.mutate({ body });
   }

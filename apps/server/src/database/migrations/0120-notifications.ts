@@ -44,8 +44,10 @@ export const notifications = /* sql */ `
     token text primary key,
     platform push_platform not null,
     session_id uuid not null unique references sessions on delete cascade,
+    language language,
     registered_at timestamptz not null
   );
+  comment on column device_tokens.language is 'Null for the language of the account.';
 
   create index on matches (kickoff_at) where status = 'scheduled';
 `;

@@ -1,6 +1,7 @@
 import {
   getHomeEndpoint,
   markNotificationsReadEndpoint,
+  registerDeviceTokenEndpoint,
   signOutEndpoint,
   updateNotificationSettingsEndpoint,
 } from '@league/api';
@@ -66,13 +67,23 @@ describe('the list', () => {
       .execute();
 
     const [{ text }] = await listNotifications(app, follower);
-    expect(text).toBe('Atlético Ribera 1–0 Unión Norte · Player #9 10′');
+    expect(text).toBe('Atlético Ribera 1–0 Unión Norte\nPlayer #9 10′');
   });
 });
 
 describe('pushes', () => {
   test("are in the recipient's language", async () => {
     const { match, follower } = await createFollowedMatchFixture(app, { language: 'es' });
+
+    await scoreOpeningGoal(match);
+
+    expect(await listPushes(follower.token)).toMatchObject([{ title: 'Gol de Atlético Ribera' }]);
+  });
+
+  test("prefer the phone's language to the account's", async () => {
+    const { match, follower } = await createFollowedMatchFixture(app, { language: 'en' });
+    const body = { platform: 'ios', token: follower.token, language: 'es' };
+    await follower.api.request(registerDeviceTokenEndpoint, { body });
 
     await scoreOpeningGoal(match);
 

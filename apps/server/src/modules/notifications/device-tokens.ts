@@ -1,19 +1,20 @@
-import type { DeviceToken } from '@league/api';
-import type { PushPlatform } from '@league/domain';
-import type { SelectQueryBuilder } from 'kysely';
+import type { EndpointBody, registerDeviceTokenEndpoint } from '@league/api';
+import type { Language, PushPlatform } from '@league/domain';
+import { sql } from 'kysely';
 import type { PushFailure } from '../../adapters/push-sender';
 import type { Context } from '../../context';
+import { anyOfIds } from '../../database/any-of-ids';
 import type { Database } from '../../database/database';
-import type { DB } from '../../database/generated-types';
 import { RequestError } from '../../http/request-error';
 
 /** Replaces the session's token. A token that another session holds moves to this one. */
 export function registerDeviceToken(
   { database, clock }: Context,
   sessionId: string,
-  { platform, token }: DeviceToken,
+  { platform, token, language }: EndpointBody<typeof registerDeviceTokenEndpoint>,
 ): Promise<void> {
-  const columns = { platform, sessionId, registeredAt: clock.now().toISOString() };
+  const registeredAt = clock.now().toISOString();
+  const columns = { platform, sessionId, language: language ?? null, registeredAt };
   return database.transaction().execute(async (transaction) => {
     // Serialises the registrations and the sign-out of one session.
     await transaction
@@ -31,16 +32,35 @@ export function registerDeviceToken(
   });
 }
 
-/** One row per notification and device of its user. */
-export function selectRecipientDevices(
+/** The sessions with a token, each with those of `causeIds` that its user was notified of. */
+export function listRecipientSessions(
   database: Database,
   platform: PushPlatform,
-): SelectQueryBuilder<DB, 'notifications' | 'sessions' | 'deviceTokens', object> {
+  causeIds: number[],
+): Promise<{ sessionId: string; causeIds: number[] }[]> {
   return database
     .selectFrom('notifications')
     .innerJoin('sessions', 'sessions.userId', 'notifications.userId')
     .innerJoin('deviceTokens', 'deviceTokens.sessionId', 'sessions.id')
-    .where('platform', '=', platform);
+    .select(['sessionId', sql<number[]>`json_agg(cause_id order by cause_id)`.as('causeIds')])
+    .where('platform', '=', platform)
+    .where((eb) => eb('causeId', '=', eb.fn.any(eb.val(causeIds))))
+    .groupBy('sessionId')
+    .execute();
+}
+
+export function listDevices(
+  database: Database,
+  sessionIds: string[],
+): Promise<{ sessionId: string; token: string; language: Language }[]> {
+  return database
+    .selectFrom('deviceTokens')
+    .innerJoin('sessions', 'sessions.id', 'deviceTokens.sessionId')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['sessionId', 'token'])
+    .select((eb) => eb.fn.coalesce('deviceTokens.language', 'users.language').as('language'))
+    .where('sessionId', '=', anyOfIds(sessionIds))
+    .execute();
 }
 
 /** Keeps a token that the app registered again after the gateway last saw it fail. */

@@ -41,7 +41,7 @@ describe('goals', () => {
         type: 'goal',
         matchId: match.id,
         title: 'Goal for Atlético Ribera',
-        text: 'Atlético Ribera 1–0 Unión Norte · Diego Salas 10′',
+        text: 'Atlético Ribera 1–0 Unión Norte\nDiego Salas 10′',
       },
     ]);
   });
@@ -132,7 +132,7 @@ describe('results', () => {
     await changeMatch(match, enterResultEndpoint, result);
 
     expect(await listNotifications(app, follower)).toMatchObject([
-      { type: 'result', text: 'Atlético Ribera 3–0 Unión Norte · Walkover' },
+      { type: 'result', text: 'Atlético Ribera 3–0 Unión Norte\nWalkover' },
     ]);
   });
 

@@ -59,20 +59,20 @@ function formatGoal(translator: i18n, { playerName, details: { goal } }: CauseRo
   return goal.isOwnGoal ? translator.t('notificationMessages:ownGoal', { goal: text }) : text;
 }
 
-/** Every fact that the cause holds, in one line. */
+/** The match on one line, and every other fact that the cause holds on the next. */
 function formatFacts(translator: i18n, cause: CauseRow): string {
   const { outcome = 'played', shootout, kickoffAt, sanction } = cause.details;
   const date = formatKickoff(translator, cause, 'shortDate');
   const time = formatKickoff(translator, cause, 'time');
-  return joinDetails(
+  const facts = joinDetails(
     sanction && formatSanctionReason(translator, sanction.reason, cause),
-    formatMatch(translator, cause),
     formatGoal(translator, cause),
     outcome !== 'played' && translator.t(`match:outcome.${outcome}`),
     shootout && translator.t('match:shootout', shootout),
     kickoffAt && cause.type !== 'kickoff' && `${date} ${time}`,
     kickoffAt && cause.match?.venueName,
   );
+  return [formatMatch(translator, cause), facts].filter(Boolean).join('\n');
 }
 
 export function renderNotification(

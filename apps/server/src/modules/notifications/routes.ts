@@ -15,7 +15,7 @@ import { listNotifications, markNotificationsRead } from './user-notifications';
 export function registerNotificationRoutes(app: FastifyInstance, context: Context): void {
   const { database } = context;
   registerRoute(app, listNotificationsEndpoint, ({ userId, query }) =>
-    listNotifications(context, userId, query.cursor),
+    listNotifications(context, userId, query),
   );
   registerRoute(app, markNotificationsReadEndpoint, ({ userId, body }) =>
     markNotificationsRead(database, userId, body),

@@ -47,7 +47,7 @@ describe('single changes', () => {
     await changeMatch(match, rescheduleMatchEndpoint, { kickoffAt: '2040-01-15T09:30:00Z' });
 
     expect(await listNotifications(app, follower)).toMatchObject([
-      { text: 'Atlético Ribera v Unión Norte · Sun 15 Jan 10:30 · Campo Municipal 1' },
+      { text: 'Atlético Ribera v Unión Norte\nSun 15 Jan 10:30 · Campo Municipal 1' },
     ]);
   });
 

@@ -2,11 +2,10 @@ import { groupBy, PUSH_PLATFORMS, type PushPlatform } from '@league/domain';
 import type { i18n } from 'i18next';
 import type { PushFailure, PushMessage } from '../../adapters/push-sender';
 import type { Context } from '../../context';
-import { anyOfIds } from '../../database/any-of-ids';
 import type { Database, Transaction } from '../../database/database';
 import { enqueueJob, type Job } from '../../jobs/job';
 import { selectCauses, type CauseRow } from './cause-queries';
-import { deleteUnregisteredTokens, selectRecipientDevices } from './device-tokens';
+import { deleteUnregisteredTokens, listDevices, listRecipientSessions } from './device-tokens';
 import { renderNotification } from './render-notification';
 
 const MAX_ATTEMPT_COUNT = 3;
@@ -70,12 +69,7 @@ async function sendToDevices(
 ): Promise<DeviceFailure[]> {
   const sender = context.pushSenders[platform];
   if (!sender) return [];
-  const devices = await selectRecipientDevices(context.database, platform)
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['sessionId', 'token', 'language'])
-    .where('causeId', '=', cause.id)
-    .where('sessionId', '=', anyOfIds(sessionIds))
-    .execute();
+  const devices = await listDevices(context.database, sessionIds);
   const sends = [...groupBy(devices, (device) => device.language)].map(([language, group]) => {
     const tokens = group.map((device) => device.token);
     return sender.sendPush(buildPushMessage(context.translators[language], cause), tokens);
@@ -112,21 +106,25 @@ export const SEND_PUSH_JOBS: Record<PushPlatform, Job<PushBatch>> = {
   android: { name: 'send_android_pushes', poolName: 'fcm', run: sendBatch },
 };
 
-/** Queues pushes to every device of the users who have a notification for one of `causeIds`. */
+async function enqueueInChunks(database: Database, batch: PushBatch): Promise<void> {
+  for (let index = 0; index < batch.sessionIds.length; index += DEVICES_PER_JOB) {
+    const sessionIds = batch.sessionIds.slice(index, index + DEVICES_PER_JOB);
+    await enqueueBatch(database, { ...batch, sessionIds });
+  }
+}
+
+/** Queues pushes to every device of the users who have a notification for one of `writtenCauseIds`. */
 export async function enqueuePushes(
   { pushSenders }: Context,
   transaction: Transaction,
-  causeIds: number[],
+  writtenCauseIds: number[],
 ): Promise<void> {
   for (const platform of PUSH_PLATFORMS.filter((candidate) => pushSenders[candidate])) {
-    const devices = await selectRecipientDevices(transaction, platform)
-      .select('sessionId')
-      .distinct()
-      .where((eb) => eb('causeId', '=', eb.fn.any(eb.val(causeIds))))
-      .execute();
-    for (let index = 0; index < devices.length; index += DEVICES_PER_JOB) {
-      const sessionIds = devices.slice(index, index + DEVICES_PER_JOB).map((row) => row.sessionId);
-      await enqueueBatch(transaction, { platform, causeIds, sessionIds, attemptCount: 0 });
+    const sessions = await listRecipientSessions(transaction, platform, writtenCauseIds);
+    for (const group of groupBy(sessions, (session) => session.causeIds.join()).values()) {
+      const causeIds = group[0]?.causeIds ?? [];
+      const sessionIds = group.map((session) => session.sessionId);
+      await enqueueInChunks(transaction, { platform, causeIds, sessionIds, attemptCount: 0 });
     }
   }
 }

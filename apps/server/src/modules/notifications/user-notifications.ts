@@ -1,5 +1,6 @@
 import type {
   EndpointBody,
+  EndpointQuery,
   EndpointResponse,
   listNotificationsEndpoint,
   markNotificationsReadEndpoint,
@@ -38,7 +39,7 @@ export async function countUnreadNotifications(
 export async function listNotifications(
   { database, translators }: Context,
   userId: string,
-  cursor: string | undefined,
+  { cursor, language }: EndpointQuery<typeof listNotificationsEndpoint>,
 ): Promise<EndpointResponse<typeof listNotificationsEndpoint>> {
   const beforeId = decodeCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER;
   const [rows, unreadCount] = await Promise.all([
@@ -56,7 +57,7 @@ export async function listNotifications(
   ]);
   const notifications = rows.map((row) => {
     const { id, type, matchId, leagueName, team, isRead, createdAt } = row;
-    const content = renderNotification(translators[row.language], row);
+    const content = renderNotification(translators[language ?? row.language], row);
     return { id, type, matchId, leagueName, team, isRead, createdAt, ...content };
   });
   return { ...createPage(notifications, PAGE_SIZE, ({ id }) => id), unreadCount };

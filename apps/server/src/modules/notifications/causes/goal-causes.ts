@@ -97,8 +97,8 @@ export async function reconcileGoalCauses(
   }
   // After the end, the corrected result is the one notice.
   if (hasMatchEnded(previous.status) && hasMatchEnded(current.status)) return [];
-  const liveGoals = [...newGoals]
-    .filter((goal) => !goal.isRetroactive)
+  const liveGoals = current.events
+    .filter((goal) => newGoals.has(goal) && !goal.isRetroactive)
     .slice(-MAX_GOALS_PER_CHANGE);
   return [...liveGoals.map((goal) => createScoredCause(current, goal)), ...corrections];
 }
