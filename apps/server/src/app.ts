@@ -6,6 +6,7 @@ import { LIMITS } from '@league/domain';
 import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Context } from './context';
+import { registerEmptyBodyDefault } from './http/empty-body';
 import { handleError } from './http/error-handler';
 import { registerOpenApi } from './http/openapi';
 import { createNotFoundError } from './http/request-error';
@@ -29,6 +30,7 @@ export async function createApp(context: Context): Promise<FastifyInstance> {
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
+  registerEmptyBodyDefault(app);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => Promise.reject(createNotFoundError()));
 
