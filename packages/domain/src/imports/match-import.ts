@@ -43,4 +43,5 @@ export interface ImportedMatchFields extends Score {
 export interface StoredImportMatch extends ImportedMatchFields {
   id: string;
   isKnockout: boolean;
+  hasConflict: boolean;
 }

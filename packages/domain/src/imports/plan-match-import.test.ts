@@ -102,6 +102,7 @@ test.each([
   { status: 'confirmed' },
   { status: 'cancelled' },
   { isKnockout: true },
+  { hasConflict: true },
 ])('keeps the result of a match with %j', (fields) => {
   const plan = planRows([buildRow('AB', result)], { matches: [buildStoredMatch(fields)] });
 

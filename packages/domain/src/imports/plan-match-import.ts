@@ -44,8 +44,8 @@ function getDuplicateKey(row: MatchImportRow): string | null {
   return [getTeamsKey(row), row.round, row.date, row.time].join('\n');
 }
 
-function isEditable({ status, isKnockout }: StoredImportMatch): boolean {
-  return !isKnockout && (status === 'scheduled' || status === 'postponed');
+function isEditable({ status, isKnockout, hasConflict }: StoredImportMatch): boolean {
+  return !isKnockout && !hasConflict && (status === 'scheduled' || status === 'postponed');
 }
 
 /** An empty cell leaves the stored value as it is. */

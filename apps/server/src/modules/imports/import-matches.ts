@@ -45,6 +45,7 @@ function listStoredMatches(database: Database, leagueId: string): Promise<Stored
       'matches.status',
       'matches.homeScore',
       'matches.awayScore',
+      'matches.hasConflict',
       'home.name as homeTeamName',
       'away.name as awayTeamName',
       'venues.name as venue',

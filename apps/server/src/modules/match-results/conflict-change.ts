@@ -2,6 +2,7 @@ import type { EndpointBody, resolveConflictEndpoint } from '@league/api';
 import { PERIOD_EVENT_TYPES, resolveConflict } from '@league/domain';
 import { RequestError } from '../../http/request-error';
 import { insertReport } from '../match-sync/insert-report';
+import { requireTeamInMatch } from '../matches/build-events';
 import type { StoredEvent } from '../matches/locked-match';
 import type { OrganizerChange } from './organizer-change';
 import { listPendingItems } from './pending-items';
@@ -52,6 +53,10 @@ export function createResolutionChange(input: ResolutionInput): OrganizerChange 
         },
       };
       const resolved = resolveConflict(conflict, input);
+      // The teams of a knockout match can change while a referee's events await review.
+      for (const { teamId } of resolved.events) {
+        if (teamId) requireTeamInMatch(match, teamId);
+      }
       if (latestReport && input.shouldAcceptReport) {
         await insertReport(transaction, match, latestReport, now);
       }

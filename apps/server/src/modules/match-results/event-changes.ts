@@ -1,5 +1,5 @@
 import type { assignShirtNumberEndpoint, editMatchEventsEndpoint, EndpointBody } from '@league/api';
-import { computeMatchState, hasMatchStarted, isPlayerEventType, LIMITS } from '@league/domain';
+import { hasMatchStarted, isPlayerEventType, LIMITS } from '@league/domain';
 import { RequestError } from '../../http/request-error';
 import { listMatchMemberships, resolvePlayerFields } from '../matches/build-events';
 import { lockMatch, type LockedMatch } from '../matches/locked-match';
@@ -18,13 +18,6 @@ function deletePlayerEvents(match: LockedMatch, eventIds: string[]): LockedMatch
     throw new RequestError('invalid_input', message);
   }
   return { ...match, events: match.events.filter((event) => !eventIds.includes(event.id)) };
-}
-
-/** A shoot-out settled a level score, so it does not survive a change of the goal difference. */
-function removeOutdatedShootout(previous: LockedMatch, next: LockedMatch): LockedMatch {
-  const { homeScore, awayScore } = computeMatchState(next, next);
-  if (homeScore - awayScore === previous.homeScore - previous.awayScore) return next;
-  return { ...next, homeShootoutScore: null, awayShootoutScore: null };
 }
 
 /** Applies a paper sheet. A match that was never started, or was confirmed, becomes reported. */
@@ -47,7 +40,7 @@ export function createEventEditChange(input: EventEditInput): OrganizerChange {
         const playerFields = resolvePlayerFields(match, memberships, event);
         next = appendOrganizerEvent(next, scope, { ...event, ...playerFields });
       }
-      return removeOutdatedShootout(match, next);
+      return next;
     },
   };
 }

@@ -36,11 +36,12 @@ const CONTENT_FIELDS = [
   'minute',
   'addedMinute',
   'teamId',
-  'shirtNumber',
-  'shirtNumberIn',
   'source',
   'createdAt',
 ] as const;
+
+// One that the phone left out was resolved on arrival, and may resolve differently now.
+const PLAYER_FIELDS = ['playerId', 'shirtNumber', 'incomingPlayerId', 'shirtNumberIn'] as const;
 
 function buildEvent(batch: EventBatch, input: EventInput): PendingEvent {
   const createdAtMs = Date.parse(input.createdAt);
@@ -64,13 +65,9 @@ function buildEvent(batch: EventBatch, input: EventInput): PendingEvent {
   };
 }
 
-// A player id that the phone left out was resolved on arrival, and may resolve differently now.
 function hasSameContent(known: PendingEvent, event: PendingEvent, input: EventInput): boolean {
-  return (
-    CONTENT_FIELDS.every((field) => known[field] === event[field]) &&
-    (!input.playerId || known.playerId === event.playerId) &&
-    (!input.incomingPlayerId || known.incomingPlayerId === event.incomingPlayerId)
-  );
+  const sentFields = [...CONTENT_FIELDS, ...PLAYER_FIELDS.filter((field) => input[field])];
+  return sentFields.every((field) => known[field] === event[field]);
 }
 
 function requireValidNewEvent(batch: EventBatch, input: EventInput): void {

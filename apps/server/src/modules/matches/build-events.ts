@@ -59,6 +59,12 @@ function identifyPlayer(
   return { playerId, shirtNumber: shirtNumber ?? membership.shirtNumber };
 }
 
+export function requireTeamInMatch(match: LockedMatch, teamId: string | null): void {
+  if (teamId === match.homeTeamId || teamId === match.awayTeamId) return;
+  const message = `teamId ${teamId} does not play in match ${match.id}`;
+  throw new RequestError('team_not_in_match', message);
+}
+
 /** Ties an event to the given player, else to whoever holds its number now, else to nobody. */
 export function resolvePlayerFields(
   match: LockedMatch,
@@ -66,13 +72,8 @@ export function resolvePlayerFields(
   input: PlayerInput,
 ): PlayerFields {
   if (!isPlayerEventType(input.type)) return NO_PLAYER_FIELDS;
-  const { teamId } = input;
-  if (teamId !== match.homeTeamId && teamId !== match.awayTeamId) {
-    throw new RequestError(
-      'team_not_in_match',
-      `teamId ${teamId} does not play in match ${match.id}`,
-    );
-  }
+  const { teamId = null } = input;
+  requireTeamInMatch(match, teamId);
   const teamMemberships = memberships.filter((membership) => membership.teamId === teamId);
   const player = identifyPlayer(teamMemberships, input.playerId, input.shirtNumber);
   if (input.type !== 'sub') return { ...NO_PLAYER_FIELDS, teamId, ...player };

@@ -4,6 +4,7 @@ import { updateLedgerOnMatchChange } from '../finances/match-ledger';
 import { updateBracketOnMatchChange } from '../knockout/advance-bracket';
 import { enqueueMatchNotifications } from '../notifications/match-notifications';
 import type { MatchChange, SaveRelatedMatch } from './locked-match';
+import { updateSecondLegOnMatchChange } from './outdated-shootout';
 
 type MatchChangeHandler = (
   context: Context,
@@ -19,5 +20,6 @@ type MatchChangeHandler = (
 export const MATCH_CHANGE_HANDLERS: MatchChangeHandler[] = [
   updateLedgerOnMatchChange,
   enqueueMatchNotifications,
+  updateSecondLegOnMatchChange,
   updateBracketOnMatchChange,
 ];

@@ -5,6 +5,7 @@ import type { Transaction } from '../../database/database';
 import { insertRows } from '../../database/insert-rows';
 import type { LockedMatch, MatchChange, SaveRelatedMatch, StoredEvent } from './locked-match';
 import { MATCH_CHANGE_HANDLERS } from './match-change-handlers';
+import { removeOutdatedShootout } from './outdated-shootout';
 
 interface MatchUpdate {
   previous: LockedMatch;
@@ -27,6 +28,7 @@ function computeMatchChange({ previous, next, actor }: MatchUpdate): MatchChange
   const changesRecord =
     next.status !== previous.status ||
     next.homeTeamId !== previous.homeTeamId ||
+    next.awayTeamId !== previous.awayTeamId ||
     [...addedEvents, ...removedEvents].some((event) => isPlayerEventType(event.type));
   const version = previous.version + 1;
   const organizerVersion =
@@ -56,7 +58,10 @@ export async function saveMatch(
   transaction: Transaction,
   update: MatchUpdate,
 ): Promise<LockedMatch> {
-  const change = computeMatchChange(update);
+  const change = computeMatchChange({
+    ...update,
+    next: await removeOutdatedShootout(transaction, update.next),
+  });
   await insertRows(transaction, 'matchEvents', change.addedEvents);
   if (change.removedEvents.length > 0) {
     const removedIds = change.removedEvents.map((event) => event.id);

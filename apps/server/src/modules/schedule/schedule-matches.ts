@@ -100,7 +100,8 @@ async function updateInBulk(transaction: Transaction, updates: ScheduleUpdate[])
       status = next.status,
       version = version + 1,
       organizer_version = case
-        when matches.status <> next.status or home_team_id <> next."homeTeamId" then version + 1
+        when (matches.status, home_team_id, away_team_id)
+          <> (next.status, next."homeTeamId", next."awayTeamId") then version + 1
         else organizer_version
       end
     from json_to_recordset(${JSON.stringify(rows)}) as next(
