@@ -18,6 +18,7 @@ export const ERROR_STATUSES = {
 
   // Leagues and teams
   last_organizer: 409,
+  team_already_replaced: 409,
   team_has_matches: 409,
   team_name_taken: 409,
   team_not_in_league: 400,

@@ -1,5 +1,5 @@
 import { sumBy } from '../collections';
-import type { MatchOutcome } from '../match/match-result';
+import { listAbsentTeamIds, type MatchOutcome } from '../match/match-result';
 import { computePlayerCards, type CardEvent } from '../match/player-cards';
 import type { LedgerAmount, LedgerEntryType } from './ledger';
 
@@ -31,6 +31,8 @@ export interface ChargeableMatch {
   refereeId: string | null;
   outcome: MatchOutcome;
   hasRefereeReport: boolean;
+  /** A withdrawal is one decision, so its walkovers are not fined one by one. */
+  isAwardedByWithdrawal: boolean;
   events: readonly CardEvent[];
 }
 
@@ -39,12 +41,6 @@ export interface Charge extends LedgerAmount {
   teamId: string | null;
   refereeId: string | null;
   quantity: number;
-}
-
-function listAbsentTeamIds({ outcome, homeTeamId, awayTeamId }: ChargeableMatch): string[] {
-  if (outcome === 'home_walkover') return [awayTeamId];
-  if (outcome === 'away_walkover') return [homeTeamId];
-  return outcome === 'double_forfeit' ? [homeTeamId, awayTeamId] : [];
 }
 
 function wasPlayed(match: ChargeableMatch): boolean {
@@ -60,12 +56,12 @@ function computeTeamCharges(match: ChargeableMatch, teamId: string, prices: Matc
   const playerCards = [...computePlayerCards(teamEvents).values()];
   const yellowCount = sumBy(playerCards, (cards) => cards.accumulatedYellowCount);
   const dismissalCount = playerCards.filter((cards) => cards.dismissal !== null).length;
-  const isAbsent = listAbsentTeamIds(match).includes(teamId);
+  const isNoShow = listAbsentTeamIds(match).includes(teamId) && !match.isAwardedByWithdrawal;
   return [
     createCharge('match_fee', wasPlayed(match) ? 1 : 0, prices.matchFeeMinorUnits),
     createCharge('yellow_card_fine', yellowCount, prices.yellowCardFineMinorUnits),
     createCharge('red_card_fine', dismissalCount, prices.redCardFineMinorUnits),
-    createCharge('walkover_fine', isAbsent ? 1 : 0, prices.walkoverFineMinorUnits),
+    createCharge('walkover_fine', isNoShow ? 1 : 0, prices.walkoverFineMinorUnits),
   ];
 }
 

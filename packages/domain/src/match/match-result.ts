@@ -23,6 +23,13 @@ export const MATCH_OUTCOMES = [
 ] as const;
 export type MatchOutcome = (typeof MATCH_OUTCOMES)[number];
 
+/** The outcomes whose score comes from the league's rules and not from play. */
+export const AWARDED_OUTCOMES: readonly MatchOutcome[] = [
+  'home_walkover',
+  'away_walkover',
+  'double_forfeit',
+];
+
 export const TEAM_RESULTS = ['win', 'draw', 'loss'] as const;
 export type TeamResult = (typeof TEAM_RESULTS)[number];
 
@@ -61,6 +68,18 @@ export function getAwardedScore(outcome: MatchOutcome, rules: WalkoverRules): Sc
     case 'abandoned':
       return null;
   }
+}
+
+/** The teams that `outcome` says did not appear. */
+export function listAbsentTeamIds(match: {
+  outcome: MatchOutcome;
+  homeTeamId: string;
+  awayTeamId: string;
+}): string[] {
+  const { outcome, homeTeamId, awayTeamId } = match;
+  if (outcome === 'home_walkover') return [awayTeamId];
+  if (outcome === 'away_walkover') return [homeTeamId];
+  return outcome === 'double_forfeit' ? [homeTeamId, awayTeamId] : [];
 }
 
 /** The result for one side, without any shoot-out. A double forfeit is a loss for both. */

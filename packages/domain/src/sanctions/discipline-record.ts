@@ -9,6 +9,8 @@ export interface DisciplineMatch {
   homeTeamId: string;
   awayTeamId: string;
   isKnockout: boolean;
+  /** A walkover or double forfeit, which can be confirmed long before its kickoff. */
+  isAwarded: boolean;
 }
 
 export interface DisciplineRules {
@@ -21,6 +23,8 @@ export interface DisciplineRecord {
   rules: DisciplineRules;
   /** The matches that count, in kickoff order. The cards of any other match are ignored. */
   matches: readonly DisciplineMatch[];
+  /** The matches that do not count yet, in kickoff order, without postponed and cancelled ones. */
+  pendingMatches: readonly DisciplineMatch[];
   cardEvents: readonly MatchCardEvent[];
   /** Oldest first. */
   memberships: readonly MembershipPeriod[];

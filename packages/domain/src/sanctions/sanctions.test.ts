@@ -3,6 +3,7 @@ import { computeCardTotals } from './card-totals';
 import { computeSanctions } from './compute-sanctions';
 import { groupCardsByPlayer } from './discipline-record';
 import { countMatchesRemaining, isSanctionActiveAt } from './sanction';
+import { summarizeSuspension } from './suspension';
 
 const RULES = { yellowsForSuspension: 2, resetsYellowsForKnockout: false };
 const RESETTING_RULES = { ...RULES, resetsYellowsForKnockout: true };
@@ -33,6 +34,7 @@ function buildRecord(matches, fields = {}) {
   return {
     rules: RULES,
     matches,
+    pendingMatches: [],
     cardEvents: matches.flatMap((match) =>
       match.cardTypes.map((type) => ({ ...player, type, matchId: match.id })),
     ),
@@ -95,6 +97,12 @@ describe('serving', () => {
     const matches = [buildMatch(3, ['red']), buildMatch(4, [], { homeTeamId: 'B' }), buildMatch(5)];
 
     expect(summarizeSanctions(matches)).toEqual([['red', 0, 'day5']]);
+  });
+
+  test('two matches with the same kickoff serve a sanction once', () => {
+    const matches = [buildMatch(1, ['red']), buildMatch(8), buildMatch(8, [], { id: 'other' })];
+
+    expect(summarizeSanctions(matches)).toEqual([['red', 0, 'day8']]);
   });
 
   test('several sanctions are served one after another', () => {
@@ -207,5 +215,32 @@ describe('card totals', () => {
 
   test('yellowsUntilSuspension restarts once a resetting knockout stage has started', () => {
     expect(computeCardTotals(history, RESETTING_RULES, true).yellowsUntilSuspension).toBe(2);
+  });
+});
+
+describe('a walkover', () => {
+  const matches = [buildMatch(1, ['red']), buildMatch(15, [], { isAwarded: true })];
+
+  test('serves a sanction when it is the next match', () => {
+    const pendingMatches = [buildMatch(22)];
+
+    expect(summarizeSanctions(matches, { pendingMatches })).toEqual([['red', 0, 'day15']]);
+  });
+
+  test('serves nothing while an earlier match is pending', () => {
+    const pendingMatches = [buildMatch(8)];
+
+    expect(summarizeSanctions(matches, { pendingMatches })).toEqual([['red', 1]]);
+  });
+
+  test('is listed in kickoff order among the matches that the player misses', () => {
+    const record = buildRecord(matches, {
+      pendingMatches: [buildMatch(8), buildMatch(22)],
+      adjustments: [buildAdjustment('extend', 'day1-red', { day: 2, matchCount: 1 })],
+    });
+
+    const suspension = summarizeSuspension(computeSanctions(record), record.memberships, record);
+
+    expect(suspension.missedMatches).toMatchObject([{ matchId: 'day8' }, { matchId: 'day15' }]);
   });
 });

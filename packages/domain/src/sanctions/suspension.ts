@@ -1,6 +1,6 @@
 import { sumBy } from '../collections';
 import type { SanctionReason } from '../league-rules';
-import type { DisciplineMatch } from './discipline-record';
+import type { DisciplineMatch, DisciplineRecord } from './discipline-record';
 import { findPlayerTeamId, type MembershipPeriod } from './membership-period';
 import { countMatchesRemaining, isSanctionActiveAt, type Sanction } from './sanction';
 
@@ -11,16 +11,30 @@ export interface SuspensionSummary {
   missedMatches: { matchId: string; teamId: string }[];
 }
 
-/** One player's unserved sanctions, with those of `pendingMatches` that will serve them. */
+/** The pending matches, and the walkovers that have served none of `sanctions`, by kickoff. */
+function listCandidateMatches(
+  sanctions: readonly Sanction[],
+  record: DisciplineRecord,
+): DisciplineMatch[] {
+  const servedIds = sanctions.flatMap(({ servedMatches }) => servedMatches.map(({ id }) => id));
+  const walkovers = record.matches.filter(
+    ({ id, isAwarded }) => isAwarded && !servedIds.includes(id),
+  );
+  return [...record.pendingMatches, ...walkovers].sort((first, second) =>
+    first.kickoffAt.localeCompare(second.kickoffAt),
+  );
+}
+
+/** One player's unserved sanctions, with the matches of `record` that will serve them. */
 export function summarizeSuspension(
   sanctions: readonly Sanction[],
   memberships: readonly MembershipPeriod[],
-  pendingMatches: readonly DisciplineMatch[],
+  record: DisciplineRecord,
 ): SuspensionSummary | null {
   const unserved = sanctions.filter((sanction) => countMatchesRemaining(sanction) > 0);
   if (unserved.length === 0) return null;
   const matchesRemaining = sumBy(unserved, countMatchesRemaining);
-  const missedMatches = pendingMatches.flatMap((match) => {
+  const missedMatches = listCandidateMatches(sanctions, record).flatMap((match) => {
     const teamId = findPlayerTeamId(memberships, match);
     const isMissed = teamId && unserved.some((row) => isSanctionActiveAt(row, match.kickoffAt));
     return isMissed ? { matchId: match.id, teamId } : [];

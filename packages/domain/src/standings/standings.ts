@@ -78,7 +78,10 @@ export function computeStandings<Team extends { id: string; name: string }>(
       team: entry.team,
       position: index + 1,
       ...entry.totals,
-      form: entry.results.slice(-FORM_LENGTH).map((row) => row.result),
+      form: entry.results
+        .filter((row) => !row.isAwardedInAdvance)
+        .slice(-FORM_LENGTH)
+        .map((row) => row.result),
       decidedBy: levelEntry ? findDecidingCriterion(entry, levelEntry, stage.tieBreakers) : null,
     };
   });

@@ -10,6 +10,8 @@ export interface TeamMatchResult {
   goalsAgainst: number;
   result: TeamResult;
   points: number;
+  /** A walkover that follows a match the team has yet to play. It is not part of the form. */
+  isAwardedInAdvance: boolean;
 }
 
 export interface TeamTotals {

@@ -22,6 +22,7 @@ export const errors = defineNamespace<Record<ApiErrorCode, string>>({
     too_many_codes: 'Too many codes for this address. Try again in an hour.',
 
     last_organizer: 'A league needs an organizer. Add another one first, or delete the league.',
+    team_already_replaced: 'Another team has already replaced this one.',
     team_has_matches: 'This team has already played or is in the playoffs. Withdraw it instead.',
     team_name_taken: 'This league already has a team with that name.',
     team_not_in_league: 'That team isn’t in this league.',
@@ -109,6 +110,7 @@ export const errors = defineNamespace<Record<ApiErrorCode, string>>({
     too_many_codes: 'Demasiados códigos para esta dirección. Prueba dentro de una hora.',
 
     last_organizer: 'La liga necesita un organizador. Añade otro antes o elimina la liga.',
+    team_already_replaced: 'Otro equipo ya ha sustituido a este.',
     team_has_matches: 'Este equipo ya ha jugado o está en las eliminatorias. Retíralo en su lugar.',
     team_name_taken: 'Ya hay un equipo con ese nombre en esta liga.',
     team_not_in_league: 'Ese equipo no está en esta liga.',

@@ -70,10 +70,12 @@ export const leagues = /* sql */ `
     pattern kit_pattern not null,
     crest_url text,
     is_withdrawn boolean not null default false,
+    replacement_team_id uuid references teams on delete set null,
     constraint teams_name_key unique (league_id, normalized_name),
     unique (id, league_id)
   );
   create index on teams (group_id) where group_id is not null;
+  create index on teams (replacement_team_id) where replacement_team_id is not null;
 
   create table players (
     id uuid primary key default gen_random_uuid(),

@@ -33,6 +33,7 @@ export const matches = /* sql */ `
     home_shootout_score integer,
     away_shootout_score integer,
     has_score_override boolean not null default false,
+    is_awarded_by_withdrawal boolean not null default false,
     period integer not null default 1,
     period_started_at timestamptz,
     last_referee_contact_at timestamptz,
@@ -51,7 +52,7 @@ export const matches = /* sql */ `
   );
   comment on column matches.event_count is 'Event ids received, deleted and pending ones included.';
   comment on column matches.organizer_version is
-    'The version at which an organizer last changed the status or the player events.';
+    'The version at which an organizer last changed the status, teams or player events.';
   create index on matches (league_id, kickoff_at, id);
   create index on matches (stage_id);
   create index on matches (group_id) where group_id is not null;

@@ -28,7 +28,14 @@ export const standings = /* sql */ `
       when side.goals_for < side.goals_against then leagues.points_loss
       when side.has_won_shootout then leagues.points_draw + leagues.points_shootout_win
       else leagues.points_draw
-    end as points
+    end as points,
+    matches.outcome not in ('played', 'abandoned') and exists (
+      select from matches as earlier
+      where earlier.league_id = matches.league_id
+        and earlier.kickoff_at < matches.kickoff_at
+        and earlier.status = 'scheduled'
+        and side.team_id in (earlier.home_team_id, earlier.away_team_id)
+    ) as is_awarded_in_advance
   from matches
   join leagues on leagues.id = matches.league_id
   cross join lateral (values

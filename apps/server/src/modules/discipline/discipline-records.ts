@@ -1,6 +1,6 @@
 import {
+  AWARDED_OUTCOMES,
   groupBy,
-  type DisciplineMatch,
   type DisciplineRecord,
   type MatchCardEvent,
   type MatchStatus,
@@ -9,11 +9,6 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import { anyOfIds } from '../../database/any-of-ids';
 import type { Database } from '../../database/database';
 import type { DB } from '../../database/generated-types';
-
-export interface LeagueDisciplineRecord extends DisciplineRecord {
-  /** The matches that do not count yet, in kickoff order, without postponed and cancelled ones. */
-  pendingMatches: DisciplineMatch[];
-}
 
 export function selectCardEvents(
   database: Database,
@@ -33,7 +28,7 @@ export async function listDisciplineRecords(
   database: Database,
   playerIds: readonly string[],
   countedStatuses: readonly MatchStatus[],
-): Promise<LeagueDisciplineRecord[]> {
+): Promise<DisciplineRecord[]> {
   if (playerIds.length === 0) return [];
   const memberships = await database
     .selectFrom('memberships')
@@ -53,6 +48,7 @@ export async function listDisciplineRecords(
       .selectFrom('matches')
       .select(['id', 'leagueId', 'kickoffAt', 'homeTeamId', 'awayTeamId', 'status'])
       .select(sql<boolean>`knockout_tie_id is not null`.as('isKnockout'))
+      .select(sql<boolean>`outcome = any(${AWARDED_OUTCOMES})`.as('isAwarded'))
       .where('leagueId', '=', anyOfIds(leagueIds))
       .where('status', 'not in', ['postponed', 'cancelled'])
       .orderBy('kickoffAt')

@@ -14,13 +14,14 @@ import {
   groupCardsByPlayer,
   isSanctionLifted,
   summarizeSuspension,
+  type DisciplineRecord,
   type Sanction,
   type SuspensionSummary,
 } from '@league/domain';
 import { anyOfIds } from '../../database/any-of-ids';
 import type { Database } from '../../database/database';
 import { selectMatchSummaries } from '../matches/match-queries';
-import { listDisciplineRecords, type LeagueDisciplineRecord } from './discipline-records';
+import { listDisciplineRecords } from './discipline-records';
 
 interface PlayerReplay extends Omit<PlayerDiscipline, 'suspension'> {
   playerId: string;
@@ -53,7 +54,7 @@ function toSuspension(summary: SuspensionSummary, matches: MatchSummary[]): Susp
   return { ...summary, missedMatches };
 }
 
-function replayRecord(record: LeagueDisciplineRecord): PlayerReplay[] {
+function replayRecord(record: DisciplineRecord): PlayerReplay[] {
   const { rules, matches, pendingMatches } = record;
   const cardsByPlayerId = groupCardsByPlayer(record);
   const sanctionsByPlayerId = groupBy(computeSanctions(record), (row) => row.playerId);
@@ -64,7 +65,7 @@ function replayRecord(record: LeagueDisciplineRecord): PlayerReplay[] {
       playerId,
       ...computeCardTotals(cardsByPlayerId.get(playerId) ?? [], rules, hasKnockoutStarted),
       sanctions: sanctions.map(toPlayerSanction),
-      suspension: summarizeSuspension(sanctions, memberships, pendingMatches),
+      suspension: summarizeSuspension(sanctions, memberships, record),
     };
   });
 }

@@ -49,6 +49,7 @@ function listLedgerMatches(
       'matches.awayTeamId',
       'matches.refereeId',
       'matches.outcome',
+      'matches.isAwardedByWithdrawal',
       'matches.kickoffAt',
       'leagues.timeZone',
       sql<boolean>`matches.status = 'confirmed'`.as('isConfirmed'),

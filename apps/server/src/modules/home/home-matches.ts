@@ -4,7 +4,7 @@ import dayjs from 'dayjs';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Context } from '../../context';
 import { anyOfIds } from '../../database/any-of-ids';
-import { listMatchDetails, selectMatchSummaries } from '../matches/match-queries';
+import { isResultDue, listMatchDetails, selectMatchSummaries } from '../matches/match-queries';
 
 const LIVE_MATCH_LIMIT = 8;
 const NEXT_MATCH_LIMIT = 5;
@@ -68,11 +68,12 @@ export function listNextMatches(
 }
 
 export function listLatestResults(
-  { database }: Context,
+  { database, clock }: Context,
   followed: FollowedIds,
 ): Promise<Home['latestResults']> {
   return selectMatchSummaries(database)
     .where('status', 'in', ENDED_STATUSES)
+    .where(isResultDue(clock.now()))
     .where(followed.teamIds.length > 0 ? isTeamMatch(followed) : isLeagueMatch(followed))
     .orderBy('matches.kickoffAt', 'desc')
     .orderBy('matches.id')

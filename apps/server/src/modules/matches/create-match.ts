@@ -7,7 +7,7 @@ import { getRoundRobinStageId } from '../leagues/get-league';
 import { runLeagueTransaction } from '../leagues/league-transaction';
 import { listAssignmentCauses } from '../notifications/causes/schedule-causes';
 import { enqueueNotifications } from '../notifications/enqueue-notification';
-import { requireTeamsInLeague } from '../teams/team-queries';
+import { requireTeamNotWithdrawn, requireTeamsInLeague } from '../teams/team-queries';
 import { upsertVenue } from '../venues/upsert-venues';
 
 export async function requireRefereeInLeague(
@@ -31,6 +31,8 @@ export async function createMatch(
   const { homeTeamId, awayTeamId, refereeId } = match;
   return runLeagueTransaction(context.database, leagueId, async (transaction) => {
     await requireTeamsInLeague(transaction, leagueId, { homeTeamId, awayTeamId });
+    await requireTeamNotWithdrawn(transaction, homeTeamId);
+    await requireTeamNotWithdrawn(transaction, awayTeamId);
     if (refereeId) await requireRefereeInLeague(transaction, leagueId, refereeId);
     const row = await transaction
       .insertInto('matches')

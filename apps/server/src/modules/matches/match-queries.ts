@@ -1,5 +1,5 @@
 import type { MatchDetail, MatchEvent, MatchSummary } from '@league/api';
-import { sortTimeline } from '@league/domain';
+import { AWARDED_OUTCOMES, sortTimeline } from '@league/domain';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database';
 import type { DB } from '../../database/generated-types';
@@ -61,6 +61,11 @@ function selectTeamColumn(
   idColumn: 'matches.homeTeamId' | 'matches.awayTeamId',
 ): RawBuilder<MatchSummary['homeTeam']> {
   return sql`(select ${selectTeamSummary('teams')} from teams where teams.id = ${sql.ref(idColumn)})`;
+}
+
+/** An SQL condition on a `matches` row: false for a walkover whose kickoff is after `now`. */
+export function isResultDue(now: Date): RawBuilder<boolean> {
+  return sql`(matches.outcome <> all(${AWARDED_OUTCOMES}) or matches.kickoff_at <= ${now})`;
 }
 
 /** Every list of matches starts from this query and adds its own filter and order. */

@@ -25,7 +25,7 @@ export async function getPlayerCard(
       .selectAll()
       .where('id', '=', leagueId)
       .executeTakeFirstOrThrow(createNotFoundError),
-    listPlayerMatches(database, playerId),
+    listPlayerMatches(database, playerId, clock.now()),
   ]);
   const [player] = await addPlayerDiscipline(database, players);
   if (!player) throw createNotFoundError();

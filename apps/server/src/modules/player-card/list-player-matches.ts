@@ -9,7 +9,7 @@ import {
 import { anyOfIds } from '../../database/any-of-ids';
 import type { Database } from '../../database/database';
 import { toOpponentMatch } from '../discipline/player-discipline';
-import { selectMatchSummaries } from '../matches/match-queries';
+import { isResultDue, selectMatchSummaries } from '../matches/match-queries';
 
 type MatchPerformance = Omit<PlayerMatch, 'wasSuspended'>;
 
@@ -35,6 +35,7 @@ function summarizeMatch(
 export async function listPlayerMatches(
   database: Database,
   playerId: string,
+  now: Date,
 ): Promise<MatchPerformance[]> {
   const [memberships, events] = await Promise.all([
     database
@@ -51,7 +52,7 @@ export async function listPlayerMatches(
   ]);
   const anyTeamId = anyOfIds(memberships.map((membership) => membership.teamId));
   const matches = await selectMatchSummaries(database)
-    .select(['matches.homeTeamId', 'matches.awayTeamId'])
+    .select(['matches.homeTeamId', 'matches.awayTeamId', isResultDue(now).as('isDue')])
     .where((eb) => eb('homeTeamId', '=', anyTeamId).or('awayTeamId', '=', anyTeamId))
     .where('matches.status', '=', 'confirmed')
     .orderBy('matches.kickoffAt', 'desc')
@@ -59,6 +60,7 @@ export async function listPlayerMatches(
   const eventsByMatchId = groupBy(events, (event) => event.matchId);
   return matches.flatMap((match) => {
     const matchEvents = eventsByMatchId.get(match.id) ?? [];
+    if (matchEvents.length === 0 && !match.isDue) return [];
     const teamId = matchEvents[0]?.teamId ?? findPlayerTeamId(memberships, match);
     return teamId ? summarizeMatch(match, teamId, matchEvents) : [];
   });

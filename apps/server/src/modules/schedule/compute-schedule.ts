@@ -11,7 +11,12 @@ import {
 import type { Context } from '../../context';
 import { requireOrganizer } from '../access/league-access';
 import { getLeague } from '../leagues/get-league';
+import { listReplacementIds } from '../teams/team-queries';
 import { listScheduleMatches, type ScheduleMatch } from './schedule-matches';
+
+interface ScheduleLeague extends Pick<League, 'teams' | 'timeZone' | 'halfLengthMinutes'> {
+  replacementIds: Map<string, string>;
+}
 
 interface Schedule {
   matches: (PlannedPairing<ScheduleMatch> & { slot: DatedSlot })[];
@@ -19,9 +24,28 @@ interface Schedule {
   droppedMatches: ScheduleMatch[];
 }
 
+/** The team that now plays the matches of `teamId`, after any number of replacements. */
+function getSuccessorId(teamId: string, replacementIds: Map<string, string>): string {
+  const replacementId = replacementIds.get(teamId);
+  return replacementId ? getSuccessorId(replacementId, replacementIds) : teamId;
+}
+
+/** A replaced team's played match counts as a meeting of its successor, so it is not paired again. */
+function attributeToSuccessors(
+  match: ScheduleMatch,
+  replacementIds: Map<string, string>,
+): ScheduleMatch {
+  if (!isMatchKept(match)) return match;
+  return {
+    ...match,
+    homeTeamId: getSuccessorId(match.homeTeamId, replacementIds),
+    awayTeamId: getSuccessorId(match.awayTeamId, replacementIds),
+  };
+}
+
 /** Deterministic, so that publishing stores exactly what the preview showed. */
 export function computeSchedule(
-  { teams, timeZone, halfLengthMinutes }: Pick<League, 'teams' | 'timeZone' | 'halfLengthMinutes'>,
+  { teams, timeZone, halfLengthMinutes, replacementIds }: ScheduleLeague,
   leagueMatches: ScheduleMatch[],
   { legCount, ...calendar }: SchedulePlan,
 ): Schedule {
@@ -30,7 +54,9 @@ export function computeSchedule(
   const groups = [...groupBy(activeTeams, (team) => team.groupId).values()].map((groupTeams) =>
     groupTeams.map((team) => team.id).sort(),
   );
-  const existingMatches = leagueMatches.filter((match) => !match.knockoutTieId);
+  const existingMatches = leagueMatches
+    .filter((match) => !match.knockoutTieId)
+    .map((match) => attributeToSuccessors(match, replacementIds));
   // The walkovers of a withdrawn team keep their future kickoffs, but nobody plays them.
   const activeTeamIds = new Set(groups.flat());
   const fixedMatches = leagueMatches
@@ -50,12 +76,13 @@ export async function previewSchedule(
   plan: SchedulePlan,
 ): Promise<SchedulePreview> {
   await requireOrganizer(database, userId, leagueId);
-  const [league, leagueMatches] = await Promise.all([
+  const [league, replacementIds, leagueMatches] = await Promise.all([
     getLeague(database, leagueId),
+    listReplacementIds(database, leagueId),
     listScheduleMatches(database, leagueId),
   ]);
   const { matches, missingSlotCount, droppedMatches } = computeSchedule(
-    league,
+    { ...league, replacementIds },
     leagueMatches,
     plan,
   );

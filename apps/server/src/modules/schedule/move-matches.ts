@@ -8,6 +8,7 @@ import {
   type OrganizerChange,
 } from '../match-results/organizer-change';
 import type { LockedMatch } from '../matches/locked-match';
+import { requireTeamNotWithdrawn } from '../teams/team-queries';
 import { upsertVenue } from '../venues/upsert-venues';
 
 type MatchSlot = Pick<LockedMatch, 'kickoffAt' | 'venueId' | 'refereeId'>;
@@ -31,6 +32,8 @@ export function createRescheduleChange({
     reason,
     async getNextMatch(match, { transaction }) {
       requireUnplayed(match);
+      await requireTeamNotWithdrawn(transaction, match.homeTeamId);
+      await requireTeamNotWithdrawn(transaction, match.awayTeamId);
       if (match.knockoutTieId && round && round !== match.round) {
         throw new RequestError(
           'invalid_input',

@@ -12,7 +12,7 @@ import { insertAuditEntry } from '../audit/audit-entries';
 import { getRoundRobinStageId } from '../leagues/get-league';
 import { runLeagueTransaction } from '../leagues/league-transaction';
 import { enqueueScheduleSummary } from '../notifications/causes/schedule-causes';
-import { listTeams } from '../teams/team-queries';
+import { listReplacementIds, listTeams } from '../teams/team-queries';
 import { upsertVenues } from '../venues/upsert-venues';
 import { computeSchedule } from './compute-schedule';
 import {
@@ -68,8 +68,9 @@ export async function publishSchedule(
   await requireOrganizer(context.database, userId, leagueId);
   return runLeagueTransaction(context.database, leagueId, async (transaction, league) => {
     const teams = await listTeams(transaction, leagueId);
+    const replacementIds = await listReplacementIds(transaction, leagueId);
     const leagueMatches = await lockScheduleMatches(transaction, leagueId);
-    const schedule = computeSchedule({ ...league, teams }, leagueMatches, plan);
+    const schedule = computeSchedule({ ...league, teams, replacementIds }, leagueMatches, plan);
     requirePublishable(schedule);
 
     const venueNames = plan.slots.map((slot) => slot.venue);

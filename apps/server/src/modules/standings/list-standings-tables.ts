@@ -24,6 +24,7 @@ async function loadStageRecord(database: Database, leagueId: string): Promise<St
     database
       .selectFrom('teamMatchResults')
       .select(['matchId', 'teamId', 'opponentId', 'goalsFor', 'goalsAgainst', 'result', 'points'])
+      .select('isAwardedInAdvance')
       .where('stageId', '=', stageId)
       .orderBy('kickoffAt')
       // PostgreSQL reports every column of a view as nullable.

@@ -1,6 +1,7 @@
 import type { EndpointBody, updateTeamEndpoint } from '@league/api';
 import { hasMatchStarted, normalizeText } from '@league/domain';
 import type { Context } from '../../context';
+import type { Transaction } from '../../database/database';
 import { RequestError } from '../../http/request-error';
 import { requireTeamNotSeeded } from '../knockout/seeded-teams';
 import type { LockedMatch } from '../matches/locked-match';
@@ -29,6 +30,23 @@ function isMatchDeletable(match: LockedMatch): boolean {
   return !hasMatchStarted(match.status) && match.events.length === 0 && !match.hasConflict;
 }
 
+/** No page shows a player without a membership, so nobody could remove their name or photo. */
+async function deletePlayersWithoutMembership(
+  transaction: Transaction,
+  leagueId: string,
+): Promise<void> {
+  const players = await transaction
+    .deleteFrom('players')
+    .where('leagueId', '=', leagueId)
+    .where(({ not, exists, selectFrom }) =>
+      not(exists(selectFrom('memberships').select('id').whereRef('playerId', '=', 'players.id'))),
+    )
+    .returning('photoUrl')
+    .execute();
+  const photoUrls = players.map((player) => player.photoUrl);
+  await enqueueImageDeletion(transaction, photoUrls);
+}
+
 export function deleteTeam(context: Context, userId: string, teamId: string): Promise<void> {
   return changeTeamAsOrganizer(context, userId, teamId, async (transaction, team) => {
     await requireTeamNotSeeded(transaction, teamId);
@@ -42,5 +60,6 @@ export function deleteTeam(context: Context, userId: string, teamId: string): Pr
       .execute();
     await transaction.deleteFrom('teams').where('id', '=', teamId).execute();
     await enqueueImageDeletion(transaction, [team.crestUrl]);
+    await deletePlayersWithoutMembership(transaction, team.leagueId);
   });
 }

@@ -16,7 +16,7 @@ async function listForm(
   const rows = await database
     .selectFrom('teamMatchResults')
     .select('result')
-    .where((eb) => eb.and({ leagueId, teamId }))
+    .where((eb) => eb.and({ leagueId, teamId, isAwardedInAdvance: false }))
     .orderBy('kickoffAt', 'desc')
     .limit(FORM_LENGTH)
     .execute();

@@ -1,42 +1,69 @@
 import { randomUUID } from 'node:crypto';
 import type { EndpointBody, replaceTeamEndpoint } from '@league/api';
-import { getAwardedScore } from '@league/domain';
+import { listAbsentTeamIds } from '@league/domain';
 import type { Context } from '../../context';
+import type { Transaction } from '../../database/database';
+import { RequestError } from '../../http/request-error';
 import { insertAuditEntry } from '../audit/audit-entries';
 import { requireTeamNotSeeded } from '../knockout/seeded-teams';
-import { applyMatchAction } from '../match-results/organizer-change';
+import { applyMatchAction, saveOrganizerChange } from '../match-results/organizer-change';
 import { removeScoreOverride } from '../match-results/score-changes';
 import type { LockedMatch } from '../matches/locked-match';
 import { saveMatch } from '../matches/save-match';
+import { createAwardChange, isSettledInAdvance } from './awarded-matches';
 import { insertTeams } from './create-teams';
 import { isMatchPending, lockTeamMatches } from './team-matches';
-import { listTeams } from './team-queries';
+import { listWithdrawnTeamIds } from './team-queries';
 import { changeTeamAsOrganizer, type TeamRow } from './team-transaction';
 import { markTeamWithdrawn } from './withdraw-team';
 
-/** Includes the future matches that an earlier withdrawal of `team` awarded or cancelled. */
+function getOpponentId(match: LockedMatch, teamId: string): string {
+  return match.homeTeamId === teamId ? match.awayTeamId : match.homeTeamId;
+}
+
+/** Includes the future matches that were awarded, or that the withdrawal of `team` cancelled. */
 function isMatchRemaining(
   match: LockedMatch,
   team: TeamRow,
-  activeTeamIds: Set<string>,
+  withdrawnTeamIds: Set<string>,
   now: Date,
 ): boolean {
+  // A referee's items in review suggest that `team` played this match.
+  if (match.hasConflict) return false;
   if (isMatchPending(match)) return true;
-  const isFuture = new Date(match.kickoffAt) > now;
-  if (!team.isWithdrawn || !isFuture) return false;
-  const hasOpponent = activeTeamIds.has(match.homeTeamId) || activeTeamIds.has(match.awayTeamId);
-  const isAwarded = getAwardedScore(match.outcome, match) !== null;
-  const isUnplayed = match.events.every((event) => event.type === 'score_override');
-  return hasOpponent && isUnplayed && (isAwarded || match.status === 'cancelled');
+  if (!isSettledInAdvance(match, now)) return false;
+  if (match.status !== 'cancelled') return true;
+  if (!team.isWithdrawn) return false;
+  const opponentId = getOpponentId(match, team.id);
+  return !withdrawnTeamIds.has(opponentId) || listAbsentTeamIds(match).includes(opponentId);
 }
 
 function restoreMatch(match: LockedMatch): LockedMatch {
   if (isMatchPending(match)) return match;
   const cancelled = applyMatchAction(removeScoreOverride(match), 'annul');
-  return applyMatchAction(cancelled, 'reschedule');
+  return { ...applyMatchAction(cancelled, 'reschedule'), isAwardedByWithdrawal: false };
 }
 
-/** The new team starts without points or players, in the group of the team that it replaces. */
+/** Returns the id of the new team, which joins the group of `team`. */
+async function insertReplacement(
+  transaction: Transaction,
+  team: TeamRow,
+  name: string,
+  now: Date,
+): Promise<string> {
+  const { leagueId, groupId } = team;
+  const id = randomUUID();
+  await insertTeams(transaction, leagueId, [{ id, name }], now);
+  await transaction.updateTable('teams').set({ groupId }).where('id', '=', id).execute();
+  await transaction
+    .updateTable('teams')
+    .set({ replacementTeamId: id })
+    .where('id', '=', team.id)
+    .execute();
+  return id;
+}
+
+/** The new team starts without points or players. */
 export function replaceTeam(
   context: Context,
   userId: string,
@@ -44,24 +71,29 @@ export function replaceTeam(
   { name, reason }: EndpointBody<typeof replaceTeamEndpoint>,
 ): Promise<{ id: string }> {
   return changeTeamAsOrganizer(context, userId, teamId, async (transaction, team) => {
+    if (team.replacementTeamId) {
+      const message = `team ${teamId} was replaced by team ${team.replacementTeamId}`;
+      throw new RequestError('team_already_replaced', message);
+    }
     await requireTeamNotSeeded(transaction, teamId);
-    const { leagueId, groupId } = team;
+    const { leagueId } = team;
     const now = context.clock.now();
-    const id = randomUUID();
-    await insertTeams(transaction, leagueId, [{ id, name }], now);
-    await transaction.updateTable('teams').set({ groupId }).where('id', '=', id).execute();
+    const id = await insertReplacement(transaction, team, name, now);
     await markTeamWithdrawn(transaction, teamId);
 
-    const teams = await listTeams(transaction, leagueId);
-    const activeTeamIds = new Set(teams.filter((row) => !row.isWithdrawn).map((row) => row.id));
+    const withdrawnTeamIds = await listWithdrawnTeamIds(transaction, leagueId);
     for (const match of await lockTeamMatches(transaction, teamId)) {
-      if (!isMatchRemaining(match, team, activeTeamIds, now)) continue;
+      if (!isMatchRemaining(match, team, withdrawnTeamIds, now)) continue;
       const teamColumn = match.homeTeamId === teamId ? 'homeTeamId' : 'awayTeamId';
       await saveMatch(context, transaction, {
         previous: match,
         next: { ...restoreMatch(match), [teamColumn]: id },
         actor: { userId, role: 'organizer' },
       });
+      if (withdrawnTeamIds.has(getOpponentId(match, teamId))) {
+        const change = createAwardChange(withdrawnTeamIds, reason);
+        await saveOrganizerChange(context, transaction, { userId, matchId: match.id }, change);
+      }
     }
     await insertAuditEntry(transaction, {
       leagueId,

@@ -59,6 +59,29 @@ export async function requireTeamNotWithdrawn(database: Database, teamId: string
   if (isWithdrawn) throw new RequestError('team_withdrawn', `team ${teamId} has withdrawn`);
 }
 
+export async function listWithdrawnTeamIds(
+  database: Database,
+  leagueId: string,
+): Promise<Set<string>> {
+  const teams = await listTeams(database, leagueId);
+  return new Set(teams.filter((team) => team.isWithdrawn).map((team) => team.id));
+}
+
+/** From the id of each replaced team to the id of the team that replaced it. */
+export async function listReplacementIds(
+  database: Database,
+  leagueId: string,
+): Promise<Map<string, string>> {
+  const teams = await database
+    .selectFrom('teams')
+    .select(['id', 'replacementTeamId'])
+    .where('leagueId', '=', leagueId)
+    .where('replacementTeamId', 'is not', null)
+    .$narrowType<{ replacementTeamId: string }>()
+    .execute();
+  return new Map(teams.map((team) => [team.id, team.replacementTeamId]));
+}
+
 interface TeamWithLeague {
   team: TeamSummary & { isWithdrawn: boolean };
   league: LeagueSummary;

@@ -8,27 +8,13 @@ import {
   saveOrganizerChange,
   type OrganizerChange,
 } from '../match-results/organizer-change';
-import { createResultChange } from '../match-results/score-changes';
 import type { LockedMatch } from '../matches/locked-match';
+import { createAwardChange, isSettledInAdvance } from './awarded-matches';
 import { isMatchPending, lockTeamMatches } from './team-matches';
-import { requireTeamNotWithdrawn } from './team-queries';
+import { listWithdrawnTeamIds, requireTeamNotWithdrawn } from './team-queries';
 import { changeTeamAsOrganizer } from './team-transaction';
 
 type Withdrawal = EndpointBody<typeof withdrawTeamEndpoint>;
-
-function createWalkoverChange(withdrawnTeamId: string, reason: string): OrganizerChange {
-  return {
-    action: 'result_entered',
-    reason,
-    async getNextMatch(match, scope) {
-      const outcome = match.homeTeamId === withdrawnTeamId ? 'away_walkover' : 'home_walkover';
-      // 0-0 selects the league's walkover score.
-      const result = createResultChange({ outcome, homeScore: 0, awayScore: 0, reason });
-      const reported = await result.getNextMatch(match, scope);
-      return reported.hasConflict ? reported : applyMatchAction(reported, 'confirm');
-    },
-  };
-}
 
 function createAnnulChange(reason: string): OrganizerChange {
   return {
@@ -40,13 +26,20 @@ function createAnnulChange(reason: string): OrganizerChange {
 
 function selectMatchChange(
   match: LockedMatch,
-  teamId: string,
   { results, reason }: Withdrawal,
+  withdrawnTeamIds: Set<string>,
+  now: Date,
 ): OrganizerChange | null {
   if (match.status === 'cancelled') return null;
-  // A knockout tie needs a winner, so its matches are never annulled.
-  if (results === 'annul' && match.knockoutTieId === null) return createAnnulChange(reason);
-  return isMatchPending(match) ? createWalkoverChange(teamId, reason) : null;
+  // A knockout tie needs a winner, so its matches are never annulled or awarded again.
+  if (match.knockoutTieId === null) {
+    if (results === 'annul') return createAnnulChange(reason);
+    // The opponent withdrew earlier, so the walkover becomes a double forfeit.
+    if (match.isAwardedByWithdrawal && isSettledInAdvance(match, now)) {
+      return createAwardChange(withdrawnTeamIds, reason);
+    }
+  }
+  return isMatchPending(match) ? createAwardChange(withdrawnTeamIds, reason) : null;
 }
 
 export async function markTeamWithdrawn(transaction: Transaction, teamId: string): Promise<void> {
@@ -71,9 +64,11 @@ export function withdrawTeam(
   return changeTeamAsOrganizer(context, userId, teamId, async (transaction, { leagueId }) => {
     await requireTeamNotWithdrawn(transaction, teamId);
     await markTeamWithdrawn(transaction, teamId);
-    await markSeedWithdrawn(transaction, teamId, context.clock.now());
+    const now = context.clock.now();
+    await markSeedWithdrawn(transaction, teamId, now);
+    const withdrawnTeamIds = await listWithdrawnTeamIds(transaction, leagueId);
     for (const match of await lockTeamMatches(transaction, teamId)) {
-      const change = selectMatchChange(match, teamId, withdrawal);
+      const change = selectMatchChange(match, withdrawal, withdrawnTeamIds, now);
       if (!change) continue;
       await saveOrganizerChange(context, transaction, { userId, matchId: match.id }, change);
     }

@@ -1,0 +1,32 @@
+import { AWARDED_OUTCOMES, type MatchOutcome } from '@league/domain';
+import { applyMatchAction, type OrganizerChange } from '../match-results/organizer-change';
+import { createResultChange } from '../match-results/score-changes';
+import type { LockedMatch } from '../matches/locked-match';
+
+function getAwardedOutcome(match: LockedMatch, withdrawnTeamIds: Set<string>): MatchOutcome {
+  if (!withdrawnTeamIds.has(match.homeTeamId)) return 'home_walkover';
+  return withdrawnTeamIds.has(match.awayTeamId) ? 'double_forfeit' : 'away_walkover';
+}
+
+/** Confirms a match as lost by those of its teams that have withdrawn. */
+export function createAwardChange(withdrawnTeamIds: Set<string>, reason: string): OrganizerChange {
+  return {
+    action: 'result_entered',
+    reason,
+    async getNextMatch(match, scope) {
+      const outcome = getAwardedOutcome(match, withdrawnTeamIds);
+      // 0-0 selects the league's walkover score.
+      const result = { outcome, homeScore: 0, awayScore: 0, reason, shouldReopen: true };
+      const reported = await createResultChange(result).getNextMatch(match, scope);
+      const awarded = { ...reported, isAwardedByWithdrawal: true };
+      return awarded.hasConflict ? awarded : applyMatchAction(awarded, 'confirm');
+    },
+  };
+}
+
+/** True for a future match that was awarded or cancelled without being played. */
+export function isSettledInAdvance(match: LockedMatch, now: Date): boolean {
+  const isSettled = AWARDED_OUTCOMES.includes(match.outcome) || match.status === 'cancelled';
+  const isUnplayed = match.events.every((event) => event.type === 'score_override');
+  return isSettled && isUnplayed && new Date(match.kickoffAt) > now;
+}
