@@ -38,6 +38,7 @@ const CONSTRAINT_ERRORS: Record<string, ErrorBody> = {
     code: 'shirt_number_taken',
     message: 'shirtNumber is held by another active player of the team',
   },
+  posts_parent_id_league_id_fkey: { code: 'not_found', message: 'id is a deleted post' },
   teams_ledger_check: {
     code: 'team_has_ledger_entries',
     message: 'the team has ledger entries that are not reversed',

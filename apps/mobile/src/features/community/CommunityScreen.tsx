@@ -29,7 +29,7 @@ function Introduction(): ReactNode {
       <ScrollContent>
         <EmptyState
           icon={MessagesSquare}
-          title={t('signedOutTitle')}
+          title={t('introductionTitle')}
           message={t(user ? 'noLeaguesMessage' : 'signedOutMessage')}
         >
           {user ? (

@@ -7,7 +7,7 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../services/services-context';
-import { Banner, Column, EmptyState, QueryView } from '../../ui';
+import { Banner, Column, EmptyState, QueryView, SkeletonRows } from '../../ui';
 import { PostComposer } from './composer/PostComposer';
 import { PostMenuSheet } from './menu/PostMenuSheet';
 import { PagedList } from './PagedList';
@@ -43,7 +43,15 @@ export function Feed({ community }: { community: Community }): ReactNode {
   const [menuPost, setMenuPost] = useState<Post>();
   return (
     <>
-      <QueryView query={query} skeleton={<PostSkeletons />}>
+      <QueryView
+        query={query}
+        skeleton={
+          <>
+            <SkeletonRows rowCount={1} />
+            <PostSkeletons />
+          </>
+        }
+      >
         {() => (
           <PagedList
             query={query}

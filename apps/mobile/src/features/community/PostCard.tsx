@@ -78,7 +78,7 @@ export function CardSeparator(): ReactNode {
   return <View style={styles.separator} />;
 }
 
-export function PostSkeletons({ count = 4 }: { count?: number }): ReactNode {
+export function PostSkeletons({ count = 3 }: { count?: number }): ReactNode {
   return Array.from({ length: count }, (_, index) => (
     <Card key={index}>
       <Row gap={12}>

@@ -1,6 +1,7 @@
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, Card, Column, Row, Text } from '../../../ui';
+import { Badge, Button, Card, Column, IconButton, Row, Text } from '../../../ui';
 import { useConfirmDiscard } from '../use-confirm-discard';
 import type { DraftEditor } from '../use-post-draft';
 import { DraftError, PublishButton } from './DraftFields';
@@ -10,7 +11,6 @@ export function DraftCard({ editor, onEdit }: { editor: DraftEditor; onEdit(): v
   const { t } = useTranslation(['community', 'common']);
   const confirmDiscard = useConfirmDiscard();
   const { body, imageUri, errorCode } = editor.draft;
-  const buttonProps = { variant: 'outline', size: 'small', disabled: editor.isPublishing } as const;
 
   async function requestDiscard(): Promise<void> {
     if (await confirmDiscard()) await editor.discardDraft();
@@ -35,8 +35,20 @@ export function DraftCard({ editor, onEdit }: { editor: DraftEditor; onEdit(): v
       </Row>
       <DraftError editor={editor} />
       <Row gap={8} wrap justify="flex-end">
-        <Button {...buttonProps} label={t('discard')} onPress={requestDiscard} />
-        <Button {...buttonProps} label={t('common:edit')} onPress={onEdit} />
+        <IconButton
+          icon={Trash}
+          color="textMuted"
+          label={t('discard')}
+          disabled={editor.isPublishing}
+          onPress={requestDiscard}
+        />
+        <Button
+          variant="outline"
+          size="small"
+          label={t('common:edit')}
+          disabled={editor.isPublishing}
+          onPress={onEdit}
+        />
         <PublishButton editor={editor} size="small" />
       </Row>
     </Card>

@@ -50,7 +50,7 @@ export function CommentForm({ post, onSent }: CommentFormProps): ReactNode {
       <Row gap={8} align="flex-end">
         <Column grow>
           <TextField
-            label={t('commentPlaceholder')}
+            label={t('commentLabel')}
             multiline
             maxLength={LIMITS.commentLength}
             value={draft.body}
@@ -85,5 +85,7 @@ const styles = StyleSheet.create((theme) => ({
   progress: { width: theme.touchTarget, height: theme.touchTarget },
   sendButton: (isEnabled: boolean) => ({
     backgroundColor: isEnabled ? theme.colors.primary : theme.colors.surfaceMuted,
+    borderWidth: theme.outlineWidth,
+    borderColor: theme.colors.border,
   }),
 }));
