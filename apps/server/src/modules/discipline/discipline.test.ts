@@ -67,6 +67,19 @@ describe('replay', () => {
     ]);
   });
 
+  test('a second yellow after being substituted is a dismissal', async () => {
+    const match = await createMatchFixture(app);
+
+    await playAndConfirmMatch(match, [
+      buildPlayerEvent('yellow', match.home, 9, { minute: 20 }),
+      buildPlayerEvent('sub', match.home, 9, { minute: 45, shirtNumberIn: 14 }),
+      buildPlayerEvent('yellow', match.home, 9, { period: 2, minute: 62 }),
+    ]);
+
+    const { sanctions } = await getPlayerCard(match.league, match.home.playerIds[9]);
+    expect(sanctions).toMatchObject([{ reason: 'second_yellow', matchesRemaining: 1 }]);
+  });
+
   test('an unconfirmed red card gives no sanction', async () => {
     const match = await createMatchFixture(app);
 

@@ -19,6 +19,7 @@ import {
   enterAndConfirmResult,
   startMatch,
 } from '@league/test-support/match-fixtures';
+import { resolveMatchConflict } from '@league/test-support/review-fixtures';
 import { createTestApp } from '@league/test-support/test-app';
 import { expect, test } from 'vitest';
 
@@ -170,4 +171,16 @@ test('awards a tie to the opponent of a team that withdrew during its bye', asyn
   await enterAndConfirmResult(semiFinal, 1, 0);
 
   expect((await getBracket(league)).champion.name).toBe('B');
+});
+
+test('refuses to count an event in review for a team that has left the tie', async () => {
+  const { league, semiFinal, nextMatch } = await playSemiFinals();
+  await changeMatch(nextMatch, setMatchRefereeEndpoint, { refereeId: league.referee.id });
+  await changeMatch(semiFinal, reopenMatchEndpoint);
+  await startMatch(nextMatch, [buildPlayerEvent('goal', semiFinal.homeTeam, 9)]);
+  await enterAndConfirmResult(semiFinal, 0, 1);
+
+  await expect(resolveMatchConflict(nextMatch, 'referee')).rejects.toMatchObject({
+    code: 'team_not_in_match',
+  });
 });

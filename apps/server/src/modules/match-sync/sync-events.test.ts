@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { updatePlayerEndpoint } from '@league/api';
 import { createTeamFixture } from '@league/test-support/league-fixtures';
 import {
   buildEvent,
@@ -116,6 +117,21 @@ describe('repeated items', () => {
 
     expect(listStatuses(results)).toEqual(['accepted']);
     expect(await getMatch(match)).toMatchObject({ homeScore: 1, hasConflict: false });
+  });
+
+  test('succeed without a shirtNumber after their player changed number', async () => {
+    const match = await createMatchFixture(app);
+    const playerId = match.home.playerIds[9];
+    const goal = buildPlayerEvent('goal', match.home, null, { playerId });
+    await startMatch(match, [goal]);
+    await match.league.organizer.api.request(updatePlayerEndpoint, {
+      params: { id: playerId },
+      body: { shirtNumber: 20 },
+    });
+
+    const results = await sendEvents(match, [goal]);
+
+    expect(listStatuses(results)).toEqual(['accepted']);
   });
 
   test('stay deleted when they arrive after their tombstone', async () => {
