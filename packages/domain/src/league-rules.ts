@@ -13,7 +13,6 @@ export const LEAGUE_ROLES = ['organizer', 'referee'] as const;
 export type LeagueRole = (typeof LEAGUE_ROLES)[number];
 
 export const STAGE_TYPES = ['round_robin', 'knockout'] as const;
-export type StageType = (typeof STAGE_TYPES)[number];
 
 export const SANCTION_REASONS = ['red', 'second_yellow', 'yellow_accumulation', 'manual'] as const;
 export type SanctionReason = (typeof SANCTION_REASONS)[number];

@@ -9,7 +9,7 @@ import {
 } from '../schemas/league';
 import { getLeagueEndpoint } from './leagues';
 
-export const leagueSettingsSchema = leagueDetailsSchema.extend({
+const leagueSettingsSchema = leagueDetailsSchema.extend({
   ...leagueRulesSchema.shape,
   currency: currencySchema,
   rosterDeadlineAt: instantSchema.nullable(),

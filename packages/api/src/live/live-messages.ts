@@ -6,7 +6,7 @@ export const HEARTBEAT_INTERVAL_MS = 20_000;
 /** The match does not exist, or the viewer may not see it. */
 export const CLOSE_CODE_NOT_FOUND = 4404;
 
-export type SnapshotMessage = MatchDetail & { type: 'snapshot' };
+type SnapshotMessage = MatchDetail & { type: 'snapshot' };
 
 /** Carries the status, the score and whichever other fields changed since `previousVersion`. */
 export type ChangeMessage = Pick<MatchSummary, 'version' | 'status' | 'homeScore' | 'awayScore'> &
@@ -18,7 +18,7 @@ export type ChangeMessage = Pick<MatchSummary, 'version' | 'status' | 'homeScore
     removedEventIds: string[];
   };
 
-export interface HeartbeatMessage {
+interface HeartbeatMessage {
   type: 'heartbeat';
   lastRefereeContactAt: string | null;
 }

@@ -147,4 +147,3 @@ export const matchReportSchema = z.object({
   /** Set from a reopening until the next report, result or confirmation. */
   reopenReason: z.string().nullable(),
 });
-export type MatchReport = z.infer<typeof matchReportSchema>;

@@ -1,6 +1,6 @@
 import { getCurrencyDecimalCount, MAX_AMOUNT_MINOR_UNITS } from './money';
 
-export type AmountError = 'empty' | 'invalid' | 'ambiguous' | 'too_many_decimals' | 'too_large';
+type AmountError = 'empty' | 'invalid' | 'ambiguous' | 'too_many_decimals' | 'too_large';
 
 export type ParsedAmount =
   { amountMinorUnits: number; error: null } | { amountMinorUnits: null; error: AmountError };

@@ -1,5 +1,6 @@
 import { LIMITS } from '../limits';
 import { convertInstantToLocalTime, convertLocalTimeToInstant } from '../local-time';
+import { isMatchUpcoming } from '../match/match-result';
 import { normalizeText } from '../text';
 import { assignRounds, createRoundDateLookup } from './default-schedule';
 import {
@@ -45,7 +46,7 @@ function getDuplicateKey(row: MatchImportRow): string | null {
 }
 
 function isEditable({ status, isKnockout, hasConflict }: StoredImportMatch): boolean {
-  return !isKnockout && !hasConflict && (status === 'scheduled' || status === 'postponed');
+  return !isKnockout && !hasConflict && isMatchUpcoming(status);
 }
 
 /** An empty cell leaves the stored value as it is. */

@@ -33,6 +33,7 @@ export const AWARDED_OUTCOMES: readonly MatchOutcome[] = [
 export const TEAM_RESULTS = ['win', 'draw', 'loss'] as const;
 export type TeamResult = (typeof TEAM_RESULTS)[number];
 
+export const UPCOMING_STATUSES: readonly MatchStatus[] = ['scheduled', 'postponed'];
 export const IN_PLAY_STATUSES: readonly MatchStatus[] = ['live', 'halftime'];
 export const ENDED_STATUSES: readonly MatchStatus[] = ['finished', 'reported', 'confirmed'];
 
@@ -42,6 +43,10 @@ export interface Score {
 }
 
 export type WalkoverRules = Pick<LeagueRules, 'walkoverWinnerScore' | 'walkoverLoserScore'>;
+
+export function isMatchUpcoming(status: MatchStatus): boolean {
+  return UPCOMING_STATUSES.includes(status);
+}
 
 export function isMatchInPlay(status: MatchStatus): boolean {
   return IN_PLAY_STATUSES.includes(status);

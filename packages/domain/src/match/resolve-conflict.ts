@@ -5,7 +5,7 @@ import type { MatchRecord } from './match-state';
 import type { ShootoutScore } from './shootout';
 
 /** The part of a result that goals do not give. */
-export interface ReportedResult extends ShootoutScore {
+interface ReportedResult extends ShootoutScore {
   outcome: MatchOutcome;
 }
 

@@ -4,6 +4,8 @@ import type { Database } from '../../database/database';
 import type { DB } from '../../database/generated-types';
 import { createNotFoundError, RequestError } from '../../http/request-error';
 
+type LeagueTable = 'teams' | 'players' | 'matches' | 'venues' | 'posts';
+
 /** An SQL condition on a joined `leagues` row: it is public, or `userId` is its staff or member. */
 export function isLeagueVisible(userId: string | Expression<string> | null): Expression<SqlBool> {
   const eb = expressionBuilder<DB, 'leagues'>();
@@ -67,7 +69,7 @@ export async function requireOrganizer(
 export async function requireVisibleLeagueId(
   database: Database,
   userId: string | null,
-  table: 'teams' | 'players' | 'matches' | 'venues' | 'posts',
+  table: LeagueTable,
   id: string,
 ): Promise<string> {
   const league = await database
@@ -77,4 +79,16 @@ export async function requireVisibleLeagueId(
     .where(isLeagueVisible(userId))
     .executeTakeFirstOrThrow(createNotFoundError);
   return league.id;
+}
+
+/** The league of a row of `table`. Throws as `requireOrganizer` does unless `userId` organizes it. */
+export async function requireOrganizedLeagueId(
+  database: Database,
+  userId: string,
+  table: LeagueTable,
+  id: string,
+): Promise<string> {
+  const leagueId = await requireVisibleLeagueId(database, userId, table, id);
+  await requireOrganizer(database, userId, leagueId);
+  return leagueId;
 }

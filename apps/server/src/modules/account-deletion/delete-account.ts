@@ -4,7 +4,7 @@ import { deletePostImages } from '../community/post-images';
 import { enqueueImageDeletion } from '../media/stored-images';
 import { endMembership } from '../players/memberships';
 import { selectPlayerRecords } from '../players/player-records';
-import { lockUserLeagues } from './lock-user-leagues';
+import { lockUserLeagues } from '../leagues/lock-user-leagues';
 
 /** The player rows stay for the events that point to them. Without a name they read "Player #N". */
 async function anonymizePlayers(

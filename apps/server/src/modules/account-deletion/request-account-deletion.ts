@@ -2,7 +2,7 @@ import type { Database, Transaction } from '../../database/database';
 import { enqueueJob } from '../../jobs/job';
 import { requireRemainingOrganizer } from '../leagues/league-roles';
 import { deleteAccountJob } from './delete-account';
-import { lockUserLeagues } from './lock-user-leagues';
+import { lockUserLeagues } from '../leagues/lock-user-leagues';
 
 /** Part of the request, so that two organizers who ask at once cannot leave a league with none. */
 async function removeOrganizerRoles(transaction: Transaction, userId: string): Promise<void> {

@@ -9,7 +9,11 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database, Transaction } from '../../database/database';
 import { createNotFoundError, RequestError } from '../../http/request-error';
-import { requireOrganizer, requireVisibleLeagueId } from '../access/league-access';
+import {
+  requireOrganizedLeagueId,
+  requireOrganizer,
+  requireVisibleLeagueId,
+} from '../access/league-access';
 import { enqueueNotification } from '../notifications/enqueue-notification';
 import { selectPosts } from './post-queries';
 import { fetchSequencePage } from './sequence-page';
@@ -101,8 +105,7 @@ export async function moderatePost(
   postId: string,
   isHidden: boolean,
 ): Promise<void> {
-  const leagueId = await requireVisibleLeagueId(database, userId, 'posts', postId);
-  await requireOrganizer(database, userId, leagueId);
+  await requireOrganizedLeagueId(database, userId, 'posts', postId);
   await database.transaction().execute(async (transaction) => {
     await transaction.updateTable('posts').set({ isHidden }).where('id', '=', postId).execute();
     await transaction

@@ -9,7 +9,7 @@ import {
 import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
 import { createNotFoundError, RequestError } from '../../http/request-error';
-import { requireOrganizer, requireVisibleLeagueId } from '../access/league-access';
+import { requireOrganizedLeagueId } from '../access/league-access';
 import { insertAuditEntry } from '../audit/audit-entries';
 import { runLeagueTransaction } from '../leagues/league-transaction';
 import { createAdjustmentCause } from '../notifications/causes/player-causes';
@@ -64,8 +64,7 @@ export async function addSanction(
   playerId: string,
   { matchId = null, matchCount, reason }: EndpointBody<typeof addSanctionEndpoint>,
 ): Promise<{ key: string }> {
-  const leagueId = await requireVisibleLeagueId(context.database, userId, 'players', playerId);
-  await requireOrganizer(context.database, userId, leagueId);
+  const leagueId = await requireOrganizedLeagueId(context.database, userId, 'players', playerId);
   const sanctionKey = randomUUID();
   const createdAt = context.clock.now().toISOString();
   await runLeagueTransaction(context.database, leagueId, async (transaction) => {
@@ -91,8 +90,7 @@ export async function changeSanction(
   playerId: string,
   change: SanctionChange,
 ): Promise<void> {
-  const leagueId = await requireVisibleLeagueId(context.database, userId, 'players', playerId);
-  await requireOrganizer(context.database, userId, leagueId);
+  const leagueId = await requireOrganizedLeagueId(context.database, userId, 'players', playerId);
   const createdAt = context.clock.now().toISOString();
   await runLeagueTransaction(context.database, leagueId, async (transaction) => {
     const records = await listDisciplineRecords(transaction, [playerId], ['confirmed']);

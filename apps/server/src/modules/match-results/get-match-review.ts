@@ -1,7 +1,7 @@
 import type { MatchReview } from '@league/api';
 import type { Context } from '../../context';
 import { createNotFoundError } from '../../http/request-error';
-import { requireMatchOrganizer } from './organizer-change';
+import { requireOrganizedLeagueId } from '../access/league-access';
 import { listOrganizerMatches } from './organizer-matches';
 import { listPendingItems } from './pending-items';
 import { getReportContent } from './report-queries';
@@ -11,7 +11,7 @@ export async function getMatchReview(
   userId: string,
   matchId: string,
 ): Promise<MatchReview> {
-  await requireMatchOrganizer(context.database, userId, matchId);
+  await requireOrganizedLeagueId(context.database, userId, 'matches', matchId);
   const [match] = await listOrganizerMatches(context, [matchId]);
   if (!match) throw createNotFoundError();
   // Read after the match, so that `version` never covers an item that the response lacks.

@@ -1,8 +1,8 @@
 import { getNextMatchStatus, type AuditAction, type MatchAction } from '@league/domain';
 import type { Context } from '../../context';
-import type { Database, Transaction } from '../../database/database';
+import type { Transaction } from '../../database/database';
 import { RequestError } from '../../http/request-error';
-import { requireOrganizer, requireVisibleLeagueId } from '../access/league-access';
+import { requireOrganizedLeagueId } from '../access/league-access';
 import { insertAuditEntry, type AuditEntry } from '../audit/audit-entries';
 import { runLeagueTransaction } from '../leagues/league-transaction';
 import { lockMatch, type LockedMatch } from '../matches/locked-match';
@@ -64,24 +64,13 @@ export async function saveOrganizerChange(
   return saved;
 }
 
-/** The id of the match's league. Throws 404 or 403 unless `userId` organizes it. */
-export async function requireMatchOrganizer(
-  database: Database,
-  userId: string,
-  matchId: string,
-): Promise<string> {
-  const leagueId = await requireVisibleLeagueId(database, userId, 'matches', matchId);
-  await requireOrganizer(database, userId, leagueId);
-  return leagueId;
-}
-
 export async function changeMatchAsOrganizer(
   context: Context,
   userId: string,
   matchId: string,
   change: OrganizerChange,
 ): Promise<{ version: number }> {
-  const leagueId = await requireMatchOrganizer(context.database, userId, matchId);
+  const leagueId = await requireOrganizedLeagueId(context.database, userId, 'matches', matchId);
   const { version } = await runLeagueTransaction(context.database, leagueId, (transaction) =>
     saveOrganizerChange(context, transaction, { userId, matchId }, change),
   );

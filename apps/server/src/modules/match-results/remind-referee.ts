@@ -2,10 +2,10 @@ import { isReminderRecent, isReportExpected } from '@league/domain';
 import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
 import { RequestError } from '../../http/request-error';
+import { requireOrganizedLeagueId } from '../access/league-access';
 import { lockMatch, type LockedMatch } from '../matches/locked-match';
 import { createReminderCause } from '../notifications/causes/result-causes';
 import { enqueueNotification } from '../notifications/enqueue-notification';
-import { requireMatchOrganizer } from './organizer-change';
 
 async function requireReminderAllowed(
   transaction: Transaction,
@@ -45,7 +45,7 @@ export async function remindReferee(
   userId: string,
   matchId: string,
 ): Promise<{ remindedAt: string }> {
-  await requireMatchOrganizer(context.database, userId, matchId);
+  await requireOrganizedLeagueId(context.database, userId, 'matches', matchId);
   const now = context.clock.now();
   const remindedAt = now.toISOString();
   await context.database.transaction().execute(async (transaction) => {

@@ -1,6 +1,7 @@
 import {
   listLeagueMatchesEndpoint,
   listLeagueRoundsEndpoint,
+  removeLeagueRoleEndpoint,
   updateProfileEndpoint,
 } from '@league/api';
 import { createLeagueFixture, createTeamFixture } from '@league/test-support/league-fixtures';
@@ -93,4 +94,18 @@ test("shows a referee's new name in a cached match", async () => {
   });
 
   expect((await getMatch(match)).referee.displayName).toBe('Marta Gil Roca');
+});
+
+test("shows a former referee's new name in a cached match", async () => {
+  const match = await createMatchFixture(app);
+  const { id, organizer, referee } = match.league;
+  await startMatch(match);
+  await organizer.api.request(removeLeagueRoleEndpoint, {
+    params: { id, role: 'referee', userId: referee.id },
+  });
+  await getMatch(match);
+
+  await referee.api.request(updateProfileEndpoint, { body: { displayName: 'M. G.' } });
+
+  expect((await getMatch(match)).referee.displayName).toBe('M. G.');
 });

@@ -52,10 +52,6 @@ export function createMatchCause(
   return { type, causeKey: `${matchId} ${version}`, leagueId, matchId, audience, details };
 }
 
-export function listTeamIds(match: { homeTeamId: string; awayTeamId: string }): string[] {
-  return [match.homeTeamId, match.awayTeamId];
-}
-
 export function listRefereeIds({ refereeId }: { refereeId?: string | null }): string[] {
   return refereeId ? [refereeId] : [];
 }

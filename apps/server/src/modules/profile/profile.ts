@@ -1,7 +1,7 @@
 import type { EndpointBody, Profile, updateProfileEndpoint } from '@league/api';
 import type { Context } from '../../context';
 import { createNotFoundError } from '../../http/request-error';
-import { lockLeague } from '../leagues/league-transaction';
+import { lockUserLeagues } from '../leagues/lock-user-leagues';
 
 export async function getProfile({ database }: Context, userId: string): Promise<Profile> {
   const [user, roles] = await Promise.all([
@@ -29,11 +29,7 @@ export async function updateProfile(
   const profile = await getProfile(context, userId);
   if (Object.keys(changes).length === 0) return profile;
   await context.database.transaction().execute(async (transaction) => {
-    if (changes.displayName !== undefined) {
-      // Cached matches show the referee's name. Sorted ids keep the lock order the same everywhere.
-      const leagueIds = profile.roles.map(({ league }) => league.id).sort();
-      for (const leagueId of leagueIds) await lockLeague(transaction, leagueId);
-    }
+    if (changes.displayName !== undefined) await lockUserLeagues(transaction, userId);
     await transaction.updateTable('users').set(changes).where('id', '=', userId).execute();
   });
   return { ...profile, ...changes };

@@ -2,7 +2,7 @@ import type { RefereeOption } from '@league/api';
 import { getMatchInterval, isOverlapping } from '@league/domain';
 import type { Context } from '../../context';
 import { createNotFoundError, RequestError } from '../../http/request-error';
-import { requireOrganizer, requireVisibleLeagueId } from '../access/league-access';
+import { requireOrganizedLeagueId } from '../access/league-access';
 import { listStaff } from '../leagues/league-roles';
 import type { OrganizerChange } from '../match-results/organizer-change';
 import { requireRefereeInLeague } from '../matches/create-match';
@@ -27,8 +27,7 @@ export async function listRefereeOptions(
   userId: string,
   matchId: string,
 ): Promise<{ referees: RefereeOption[] }> {
-  const leagueId = await requireVisibleLeagueId(database, userId, 'matches', matchId);
-  await requireOrganizer(database, userId, leagueId);
+  const leagueId = await requireOrganizedLeagueId(database, userId, 'matches', matchId);
   const { kickoffAt, halfLengthMinutes } = await database
     .selectFrom('matches')
     .innerJoin('leagues', 'leagues.id', 'matches.leagueId')

@@ -1,5 +1,5 @@
 import type { EndpointBody, shiftRoundEndpoint } from '@league/api';
-import { groupBy, shiftRounds } from '@league/domain';
+import { groupBy, isMatchUpcoming, shiftRounds } from '@league/domain';
 import type { Context } from '../../context';
 import { RequestError } from '../../http/request-error';
 import { requireOrganizer } from '../access/league-access';
@@ -18,7 +18,7 @@ export async function shiftRound(
   return runLeagueTransaction(context.database, leagueId, async (transaction, { timeZone }) => {
     const matches = await lockScheduleMatches(transaction, leagueId);
     const roundMatches = matches.filter(
-      (match) => match.round === round && ['scheduled', 'postponed'].includes(match.status),
+      (match) => match.round === round && isMatchUpcoming(match.status),
     );
     if (roundMatches.length === 0) {
       throw new RequestError('nothing_to_schedule', `round ${round} has no unplayed match`);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { EndpointBody, replaceTeamEndpoint } from '@league/api';
-import { listAbsentTeamIds } from '@league/domain';
+import { isMatchUpcoming, listAbsentTeamIds } from '@league/domain';
 import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
 import { RequestError } from '../../http/request-error';
@@ -12,7 +12,7 @@ import type { LockedMatch } from '../matches/locked-match';
 import { saveMatch } from '../matches/save-match';
 import { createAwardChange, isSettledInAdvance } from './awarded-matches';
 import { insertTeams } from './create-teams';
-import { isMatchPending, lockTeamMatches } from './team-matches';
+import { lockTeamMatches } from './team-matches';
 import { listWithdrawnTeamIds } from './team-queries';
 import { changeTeamAsOrganizer, type TeamRow } from './team-transaction';
 import { markTeamWithdrawn } from './withdraw-team';
@@ -30,7 +30,7 @@ function isMatchRemaining(
 ): boolean {
   // A referee's items in review suggest that `team` played this match.
   if (match.hasConflict) return false;
-  if (isMatchPending(match)) return true;
+  if (isMatchUpcoming(match.status)) return true;
   if (!isSettledInAdvance(match, now)) return false;
   if (match.status !== 'cancelled') return true;
   if (!team.isWithdrawn) return false;
@@ -39,7 +39,7 @@ function isMatchRemaining(
 }
 
 function restoreMatch(match: LockedMatch): LockedMatch {
-  if (isMatchPending(match)) return match;
+  if (isMatchUpcoming(match.status)) return match;
   const cancelled = applyMatchAction(removeScoreOverride(match), 'annul');
   return { ...applyMatchAction(cancelled, 'reschedule'), isAwardedByWithdrawal: false };
 }

@@ -1,6 +1,7 @@
 import type { Context } from '../../context';
+import { requireOrganizedLeagueId } from '../access/league-access';
 import { enqueueImageDeletion, storeImage } from '../media/stored-images';
-import { changeTeamAsOrganizer, requireTeamOrganizer } from './team-transaction';
+import { changeTeamAsOrganizer } from './team-transaction';
 
 function setCrestUrl(
   context: Context,
@@ -20,7 +21,7 @@ export async function uploadTeamCrest(
   teamId: string,
   file: Buffer,
 ): Promise<{ crestUrl: string }> {
-  await requireTeamOrganizer(context.database, userId, teamId);
+  await requireOrganizedLeagueId(context.database, userId, 'teams', teamId);
   return storeImage(context, file, 'crest', async (crestUrl) => {
     await setCrestUrl(context, userId, teamId, crestUrl);
     return { crestUrl };

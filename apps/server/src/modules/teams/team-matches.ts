@@ -16,7 +16,3 @@ export async function lockTeamMatches(
   for (const { id } of rows) matches.push(await lockMatch(transaction, id));
   return matches;
 }
-
-export function isMatchPending({ status }: LockedMatch): boolean {
-  return status === 'scheduled' || status === 'postponed';
-}

@@ -1,4 +1,5 @@
 import type { EndpointBody, withdrawTeamEndpoint } from '@league/api';
+import { isMatchUpcoming } from '@league/domain';
 import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
 import { insertAuditEntry } from '../audit/audit-entries';
@@ -10,7 +11,7 @@ import {
 } from '../match-results/organizer-change';
 import type { LockedMatch } from '../matches/locked-match';
 import { createAwardChange, isSettledInAdvance } from './awarded-matches';
-import { isMatchPending, lockTeamMatches } from './team-matches';
+import { lockTeamMatches } from './team-matches';
 import { listWithdrawnTeamIds, requireTeamNotWithdrawn } from './team-queries';
 import { changeTeamAsOrganizer } from './team-transaction';
 
@@ -39,7 +40,7 @@ function selectMatchChange(
       return createAwardChange(withdrawnTeamIds, reason);
     }
   }
-  return isMatchPending(match) ? createAwardChange(withdrawnTeamIds, reason) : null;
+  return isMatchUpcoming(match.status) ? createAwardChange(withdrawnTeamIds, reason) : null;
 }
 
 export async function markTeamWithdrawn(transaction: Transaction, teamId: string): Promise<void> {

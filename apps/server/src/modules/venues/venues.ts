@@ -1,9 +1,9 @@
 import type { createVenueEndpoint, EndpointBody, Venue } from '@league/api';
-import { normalizeText } from '@league/domain';
+import { normalizeText, UPCOMING_STATUSES } from '@league/domain';
 import type { Context } from '../../context';
 import type { Database } from '../../database/database';
 import { RequestError } from '../../http/request-error';
-import { requireOrganizer, requireVisibleLeagueId } from '../access/league-access';
+import { requireOrganizedLeagueId, requireOrganizer } from '../access/league-access';
 import { runLeagueTransaction } from '../leagues/league-transaction';
 
 type VenueInput = EndpointBody<typeof createVenueEndpoint>;
@@ -48,7 +48,7 @@ async function incrementUnplayedVersions(database: Database, venueId: string): P
     .updateTable('matches')
     .set((eb) => ({ version: eb('version', '+', 1) }))
     .where('venueId', '=', venueId)
-    .where('status', 'in', ['scheduled', 'postponed'])
+    .where('status', 'in', UPCOMING_STATUSES)
     .execute();
 }
 
@@ -75,8 +75,7 @@ export async function updateVenue(
   venueId: string,
   { name, address = null }: VenueInput,
 ): Promise<void> {
-  const leagueId = await requireVisibleLeagueId(database, userId, 'venues', venueId);
-  await requireOrganizer(database, userId, leagueId);
+  const leagueId = await requireOrganizedLeagueId(database, userId, 'venues', venueId);
   await runLeagueTransaction(database, leagueId, async (transaction) => {
     await requireUniqueName(transaction, leagueId, name, venueId);
     await incrementUnplayedVersions(transaction, venueId);
@@ -93,8 +92,7 @@ export async function deleteVenue(
   userId: string,
   venueId: string,
 ): Promise<void> {
-  const leagueId = await requireVisibleLeagueId(database, userId, 'venues', venueId);
-  await requireOrganizer(database, userId, leagueId);
+  const leagueId = await requireOrganizedLeagueId(database, userId, 'venues', venueId);
   await runLeagueTransaction(database, leagueId, async (transaction) => {
     await incrementUnplayedVersions(transaction, venueId);
     await transaction.deleteFrom('venues').where('id', '=', venueId).execute();

@@ -1,8 +1,8 @@
-import { countGoals, getScoringSide, hasMatchEnded } from '@league/domain';
+import { countGoals, getScoringSide, getTeamIds, hasMatchEnded } from '@league/domain';
 import dayjs from 'dayjs';
 import type { Transaction } from '../../../database/database';
 import type { LockedMatch, MatchChange, StoredEvent } from '../../matches/locked-match';
-import { createMatchCause, listTeamIds, type NotificationCause } from '../notification-cause';
+import { createMatchCause, type NotificationCause } from '../notification-cause';
 
 const GOAL_PUSH_MINUTES = 5;
 /** Of a longer backlog, only the latest goals are announced. */
@@ -31,7 +31,7 @@ function createGoalCause(
     goal: { minute, addedMinute, shirtNumber, isOwnGoal: event.type === 'own_goal' },
   };
   return {
-    ...createMatchCause(type, match, { teamIds: listTeamIds(match) }, details),
+    ...createMatchCause(type, match, { teamIds: getTeamIds(match) }, details),
     causeKey: event.id,
     teamId: getScoringTeamId(match, event),
     playerId: event.playerId,

@@ -1,7 +1,8 @@
+import { getTeamIds } from '@league/domain';
 import dayjs from 'dayjs';
 import type { Job } from '../../../jobs/job';
 import { enqueueNotifications } from '../enqueue-notification';
-import { createMatchCause, listRefereeIds, listTeamIds } from '../notification-cause';
+import { createMatchCause, listRefereeIds } from '../notification-cause';
 
 /** It reads the schedule as it is now, so no way of moving a match can leave a stale reminder. */
 export const enqueueKickoffRemindersJob: Job<unknown> = {
@@ -18,7 +19,7 @@ export const enqueueKickoffRemindersJob: Job<unknown> = {
         .where('kickoffAt', '<=', now.add(1, 'hour').toISOString())
         .execute();
       const causes = matches.map(({ kickoffAt, ...match }) => {
-        const audience = { teamIds: listTeamIds(match), userIds: listRefereeIds(match) };
+        const audience = { teamIds: getTeamIds(match), userIds: listRefereeIds(match) };
         return {
           ...createMatchCause('kickoff', match, audience, { kickoffAt }),
           causeKey: `${match.id} ${kickoffAt}`,

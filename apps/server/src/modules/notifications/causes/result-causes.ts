@@ -1,11 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
-import { hasMatchEnded } from '@league/domain';
+import { getTeamIds, hasMatchEnded } from '@league/domain';
 import type { Transaction } from '../../../database/database';
 import type { LockedMatch, MatchChange } from '../../matches/locked-match';
 import {
   createMatchCause,
   listRefereeIds,
-  listTeamIds,
   type NotificationCause,
   type NotificationDetails,
 } from '../notification-cause';
@@ -43,7 +42,7 @@ export async function listResultCauses(
   // A shoot-out arrives with the report, and completes the announced draw without correcting it.
   const isCorrection = announced && !isDeepStrictEqual(announced, { ...result, shootout: null });
   const type = isCorrection ? 'result_corrected' : 'result';
-  return [createMatchCause(type, current, { teamIds: listTeamIds(current) }, result)];
+  return [createMatchCause(type, current, { teamIds: getTeamIds(current) }, result)];
 }
 
 /** What the referee and the organizers need to know about each other's changes to a report. */

@@ -1,16 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { NotificationType } from '@league/domain';
+import { getTeamIds, type NotificationType } from '@league/domain';
 import type { Selectable } from 'kysely';
 import type { Transaction } from '../../../database/database';
 import type { Matches } from '../../../database/generated-types';
 import type { MatchChange } from '../../matches/locked-match';
 import { enqueueNotifications } from '../enqueue-notification';
-import {
-  createMatchCause,
-  listRefereeIds,
-  listTeamIds,
-  type NotificationCause,
-} from '../notification-cause';
+import { createMatchCause, listRefereeIds, type NotificationCause } from '../notification-cause';
 
 type Schedule = Pick<
   Selectable<Matches>,
@@ -23,7 +18,7 @@ function classifyScheduleChange(previous: Schedule, current: Schedule): Notifica
     if (current.status === 'cancelled') return 'match_cancelled';
   }
   if (current.status !== 'scheduled') return null;
-  const hasNewTeam = listTeamIds(current).some((id) => !listTeamIds(previous).includes(id));
+  const hasNewTeam = getTeamIds(current).some((id) => !getTeamIds(previous).includes(id));
   if (hasNewTeam) return 'opponent_changed';
   const isMoved =
     previous.status === 'postponed' ||
@@ -58,7 +53,7 @@ export function listScheduleCauses({ previous, current, actor }: MatchChange): N
   if (type === 'match_cancelled' && current.knockoutTieId !== null) return [];
   // A new referee gets the assignment, which has the same date and venue.
   const userIds = current.refereeId === previous.refereeId ? listRefereeIds(current) : [];
-  const audience = { teamIds: listTeamIds(current), userIds, excludedUserId: actor.userId };
+  const audience = { teamIds: getTeamIds(current), userIds, excludedUserId: actor.userId };
   return [createMatchCause(type, current, audience, { kickoffAt: current.kickoffAt })];
 }
 
@@ -80,7 +75,7 @@ export function enqueueScheduleSummary(
   matches: { homeTeamId: string; awayTeamId: string; refereeId?: string | null }[],
 ): Promise<void> {
   return enqueueSummary(transaction, 'schedule_changed', leagueId, {
-    teamIds: matches.flatMap(listTeamIds),
+    teamIds: matches.flatMap(getTeamIds),
     userIds: matches.flatMap(listRefereeIds),
   });
 }

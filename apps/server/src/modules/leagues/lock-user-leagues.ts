@@ -1,5 +1,5 @@
 import type { Transaction } from '../../database/database';
-import { lockLeague } from '../leagues/league-transaction';
+import { lockLeague } from './league-transaction';
 
 /** Locks, in id order, each league whose cached responses can name `userId`, and expires them. */
 export async function lockUserLeagues(transaction: Transaction, userId: string): Promise<void> {
