@@ -165,6 +165,25 @@ test.each([
   },
 );
 
+test('a push that timed out is delivered once its gateway answers again', async () => {
+  const { match, follower } = await createFollowedMatchFixture(server, { platform: 'ios' });
+  const { token } = await createFollowerFixture(server, match.home, { platform: 'android' });
+  stallGateway(gateways.ios);
+  stallGateway(gateways.android);
+  await scoreOpeningGoal(match);
+  await waitUntilJobsFinish();
+  gateways.ios.isStalled = false;
+  gateways.android.isStalled = false;
+
+  await queryDatabase(
+    deployment,
+    'select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), now())',
+  );
+
+  await expect.poll(() => gateways.ios.listPayloads(follower.token)).toHaveLength(1);
+  await expect.poll(() => gateways.android.listPayloads(token)).toHaveLength(1);
+});
+
 test('another process sends the push that a killed process held', async () => {
   const ownDeployment = await createSeparateDeployment();
   const killedServer = await ownDeployment.startServer(gateways.environment);
