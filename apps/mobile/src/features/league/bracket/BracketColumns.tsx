@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
-import { Row, Section } from '../../../ui';
+import { Column, Row, Section } from '../../../ui';
 import { TieCard } from './TieCard';
 
 const SCREEN_MARGIN = 16;
@@ -58,6 +58,10 @@ export function BracketColumns({ rounds, timeZone }: BracketColumnsProps): React
     );
   }
 
+  function getCardStyle({ teamCount }: { teamCount: number }): { width: number } {
+    return { width: teamCount === 2 ? contentWidth : cardWidth };
+  }
+
   function measureCard({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     setCardHeight((maxHeight) => Math.max(maxHeight, layout.height));
   }
@@ -77,21 +81,20 @@ export function BracketColumns({ rounds, timeZone }: BracketColumnsProps): React
       }
     >
       {rounds.map((round, index) => (
-        <Section
-          key={round.teamCount}
-          title={formatBracketRoundName(i18n, round)}
-          action={createRoundLink(index - 1)}
-        >
+        <Column key={round.teamCount} gap={4}>
+          <View style={getCardStyle(round)}>
+            <Section
+              title={formatBracketRoundName(i18n, round)}
+              action={createRoundLink(index - 1)}
+            />
+          </View>
           <View style={styles.ties(height)}>
             {round.ties.map((tie) => (
               <Row
                 key={tie.position}
                 style={{ height: Math.max(rowHeight, height / round.ties.length) }}
               >
-                <View
-                  style={{ width: round.teamCount === 2 ? contentWidth : cardWidth }}
-                  onLayout={measureCard}
-                >
+                <View style={getCardStyle(round)} onLayout={measureCard}>
                   <TieCard tie={tie} timeZone={timeZone} />
                 </View>
                 {round.teamCount > 2 && (
@@ -104,7 +107,7 @@ export function BracketColumns({ rounds, timeZone }: BracketColumnsProps): React
               </Row>
             ))}
           </View>
-        </Section>
+        </Column>
       ))}
     </ScrollView>
   );
