@@ -130,6 +130,21 @@ test('gives the copy of a team its own crest file', async () => {
   expect((await fetch(new URL(copy.crestUrl, app.baseUrl))).status).toBe(200);
 });
 
+test('keeps a user barred from the community', async () => {
+  const league = await createLeagueFixture(app);
+  const { id: userId } = await createUserFixture(app);
+  const barredAt = new Date().toISOString();
+  await app.database
+    .insertInto('barredUsers')
+    .values({ leagueId: league.id, userId, reason: 'Insults', barredAt })
+    .execute();
+
+  const { id } = await startNextSeason(league);
+
+  const query = app.database.selectFrom('barredUsers').select('userId').where('leagueId', '=', id);
+  expect(await query.execute()).toEqual([{ userId }]);
+});
+
 test('refuses a second next season', async () => {
   const league = await createLeagueFixture(app);
   await startNextSeason(league);

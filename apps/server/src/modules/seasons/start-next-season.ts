@@ -38,6 +38,17 @@ async function copyStaff({ transaction, source, leagueId }: SeasonCopy): Promise
   await insertRows(transaction, 'leagueRoles', rows);
 }
 
+async function copyBarredUsers({ transaction, source, leagueId }: SeasonCopy): Promise<void> {
+  const barredUsers = await transaction
+    .selectFrom('barredUsers')
+    .select(['userId', 'reason', 'barredAt'])
+    .where('leagueId', '=', source.id)
+    .orderBy('sequence')
+    .execute();
+  const rows = barredUsers.map((barredUser) => ({ ...barredUser, leagueId }));
+  await insertRows(transaction, 'barredUsers', rows);
+}
+
 async function copyVenues({ transaction, source, leagueId }: SeasonCopy): Promise<void> {
   const venues = await transaction
     .selectFrom('venues')
@@ -69,6 +80,7 @@ export async function startNextSeason(
       const leagueId = await copyLeague(transaction, source, season);
       const copy = { transaction, source, leagueId, now: context.clock.now(), copyImage };
       await copyStaff(copy);
+      await copyBarredUsers(copy);
       await copyVenues(copy);
       await copyPrices(copy);
       const teamIds = await copyTeams(copy);
