@@ -84,6 +84,18 @@ test('creates no team for a name that is assigned to an existing one', async ({ 
   expect(teams.map((team) => team.name)).toEqual(['Atlético Ribera', 'Norte']);
 });
 
+test('creates one team for two spellings in a file', async ({ app, openWeb }) => {
+  const league = await createLeagueFixture(app);
+  const page = await openImportPage(openWeb, league);
+  await chooseImportFile(page, ['Home,Away', 'At. Ribera,Norte', 'Norte,Atlético Ribera']);
+
+  await page.getByRole('combobox', { name: 'At. Ribera' }).selectOption('Atlético Ribera');
+  await applyImport(page);
+
+  const { teams } = await readResource(league, getLeagueEndpoint);
+  expect(teams.map((team) => team.name)).toEqual(['Atlético Ribera', 'Norte']);
+});
+
 test('imports pasted players only once the row with a problem is left out', async ({
   app,
   openWeb,

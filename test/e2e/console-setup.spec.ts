@@ -1,4 +1,6 @@
 import { expect, test } from '../support/browser/browser-test';
+import { chooseImportFile } from '../support/browser/import-page';
+import { createLeagueFixture } from '../support/league-fixtures';
 import { createLeagueWithTeams } from '../support/schedule-fixtures';
 import { createEmail, createUserFixture } from '../support/user-fixtures';
 
@@ -84,6 +86,21 @@ test('takes a new league to its final table', async ({ app, openWeb }) => {
     ['1 Cantera 2 +5 6', '2 Bahía 2 −1 3', '3 Alameda 2 −4 0'],
     { useInnerText: true },
   );
+});
+
+test('continues after an import, and assigns referees to its matches', async ({ app, openWeb }) => {
+  const league = await createLeagueFixture(app);
+  const page = await openWeb({ user: league.organizer, path: `/console/setup/${league.id}` });
+  await openPage(page, 'Import a spreadsheet');
+  await chooseImportFile(page, ['Home,Away', 'Ribera,Norte']);
+  await clickButton(page, 'Import 1 row');
+
+  await openPage(page, 'Continue');
+  await clickButton(page, 'Continue');
+  await clickButton(page, 'Assign referees');
+
+  await expect(page.getByText('1 match assigned.')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Invite the captains' })).toBeVisible();
 });
 
 test("defaults to the browser's time zone and currency", async ({ app, openWeb }) => {

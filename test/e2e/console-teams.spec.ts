@@ -46,6 +46,18 @@ test('adds teams from a pasted list', async ({ app, openWeb }) => {
   await expect(page.getByRole('table').getByRole('link')).toHaveText(['El Faro', 'Real Molino']);
 });
 
+test('restores a removed player', async ({ app, openWeb }) => {
+  const { page } = await openHomeTeam(app, openWeb);
+  await selectAction(page, 'Diego Salas', 'Remove from squad');
+  await submitDialog(page, 'Remove from squad');
+
+  await page.getByRole('button', { name: 'Restore' }).click();
+  await submitDialog(page, 'Restore');
+
+  await expect(page.getByRole('table', { name: 'Former players' })).toBeHidden();
+  await expect(page.getByRole('table', { name: 'Squad' })).toContainText('Diego Salas');
+});
+
 test('makes a captain through a copied link that is opened on a phone', async ({
   app,
   openWeb,

@@ -8,7 +8,9 @@ export class FakeMailer {
   }
 
   getLatestCode(email) {
-    const message = this.messages.findLast(({ to }) => to === email);
+    const message = this.messages.findLast(
+      ({ to, subject }) => to === email && /^\d{6}/.test(subject),
+    );
     return message?.subject.match(/\d{6}/)[0];
   }
 }

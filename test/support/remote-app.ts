@@ -4,7 +4,9 @@ export function createRemoteApp(baseUrl, inboxUrl) {
     baseUrl,
     async readSignInCode(email) {
       const messages = await (await fetch(inboxUrl)).json();
-      return messages.find(({ to }) => to === email)?.subject.match(/\d{6}/)[0];
+      return messages
+        .find(({ to, subject }) => to === email && /^\d{6}/.test(subject))
+        ?.subject.match(/\d{6}/)[0];
     },
   };
 }

@@ -20,7 +20,9 @@ export async function startSmtpInbox() {
     url: `smtp://127.0.0.1:${smtp.server.address().port}`,
     messages,
     readSignInCode: async (email) =>
-      messages.findLast(({ to }) => to.text === email)?.subject.match(/\d{6}/)[0],
+      messages
+        .findLast(({ to, subject }) => to.text === email && /^\d{6}/.test(subject))
+        ?.subject.match(/\d{6}/)[0],
     close: () => new Promise((resolve) => smtp.close(resolve)),
   };
 }

@@ -14,7 +14,9 @@ export class MailInbox implements Mailer {
   }
 
   getLatestCode(email: string): string {
-    const code = this.messages.find((message) => message.to === email)?.subject.match(/\d{6}/)?.[0];
+    const code = this.messages
+      .find(({ to, subject }) => to === email && /^\d{6}/.test(subject))
+      ?.subject.match(/\d{6}/)?.[0];
     if (!code) throw new Error(`the inbox holds no sign-in code for ${email}`);
     return code;
   }

@@ -33,6 +33,7 @@ export const LIMITS = {
   signInCodeMinutes: 10,
   signInAttemptsPerCode: 5,
   signInCodesPerHour: 5,
+  roleMailsPerDay: 100,
   inviteUses: 30,
   unknownInviteCodesPerHour: 20,
 } as const;

@@ -1,7 +1,7 @@
 import { addDays } from '@league/domain';
 import type { i18n } from 'i18next';
 import { formatDate, getCalendarDate } from './format-date';
-import { joinDetails } from './results-text';
+import { joinDetails } from './join-details';
 
 const DAY_OFFSETS = { yesterday: -1, today: 0, tomorrow: 1 };
 const RELATIVE_DAYS = ['yesterday', 'today', 'tomorrow'] as const;

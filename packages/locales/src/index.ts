@@ -3,6 +3,7 @@ export * from './create-i18n';
 export * from './day-heading';
 export * from './format-date';
 export * from './format-money';
+export * from './join-details';
 export * from './ledger-text';
 export * from './match-live-text';
 export * from './match-text';

@@ -2,6 +2,7 @@ import type { LedgerEntry } from '@league/api';
 import { getBalanceStatus, type AccountKind } from '@league/domain';
 import type { i18n } from 'i18next';
 import { formatDate, type DateStyle } from './format-date';
+import { joinDetails } from './join-details';
 
 /** For example "Yellow card × 2" or "Reversal: Match fee". */
 export function formatEntryTitle(translator: i18n, entry: LedgerEntry): string {
@@ -12,7 +13,7 @@ export function formatEntryTitle(translator: i18n, entry: LedgerEntry): string {
 
 /** The entry's match and note; empty when it has neither. */
 export function formatEntryDetails(translator: i18n, { match, note }: LedgerEntry): string {
-  return [match && translator.t('finances:match', match), note].filter(Boolean).join(' · ');
+  return joinDetails(match && translator.t('finances:match', match), note);
 }
 
 /** `date` is YYYY-MM-DD, which parses as midnight in UTC. */
@@ -36,5 +37,5 @@ export function formatStatementDetails(
   accountKind: AccountKind,
 ): string {
   const otherParty = accountKind === 'team' ? entry.referee?.displayName : entry.team?.name;
-  return [otherParty, formatEntryDetails(translator, entry)].filter(Boolean).join(' · ');
+  return joinDetails(otherParty, formatEntryDetails(translator, entry));
 }

@@ -11,13 +11,13 @@ import {
 } from '@league/domain';
 import type { i18n } from 'i18next';
 import { formatDate } from './format-date';
-import { formatPlayerName, getShortName } from './match-text';
+import { formatPlayerName, formatScore, getShortName } from './match-text';
 
 /** "Atlético Ribera v Unión Norte", and from kickoff "Atlético Ribera 2–1 Unión Norte". */
 export function formatMatchTitle(translator: i18n, match: MatchSummary): string {
   const [home, away] = [match.homeTeam.name, match.awayTeam.name];
   if (!hasMatchStarted(match.status)) return translator.t('match:versus', { home, away });
-  return `${home} ${match.homeScore}–${match.awayScore} ${away}`;
+  return `${home} ${formatScore(match)} ${away}`;
 }
 
 /** "Saturday 16 January · 10:30", in the league's time zone. */

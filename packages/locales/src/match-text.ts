@@ -1,4 +1,5 @@
 import type { MatchSummary } from '@league/api';
+import { hasMatchStarted, type Score } from '@league/domain';
 import type { i18n } from 'i18next';
 
 interface RoundIdentity {
@@ -28,6 +29,16 @@ export function formatRoundName(translator: i18n, { round, knockout }: RoundIden
 /** For example "Liga del Barrio · Round 12". */
 export function formatMatchContext(translator: i18n, match: MatchSummary): string {
   return `${match.league.name} · ${formatRoundName(translator, match)}`;
+}
+
+/** "2–1". */
+export function formatScore({ homeScore, awayScore }: Score): string {
+  return `${homeScore}–${awayScore}`;
+}
+
+/** "2–1", or "–" before kickoff. */
+export function formatMatchScore(match: Score & Pick<MatchSummary, 'status'>): string {
+  return hasMatchStarted(match.status) ? formatScore(match) : '–';
 }
 
 /** `displayName` is null for a number outside the roster and for a deleted account. */

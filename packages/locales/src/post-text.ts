@@ -1,8 +1,8 @@
 import { MINUTE_MS, type LeagueRole } from '@league/domain';
 import type { i18n } from 'i18next';
 import { formatDate } from './format-date';
+import { joinDetails } from './join-details';
 import type { community } from './namespaces/community';
-import { joinDetails } from './results-text';
 
 type ReportReason = keyof typeof community.en.reasons;
 

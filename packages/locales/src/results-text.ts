@@ -14,7 +14,8 @@ import {
 } from '@league/domain';
 import type { i18n } from 'i18next';
 import { formatDate, type DateLocale } from './format-date';
-import { formatPlayerName } from './match-text';
+import { joinDetails } from './join-details';
+import { formatPlayerName, formatScore } from './match-text';
 
 const SUGGESTED_REASONS = {
   edit_score: ['refereeCheck', 'paperSheet', 'committee'],
@@ -31,11 +32,6 @@ export type ActionWithReason = keyof typeof SUGGESTED_REASONS;
 
 export function listSuggestedReasons(translator: i18n, action: ActionWithReason): string[] {
   return SUGGESTED_REASONS[action].map((reason) => translator.t(`results:reason.${reason}`));
-}
-
-/** Joins the parts that are present with a middle dot. */
-export function joinDetails(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }
 
 export function formatOrganizerStatus(translator: i18n, status: OrganizerStatus): string {
@@ -73,6 +69,13 @@ export function listReportMarkers({ t }: i18n, match: OrganizerMatch): ReportMar
   }
   if (match.report.notes !== '') markers.push({ type: 'notes', label: t('results:hasNotes') });
   return markers;
+}
+
+/** "Postpone every match on Saturday 16 January". */
+export function formatSameDayOption({ t, language }: i18n, match: MatchSummary): string {
+  const { timeZone } = match.league;
+  const date = formatDate(match.kickoffAt, 'longDate', { language, timeZone });
+  return t('results:form.sameDay', { date });
 }
 
 /** "Sat 16 Jan 10:30". */
@@ -129,7 +132,7 @@ export function formatResultStatus({ t }: i18n, match: MatchSummary): string {
 
 /** "2–1 · Reported", or "Postponed". */
 export function formatResultSummary(translator: i18n, match: MatchSummary): string {
-  const score = hasMatchStarted(match.status) && `${match.homeScore}–${match.awayScore}`;
+  const score = hasMatchStarted(match.status) && formatScore(match);
   return joinDetails(score, formatResultStatus(translator, match));
 }
 

@@ -3,6 +3,7 @@ import { deleteAccountJob } from './account-deletion/delete-account';
 import { deleteExpiredCredentialsJob } from './auth/delete-expired-credentials';
 import { deleteUnusedPostImagesJob } from './community/post-images';
 import { deleteOldInviteAttemptsJob } from './invites/invite-lookup';
+import { sendRoleMailJob } from './leagues/role-mail';
 import { deleteImagesJob } from './media/stored-images';
 import { enqueueKickoffRemindersJob } from './notifications/causes/kickoff-reminders';
 import { SEND_PUSH_JOBS } from './notifications/send-pushes';
@@ -19,6 +20,7 @@ export const MODULE_JOBS: Job<unknown>[] = [
   enqueueKickoffRemindersJob,
   SEND_PUSH_JOBS.android,
   SEND_PUSH_JOBS.ios,
+  sendRoleMailJob,
   writeNotificationsJob,
   deleteUnusedPostImagesJob,
 ];

@@ -7,7 +7,7 @@ import {
 import { CommunityPage } from './features/community/CommunityPage';
 import { DisciplinePage } from './features/discipline/DisciplinePage';
 import { financesSearchSchema } from './features/finances/finances-search';
-import { validateImportSearch } from './features/import/import-search';
+import { importSearchSchema } from './features/import/import-search';
 import { LeagueListPage } from './features/leagues/LeagueListPage';
 import { OverviewPage } from './features/leagues/overview/OverviewPage';
 import { RulesPage } from './features/leagues/rules/RulesPage';
@@ -24,7 +24,7 @@ import {
   RoundSheetsPage,
 } from './features/results/print/PrintPages';
 import { ResultsPage } from './features/results/ResultsPage';
-import { SchedulePage, scheduleSearchSchema } from './features/schedule/SchedulePage';
+import { SchedulePage } from './features/schedule/SchedulePage';
 import { StandingsPage } from './features/standings/StandingsPage';
 import { VenuesPage } from './features/venues/VenuesPage';
 import { TeamPage } from './features/teams/TeamPage';
@@ -32,6 +32,7 @@ import { TeamsPage } from './features/teams/TeamsPage';
 import { SessionGate } from './session/SessionGate';
 import { LeagueLayout } from './shell/LeagueLayout';
 import { NotFound } from './ui/QueryView';
+import { roundSearchSchema } from './ui/round-search';
 
 const rootRoute = createRootRoute({ component: SessionGate });
 const inRoot = { getParentRoute: () => rootRoute };
@@ -47,7 +48,7 @@ const leagueRoutes = [
   createRoute({
     ...inLeague,
     path: 'fixtures',
-    validateSearch: scheduleSearchSchema,
+    validateSearch: roundSearchSchema,
     component: SchedulePage,
   }),
   createRoute({
@@ -62,13 +63,13 @@ const leagueRoutes = [
   createRoute({
     ...inLeague,
     path: 'results',
-    validateSearch: scheduleSearchSchema,
+    validateSearch: roundSearchSchema,
     component: ResultsPage,
   }),
   createRoute({
     ...inLeague,
     path: 'results/sheets',
-    validateSearch: scheduleSearchSchema,
+    validateSearch: roundSearchSchema,
     component: RoundSheetsPage,
   }),
   createRoute({ ...inLeague, path: 'matches/$matchId', component: MatchPage }),
@@ -78,7 +79,7 @@ const leagueRoutes = [
   createRoute({
     ...inLeague,
     path: 'import',
-    validateSearch: validateImportSearch,
+    validateSearch: importSearchSchema,
     component: lazyRouteComponent(() => import('./features/import/ImportPage'), 'ImportPage'),
   }),
   createRoute({ ...inLeague, path: 'standings', component: StandingsPage }),
@@ -112,6 +113,16 @@ const topLevelRoutes = [
     path: 'setup/$leagueId',
     validateSearch: setupSearchSchema,
     component: lazyRouteComponent(() => import('./features/leagues/setup/SetupPage'), 'SetupPage'),
+  }),
+  createRoute({
+    ...inRoot,
+    path: 'setup/$leagueId/import',
+    // `step` marks the current step in SetupLayout.
+    validateSearch: setupSearchSchema,
+    component: lazyRouteComponent(
+      () => import('./features/leagues/setup/SetupImportPage'),
+      'SetupImportPage',
+    ),
   }),
   leagueRoute.addChildren(leagueRoutes),
 ] as const;

@@ -76,8 +76,8 @@ export const reopenMatchEndpoint = defineEndpoint({
 export const postponeMatchEndpoint = defineEndpoint({
   ...matchActionDefinition,
   path: '/matches/:id/postpone',
-  summary: 'Postpone a scheduled match',
-  body: reasonBodySchema,
+  summary: "Postpone a scheduled match, and with `includesSameDay` the league's others on its date",
+  body: reasonBodySchema.extend({ includesSameDay: z.boolean().default(false) }),
 });
 
 export const cancelMatchEndpoint = defineEndpoint({

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { defineEndpoint } from '../endpoint';
+import { leaguePlayerSchema } from '../schemas/discipline';
 import {
   emptyResponseSchema,
   idParamsSchema,
@@ -39,6 +40,15 @@ export const removePlayerEndpoint = defineEndpoint({
   authentication: 'required',
   params: idParamsSchema,
   response: emptyResponseSchema,
+});
+
+export const listFormerPlayersEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/teams/:id/former-players',
+  summary: 'List the players who left a team and have joined no other; a transfer restores one',
+  authentication: 'required',
+  params: idParamsSchema,
+  response: z.object({ players: z.array(leaguePlayerSchema) }),
 });
 
 export const undoClaimEndpoint = defineEndpoint({

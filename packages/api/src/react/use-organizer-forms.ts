@@ -54,17 +54,27 @@ export interface StatusChangeForm extends Omit<OrganizerForm<StatusChangeAction>
   match: MatchSummary;
 }
 
+interface StatusChangeSubmission extends FormSubmission<{ reason: string }> {
+  /** For `postpone`: also postpones the league's other matches on the same date. */
+  includesSameDay: boolean;
+  toggleSameDay(): void;
+}
+
 export function useStatusChangeSubmission({
   match,
   action,
   onSaved,
-}: StatusChangeForm): FormSubmission<{ reason: string }> {
+}: StatusChangeForm): StatusChangeSubmission {
+  const [includesSameDay, setIncludesSameDay] = useState(false);
   const { mutate, isPending, error } = useApiMutation(STATUS_CHANGE_ENDPOINTS[action], {
     onSuccess: onSaved,
   });
   const shouldReopen = match.status === 'confirmed';
   return {
-    submit: ({ reason }) => mutate({ params: { id: match.id }, body: { reason, shouldReopen } }),
+    submit: ({ reason }) =>
+      mutate({ params: { id: match.id }, body: { reason, shouldReopen, includesSameDay } }),
+    includesSameDay,
+    toggleSameDay: () => setIncludesSameDay(!includesSameDay),
     isPending,
     error,
   };

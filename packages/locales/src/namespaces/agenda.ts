@@ -26,7 +26,7 @@ export const agenda = defineNamespace({
     upcoming: 'Próximos',
     past: 'Anteriores',
     inPlay: 'En juego',
-    needsYou: 'Tienes pendiente',
+    needsYou: 'Pendiente de ti',
     openMatch: 'Abrir partido',
     resumeMatch: 'Volver al partido',
     readyOffline: 'Listo sin conexión',

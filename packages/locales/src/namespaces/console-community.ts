@@ -32,7 +32,7 @@ export const consoleCommunity = defineNamespace({
   es: {
     subtitle:
       'Lo que publican jugadores y aficionados en la app. Revisa cada denuncia en 24 horas.',
-    tabs: { reported: 'Denuncias', recent: 'Reciente', hidden: 'Oculto', barred: 'Vetos' },
+    tabs: { reported: 'Denuncias', recent: 'Recientes', hidden: 'Oculto', barred: 'Vetos' },
     emptyTitles: {
       reported: 'Nada que revisar',
       recent: 'Aún no hay publicaciones',

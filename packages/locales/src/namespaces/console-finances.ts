@@ -115,7 +115,7 @@ export const consoleFinances = defineNamespace({
     },
   },
   es: {
-    title: 'Finanzas',
+    title: 'Cuentas',
     subtitle: 'Temporada {{season}} · {{currency}}',
     recordPayment: 'Anotar pago',
     addExpense: 'Añadir gasto',

@@ -94,7 +94,7 @@ export const errors = defineNamespace<Record<ApiErrorCode, string>>({
     network_error: 'Hace falta conexión. Comprueba la cobertura y vuelve a intentarlo.',
     timeout: 'El servidor ha tardado demasiado. Vuelve a intentarlo.',
     invalid_response:
-      'No se llega al servidor. Si esta wifi tiene página de acceso, ábrela primero.',
+      'No hay conexión con el servidor. Si esta wifi tiene página de acceso, ábrela primero.',
     invalid_input: 'Algún dato no es válido. Revísalo y vuelve a intentarlo.',
     unauthenticated: 'Inicia sesión para continuar.',
     forbidden: 'No tienes permiso para hacer esto.',
@@ -111,7 +111,7 @@ export const errors = defineNamespace<Record<ApiErrorCode, string>>({
 
     last_organizer: 'La liga necesita un organizador. Añade otro antes o elimina la liga.',
     team_already_replaced: 'Otro equipo ya ha sustituido a este.',
-    team_has_matches: 'Este equipo ya ha jugado o está en las eliminatorias. Retíralo en su lugar.',
+    team_has_matches: 'Este equipo ya ha jugado o está en las eliminatorias. No se puede eliminar, pero sí retirar.',
     team_name_taken: 'Ya hay un equipo con ese nombre en esta liga.',
     team_not_in_league: 'Ese equipo no está en esta liga.',
     team_withdrawn: 'Este equipo se ha retirado de la liga.',
@@ -155,12 +155,12 @@ export const errors = defineNamespace<Record<ApiErrorCode, string>>({
     round_in_knockout:
       'Los partidos de liga van antes de las eliminatorias. Elige una jornada anterior o elimina primero el cuadro.',
     shootout_required:
-      'La eliminatoria está empatada. Introduce el resultado del último partido con la tanda de penaltis y confírmalo.',
+      'La eliminatoria está empatada. Anota el resultado del último partido con la tanda de penaltis y confírmalo.',
     team_in_knockout:
       'Este equipo está en el cuadro de eliminatorias. Retíralo o elimina primero el cuadro.',
     tie_lacks_teams: 'Este partido aún no tiene equipos. Confirma primero la ronda anterior.',
     tie_needs_winner:
-      'Un partido de eliminatoria no se puede cancelar. Aplázalo o registra una incomparecencia.',
+      'Un partido de eliminatoria no se puede cancelar. Aplázalo o anota una incomparecencia.',
     match_not_in_league: 'Ese partido no es de esta liga.',
     not_enough_slots:
       'La jornada tiene más partidos que franjas la semana. Añade un campo o un horario.',
@@ -172,7 +172,7 @@ export const errors = defineNamespace<Record<ApiErrorCode, string>>({
 
     currency_in_use: 'La moneda no se puede cambiar cuando ya hay movimientos.',
     entry_already_reversed: 'Ese movimiento ya está anulado.',
-    team_has_ledger_entries: 'Este equipo tiene cargos o pagos. Anúlalos antes en Finanzas.',
+    team_has_ledger_entries: 'Este equipo tiene cargos o pagos. Anúlalos antes en Cuentas.',
 
     id_reused: 'Ya hay guardada otra versión de esta anotación.',
     player_not_in_league: 'Ese jugador no está en este equipo.',

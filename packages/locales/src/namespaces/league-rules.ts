@@ -97,7 +97,7 @@ export const leagueRules = defineNamespace({
       yellowsForSuspension: 'Amarillas para una sanción',
       walkoverWinnerScore: 'Incomparecencia: goles del ganador',
       walkoverLoserScore: 'Incomparecencia: goles del ausente',
-      rosterDeadlineAt: 'Cierre de plantillas',
+      rosterDeadlineAt: 'Plazo de fichas',
     },
     preset: 'Modalidad',
     presets: { eleven: 'Fútbol 11', seven: 'Fútbol 7', five: 'Fútbol 5' },
@@ -146,10 +146,10 @@ export const leagueRules = defineNamespace({
       convertHint:
         'Las {{time}} pasan a ser las {{convertedTime}}: el mismo momento en la nueva zona.',
     },
-    currencyHint: 'Cambiarla borra los precios. Queda fija cuando hay movimientos.',
+    currencyHint: 'Cambiarla borra las tarifas. Queda fija cuando hay movimientos.',
     noCurrency: 'Ninguna moneda se llama así',
     currencyWarning:
-      'Al guardar, todos los precios vuelven a 0. Ponlos de nuevo en {{currency}} desde Cuentas.',
+      'Al guardar, todas las tarifas vuelven a 0. Ponlas de nuevo en {{currency}} desde Cuentas.',
     outOfRange: 'Escribe un número entero entre {{min}} y {{max}}',
     walkoverNeedsWinner: 'El ganador necesita más goles que el ausente',
     invalidDate: 'Revisa esta fecha',

@@ -44,7 +44,7 @@ export const league = defineNamespace({
       emptyMessage: 'Los partidos aparecerán aquí en cuanto la organización los publique.',
     },
     standings: {
-      columns: 'Columnas de la tabla',
+      columns: 'Columnas de la clasificación',
       view: { summary: 'Resumen', full: 'Completa', form: 'Racha' },
       onlyConfirmed: 'Los resultados cuentan cuando la organización los confirma.',
       emptyTitle: 'Aún no hay equipos',

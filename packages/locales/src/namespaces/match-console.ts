@@ -114,11 +114,11 @@ export const matchConsole = defineNamespace({
       booked: 'Tiene amarilla',
       absent: 'Sin marcar como presentes',
     },
-    playerStatus: { suspended: 'Sancionado', dismissed: 'Expulsado', ineligible: 'No elegible' },
+    playerStatus: { suspended: 'Sancionado', dismissed: 'Expulsado', ineligible: 'No alineable' },
     warning: {
       suspended: 'El {{shirtNumber}} está sancionado',
       dismissed: 'El {{shirtNumber}} ya estaba expulsado',
-      ineligible: 'El {{shirtNumber}} no es elegible',
+      ineligible: 'El {{shirtNumber}} no es alineable',
       unknown_number: 'El {{shirtNumber}} no está en la plantilla',
       second_yellow: 'Segunda amarilla: expulsado',
     },

@@ -36,7 +36,7 @@ export const matchLive = defineNamespace({
       doubleForfeit: 'No se presentó ningún equipo. Cuenta como derrota para los dos.',
       abandoned: 'Suspendido antes del final.',
       corrected: 'Resultado corregido por la organización: {{reason}}',
-      entered: 'Resultado introducido por la organización: {{reason}}',
+      entered: 'Resultado anotado por la organización: {{reason}}',
       unconfirmed: 'Sin confirmar. Contará cuando lo confirme la organización.',
     },
     staleReferee: 'Sin noticias del árbitro desde las {{time}}',

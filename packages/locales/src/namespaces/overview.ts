@@ -63,7 +63,7 @@ export const overview = defineNamespace({
     allRounds: 'Todas las jornadas',
     leadingTeams: 'Primeros puestos',
     finalStandings: 'Clasificación final',
-    fullTable: 'Tabla completa',
+    fullTable: 'Ver clasificación',
     publicPage: 'Página pública',
     publicHint:
       'Calendario, marcadores en directo y clasificación para cualquiera, sin app ni cuenta.',

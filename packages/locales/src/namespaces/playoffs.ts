@@ -157,7 +157,7 @@ export const playoffs = defineNamespace({
     nextSeason: {
       action: 'Empezar nueva temporada',
       description:
-        'Se mantienen equipos, grupos, plantillas, organización, árbitros, reglas, precios, campos, seguidores y sanciones pendientes. Los resultados y los saldos se quedan en esta temporada, que se puede seguir consultando. La inscripción empieza en 0.',
+        'Se mantienen equipos, grupos, plantillas, organización, árbitros, reglas, tarifas, campos, seguidores y sanciones pendientes. Los resultados y los saldos se quedan en esta temporada, que se puede seguir consultando. La inscripción empieza en 0.',
       name: 'Nombre de la nueva temporada',
       noChampion:
         'Las eliminatorias aún no tienen campeón. Las sanciones posteriores no pasarán a la nueva temporada.',

@@ -7,7 +7,7 @@ export const referees = defineNamespace({
     refereeCount_other: '{{count}} referees',
     emptyTitle: 'No referees yet',
     emptyMessage:
-      'Add them by email. They sign in to the app with it and find their matches there.',
+      'Each one you add gets an email, signs in to the app and finds their matches there.',
     add: 'Add referees',
     emails: 'Email addresses',
     emailsHint: 'One per line, with a name if you like. You can paste a whole list.',
@@ -49,7 +49,8 @@ export const referees = defineNamespace({
     refereeCount_one: '{{count}} árbitro',
     refereeCount_other: '{{count}} árbitros',
     emptyTitle: 'Aún no hay árbitros',
-    emptyMessage: 'Añádelos por su correo. Entran con él en la app y allí encuentran sus partidos.',
+    emptyMessage:
+      'Cada árbitro que añadas recibe un correo, entra en la app y allí encuentra sus partidos.',
     add: 'Añadir árbitros',
     emails: 'Correos electrónicos',
     emailsHint: 'Uno por línea, con nombre si quieres. Puedes pegar una lista entera.',

@@ -21,6 +21,7 @@ export const schedule = defineNamespace({
     versus: 'v',
     bye: 'Bye',
     hasClash: 'Clash',
+    awaitingDate: 'This match is postponed, and has no new date yet.',
     timelineTitle: 'Pitches on {{day}}',
     export: { time: 'Time', homeScore: 'Home goals', awayScore: 'Away goals', status: 'Status' },
     actions: {
@@ -54,7 +55,7 @@ export const schedule = defineNamespace({
       title: 'Move this round',
       description:
         'Rained off? Unplayed matches keep their pitch, time and referee, and postponed ones are back on.',
-      date: 'New first day',
+      date: 'New start date',
       current: 'It now starts on {{date}}',
       invalidDate: 'Choose another day within a year',
       laterRounds: 'Move the later rounds too',
@@ -95,6 +96,7 @@ export const schedule = defineNamespace({
     versus: '–',
     bye: 'Descansa',
     hasClash: 'Coincidencia',
+    awaitingDate: 'Este partido está aplazado y aún no tiene nueva fecha.',
     timelineTitle: 'Campos el {{day}}',
     export: {
       time: 'Hora',
@@ -111,11 +113,11 @@ export const schedule = defineNamespace({
     },
     done: {
       added: 'Partido añadido',
-      moved: 'Partido movido',
+      moved: 'Partido reprogramado',
       sidesSwapped: 'Local y visitante invertidos',
       slotsSwapped: 'Partidos intercambiados',
-      shifted_one: '{{count}} partido movido',
-      shifted_other: '{{count}} partidos movidos',
+      shifted_one: '{{count}} partido reprogramado',
+      shifted_other: '{{count}} partidos reprogramados',
     },
     form: {
       date: 'Fecha',
@@ -132,7 +134,7 @@ export const schedule = defineNamespace({
       title: 'Mover esta jornada',
       description:
         '¿Suspendida por lluvia? Los partidos sin jugar conservan campo, hora y árbitro, y los aplazados vuelven al calendario.',
-      date: 'Nuevo primer día',
+      date: 'Nueva fecha de inicio',
       current: 'Ahora empieza el {{date}}',
       invalidDate: 'Elige otro día a menos de un año',
       laterRounds: 'Mover también las jornadas siguientes',

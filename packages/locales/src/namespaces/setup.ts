@@ -25,12 +25,16 @@ export const setup = defineNamespace({
     referees: {
       name: 'Referees',
       title: 'Add the referees',
-      hint: 'They sign in to the app with their email and find their matches there.',
+      hint: 'Each one gets an email, signs in to the app and finds their matches there.',
     },
     schedule: {
       name: 'Fixtures',
       title: 'Publish the fixtures',
       hint: 'Choose the pitches and kick-off times, and every round is drawn for you.',
+      published_one: '1 match is already published',
+      published_other: '{{count}} matches are already published',
+      publishedHint: 'You can move, add or cancel any of them later, in Fixtures.',
+      assignHint: 'Some have no referee yet. Share them out evenly, without clashes.',
     },
     captains: {
       name: 'Captains',
@@ -66,12 +70,16 @@ export const setup = defineNamespace({
     referees: {
       name: 'Árbitros',
       title: 'Añade los árbitros',
-      hint: 'Entran en la app con su correo y allí encuentran sus partidos.',
+      hint: 'Cada uno recibe un correo, entra en la app y allí encuentra sus partidos.',
     },
     schedule: {
       name: 'Calendario',
       title: 'Publica el calendario',
       hint: 'Elige los campos y los horarios, y las jornadas se generan solas.',
+      published_one: 'Ya hay 1 partido publicado',
+      published_other: 'Ya hay {{count}} partidos publicados',
+      publishedHint: 'Podrás moverlos, cancelarlos o añadir otros desde Calendario.',
+      assignHint: 'Algunos aún no tienen árbitro. Repártelos por igual y sin coincidencias.',
     },
     captains: {
       name: 'Capitanes',

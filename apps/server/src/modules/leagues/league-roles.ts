@@ -8,6 +8,7 @@ import { requireOrganizer } from '../access/league-access';
 import { insertAuditEntry } from '../audit/audit-entries';
 import { upsertUser } from '../auth/users';
 import { runLeagueTransaction } from './league-transaction';
+import { enqueueRoleMail } from './role-mail';
 
 export async function addLeagueRole(
   context: Context,
@@ -30,6 +31,12 @@ export async function addLeagueRole(
         userId,
         action: 'role_added',
         details: { role, subjectUserId: staffUser.id },
+      });
+      await enqueueRoleMail(transaction, {
+        leagueId,
+        userId: staffUser.id,
+        role,
+        organizerId: userId,
       });
     }
     return { userId: staffUser.id };

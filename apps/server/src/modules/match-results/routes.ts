@@ -21,18 +21,14 @@ import { createAssignmentChange, createEventEditChange } from './event-changes';
 import { getMatchReview } from './get-match-review';
 import { getRoundOverview } from './get-round-overview';
 import { changeMatchAsOrganizer } from './organizer-change';
+import { postponeMatch } from './postpone-match';
 import { remindReferee } from './remind-referee';
 import {
   createOverrideChange,
   createRemoveOverrideChange,
   createResultChange,
 } from './score-changes';
-import {
-  createCancelChange,
-  createConfirmChange,
-  createPostponeChange,
-  createReopenChange,
-} from './status-changes';
+import { createCancelChange, createConfirmChange, createReopenChange } from './status-changes';
 
 export function registerMatchResultRoutes(app: FastifyInstance, context: Context): void {
   registerRoute(app, getRoundOverviewEndpoint, ({ userId, params, query }) =>
@@ -48,7 +44,7 @@ export function registerMatchResultRoutes(app: FastifyInstance, context: Context
     changeMatchAsOrganizer(context, userId, params.id, createReopenChange(body.reason)),
   );
   registerRoute(app, postponeMatchEndpoint, ({ userId, params, body }) =>
-    changeMatchAsOrganizer(context, userId, params.id, createPostponeChange(body.reason)),
+    postponeMatch(context, userId, params.id, body),
   );
   registerRoute(app, cancelMatchEndpoint, ({ userId, params, body }) =>
     changeMatchAsOrganizer(context, userId, params.id, createCancelChange(body.reason)),

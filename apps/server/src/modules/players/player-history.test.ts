@@ -1,5 +1,6 @@
 import {
   getPlayerCardEndpoint,
+  listFormerPlayersEndpoint,
   removePlayerEndpoint,
   transferPlayerEndpoint,
   updatePlayerEndpoint,
@@ -132,6 +133,33 @@ test('keeps the card of a removed player', async () => {
   await requestPlayer(league, removePlayerEndpoint, playerId);
 
   expect(await getCard(league, playerId)).toMatchObject({ isActive: false, goalCount: 1 });
+});
+
+test('lists a removed player, and not a transferred one, as a former player', async () => {
+  const { league, home, away } = await createMatchFixture(app);
+  await requestPlayer(league, removePlayerEndpoint, home.playerIds[9]);
+  await transferPlayer(league, home.playerIds[7], away);
+
+  const { players } = await requestPlayer(league, listFormerPlayersEndpoint, home.id);
+
+  expect(players).toMatchObject([{ displayName: 'Diego Salas', shirtNumber: 9 }]);
+});
+
+test('returns 403 when a referee lists former players', async () => {
+  const { league, home } = await createMatchFixture(app);
+
+  await expect(
+    league.referee.api.request(listFormerPlayersEndpoint, { params: { id: home.id } }),
+  ).rejects.toMatchObject({ status: 403 });
+});
+
+test('restores a removed player with their goals', async () => {
+  const { league, home, playerId } = await createHistoryFixture('goal');
+  await requestPlayer(league, removePlayerEndpoint, playerId);
+
+  await transferPlayer(league, playerId, home);
+
+  expect(await getCard(league, playerId)).toMatchObject({ isActive: true, goalCount: 1 });
 });
 
 test('keeps the sanction of a member who leaves and joins another team', async () => {

@@ -1,5 +1,6 @@
 import {
   createPlayerEndpoint,
+  listFormerPlayersEndpoint,
   removePlayerEndpoint,
   removePlayerPhotoEndpoint,
   transferPlayerEndpoint,
@@ -14,6 +15,7 @@ import { registerUploadRoute } from '../media/register-upload-route';
 import { getPlayerCard } from '../player-card/get-player-card';
 import { removePlayer, transferPlayer, updatePlayer } from './change-player';
 import { createPlayer } from './create-player';
+import { listFormerPlayers } from './former-players';
 import { undoClaim } from './player-claims';
 import { removePlayerPhoto, uploadPlayerPhoto } from './player-photo';
 
@@ -27,6 +29,9 @@ export function registerPlayerRoutes(app: FastifyInstance, context: Context): vo
   });
   registerRoute(app, removePlayerEndpoint, ({ userId, params }) =>
     removePlayer(context, userId, params.id),
+  );
+  registerRoute(app, listFormerPlayersEndpoint, ({ userId, params }) =>
+    listFormerPlayers(context, userId, params.id),
   );
   registerRoute(app, undoClaimEndpoint, ({ userId, params }) =>
     undoClaim(context, userId, params.id),

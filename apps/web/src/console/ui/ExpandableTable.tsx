@@ -1,7 +1,7 @@
-import { Button } from '@mantine/core';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DataTable } from './DataTable';
+import { ShowMoreButton } from './ShowMoreButton';
 
 const COLLAPSED_ROW_COUNT = 8;
 
@@ -17,9 +17,10 @@ export function ExpandableTable<Row>({
     <>
       <DataTable rows={visibleRows} {...props} />
       {visibleRows.length < rows.length && (
-        <Button variant="subtle" mx="auto" mt={-8} onClick={() => setIsExpanded(true)}>
-          {t('seeAll')} ({rows.length})
-        </Button>
+        <ShowMoreButton
+          label={`${t('seeAll')} (${rows.length})`}
+          onClick={() => setIsExpanded(true)}
+        />
       )}
     </>
   );

@@ -91,6 +91,9 @@ export const consoleTheme = createTheme({
     Checkbox: { defaultProps: { radius: 'sm', iconColor: 'var(--color-on-primary)' } },
     Menu: { defaultProps: { position: 'bottom-end', withInitialFocusPlaceholder: false } },
     Modal: { defaultProps: { centered: true, radius: 'lg', padding: 'lg' } },
+    NumberInput: {
+      defaultProps: { allowDecimal: false, allowNegative: false, hideControls: true },
+    },
     Paper: { defaultProps: { radius: 'lg' } },
     Table: {
       defaultProps: {

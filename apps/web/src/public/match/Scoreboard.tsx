@@ -1,6 +1,12 @@
 import type { MatchDetail, TeamSummary } from '@league/api';
 import { hasMatchStarted, isMatchInPlay } from '@league/domain';
-import { formatDate, formatMatchContext, formatMatchStatus, formatScorers } from '@league/locales';
+import {
+  formatDate,
+  formatMatchContext,
+  formatMatchStatus,
+  formatScore,
+  formatScorers,
+} from '@league/locales';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Crest } from '../../shared/Crest';
@@ -28,7 +34,7 @@ function ScorerList({ team, lines }: { team: TeamSummary; lines: string[] }): Re
 }
 
 function formatScoreOrKickoff(match: MatchDetail, language: string): string {
-  if (hasMatchStarted(match.status)) return `${match.homeScore}–${match.awayScore}`;
+  if (hasMatchStarted(match.status)) return formatScore(match);
   if (match.status !== 'scheduled') return '–';
   return formatDate(match.kickoffAt, 'time', { language, timeZone: match.league.timeZone });
 }

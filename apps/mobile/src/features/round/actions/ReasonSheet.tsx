@@ -6,10 +6,11 @@ import {
   type OrganizerForm,
   type StatusChangeAction,
 } from '@league/api/react';
+import { formatSameDayOption } from '@league/locales';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Text } from '../../../ui';
+import { OptionRow, Text } from '../../../ui';
 import { FormSheet } from './FormSheet';
 import { ReasonField } from './ReasonField';
 
@@ -17,11 +18,13 @@ interface ReasonSheetProps {
   action: StatusChangeAction | 'resolve_conflict';
   submission: FormSubmission<{ reason: string }>;
   reopensMatch: boolean;
+  /** Options, shown above the reason. */
+  children?: ReactNode;
   onClose(): void;
 }
 
 /** Says what `action` does and asks why. */
-export function ReasonSheet({ action, ...props }: ReasonSheetProps): ReactNode {
+export function ReasonSheet({ action, children, ...props }: ReasonSheetProps): ReactNode {
   const { t } = useTranslation('results');
   const form = useForm({ resolver: zodResolver(reasonBodySchema), defaultValues: { reason: '' } });
   const label = t(`action.${action}`);
@@ -34,6 +37,7 @@ export function ReasonSheet({ action, ...props }: ReasonSheetProps): ReactNode {
       onSubmit={form.handleSubmit(props.submission.submit)}
     >
       <Text color="textMuted">{t(`effect.${action}`)}</Text>
+      {children}
       <ReasonField
         control={form.control}
         name="reason"
@@ -46,6 +50,7 @@ export function ReasonSheet({ action, ...props }: ReasonSheetProps): ReactNode {
 
 export function StatusChangeSheet(props: OrganizerForm<StatusChangeAction>): ReactNode {
   const { match, action, onClose } = props;
+  const { t, i18n } = useTranslation('results');
   const submission = useStatusChangeSubmission(props);
   const reopensMatch = action === 'remove_override' && match.status === 'confirmed';
   return (
@@ -54,6 +59,16 @@ export function StatusChangeSheet(props: OrganizerForm<StatusChangeAction>): Rea
       submission={submission}
       reopensMatch={reopensMatch}
       onClose={onClose}
-    />
+    >
+      {action === 'postpone' && (
+        <OptionRow
+          role="checkbox"
+          title={formatSameDayOption(i18n, match)}
+          subtitle={t('form.sameDayHint')}
+          isChecked={submission.includesSameDay}
+          onPress={submission.toggleSameDay}
+        />
+      )}
+    </ReasonSheet>
   );
 }

@@ -9,8 +9,8 @@ import { useLeague } from '../../shell/league-context';
 import { DataTable, type Column } from '../../ui/DataTable';
 import { EmptyState } from '../../ui/EmptyState';
 import { QueryView } from '../../ui/QueryView';
+import { NextPageButton } from '../../ui/ShowMoreButton';
 import { useToast } from '../../ui/use-toast';
-import { NextPageButton } from './NextPageButton';
 
 function UnbarButton({ user }: { user: BarredUser }): ReactNode {
   const { t, i18n } = useTranslation('consoleCommunity');
@@ -81,7 +81,7 @@ export function BarredUsers(): ReactNode {
           )
         }
       </QueryView>
-      <NextPageButton query={query} />
+      <NextPageButton label={t('showMore')} query={query} />
     </>
   );
 }

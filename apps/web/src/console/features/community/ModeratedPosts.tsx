@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { useLeague } from '../../shell/league-context';
 import { EmptyState } from '../../ui/EmptyState';
 import { QueryView } from '../../ui/QueryView';
+import { NextPageButton } from '../../ui/ShowMoreButton';
 import { ModeratedPostCard } from './ModeratedPostCard';
-import { NextPageButton } from './NextPageButton';
 
 const EMPTY_ICONS = { reported: ShieldCheck, recent: MessagesSquare, hidden: EyeOff };
 
@@ -30,7 +30,7 @@ export function ModeratedPosts({ filter }: { filter: ModerationFilter }): ReactN
           )
         }
       </QueryView>
-      <NextPageButton query={query} />
+      <NextPageButton label={t('showMore')} query={query} />
     </>
   );
 }

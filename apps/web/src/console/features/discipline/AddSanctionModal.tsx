@@ -101,13 +101,7 @@ export function AddSanctionModal({ players, onClose }: AddSanctionModalProps): R
         {...form.getInputProps('playerId')}
         onChange={(playerId) => form.setValues({ playerId: playerId ?? '', matchId: '' })}
       />
-      <NumberInput
-        label={t('column.matchCount')}
-        allowDecimal={false}
-        allowNegative={false}
-        hideControls
-        {...form.getInputProps('matchCount')}
-      />
+      <NumberInput label={t('column.matchCount')} {...form.getInputProps('matchCount')} />
       <NativeSelect label={t('add.start')} data={startOptions} {...form.getInputProps('matchId')} />
       <TextInput
         label={t('common:reason')}

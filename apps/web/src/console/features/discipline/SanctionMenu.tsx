@@ -39,9 +39,6 @@ function ExtendSanctionModal({ params, playerName, onClose }: SanctionModalProps
     >
       <NumberInput
         label={t('extend.matchCount')}
-        allowDecimal={false}
-        allowNegative={false}
-        hideControls
         value={matchCountInput}
         error={!matchCount && t('invalidMatchCount', { max: LIMITS.sanctionMatches })}
         onChange={setMatchCountInput}

@@ -9,6 +9,7 @@ import { useLeague, useLeagueLocale } from '../../shell/league-context';
 import { DataTable, type Column } from '../../ui/DataTable';
 import { ExpandableTable } from '../../ui/ExpandableTable';
 import { PlayerLabel } from '../../ui/PlayerLabel';
+import { defineMenuColumn } from '../../ui/RowMenu';
 import type { SanctionRow } from './sanction-rows';
 import { SanctionMenu } from './SanctionMenu';
 
@@ -70,7 +71,7 @@ function getRowKey(row: SanctionRow): string {
 
 /** On a narrow screen, the reason and the status move under the player. */
 function useSanctionColumns(detailColumn: Column<SanctionRow>): Column<SanctionRow>[] {
-  const { t } = useTranslation(['consoleDiscipline', 'standings', 'common']);
+  const { t, i18n } = useTranslation(['consoleDiscipline', 'standings', 'common']);
   return [
     {
       header: t('standings:player'),
@@ -97,12 +98,7 @@ function useSanctionColumns(detailColumn: Column<SanctionRow>): Column<SanctionR
       visibleFrom: 'sm',
       renderCell: (row) => <StatusBadge row={row} />,
     },
-    {
-      header: t('column.actions'),
-      isHeaderHidden: true,
-      width: 48,
-      renderCell: (row) => !row.isLifted && <SanctionMenu row={row} />,
-    },
+    defineMenuColumn(i18n, (row) => !row.isLifted && <SanctionMenu row={row} />),
   ];
 }
 

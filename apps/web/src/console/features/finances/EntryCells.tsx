@@ -1,6 +1,6 @@
 import { reverseLedgerEntryEndpoint, type LedgerEntry } from '@league/api';
 import { useApiMutation } from '@league/api/react';
-import { formatEntryDate, formatEntryTitle } from '@league/locales';
+import { formatEntryDate, formatEntryTitle, joinDetails } from '@league/locales';
 import { Badge, Group, Menu, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { Undo2 } from 'lucide-react';
@@ -35,7 +35,7 @@ export function DescriptionCell({ entry, details, accountName }: DescriptionCell
         )}
       </Group>
       <Text size="xs" hiddenFrom="xs">
-        {[formatEntryDate(i18n, entry.date, 'dayMonth'), accountName].filter(Boolean).join(' · ')}
+        {joinDetails(formatEntryDate(i18n, entry.date, 'dayMonth'), accountName)}
       </Text>
       <Text size="xs" c="dimmed" className={classes.details}>
         {details}

@@ -2,7 +2,7 @@ import { listLedgerEntriesEndpoint, type LedgerEntry } from '@league/api';
 import { useApiPagedQuery } from '@league/api/react';
 import type { LedgerEntryType } from '@league/domain';
 import { formatEntryDetails } from '@league/locales';
-import { Button, Group, ThemeIcon } from '@mantine/core';
+import { Group, ThemeIcon } from '@mantine/core';
 import { ArrowDownLeft, ArrowRightLeft, ArrowUpRight, ReceiptText, Undo2 } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +10,7 @@ import { useLeague } from '../../shell/league-context';
 import type { Column } from '../../ui/DataTable';
 import { EmptyState } from '../../ui/EmptyState';
 import { QueryView } from '../../ui/QueryView';
+import { NextPageButton } from '../../ui/ShowMoreButton';
 import { AmountCell, DescriptionCell } from './EntryCells';
 import { EntryTable } from './EntryTable';
 import { formatAccountNames, splitAmount } from './ledger-columns';
@@ -81,16 +82,7 @@ export function LedgerTable({ type }: { type: LedgerEntryType | undefined }): Re
         ) : (
           <>
             <EntryTable label={t('tabs.ledger')} columns={columns} entries={entries} />
-            {query.hasNextPage && (
-              <Button
-                variant="default"
-                mx="auto"
-                loading={query.isFetchingNextPage}
-                onClick={() => void query.fetchNextPage()}
-              >
-                {t('finances:showOlder')}
-              </Button>
-            )}
+            <NextPageButton label={t('finances:showOlder')} query={query} />
           </>
         )
       }

@@ -5,12 +5,12 @@ import { formatBalanceStatus, formatDate } from '@league/locales';
 import { Button, Skeleton } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useParams } from '@tanstack/react-router';
-import { ChevronLeft, HandCoins, Printer } from 'lucide-react';
+import { HandCoins, Printer } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeague, useLeagueLocale } from '../../shell/league-context';
 import { ExportMenu } from '../../ui/ExportMenu';
-import { ButtonLink } from '../../ui/links';
+import { BackLink } from '../../ui/links';
 import { PageHeader } from '../../ui/PageHeader';
 import { NotFound, QueryView, SkeletonRows } from '../../ui/QueryView';
 import { createPaymentDraft, findAccount, type Account } from './accounts';
@@ -103,19 +103,13 @@ export function StatementPage(): ReactNode {
   const account = query.data && findAccount(query.data, accountId);
   return (
     <>
-      <ButtonLink
+      <BackLink
         to="/leagues/$leagueId/finances"
         params={{ leagueId }}
         search={{ tab: account && `${account.kind}s` }}
-        activeOptions={{ exact: true }}
-        variant="subtle"
-        size="compact-sm"
-        leftSection={<ChevronLeft size={16} />}
-        mr="auto"
-        className="screen-only"
       >
         {t('title')}
-      </ButtonLink>
+      </BackLink>
       <QueryView query={query} skeleton={<StatementSkeleton />}>
         {(summary) => (account ? <Statement summary={summary} account={account} /> : <NotFound />)}
       </QueryView>

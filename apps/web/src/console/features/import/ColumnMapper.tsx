@@ -1,3 +1,4 @@
+import { joinDetails } from '@league/locales';
 import type { ColumnMapping, FileLayout, ParseOptions } from '@league/spreadsheet';
 import { Button, Checkbox, Group, NativeSelect, SimpleGrid, Stack, Text } from '@mantine/core';
 import { Check } from 'lucide-react';
@@ -31,7 +32,7 @@ function ColumnForm<Field extends string>({
   const columnNames = useColumnNames(layout);
   const columnChoices = layout.columns.map(({ index, values }) => ({
     value: String(index),
-    label: [columnNames[index], ...values.slice(0, 1)].join(' · '),
+    label: joinDetails(columnNames[index], values[0]),
   }));
 
   function mapField(field: Field, value: string): void {

@@ -1,4 +1,5 @@
 import { LIMITS } from '@league/domain';
+import { joinDetails } from '@league/locales';
 import { NativeSelect, SimpleGrid, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,7 @@ export function NameListCard({ title, names }: { title: string; names: string[] 
   if (names.length === 0) return null;
   return (
     <FormCard title={title}>
-      <Text size="sm">{names.join(' · ')}</Text>
+      <Text size="sm">{joinDetails(...names)}</Text>
     </FormCard>
   );
 }
@@ -25,13 +26,16 @@ export function NewTeamsCard({ newTeamNames, aliases }: NewTeamsCardProps): Reac
   const leagueTeamNames = useLeague().teams.map((team) => team.name);
   const names = [...new Set([...newTeamNames, ...aliases.aliasNames])];
   names.sort((a, b) => a.localeCompare(b));
-  const title = t('newNames.teams', { count: newTeamNames.length });
+  const createdNames = names.filter((name) => !aliases.aliasNames.includes(name));
+  const teamNames = [...new Set([...leagueTeamNames, ...createdNames])];
 
   // More names than a league can hold come from a wrong column, which a banner reports.
   if (names.length === 0 || names.length > LIMITS.teamsPerLeague) return null;
-  if (leagueTeamNames.length === 0) return <NameListCard title={title} names={names} />;
   return (
-    <FormCard title={title} hint={t('newNames.teamsHint')}>
+    <FormCard
+      title={t('newNames.teams', { count: newTeamNames.length })}
+      hint={t('newNames.teamsHint')}
+    >
       <SimpleGrid cols={{ base: 1, xs: 2 }} verticalSpacing="sm" style={{ alignItems: 'end' }}>
         {names.map((name) => (
           <NativeSelect
@@ -41,9 +45,11 @@ export function NewTeamsCard({ newTeamNames, aliases }: NewTeamsCardProps): Reac
             onChange={(event) => aliases.setAlias(name, event.currentTarget.value)}
           >
             <option value={name}>{t('newNames.createTeam')}</option>
-            {leagueTeamNames.map((teamName) => (
-              <option key={teamName}>{teamName}</option>
-            ))}
+            {teamNames
+              .filter((teamName) => teamName !== name)
+              .map((teamName) => (
+                <option key={teamName}>{teamName}</option>
+              ))}
           </NativeSelect>
         ))}
       </SimpleGrid>

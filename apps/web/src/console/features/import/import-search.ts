@@ -1,10 +1,8 @@
+import * as z from 'zod';
+
 export const IMPORT_KINDS = ['matches', 'roster'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
 
-export interface ImportSearch {
-  kind?: ImportKind;
-}
-
-export function validateImportSearch(search: Record<string, unknown>): ImportSearch {
-  return { kind: IMPORT_KINDS.find((kind) => kind === search.kind) };
-}
+export const importSearchSchema = z.object({
+  kind: z.enum(IMPORT_KINDS).optional().catch(undefined),
+});

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useLeague } from '../../shell/league-context';
 import { DataTable } from '../../ui/DataTable';
 import { FormModal } from '../../ui/FormModal';
-import { RowMenu } from '../../ui/RowMenu';
+import { defineMenuColumn, RowMenu } from '../../ui/RowMenu';
 import { getRefereeName } from './use-referees';
 
 function RefereeLabel({ referee }: { referee: StaffMember }): ReactNode {
@@ -60,7 +60,7 @@ interface RefereeTableProps {
 }
 
 export function RefereeTable({ referees, onShowMatches }: RefereeTableProps): ReactNode {
-  const { t } = useTranslation(['referees', 'match', 'common']);
+  const { t, i18n } = useTranslation(['referees', 'match']);
   const [refereeToRemove, setRefereeToRemove] = useState<StaffMember | null>(null);
   const maxMatchCount = Math.max(1, ...referees.map((referee) => referee.matchCount));
   return (
@@ -97,31 +97,25 @@ export function RefereeTable({ referees, onShowMatches }: RefereeTableProps): Re
             visibleFrom: 'xs',
             renderCell: (referee) => referee.unplayedMatchCount,
           },
-          {
-            header: t('common:more'),
-            isHeaderHidden: true,
-            align: 'right',
-            width: 48,
-            renderCell: (referee) => (
-              <RowMenu name={getRefereeName(referee)}>
-                {onShowMatches && (
-                  <Menu.Item
-                    leftSection={<CalendarDays size={16} />}
-                    onClick={() => onShowMatches(referee.userId)}
-                  >
-                    {t('showMatches')}
-                  </Menu.Item>
-                )}
+          defineMenuColumn<StaffMember>(i18n, (referee) => (
+            <RowMenu name={getRefereeName(referee)}>
+              {onShowMatches && (
                 <Menu.Item
-                  color="red"
-                  leftSection={<UserX size={16} />}
-                  onClick={() => setRefereeToRemove(referee)}
+                  leftSection={<CalendarDays size={16} />}
+                  onClick={() => onShowMatches(referee.userId)}
                 >
-                  {t('remove')}
+                  {t('showMatches')}
                 </Menu.Item>
-              </RowMenu>
-            ),
-          },
+              )}
+              <Menu.Item
+                color="red"
+                leftSection={<UserX size={16} />}
+                onClick={() => setRefereeToRemove(referee)}
+              >
+                {t('remove')}
+              </Menu.Item>
+            </RowMenu>
+          )),
         ]}
       />
       {refereeToRemove && (

@@ -9,6 +9,7 @@ import { PageHeader } from '../../ui/PageHeader';
 import { QueryView } from '../../ui/QueryView';
 import { AddRefereesModal } from './AddRefereesForm';
 import { AssignRefereesButton } from './AssignRefereesButton';
+import { RefereeExportMenu } from './RefereeExportMenu';
 import { RefereeTable } from './RefereeTable';
 import { UpcomingAssignments } from './UpcomingAssignments';
 import { useRefereesQuery } from './use-referees';
@@ -28,6 +29,7 @@ export function RefereesPage(): ReactNode {
       >
         {refereeCount > 0 && (
           <>
+            <RefereeExportMenu />
             <AssignRefereesButton />
             <Button leftSection={<Plus size={16} />} onClick={addDialog.open}>
               {t('add')}

@@ -1,6 +1,7 @@
 import type { OrganizerMatch } from '@league/api';
 import { useIsRefereeReminded, type OrganizerActions } from '@league/api/react';
 import {
+  getOrganizerStatus,
   hasMatchStarted,
   isMatchInPlay,
   listOrganizerActions,
@@ -9,6 +10,7 @@ import {
 import {
   formatDate,
   formatMatchName,
+  formatMatchScore,
   formatRefereeName,
   formatRoundName,
   listReportMarkers,
@@ -22,10 +24,10 @@ import { EventIcon } from '../../../shared/EventIcon';
 import { useLeagueLocale } from '../../shell/league-context';
 import { ButtonLink } from '../../ui/links';
 import { RowMenu } from '../../ui/RowMenu';
+import { StatusBadge } from '../../ui/StatusBadge';
 import { TeamLabel } from '../../ui/TeamLabel';
-import { ActionMenuItems } from './actions/ActionMenuItems';
+import { ActionMenuItem } from './actions/ActionMenuItem';
 import classes from './results.module.css';
-import { StatusBadge } from './StatusBadge';
 
 const MATCH_PATH = '/leagues/$leagueId/matches/$matchId';
 const MARKER_ICONS = {
@@ -60,7 +62,7 @@ function ScoreLink({ match }: { match: OrganizerMatch }): ReactNode {
           lh={1.1}
           c={isMatchInPlay(match.status) ? 'red' : 'var(--color-text)'}
         >
-          {hasScore ? `${match.homeScore}–${match.awayScore}` : '–'}
+          {formatMatchScore(match)}
         </Text>
         {match.homeShootoutScore !== null &&
           `(${match.homeShootoutScore}–${match.awayShootoutScore})`}
@@ -102,10 +104,13 @@ function RowActions({ match, actions }: MatchRowProps): ReactNode {
         );
       })}
       <RowMenu name={formatMatchName(i18n, match)}>
-        <ActionMenuItems
-          actions={listOrganizerActions(match)}
-          onSelect={(action) => actions.startAction(match, action)}
-        />
+        {listOrganizerActions(match).map((action) => (
+          <ActionMenuItem
+            key={action}
+            action={action}
+            onClick={() => actions.startAction(match, action)}
+          />
+        ))}
       </RowMenu>
     </Group>
   );
@@ -142,7 +147,7 @@ function MatchRow({ match, actions, hasRoundName }: MatchRowProps): ReactNode {
         </Group>
       </div>
       <div className={classes.status}>
-        <StatusBadge match={match} />
+        <StatusBadge match={match} status={getOrganizerStatus(match)} />
       </div>
       <RowActions match={match} actions={actions} />
     </li>

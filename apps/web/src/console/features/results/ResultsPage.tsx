@@ -1,7 +1,6 @@
 import { useKnownRounds, useRoundOverview } from '@league/api/react';
 import { sumBy } from '@league/domain';
 import { Skeleton } from '@mantine/core';
-import { useNavigate, useSearch } from '@tanstack/react-router';
 import { ClipboardCheck, Printer, Upload } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +9,8 @@ import { EmptyState } from '../../ui/EmptyState';
 import { ButtonLink } from '../../ui/links';
 import { PageHeader } from '../../ui/PageHeader';
 import { QueryView, SkeletonRows } from '../../ui/QueryView';
-import { RoundStrip } from '../schedule/RoundStrip';
+import { useRoundSearch } from '../../ui/round-search';
+import { RoundStrip } from '../../ui/RoundStrip';
 import { ScheduleExportMenu } from '../schedule/ScheduleExportMenu';
 import { RoundResults } from './RoundResults';
 
@@ -18,11 +18,10 @@ export function ResultsPage(): ReactNode {
   const { t } = useTranslation(['results', 'matchSheet']);
   const league = useLeague();
   const params = { leagueId: league.id };
-  const search = useSearch({ from: '/leagues/$leagueId/results' });
-  const navigate = useNavigate({ from: '/leagues/$leagueId/results' });
-  const query = useRoundOverview(league.id, search.round);
+  const [requestedRound, selectRound] = useRoundSearch();
+  const query = useRoundOverview(league.id, requestedRound);
   const rounds = useKnownRounds(query.data);
-  const round = search.round ?? query.data?.round ?? undefined;
+  const round = requestedRound ?? query.data?.round ?? undefined;
   const hasRounds = round !== undefined && rounds.length > 0;
   const seasonProgress = t('confirmedCount', {
     confirmedCount: sumBy(rounds, (item) => item.confirmedCount),
@@ -53,18 +52,7 @@ export function ResultsPage(): ReactNode {
           </ButtonLink>
         )}
       </PageHeader>
-      {hasRounds && (
-        <RoundStrip
-          rounds={rounds.map((item) => ({
-            ...item,
-            isComplete: item.confirmedCount === item.matchCount,
-          }))}
-          selectedRound={round}
-          onSelect={(selected) =>
-            void navigate({ search: { round: selected }, replace: true, resetScroll: false })
-          }
-        />
-      )}
+      {hasRounds && <RoundStrip rounds={rounds} selectedRound={round} onSelect={selectRound} />}
       <QueryView
         query={query}
         skeleton={

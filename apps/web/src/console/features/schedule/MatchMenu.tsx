@@ -4,18 +4,12 @@ import { hasMatchStarted } from '@league/domain';
 import { formatMatchName } from '@league/locales';
 import { Menu } from '@mantine/core';
 import { useNavigate } from '@tanstack/react-router';
-import {
-  ArrowLeftRight,
-  ArrowUpDown,
-  Ban,
-  CalendarClock,
-  ClipboardList,
-  Pause,
-} from 'lucide-react';
+import { ArrowLeftRight, ArrowUpDown, CalendarClock, ClipboardList } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowMenu } from '../../ui/RowMenu';
 import { useToast } from '../../ui/use-toast';
+import { ActionMenuItem } from '../results/actions/ActionMenuItem';
 import { StatusChangeModal } from '../results/actions/StatusChangeModal';
 import { MoveMatchModal } from './MoveMatchModal';
 import { SwapSlotsModal } from './SwapSlotsModal';
@@ -66,19 +60,11 @@ export function MatchMenu({ match }: { match: MatchSummary }): ReactNode {
               {t('actions.swapSlots')}
             </Menu.Item>
             <Menu.Divider />
-            <Menu.Item leftSection={<Pause size={16} />} onClick={() => setDialog('postpone')}>
-              {t('results:action.postpone')}
-            </Menu.Item>
+            <ActionMenuItem action="postpone" onClick={() => setDialog('postpone')} />
           </>
         )}
         {isUnplayed && match.status !== 'cancelled' && !match.knockout && (
-          <Menu.Item
-            color="red"
-            leftSection={<Ban size={16} />}
-            onClick={() => setDialog('cancel')}
-          >
-            {t('results:action.cancel')}
-          </Menu.Item>
+          <ActionMenuItem action="cancel" onClick={() => setDialog('cancel')} />
         )}
       </RowMenu>
       {dialog === 'move' && <MoveMatchModal match={match} onClose={closeDialog} />}

@@ -56,7 +56,6 @@ export function MatchSlotFields({ isRoundFixed, getInputProps }: MatchSlotFields
             label={t('form.round')}
             min={1}
             max={LIMITS.round}
-            allowDecimal={false}
             disabled={isRoundFixed}
             {...getInputProps('round')}
           />

@@ -16,9 +16,9 @@ import { useTranslation } from 'react-i18next';
 import { useLeague } from '../../shell/league-context';
 import { SectionHeader } from '../../ui/PageHeader';
 import { QueryView, SkeletonRows } from '../../ui/QueryView';
+import { RoundStrip } from '../../ui/RoundStrip';
 import { ByeList } from './ByeList';
 import { ClashBanner } from './ClashBanner';
-import { RoundStrip } from './RoundStrip';
 import { ScheduleTable } from './ScheduleTable';
 import { ShiftRoundModal } from './ShiftRoundModal';
 import { VenueTimeline } from './VenueTimeline';
@@ -106,11 +106,8 @@ export function RoundSchedule({
   return (
     <>
       <RoundStrip
-        rounds={rounds.map((round) => ({
-          ...round,
-          isComplete: round.confirmedCount === round.matchCount,
-          hasClash: clashesQuery.data?.roundsWithClashes.includes(round.round),
-        }))}
+        rounds={rounds}
+        roundsWithClashes={clashesQuery.data?.roundsWithClashes}
         selectedRound={selectedRound.round}
         onSelect={onSelectRound}
       />

@@ -1,24 +1,23 @@
-import { listLeagueRoundsEndpoint, roundSchema, type LeagueRound } from '@league/api';
+import { listLeagueRoundsEndpoint, type LeagueRound } from '@league/api';
 import { useApiQuery } from '@league/api/react';
 import { sumBy } from '@league/domain';
+import { joinDetails } from '@league/locales';
 import { Button, Menu, Skeleton } from '@mantine/core';
-import { useNavigate, useSearch } from '@tanstack/react-router';
+import { useNavigate } from '@tanstack/react-router';
 import { CalendarDays, MapPin, Plus, RefreshCw, Upload } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
 import { useLeague } from '../../shell/league-context';
 import { EmptyState } from '../../ui/EmptyState';
 import { ButtonLink } from '../../ui/links';
 import { PageHeader } from '../../ui/PageHeader';
 import { QueryView, SkeletonRows } from '../../ui/QueryView';
+import { useRoundSearch } from '../../ui/round-search';
 import { RowMenu } from '../../ui/RowMenu';
 import { AssignRefereesButton } from '../referees/AssignRefereesButton';
 import { AddMatchModal } from './AddMatchModal';
 import { RoundSchedule } from './RoundSchedule';
 import { ScheduleExportMenu } from './ScheduleExportMenu';
-
-export const scheduleSearchSchema = z.object({ round: roundSchema.optional().catch(undefined) });
 
 function SeasonProgress({ rounds }: { rounds: LeagueRound[] }): ReactNode {
   const { t } = useTranslation('schedule');
@@ -28,23 +27,21 @@ function SeasonProgress({ rounds }: { rounds: LeagueRound[] }): ReactNode {
     count: sumBy(rounds, (round) => round.matchCount),
     confirmedCount: sumBy(rounds, (round) => round.confirmedCount),
   });
-  return `${t('roundCount', { count: rounds.length })} · ${progress}`;
+  return joinDetails(t('roundCount', { count: rounds.length }), progress);
 }
 
 export function SchedulePage(): ReactNode {
   const { t } = useTranslation(['schedule', 'venues']);
   const { id: leagueId } = useLeague();
   const params = { leagueId };
-  const search = useSearch({ from: '/leagues/$leagueId/fixtures' });
+  const [requestedRound, selectRound] = useRoundSearch();
   const navigate = useNavigate({ from: '/leagues/$leagueId/fixtures' });
   const [isAdding, setIsAdding] = useState(false);
   const roundsQuery = useApiQuery(listLeagueRoundsEndpoint, { params: { id: leagueId } });
   const rounds = roundsQuery.data?.rounds ?? [];
   const selectedRound =
-    rounds.find(({ round }) => round === search.round) ??
+    rounds.find(({ round }) => round === requestedRound) ??
     rounds.find(({ round }) => round === roundsQuery.data?.currentRound);
-  const selectRound = (round: number): void =>
-    void navigate({ search: { round }, replace: true, resetScroll: false });
 
   return (
     <>

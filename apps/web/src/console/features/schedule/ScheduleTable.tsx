@@ -1,10 +1,13 @@
 import type { MatchSummary, ScheduleClash } from '@league/api';
 import { hasMatchStarted, isMatchInPlay } from '@league/domain';
+import { formatScore } from '@league/locales';
 import { Badge } from '@mantine/core';
 import { TriangleAlert } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextLink } from '../../ui/links';
+import { defineMenuColumn } from '../../ui/RowMenu';
+import { StatusBadge } from '../../ui/StatusBadge';
 import { RefereeMenu } from '../referees/RefereeMenu';
 import { MatchMenu } from './MatchMenu';
 import { PairingTable } from './PairingTable';
@@ -15,12 +18,6 @@ function ClashBadge({ children }: { children: ReactNode }): ReactNode {
       {children}
     </Badge>
   );
-}
-
-function StatusBadge({ status }: Pick<MatchSummary, 'status'>): ReactNode {
-  const { t } = useTranslation('match');
-  if (status === 'scheduled' || status === 'confirmed') return null;
-  return <Badge color={isMatchInPlay(status) ? 'red' : 'gray'}>{t(`status.${status}`)}</Badge>;
 }
 
 function ScoreLink({ match }: { match: MatchSummary }): ReactNode {
@@ -34,7 +31,7 @@ function ScoreLink({ match }: { match: MatchSummary }): ReactNode {
       textWrap="nowrap"
       c={isMatchInPlay(match.status) ? 'red' : 'var(--color-text)'}
     >
-      {match.homeScore}–{match.awayScore}
+      {formatScore(match)}
     </TextLink>
   );
 }
@@ -46,7 +43,7 @@ interface ScheduleTableProps {
 }
 
 export function ScheduleTable({ label, matches, clashes }: ScheduleTableProps): ReactNode {
-  const { t } = useTranslation(['schedule', 'match', 'common']);
+  const { t, i18n } = useTranslation(['schedule', 'match']);
   const hasClash = (match: MatchSummary, type: ScheduleClash['type']): boolean =>
     clashes.some((clash) => clash.matchId === match.id && clash.type === type);
   return (
@@ -57,7 +54,7 @@ export function ScheduleTable({ label, matches, clashes }: ScheduleTableProps): 
         hasClash(match, 'team') ? (
           <ClashBadge>{t('hasClash')}</ClashBadge>
         ) : (
-          <StatusBadge status={match.status} />
+          !['scheduled', 'confirmed'].includes(match.status) && <StatusBadge match={match} />
         )
       }
       renderScore={(match) => (hasMatchStarted(match.status) ? <ScoreLink match={match} /> : null)}
@@ -78,15 +75,7 @@ export function ScheduleTable({ label, matches, clashes }: ScheduleTableProps): 
           ),
         },
       ]}
-      actionColumns={[
-        {
-          header: t('common:more'),
-          isHeaderHidden: true,
-          align: 'right',
-          width: 48,
-          renderCell: (match) => <MatchMenu match={match} />,
-        },
-      ]}
+      actionColumns={[defineMenuColumn<MatchSummary>(i18n, (match) => <MatchMenu match={match} />)]}
     />
   );
 }

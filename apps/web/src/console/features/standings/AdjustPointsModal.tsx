@@ -59,13 +59,7 @@ export function AdjustPointsModal({ onClose }: { onClose(): void }): ReactNode {
         {...form.getInputProps('teamId')}
       />
       <Group grow align="flex-start">
-        <NumberInput
-          label={t('standings:column.points')}
-          allowDecimal={false}
-          allowNegative={false}
-          hideControls
-          {...form.getInputProps('points')}
-        />
+        <NumberInput label={t('standings:column.points')} {...form.getInputProps('points')} />
         <SegmentedControl
           aria-label={t('adjustments.direction')}
           mt={24}

@@ -1,21 +1,22 @@
 import { getTeamEndpoint, type TeamDetail } from '@league/api';
 import { useApiQuery } from '@league/api/react';
-import { Button, Group } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useParams } from '@tanstack/react-router';
-import { ChevronLeft, Info, Pencil, Plus, Users } from 'lucide-react';
+import { Info, Pencil, Plus, Users } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Crest } from '../../../shared/Crest';
 import { useLeague } from '../../shell/league-context';
 import { Banner } from '../../ui/Banner';
 import { EmptyState } from '../../ui/EmptyState';
-import { TextLink } from '../../ui/links';
+import { BackLink } from '../../ui/links';
 import { PageHeader } from '../../ui/PageHeader';
 import { NotFound, QueryView } from '../../ui/QueryView';
 import { EditTeamModal } from './EditTeamModal';
 import { InvitesSection } from './invites/InvitesSection';
 import { AddPlayerModal } from './roster/AddPlayerModal';
+import { FormerPlayers } from './roster/FormerPlayers';
 import { RosterExportMenu } from './roster/RosterExportMenu';
 import { RosterTable } from './roster/RosterTable';
 import { TeamMenu } from './TeamMenu';
@@ -53,6 +54,7 @@ function TeamContent({ team }: { team: TeamDetail }): ReactNode {
         <EmptyState icon={Users} title={t('empty')} message={t('emptyMessage')} />
       )}
       {!team.isWithdrawn && <InvitesSection teamId={team.id} />}
+      <FormerPlayers team={team} />
       {isEditing && <EditTeamModal team={team} onClose={editModal.close} />}
       {isAddingPlayer && <AddPlayerModal team={team} onClose={addPlayerModal.close} />}
     </>
@@ -66,20 +68,9 @@ export function TeamPage(): ReactNode {
   const query = useApiQuery(getTeamEndpoint, { params: { id: teamId } });
   return (
     <>
-      <TextLink
-        size="sm"
-        fw={500}
-        w="fit-content"
-        mb={-8}
-        to="/leagues/$leagueId/teams"
-        params={{ leagueId: league.id }}
-        activeOptions={{ exact: true }}
-      >
-        <Group component="span" gap={2}>
-          <ChevronLeft size={16} />
-          {t('pages.teams')}
-        </Group>
-      </TextLink>
+      <BackLink to="/leagues/$leagueId/teams" params={{ leagueId: league.id }}>
+        {t('pages.teams')}
+      </BackLink>
       <QueryView query={query}>
         {(team) =>
           team.league.id === league.id ? <TeamContent key={team.id} team={team} /> : <NotFound />

@@ -1,7 +1,7 @@
 import { listTeamRostersEndpoint } from '@league/api';
 import { useApiQuery } from '@league/api/react';
 import { hasRosterDeadlinePassed, sumBy } from '@league/domain';
-import { formatDate } from '@league/locales';
+import { formatDate, joinDetails } from '@league/locales';
 import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { CalendarClock, Plus, Shield, Upload } from 'lucide-react';
@@ -38,7 +38,10 @@ export function TeamsPage(): ReactNode {
   const teams = query.data?.teams ?? [];
   const hasTeams = teams.length > 0;
   const playerCount = sumBy(teams, (team) => team.roster.length);
-  const summary = `${t('teamCount', { count: teams.length })} · ${t('roster:playerCount', { count: playerCount })}`;
+  const summary = joinDetails(
+    t('teamCount', { count: teams.length }),
+    t('roster:playerCount', { count: playerCount }),
+  );
 
   const importButton = (
     <ButtonLink

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useLeague } from '../../shell/league-context';
 import { DataTable, type Column } from '../../ui/DataTable';
 import { TextLink } from '../../ui/links';
+import { defineMenuColumn } from '../../ui/RowMenu';
 import { TeamLabel } from '../../ui/TeamLabel';
 import { TeamMenu } from './TeamMenu';
 
@@ -37,7 +38,7 @@ function AccountCell({ team: { roster } }: { team: TeamRoster }): ReactNode {
 }
 
 export function TeamsTable({ teams }: { teams: TeamRoster[] }): ReactNode {
-  const { t } = useTranslation(['consoleTeams', 'consoleShell', 'roster', 'standings']);
+  const { t, i18n } = useTranslation(['consoleTeams', 'consoleShell', 'roster', 'standings']);
   const leagueId = useLeague().id;
   const columns: Column<TeamRoster>[] = [
     {
@@ -66,12 +67,7 @@ export function TeamsTable({ teams }: { teams: TeamRoster[] }): ReactNode {
       visibleFrom: 'sm',
       renderCell: (team) => <AccountCell team={team} />,
     },
-    {
-      header: t('actions'),
-      isHeaderHidden: true,
-      width: 48,
-      renderCell: (team) => <TeamMenu team={team} />,
-    },
+    defineMenuColumn(i18n, (team) => <TeamMenu team={team} />),
   ];
   return (
     <DataTable

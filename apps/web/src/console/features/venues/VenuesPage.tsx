@@ -7,17 +7,18 @@ import { useTranslation } from 'react-i18next';
 import { useLeague } from '../../shell/league-context';
 import { DataTable, type Column } from '../../ui/DataTable';
 import { EmptyState } from '../../ui/EmptyState';
+import { BackLink } from '../../ui/links';
 import { PageHeader } from '../../ui/PageHeader';
 import { QueryView, SkeletonRows } from '../../ui/QueryView';
-import { RowMenu } from '../../ui/RowMenu';
-import { BackToScheduleLink } from '../schedule/BackToScheduleLink';
+import { defineMenuColumn, RowMenu } from '../../ui/RowMenu';
 import { DeleteVenueModal, VenueFormModal } from './VenueModals';
 
 type VenueDialog = { type: 'form'; venue?: Venue } | { type: 'delete'; venue: Venue };
 
 export function VenuesPage(): ReactNode {
-  const { t } = useTranslation(['venues', 'common']);
-  const query = useApiQuery(listVenuesEndpoint, { params: { id: useLeague().id } });
+  const { t, i18n } = useTranslation(['venues', 'schedule']);
+  const leagueId = useLeague().id;
+  const query = useApiQuery(listVenuesEndpoint, { params: { id: leagueId } });
   const [dialog, setDialog] = useState<VenueDialog | null>(null);
   const openForm = (venue?: Venue): void => setDialog({ type: 'form', venue });
   const closeDialog = (): void => setDialog(null);
@@ -43,32 +44,28 @@ export function VenuesPage(): ReactNode {
       ),
     },
     { header: t('matches'), align: 'right', renderCell: (venue) => venue.matchCount },
-    {
-      header: t('common:more'),
-      isHeaderHidden: true,
-      align: 'right',
-      width: 48,
-      renderCell: (venue) => (
-        <RowMenu name={venue.name}>
-          <Menu.Item leftSection={<Pencil size={16} />} onClick={() => openForm(venue)}>
-            {t('edit')}
-          </Menu.Item>
-          <Menu.Item
-            color="red"
-            leftSection={<Trash2 size={16} />}
-            onClick={() => setDialog({ type: 'delete', venue })}
-          >
-            {t('delete')}
-          </Menu.Item>
-        </RowMenu>
-      ),
-    },
+    defineMenuColumn(i18n, (venue) => (
+      <RowMenu name={venue.name}>
+        <Menu.Item leftSection={<Pencil size={16} />} onClick={() => openForm(venue)}>
+          {t('edit')}
+        </Menu.Item>
+        <Menu.Item
+          color="red"
+          leftSection={<Trash2 size={16} />}
+          onClick={() => setDialog({ type: 'delete', venue })}
+        >
+          {t('delete')}
+        </Menu.Item>
+      </RowMenu>
+    )),
   ];
 
   return (
     <>
+      <BackLink to="/leagues/$leagueId/fixtures" params={{ leagueId }}>
+        {t('schedule:title')}
+      </BackLink>
       <PageHeader title={t('title')} subtitle={t('subtitle')}>
-        <BackToScheduleLink />
         <Button leftSection={<Plus size={16} />} onClick={() => openForm()}>
           {t('add')}
         </Button>

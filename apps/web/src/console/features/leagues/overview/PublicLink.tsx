@@ -2,9 +2,9 @@ import { Anchor, Group, Paper, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeague } from '../../../shell/league-context';
+import { CopyTextButton } from '../../../ui/CopyTextButton';
 import { TextLink } from '../../../ui/links';
 import { SectionHeader } from '../../../ui/PageHeader';
-import { CopyTextButton } from '../../teams/invites/CopyTextButton';
 
 export function PublicLink(): ReactNode {
   const { t } = useTranslation(['overview', 'roster']);

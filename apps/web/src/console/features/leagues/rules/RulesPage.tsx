@@ -29,8 +29,7 @@ function NumberFields({ form, names }: { form: RulesForm; names: NumericRule[] }
         <NumberInput
           key={name}
           label={t(`settings.${name}`)}
-          allowDecimal={false}
-          hideControls
+          allowNegative
           {...form.getInputProps(name)}
         />
       ))}

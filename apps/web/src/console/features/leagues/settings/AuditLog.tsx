@@ -1,7 +1,7 @@
 import { listAuditEntriesEndpoint, requestAllPages, type AuditLogEntry } from '@league/api';
 import { useApi, useApiPagedQuery } from '@league/api/react';
 import { formatDate } from '@league/locales';
-import { Button, Text } from '@mantine/core';
+import { Text } from '@mantine/core';
 import { History } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +11,7 @@ import { EmptyState } from '../../../ui/EmptyState';
 import { ExportMenu } from '../../../ui/ExportMenu';
 import { SectionHeader } from '../../../ui/PageHeader';
 import { QueryView } from '../../../ui/QueryView';
+import { ShowMoreButton } from '../../../ui/ShowMoreButton';
 import { buildAuditExport, formatAuditSubject } from './audit-text';
 
 const COLLAPSED_ROW_COUNT = 6;
@@ -100,15 +101,11 @@ export function AuditLog(): ReactNode {
         }
       </QueryView>
       {(query.hasNextPage || visibleEntries.length < entries.length) && (
-        <Button
-          variant="subtle"
-          mx="auto"
-          mt={-8}
-          loading={query.isFetchingNextPage}
+        <ShowMoreButton
+          label={t('showMore')}
+          isLoading={query.isFetchingNextPage}
           onClick={showMoreEntries}
-        >
-          {t('showMore')}
-        </Button>
+        />
       )}
     </>
   );

@@ -25,7 +25,7 @@ export function AddOrganizerModal({ onClose }: { onClose(): void }): ReactNode {
   return (
     <FormModal
       title={t('organizers.add')}
-      description={t('organizers.addMessage', { url: `${location.host}/console` })}
+      description={t('organizers.addMessage')}
       submitLabel={t('common:add')}
       mutation={mutation}
       onSubmit={form.onSubmit(({ email }) =>

@@ -6,8 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { LeagueProvider } from '../../../shell/LeagueProvider';
 import { ButtonLink } from '../../../ui/links';
 import { PageHeader } from '../../../ui/PageHeader';
-import { ScheduleGenerator } from '../../schedule/ScheduleGenerator';
+import { QueryView } from '../../../ui/QueryView';
 import { useLeagueProgressQuery } from '../use-league-progress';
+import { ScheduleStep } from './ScheduleStep';
 import { listPendingSteps, SETUP_STEPS } from './setup-steps';
 import { SetupLayout } from './SetupLayout';
 import { CaptainsStep, RefereesStep, TeamsStep } from './SetupSteps';
@@ -19,8 +20,8 @@ export function SetupPage(): ReactNode {
   const params = useParams({ from: ROUTE_PATH });
   const { step } = useSearch({ from: ROUTE_PATH });
   const navigate = useNavigate();
-  const progress = useLeagueProgressQuery(params.leagueId).data;
-  const isComplete = progress && !listPendingSteps(progress).includes(step);
+  const progressQuery = useLeagueProgressQuery(params.leagueId);
+  const isComplete = progressQuery.data && !listPendingSteps(progressQuery.data).includes(step);
   const nextStep = SETUP_STEPS[SETUP_STEPS.indexOf(step) + 1];
   const continueLabel = nextStep ? t('common:continue') : t('finish');
 
@@ -35,7 +36,11 @@ export function SetupPage(): ReactNode {
         <PageHeader title={t(`${step}.title`)} subtitle={t(`${step}.hint`)} />
         {step === 'teams' && <TeamsStep onAdded={openNextStep} />}
         {step === 'referees' && <RefereesStep onAdded={openNextStep} />}
-        {step === 'schedule' && <ScheduleGenerator onPublished={openNextStep} />}
+        {step === 'schedule' && (
+          <QueryView query={progressQuery}>
+            {(progress) => <ScheduleStep progress={progress} onDone={openNextStep} />}
+          </QueryView>
+        )}
         {step === 'captains' && <CaptainsStep />}
         <Group justify="space-between" gap="xs">
           <ButtonLink variant="subtle" color="gray" px="xs" to="/leagues/$leagueId" params={params}>

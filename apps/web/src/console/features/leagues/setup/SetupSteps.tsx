@@ -21,7 +21,13 @@ export function TeamsStep({ onAdded }: { onAdded(): void }): ReactNode {
   const { t } = useTranslation(['setup', 'consoleTeams']);
   const { id: leagueId, teams } = useLeague();
   const importLink = (
-    <ButtonLink variant="transparent" px={0} to="/leagues/$leagueId/import" params={{ leagueId }}>
+    <ButtonLink
+      variant="transparent"
+      px={0}
+      to="/setup/$leagueId/import"
+      params={{ leagueId }}
+      search={{ step: 'teams' }}
+    >
       {t('teams.import')}
     </ButtonLink>
   );

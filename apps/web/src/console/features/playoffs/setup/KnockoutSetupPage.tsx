@@ -41,8 +41,6 @@ function PlayerRuleFields({ draft, onChange }: DraftFieldsProps): ReactNode {
             min={0}
             max={LIMITS.knockoutAppearances}
             clampBehavior="strict"
-            allowDecimal={false}
-            allowNegative={false}
             defaultValue={draft.minKnockoutAppearances}
             onChange={(value) => onChange({ minKnockoutAppearances: Number(value) })}
           />

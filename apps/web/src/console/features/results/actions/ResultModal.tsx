@@ -50,9 +50,6 @@ function ScoreInputs({ form, match, fieldSuffix }: ScoreInputsProps): ReactNode 
               max={LIMITS.score}
               min={0}
               clampBehavior="strict"
-              allowDecimal={false}
-              allowNegative={false}
-              hideControls
               defaultValue={form.values[fieldName]}
               onFocus={(event) => event.target.select()}
               onChange={(value) => form.setFieldValue(fieldName, Number(value))}

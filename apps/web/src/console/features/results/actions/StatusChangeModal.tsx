@@ -1,5 +1,6 @@
 import { useStatusChangeSubmission, type StatusChangeForm } from '@league/api/react';
-import { formatMatchName } from '@league/locales';
+import { formatMatchName, formatSameDayOption } from '@league/locales';
+import { Checkbox } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReasonModal } from '../../../ui/ReasonModal';
@@ -19,6 +20,14 @@ export function StatusChangeModal(props: StatusChangeForm): ReactNode {
       onSubmit={(reason) => submission.submit({ reason })}
       onClose={onClose}
     >
+      {action === 'postpone' && (
+        <Checkbox
+          label={formatSameDayOption(i18n, match)}
+          description={t('form.sameDayHint')}
+          checked={submission.includesSameDay}
+          onChange={submission.toggleSameDay}
+        />
+      )}
       {action === 'remove_override' && match.status === 'confirmed' && <ReopenNotice />}
     </ReasonModal>
   );

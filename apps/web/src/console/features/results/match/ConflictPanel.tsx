@@ -4,10 +4,11 @@ import {
   type ConflictItem,
   type ConflictVersionOption,
 } from '@league/api/react';
-import { formatMatchMinute, hasMatchStarted, isPlayerEventType } from '@league/domain';
+import { formatMatchMinute, isPlayerEventType } from '@league/domain';
 import {
   formatConflictItem,
   formatEventPlayers,
+  formatMatchScore,
   formatResultStatus,
   formatResultSummary,
 } from '@league/locales';
@@ -54,7 +55,7 @@ function VersionCard({ option }: { option: ConflictVersionOption }): ReactNode {
         </Group>
         <div>
           <Text className="numeral" fz={36} lh={1.1}>
-            {hasMatchStarted(match.status) ? `${match.homeScore}–${match.awayScore}` : '–'}
+            {formatMatchScore(match)}
           </Text>
           <Text size="xs" c="dimmed">
             {formatResultStatus(i18n, match)}

@@ -1,13 +1,13 @@
 import type { MatchReview } from '@league/api';
-import { TEAM_SIDES } from '@league/domain';
+import { getOrganizerStatus, TEAM_SIDES } from '@league/domain';
 import { formatDateAndTime, formatPlayerName, formatRefereeName } from '@league/locales';
 import { Group, Paper, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeagueLocale } from '../../../shell/league-context';
 import { SectionHeader } from '../../../ui/PageHeader';
+import { StatusBadge } from '../../../ui/StatusBadge';
 import { TeamLabel } from '../../../ui/TeamLabel';
-import { StatusBadge } from '../StatusBadge';
 
 /** Renders nothing without a value. */
 function Detail({ label, value }: { label: string; value: string | null | undefined }): ReactNode {
@@ -62,7 +62,7 @@ export function MatchDetails({ review }: { review: MatchReview }): ReactNode {
       <SectionHeader title={t('matchSheet:details')} />
       <Paper p="md" component={Stack} gap="sm">
         <Group justify="space-between" gap={4}>
-          <StatusBadge match={review} />
+          <StatusBadge match={review} status={getOrganizerStatus(review)} />
           {submittedAt && (
             <Text size="xs" c="dimmed">
               {t('submittedAt', { time: formatDateAndTime(submittedAt, locale) })}

@@ -1,55 +1,16 @@
-import type { MatchReview, TeamSummary } from '@league/api';
+import type { MatchReview } from '@league/api';
 import { hasMatchStarted, listOrganizerActions } from '@league/domain';
-import { formatMatchStatus, formatMatchName, formatRoundName, joinDetails } from '@league/locales';
-import { getKitGradient } from '@league/theme';
-import { Button, Group, Menu, Paper, Stack, Text } from '@mantine/core';
+import { formatMatchName, formatRoundName, joinDetails } from '@league/locales';
+import { Button, Menu } from '@mantine/core';
 import { useNavigate } from '@tanstack/react-router';
 import { Check, ChevronDown, Printer } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Crest } from '../../../../shared/Crest';
-import { TextLink } from '../../../ui/links';
+import { BackLink } from '../../../ui/links';
 import { PageHeader } from '../../../ui/PageHeader';
-import { ActionMenuItems } from '../actions/ActionMenuItems';
+import { ActionMenuItem } from '../actions/ActionMenuItem';
 import { useMatchActions } from '../actions/use-match-actions';
-
-function ScoreboardTeam({ team }: { team: TeamSummary }): ReactNode {
-  return (
-    <Stack flex={1} miw={0} maw={260} align="center" gap={8}>
-      <Crest team={team} size={64} isOnKit />
-      <Text fw={600} maw="100%">
-        {team.name}
-      </Text>
-    </Stack>
-  );
-}
-
-function Scoreboard({ review }: { review: MatchReview }): ReactNode {
-  const { i18n } = useTranslation();
-  const colors = getKitGradient(review.homeTeam.kit, review.awayTeam.kit);
-  return (
-    <Paper
-      px="xs"
-      py="lg"
-      ta="center"
-      c="var(--color-on-kit)"
-      bg={`linear-gradient(100deg, ${colors.join()})`}
-    >
-      <Group justify="center" align="flex-start" gap="xs" wrap="nowrap">
-        <ScoreboardTeam team={review.homeTeam} />
-        <Stack gap={0} maw="40%">
-          <Text className="numeral" fz={{ base: 48, sm: 72 }} lh="72px">
-            {hasMatchStarted(review.status) ? `${review.homeScore}–${review.awayScore}` : '–'}
-          </Text>
-          <Text size="sm" fw={500}>
-            {formatMatchStatus(i18n, review)}
-          </Text>
-        </Stack>
-        <ScoreboardTeam team={review.awayTeam} />
-      </Group>
-    </Paper>
-  );
-}
+import { Scoreboard } from './Scoreboard';
 
 export function MatchHeader({ review }: { review: MatchReview }): ReactNode {
   const { t, i18n } = useTranslation(['results', 'matchSheet', 'review', 'common']);
@@ -62,19 +23,10 @@ export function MatchHeader({ review }: { review: MatchReview }): ReactNode {
 
   return (
     <>
-      <PageHeader
-        title={formatMatchName(i18n, review)}
-        subtitle={
-          <TextLink
-            inherit
-            to="/leagues/$leagueId/results"
-            params={params}
-            search={{ round: review.round }}
-          >
-            {joinDetails(t('title'), formatRoundName(i18n, review))}
-          </TextLink>
-        }
-      >
+      <BackLink to="/leagues/$leagueId/results" params={params} search={{ round: review.round }}>
+        {joinDetails(t('title'), formatRoundName(i18n, review))}
+      </BackLink>
+      <PageHeader title={formatMatchName(i18n, review)}>
         <Menu>
           <Menu.Target>
             <Button variant="default" leftSection={<Printer size={16} />}>
@@ -106,10 +58,13 @@ export function MatchHeader({ review }: { review: MatchReview }): ReactNode {
             </Button>
           </Menu.Target>
           <Menu.Dropdown>
-            <ActionMenuItems
-              actions={menuActions}
-              onSelect={(action) => startAction(review, action)}
-            />
+            {menuActions.map((action) => (
+              <ActionMenuItem
+                key={action}
+                action={action}
+                onClick={() => startAction(review, action)}
+              />
+            ))}
           </Menu.Dropdown>
         </Menu>
         <Button

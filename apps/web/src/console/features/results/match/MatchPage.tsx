@@ -1,38 +1,12 @@
-import type { MatchReview } from '@league/api';
-import { useMatchReview } from '@league/api/react';
-import { Grid, Skeleton, Stack } from '@mantine/core';
-import { useParams } from '@tanstack/react-router';
+import { Grid, Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { useLeague } from '../../../shell/league-context';
-import { NotFound, QueryView, SkeletonRows } from '../../../ui/QueryView';
 import { EventEditor } from '../events/EventEditor';
 import { ConflictPanel } from './ConflictPanel';
 import { FlagBanners } from './FlagBanners';
 import { MatchDetails } from './MatchDetails';
 import { MatchHeader } from './MatchHeader';
-
-/** Loads the match that the address names, for the match page and its printed documents. */
-export function MatchReviewView({
-  children,
-}: {
-  children(review: MatchReview): ReactNode;
-}): ReactNode {
-  const league = useLeague();
-  const { matchId = '' } = useParams({ strict: false });
-  const query = useMatchReview(matchId);
-  const skeleton = (
-    <>
-      <Skeleton height={64} width="40%" />
-      <Skeleton height={148} radius="lg" />
-      <SkeletonRows />
-    </>
-  );
-  return (
-    <QueryView key={matchId} query={query} skeleton={skeleton}>
-      {(review) => (review.league.id === league.id ? children(review) : <NotFound />)}
-    </QueryView>
-  );
-}
+import { MatchReviewView } from './MatchReviewView';
+import { RescheduleBanner } from './RescheduleBanner';
 
 export function MatchPage(): ReactNode {
   return (
@@ -40,6 +14,7 @@ export function MatchPage(): ReactNode {
       {(review) => (
         <>
           <MatchHeader review={review} />
+          {review.status === 'postponed' && <RescheduleBanner match={review} />}
           <Grid>
             <Grid.Col span={{ base: 12, lg: 8 }}>
               <Stack>

@@ -8,10 +8,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeague } from '../../../shell/league-context';
 import { EmptyState } from '../../../ui/EmptyState';
-import { TextLink } from '../../../ui/links';
+import { BackLink } from '../../../ui/links';
 import { PageHeader } from '../../../ui/PageHeader';
 import { QueryView } from '../../../ui/QueryView';
-import { MatchReviewView } from '../match/MatchPage';
+import { MatchReviewView } from '../match/MatchReviewView';
 import { MatchSheet } from './MatchSheet';
 import { PrintedReport } from './PrintedReport';
 
@@ -25,8 +25,9 @@ function PrintPreview({ title, backLink, children }: PrintPreviewProps): ReactNo
   const { t } = useTranslation('matchSheet');
   return (
     <>
+      {backLink}
       <div className="screen-only">
-        <PageHeader title={title} subtitle={backLink}>
+        <PageHeader title={title}>
           <Button leftSection={<Printer size={16} />} onClick={() => window.print()}>
             {t('print')}
           </Button>
@@ -40,13 +41,12 @@ function PrintPreview({ title, backLink, children }: PrintPreviewProps): ReactNo
 function MatchLink({ match }: { match: MatchSummary }): ReactNode {
   const { i18n } = useTranslation();
   return (
-    <TextLink
-      inherit
+    <BackLink
       to="/leagues/$leagueId/matches/$matchId"
       params={{ leagueId: match.league.id, matchId: match.id }}
     >
       {formatMatchName(i18n, match)}
-    </TextLink>
+    </BackLink>
   );
 }
 
@@ -95,9 +95,9 @@ export function RoundSheetsPage(): ReactNode {
     <PrintPreview
       title={t('roundSheets')}
       backLink={
-        <TextLink inherit to="/leagues/$leagueId/results" params={{ leagueId }} search={search}>
+        <BackLink to="/leagues/$leagueId/results" params={{ leagueId }} search={search}>
           {t('results:title')}
-        </TextLink>
+        </BackLink>
       }
     >
       <QueryView query={query}>

@@ -10,6 +10,7 @@ import {
   formatPlayerName,
   formatReportFlag,
   formatResultStatus,
+  formatScore,
 } from '@league/locales';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -59,9 +60,7 @@ export function PrintedReport({ review }: { review: MatchReview }): ReactNode {
       match={review}
       score={
         <div className={classes.score}>
-          <div className="numeral">
-            {review.homeScore}–{review.awayScore}
-          </div>
+          <div className="numeral">{formatScore(review)}</div>
           {formatResultStatus(i18n, review)}
         </div>
       }

@@ -1,6 +1,6 @@
 import { previewScheduleEndpoint, type SchedulePlan, type SchedulePreview } from '@league/api';
 import { useApiQuery } from '@league/api/react';
-import { formatDate } from '@league/locales';
+import { formatDate, joinDetails } from '@league/locales';
 import { SegmentedControl } from '@mantine/core';
 import { useDebouncedValue } from '@mantine/hooks';
 import { keepPreviousData } from '@tanstack/react-query';
@@ -46,7 +46,7 @@ function PreviewContent({ preview }: { preview: SchedulePreview }): ReactNode {
   ];
   return (
     <>
-      <SectionHeader title={t('preview')} subtitle={summary.join(' · ')}>
+      <SectionHeader title={t('preview')} subtitle={joinDetails(...summary)}>
         <SegmentedControl
           aria-label={t('preview')}
           data={[

@@ -5,10 +5,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeague, useLeagueLocale } from '../../../shell/league-context';
 import { DataTable, type Column } from '../../../ui/DataTable';
+import { RoundStrip } from '../../../ui/RoundStrip';
 import { TeamLabel } from '../../../ui/TeamLabel';
 import { ByeList } from '../ByeList';
 import { PairingTable } from '../PairingTable';
-import { RoundStrip } from '../RoundStrip';
 
 type PreviewProps = { preview: SchedulePreview };
 

@@ -7,11 +7,11 @@ import { Ticket } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeague } from '../../../shell/league-context';
+import { CopyTextButton } from '../../../ui/CopyTextButton';
 import { DataTable, type Column } from '../../../ui/DataTable';
 import { ExportMenu } from '../../../ui/ExportMenu';
 import { TeamLabel } from '../../../ui/TeamLabel';
 import { useToast } from '../../../ui/use-toast';
-import { CopyTextButton } from './CopyTextButton';
 
 type CaptainInvite = Invite & { team: TeamSummary };
 

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionHeader } from '../../../ui/PageHeader';
 import { QueryView, SkeletonRows } from '../../../ui/QueryView';
+import { NextPageButton } from '../../../ui/ShowMoreButton';
 import { useToast } from '../../../ui/use-toast';
 import { InvitesTable } from './InvitesTable';
 
@@ -47,15 +48,7 @@ export function InvitesSection({ teamId }: { teamId: string }): ReactNode {
       <QueryView query={query} skeleton={<SkeletonRows rowCount={2} />}>
         {(invites) => (invites.length > 0 ? <InvitesTable invites={invites} /> : emptyState)}
       </QueryView>
-      {query.hasNextPage && (
-        <Button
-          variant="subtle"
-          loading={query.isFetchingNextPage}
-          onClick={() => query.fetchNextPage()}
-        >
-          {t('olderInvites')}
-        </Button>
-      )}
+      <NextPageButton label={t('olderInvites')} query={query} />
     </>
   );
 }

@@ -7,9 +7,9 @@ import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeagueLocale } from '../../../shell/league-context';
+import { CopyTextButton } from '../../../ui/CopyTextButton';
 import { DataTable, type Column } from '../../../ui/DataTable';
 import { FormModal } from '../../../ui/FormModal';
-import { CopyTextButton } from './CopyTextButton';
 
 function CodeCell({ invite }: { invite: Invite }): ReactNode {
   const { t } = useTranslation(['roster', 'consoleTeams']);

@@ -87,7 +87,7 @@ export function PlayerMenu({ team, player }: { team: TeamRoster; player: TeamMem
       </RowMenu>
       {action === 'edit' && <EditPlayerModal team={team} player={player} onClose={closeModal} />}
       {action === 'transfer' && (
-        <TransferModal currentTeamId={team.id} player={player} onClose={closeModal} />
+        <TransferModal action="transfer" sourceTeam={team} player={player} onClose={closeModal} />
       )}
       {(action === 'undoClaim' || action === 'removePlayer') && (
         <ConfirmationModal action={action} playerId={playerId} name={name} onClose={closeModal} />

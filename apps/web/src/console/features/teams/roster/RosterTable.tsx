@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PlayerPortrait } from '../../../../shared/Crest';
 import { DataTable, type Column } from '../../../ui/DataTable';
+import { defineMenuColumn } from '../../../ui/RowMenu';
 import { PlayerMenu } from './PlayerMenu';
 
 function PlayerCell({ player, kit }: { player: TeamPlayer; kit: Kit }): ReactNode {
@@ -48,7 +49,7 @@ function defineCountColumn(
 }
 
 export function RosterTable({ team }: { team: TeamDetail }): ReactNode {
-  const { t } = useTranslation(['consoleTeams', 'roster', 'standings']);
+  const { t, i18n } = useTranslation(['consoleTeams', 'roster', 'standings']);
   const columns: Column<TeamPlayer>[] = [
     {
       header: t('roster:shirtNumber'),
@@ -77,12 +78,7 @@ export function RosterTable({ team }: { team: TeamDetail }): ReactNode {
     defineCountColumn(t('standings:goals'), 'goalCount'),
     defineCountColumn(t('yellowCards'), 'yellowCardCount'),
     defineCountColumn(t('redCards'), 'redCardCount'),
-    {
-      header: t('actions'),
-      isHeaderHidden: true,
-      width: 48,
-      renderCell: (player) => <PlayerMenu team={team} player={player} />,
-    },
+    defineMenuColumn(i18n, (player) => <PlayerMenu team={team} player={player} />),
   ];
   return (
     <DataTable

@@ -2,7 +2,7 @@ import {
   idSchema,
   listTeamRostersEndpoint,
   transferPlayerEndpoint,
-  type TeamMember,
+  type RosterPlayer,
   type TeamRoster,
 } from '@league/api';
 import { useApiMutation, useApiQuery } from '@league/api/react';
@@ -19,23 +19,34 @@ import { useToast } from '../../../ui/use-toast';
 import { ShirtNumberInput, suggestShirtNumber, validateShirtNumber } from './player-form';
 
 interface TransferModalProps {
-  currentTeamId: string;
-  player: TeamMember;
+  /** `restore` is for a former player of `sourceTeam`, who can also return to it. */
+  action: 'transfer' | 'restore';
+  sourceTeam: TeamRoster;
+  player: RosterPlayer;
   onClose(): void;
 }
 
-export function TransferModal({ currentTeamId, player, onClose }: TransferModalProps): ReactNode {
+export function TransferModal({
+  action,
+  sourceTeam,
+  player,
+  onClose,
+}: TransferModalProps): ReactNode {
   const { t, i18n } = useTranslation(['consoleTeams', 'common']);
   const { showToast } = useToast();
   const query = useApiQuery(listTeamRostersEndpoint, { params: { id: useLeague().id } });
-  const teams =
-    query.data?.teams.filter((team) => team.id !== currentTeamId && !team.isWithdrawn) ?? [];
+  const isDestination = (team: TeamRoster): boolean =>
+    !team.isWithdrawn && (action === 'restore' || team.id !== sourceTeam.id);
+  const teams = query.data?.teams.filter(isDestination) ?? [];
   const findTeam = (teamId: string): TeamRoster | undefined =>
     teams.find((team) => team.id === teamId);
   const name = formatPlayerName(i18n, player.displayName, player.shirtNumber);
 
   const form = useForm({
-    initialValues: { teamId: '', shirtNumber: player.shirtNumber },
+    initialValues: {
+      teamId: isDestination(sourceTeam) ? sourceTeam.id : '',
+      shirtNumber: player.shirtNumber,
+    },
     validate: {
       teamId: createValidator(idSchema, t('common:required')),
       shirtNumber: (shirtNumber, { teamId }) =>
@@ -57,9 +68,9 @@ export function TransferModal({ currentTeamId, player, onClose }: TransferModalP
 
   return (
     <FormModal
-      title={t('transferTitle', { name })}
-      description={t('transferMessage')}
-      submitLabel={t('transfer')}
+      title={t(`${action}Title`, { name })}
+      description={t(`${action}Message`)}
+      submitLabel={t(action)}
       mutation={transferPlayer}
       onSubmit={form.onSubmit((body) =>
         transferPlayer.mutate({ params: { id: player.playerId }, body }),
@@ -68,7 +79,7 @@ export function TransferModal({ currentTeamId, player, onClose }: TransferModalP
     >
       <Group align="flex-start" gap="sm" wrap="nowrap">
         <Select
-          label={t('transferTeam')}
+          label={t(`${action}Team`)}
           flex={1}
           data={teams.map((team) => ({ value: team.id, label: team.name }))}
           allowDeselect={false}

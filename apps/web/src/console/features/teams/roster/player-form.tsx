@@ -52,8 +52,6 @@ export function ShirtNumberInput(props: NumberInputProps): ReactNode {
       min={1}
       max={LIMITS.shirtNumber}
       clampBehavior="none"
-      allowDecimal={false}
-      allowNegative={false}
       allowLeadingZeros={false}
       {...props}
     />

@@ -2,10 +2,10 @@ import type { OrganizerAction } from '@league/domain';
 import { Menu } from '@mantine/core';
 import {
   BellRing,
-  CalendarClock,
   CalendarX,
   Check,
   ClipboardPen,
+  Pause,
   PencilLine,
   RotateCcw,
   Undo2,
@@ -22,28 +22,25 @@ const ACTION_ICONS = {
   reopen: RotateCcw,
   remind_referee: BellRing,
   replace_referee: UserRoundPen,
-  postpone: CalendarClock,
+  postpone: Pause,
   cancel: CalendarX,
 };
 
-interface ActionMenuItemsProps {
-  actions: OrganizerAction[];
-  onSelect(action: OrganizerAction): void;
+interface ActionMenuItemProps {
+  action: OrganizerAction;
+  onClick(): void;
 }
 
-export function ActionMenuItems({ actions, onSelect }: ActionMenuItemsProps): ReactNode {
+export function ActionMenuItem({ action, onClick }: ActionMenuItemProps): ReactNode {
   const { t } = useTranslation('results');
-  return actions.map((action) => {
-    const Icon = ACTION_ICONS[action];
-    return (
-      <Menu.Item
-        key={action}
-        leftSection={<Icon size={16} />}
-        color={action === 'cancel' ? 'red' : undefined}
-        onClick={() => onSelect(action)}
-      >
-        {t(`action.${action}`)}
-      </Menu.Item>
-    );
-  });
+  const Icon = ACTION_ICONS[action];
+  return (
+    <Menu.Item
+      leftSection={<Icon size={16} />}
+      color={action === 'cancel' ? 'red' : undefined}
+      onClick={onClick}
+    >
+      {t(`action.${action}`)}
+    </Menu.Item>
+  );
 }

@@ -3,20 +3,25 @@ import { formatRoundName } from '@league/locales';
 import { UnstyledButton } from '@mantine/core';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import classes from './schedule.module.css';
+import classes from './round-strip.module.css';
 
-interface StripRound extends Pick<LeagueRound, 'round' | 'knockout'> {
-  isComplete?: boolean;
-  hasClash?: boolean;
-}
+/** The rounds of a preview have no counts. */
+type StripRound = Pick<LeagueRound, 'round' | 'knockout'> &
+  Partial<Pick<LeagueRound, 'matchCount' | 'confirmedCount'>>;
 
 interface RoundStripProps {
   rounds: StripRound[];
+  roundsWithClashes?: number[];
   selectedRound: number;
   onSelect(round: number): void;
 }
 
-export function RoundStrip({ rounds, selectedRound, onSelect }: RoundStripProps): ReactNode {
+export function RoundStrip({
+  rounds,
+  roundsWithClashes,
+  selectedRound,
+  onSelect,
+}: RoundStripProps): ReactNode {
   const { t, i18n } = useTranslation('schedule');
   const selectedButtonRef = useRef<HTMLButtonElement>(null);
 
@@ -30,7 +35,8 @@ export function RoundStrip({ rounds, selectedRound, onSelect }: RoundStripProps)
 
   return (
     <div role="group" aria-label={t('rounds')} className={classes.roundStrip}>
-      {rounds.map(({ round, knockout, isComplete, hasClash }) => {
+      {rounds.map(({ round, knockout, matchCount, confirmedCount = 0 }) => {
+        const hasClash = roundsWithClashes?.includes(round);
         const name = formatRoundName(i18n, { round, knockout });
         return (
           <UnstyledButton
@@ -40,7 +46,7 @@ export function RoundStrip({ rounds, selectedRound, onSelect }: RoundStripProps)
             title={name}
             aria-label={hasClash ? t('roundWithClash', { name }) : name}
             aria-pressed={round === selectedRound}
-            data-complete={isComplete}
+            data-complete={confirmedCount === matchCount}
             data-clash={hasClash}
             onClick={() => onSelect(round)}
           >

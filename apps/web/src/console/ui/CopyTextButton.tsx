@@ -9,7 +9,7 @@ interface CopyTextButtonProps extends ButtonProps {
 }
 
 export function CopyTextButton({ text, children, ...props }: CopyTextButtonProps): ReactNode {
-  const { t } = useTranslation('consoleTeams');
+  const { t } = useTranslation('consoleShell');
   const clipboard = useClipboard();
   const idleLabel = clipboard.error ? t('copyFailed') : children;
   return (
