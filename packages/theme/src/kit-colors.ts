@@ -18,6 +18,12 @@ export function getReadableTextColor(background: string): string {
   return getContrastRatio(background, WHITE) >= 4.5 ? WHITE : BLACK;
 }
 
+/** A halved shirt needs no panel behind its number when the number contrasts with both halves. */
+export function hasNumberPanel({ pattern, primaryColor, secondaryColor }: Kit): boolean {
+  if (pattern !== 'halves') return true;
+  return getContrastRatio(getReadableTextColor(primaryColor), secondaryColor) < 4.5;
+}
+
 function areColorsSimilar(first: string, second: string): boolean {
   const [a, b] = [colord(first).toRgb(), colord(second).toRgb()];
   return Math.hypot(a.r - b.r, a.g - b.g, a.b - b.b) < MIN_RGB_DISTANCE;

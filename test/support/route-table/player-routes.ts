@@ -55,7 +55,9 @@ export const PLAYER_ROUTES = [
     await createMemberFixture(league.app, league, league.home, { playerId: id });
     return { params: { id } };
   }),
-  defineRoute(api.listFormerPlayersEndpoint, ORGANIZER, ({ home }) => ({ params: { id: home.id } })),
+  defineRoute(api.listFormerPlayersEndpoint, ORGANIZER, ({ home }) => ({
+    params: { id: home.id },
+  })),
   defineRoute(api.transferPlayerEndpoint, ORGANIZER, async (league) => {
     await releaseShirtNumber(league, league.away);
     const { id } = await createListedPlayer(league);

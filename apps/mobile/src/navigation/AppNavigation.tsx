@@ -1,15 +1,18 @@
+import type { FollowTarget } from '@league/api';
 import {
   NavigationContainer,
   useNavigationContainerRef,
   type InitialState,
 } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { FollowAfterSignIn } from '../features/follows/FollowAfterSignIn';
 import { PushController } from '../features/notifications/PushController';
 import { NameScreen } from '../features/sign-in/NameScreen';
 import { QueryProvider } from '../services/QueryProvider';
 import { useServices, useSession } from '../services/services-context';
 import { useNavigationTheme } from '../ui/theme/use-navigation-theme';
 import { RootStack } from './RootStack';
+import type { RootStackParamList } from './routes';
 import { useDeepLinks } from './use-deep-links';
 
 const SIGNED_OUT_STATE: InitialState = { routes: [{ name: 'SignIn' }] };
@@ -18,6 +21,11 @@ const SIGNED_OUT_STATE: InitialState = { routes: [{ name: 'SignIn' }] };
 function getStateAfterSignIn(state: InitialState | undefined): InitialState {
   const routes = state?.routes.filter((route) => route.name !== 'SignIn') ?? [];
   return { routes: routes[0]?.name === 'Tabs' ? routes : [{ name: 'Tabs' }, ...routes] };
+}
+
+function findFollowTarget(state: InitialState | undefined): FollowTarget | undefined {
+  const signInRoute = state?.routes.find((route) => route.name === 'SignIn');
+  return (signInRoute?.params as RootStackParamList['SignIn'])?.followTarget;
 }
 
 /** A change of user remounts every screen with an empty cache. */
@@ -29,11 +37,13 @@ export function AppNavigation(): ReactNode {
   const { openLink, openPendingLink } = useDeepLinks(navigation);
   const latestState = useRef<InitialState>(undefined);
   const [initialState, setInitialState] = useState<InitialState>();
+  const [followTarget, setFollowTarget] = useState<FollowTarget>();
 
   useEffect(
     () =>
       session.store.subscribe((next, previous) => {
         if (next.user?.id === previous.user?.id) return;
+        setFollowTarget(findFollowTarget(latestState.current));
         latestState.current = next.user
           ? getStateAfterSignIn(latestState.current)
           : SIGNED_OUT_STATE;
@@ -57,6 +67,7 @@ export function AppNavigation(): ReactNode {
           <RootStack />
         </NavigationContainer>
       )}
+      {user?.displayName && followTarget && <FollowAfterSignIn target={followTarget} />}
       {user && <PushController onOpenLink={openLink} />}
     </QueryProvider>
   );

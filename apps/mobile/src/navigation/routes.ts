@@ -1,3 +1,4 @@
+import type { FollowTarget } from '@league/api';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -27,7 +28,7 @@ export type RootStackParamList = {
   RefereePay: undefined;
   RefereeStatement: { leagueId: string; refereeId: string };
   ReportedPosts: { leagueId: string };
-  SignIn: undefined;
+  SignIn: { followTarget: FollowTarget } | undefined;
   Team: { teamId: string };
   TeamStatement: { teamId: string };
 };

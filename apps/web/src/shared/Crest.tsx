@@ -1,6 +1,6 @@
 import { getThumbnailUrl, type TeamSummary } from '@league/api';
 import type { Kit, KitPattern } from '@league/domain';
-import { CREST, getReadableTextColor, SHIRT } from '@league/theme';
+import { CREST, getReadableTextColor, hasNumberPanel, SHIRT } from '@league/theme';
 import { useId, type ReactNode } from 'react';
 
 interface KitDrawingProps {
@@ -96,7 +96,7 @@ export function PlayerPortrait({
   }
   return (
     <KitDrawing shape={SHIRT} kit={kit} size={size}>
-      <rect {...SHIRT.numberPanel} fill={kit.primaryColor} />
+      {hasNumberPanel(kit) && <rect {...SHIRT.numberPanel} fill={kit.primaryColor} />}
       <text
         {...SHIRT.number}
         textAnchor="middle"

@@ -111,7 +111,8 @@ export const errors = defineNamespace<Record<ApiErrorCode, string>>({
 
     last_organizer: 'La liga necesita un organizador. Añade otro antes o elimina la liga.',
     team_already_replaced: 'Otro equipo ya ha sustituido a este.',
-    team_has_matches: 'Este equipo ya ha jugado o está en las eliminatorias. No se puede eliminar, pero sí retirar.',
+    team_has_matches:
+      'Este equipo ya ha jugado o está en las eliminatorias. No se puede eliminar, pero sí retirar.',
     team_name_taken: 'Ya hay un equipo con ese nombre en esta liga.',
     team_not_in_league: 'Ese equipo no está en esta liga.',
     team_withdrawn: 'Este equipo se ha retirado de la liga.',

@@ -6,6 +6,10 @@ export const home = defineNamespace({
     emptyMessage: 'Your live scores, next match and latest results will appear here.',
     signedOutMessage: 'Sign in to keep your live scores, next match and latest results here.',
     join: 'Join',
+    roleLink: {
+      referee: { title: 'Matches you referee', hint: 'Open one to record it' },
+      organizer: { title: 'This round in your league', hint: 'Follow and confirm the results' },
+    },
     alsoLive: 'Also live',
     nextMatch_one: 'Next match',
     nextMatch_other: 'Next matches',
@@ -27,6 +31,10 @@ export const home = defineNamespace({
     signedOutMessage:
       'Inicia sesión para ver aquí tus partidos en directo, el próximo y los últimos resultados.',
     join: 'Unirme',
+    roleLink: {
+      referee: { title: 'Partidos que arbitras', hint: 'Abre uno para anotarlo' },
+      organizer: { title: 'La jornada de tu liga', hint: 'Sigue y confirma los resultados' },
+    },
     alsoLive: 'También en juego',
     nextMatch_one: 'Próximo partido',
     nextMatch_other: 'Próximos partidos',

@@ -96,7 +96,7 @@ export const matchSheet = defineNamespace({
       type: 'Acción',
       types: {
         goal: 'Gol',
-        own_goal: 'Autogol',
+        own_goal: 'Propia puerta',
         yellow: 'Amarilla',
         red: 'Roja',
         sub: 'Cambio',

@@ -32,6 +32,10 @@ export const publicPages = defineNamespace({
     },
     leagueDescription: 'Fixtures, live scores, standings and top scorers · {{city}} · {{season}}',
     teamDescription: 'Fixtures, results and squad · {{league}}',
+    appOffer: {
+      title: 'Follow your team in the app',
+      message: 'Get an alert for every goal, result and change of date.',
+    },
     openInApp: 'Open in the app',
     findLeague: 'Find a league',
     forOrganizers: 'For organizers',
@@ -74,6 +78,10 @@ export const publicPages = defineNamespace({
     },
     leagueDescription: 'Calendario, directos, clasificación y goleadores · {{city}} · {{season}}',
     teamDescription: 'Calendario, resultados y plantilla · {{league}}',
+    appOffer: {
+      title: 'Sigue a tu equipo en la app',
+      message: 'Recibe un aviso con cada gol, resultado y cambio de fecha.',
+    },
     openInApp: 'Abrir en la app',
     findLeague: 'Buscar una liga',
     forOrganizers: 'Para organizadores',

@@ -25,7 +25,7 @@ export function FollowButton({ name, isOnKit = false, ...target }: FollowButtonP
   const followingColor = isOnKit ? 'onKit' : 'primary';
 
   function toggleFollow(): void {
-    if (!user) return navigation.navigate('SignIn');
+    if (!user) return navigation.navigate('SignIn', { followTarget: target });
     device.playHaptic('selection');
     setIsFollowing(!isFollowing);
   }

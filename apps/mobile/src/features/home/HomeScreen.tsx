@@ -20,6 +20,7 @@ import { HomeEmptyState } from './HomeEmptyState';
 import { LiveMatches } from './LiveMatches';
 import { LatestResultsSection, NextMatchesSection } from './MatchSections';
 import { OwnCardsSection, SuspensionBanners } from './OwnCards';
+import { RoleLinks } from './RoleLinks';
 
 /** Finds kickoffs and results. A match in play updates through its own socket. */
 const POLLING_INTERVAL_MS = 30_000;
@@ -59,7 +60,10 @@ function SignedInHome(): ReactNode {
       {(home) => (
         <ScrollContent onRefresh={query.refetch}>
           {isHomeEmpty(home) ? (
-            <HomeEmptyState />
+            <>
+              <RoleLinks />
+              <HomeEmptyState />
+            </>
           ) : (
             <>
               <LiveMatches home={home} updatedAt={query.dataUpdatedAt} />

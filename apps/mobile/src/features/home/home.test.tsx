@@ -6,7 +6,7 @@ import {
   sendEvents,
   startMatch,
 } from '@league/test-support/match-fixtures';
-import { app, pressButton, renderApp } from '@league/test-support/phone/render-app';
+import { app, fillField, pressButton, renderApp } from '@league/test-support/phone/render-app';
 import { createUserFixture } from '@league/test-support/user-fixtures';
 import { act, screen } from '@testing-library/react-native';
 
@@ -21,6 +21,15 @@ test("updates a followed team's live score on Home without a refresh", async () 
   await act(() => sendEvents(match, [buildPlayerEvent('goal', match.home, 9)]));
 
   expect(await screen.findByText('1–0')).toBeOnTheScreen();
+});
+
+test('links an empty Home to the Agenda for a referee', async () => {
+  const { referee } = await createLeagueFixture(app);
+  await renderApp({ user: referee });
+
+  await pressButton(/Matches you referee/);
+
+  expect(await screen.findByText('No matches ahead')).toBeOnTheScreen();
 });
 
 describe('Follow button', () => {
@@ -41,12 +50,17 @@ describe('Follow button', () => {
     expect(await screen.findByText('Follow')).toBeOnTheScreen();
   });
 
-  test('opens sign-in for a signed-out user', async () => {
+  test('follows once a signed-out user has signed in', async () => {
+    const { email } = await createUserFixture(app, { displayName: 'Nico Vidal' });
     await renderLeague();
-
     await pressButton('Follow Liga del Barrio');
 
-    expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+    await fillField('Email', email);
+    await pressButton('Send code');
+    await screen.findByText('Check your email');
+    await fillField('6-digit code', await app.readSignInCode(email));
+
+    expect(await screen.findByText('Following')).toBeOnTheScreen();
   });
 });
 

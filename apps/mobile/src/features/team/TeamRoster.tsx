@@ -3,6 +3,7 @@ import { useApiMutation } from '@league/api/react';
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Ticket from 'lucide-react-native/icons/ticket';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -54,11 +55,16 @@ export function TeamRoster({ team, onInvite }: TeamRosterProps): ReactNode {
   const [isAddingPlayer, setIsAddingPlayer] = useState(false);
   const { canManage, isRosterClosed, playerId } = team.viewer;
   const canAddPlayer = canManage && !isRosterClosed && !team.isWithdrawn;
+  const isOnlyAccount =
+    playerId !== null && team.roster.filter((player) => player.hasAccount).length === 1;
   const addPlayerAction = { label: t('addPlayer'), onPress: () => setIsAddingPlayer(true) };
   return (
     <>
       {canManage && isRosterClosed && (
         <Banner tone="neutral" icon={Lock} message={t('team:rosterClosed')} />
+      )}
+      {canAddPlayer && isOnlyAccount && (
+        <Button icon={Ticket} label={t('team:invitePlayers')} onPress={onInvite} />
       )}
       {team.roster.length === 0 ? (
         <EmptyState icon={Users} title={t('empty')} message={t('emptyMessage')}>

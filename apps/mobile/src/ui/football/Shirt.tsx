@@ -1,5 +1,5 @@
 import type { Kit } from '@league/domain';
-import { getReadableTextColor, SHIRT } from '@league/theme';
+import { getReadableTextColor, hasNumberPanel, SHIRT } from '@league/theme';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Rect, Text as SvgText } from 'react-native-svg';
@@ -22,7 +22,7 @@ export function Shirt({ kit, shirtNumber, size = 40, isOnKit = false }: ShirtPro
         <KitShape shape={SHIRT} kit={kit} isOnKit={isOnKit} outlineWidth={size > 80 ? 2 : 3} />
         {shirtNumber !== null && (
           <>
-            <Rect {...SHIRT.numberPanel} fill={kit.primaryColor} />
+            {hasNumberPanel(kit) && <Rect {...SHIRT.numberPanel} fill={kit.primaryColor} />}
             <SvgText
               {...SHIRT.number}
               textAnchor="middle"

@@ -1,6 +1,6 @@
 import { getMatchPreviewEndpoint, type MatchSummary, type TeamSummary } from '@league/api';
 import { useApiQuery } from '@league/api/react';
-import { listTeamResults } from '@league/domain';
+import { hasMatchStarted, listTeamResults } from '@league/domain';
 import { formatKickoff } from '@league/locales';
 import { CalendarDays, ListOrdered, MapPin, UserRound } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -69,7 +69,7 @@ export function FormAndMeetings({ match }: { match: MatchSummary }): ReactNode {
     <QueryView query={query}>
       {({ form, meetings }) => (
         <>
-          <h2>{t('standings:form')}</h2>
+          <h2>{t(hasMatchStarted(match.status) ? 'formBefore' : 'standings:form')}</h2>
           <div className="card">
             <FormRow team={match.homeTeam} matches={form.home} />
             <FormRow team={match.awayTeam} matches={form.away} />

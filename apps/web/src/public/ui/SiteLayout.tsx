@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import logoUrl from '../../shared/logo.svg';
 import { getColorVariables } from '../../shared/theme-variables';
-import { getAppLink } from './AppLinks';
+import { AppOffer, getAppLink } from './AppLinks';
 import classes from './ui.module.css';
 
 const PATH_WITH_APP_SCREEN = /^\/(leagues|matches|teams)\//;
@@ -15,6 +15,7 @@ function createColorRule(scheme: 'light' | 'dark'): string {
 
 export function SiteLayout({ children }: { children: ReactNode }): ReactNode {
   const { t, i18n } = useTranslation(['publicPages', 'common']);
+  const hasAppScreen = PATH_WITH_APP_SCREEN.test(location.pathname);
   const otherLanguage = i18n.language === 'es' ? 'en' : 'es';
   return (
     <>
@@ -25,7 +26,7 @@ export function SiteLayout({ children }: { children: ReactNode }): ReactNode {
             <img src={logoUrl} alt="" width={28} height={28} />
             {t('common:appName')}
           </a>
-          {PATH_WITH_APP_SCREEN.test(location.pathname) && (
+          {hasAppScreen && (
             <a href={getAppLink()} className={`link ${classes.appLink}`}>
               {t('openInApp')}
             </a>
@@ -35,7 +36,10 @@ export function SiteLayout({ children }: { children: ReactNode }): ReactNode {
           </a>
         </nav>
       </header>
-      <main>{children}</main>
+      <main>
+        {children}
+        {hasAppScreen && <AppOffer />}
+      </main>
       <footer className={classes.footer}>
         <nav className="container" aria-label={t('common:more')}>
           <a href="/privacy">{t('privacy.title')}</a>

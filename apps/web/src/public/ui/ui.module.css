@@ -39,6 +39,11 @@
   }
 }
 
+.appOffer {
+  margin-bottom: 24px;
+  padding: 16px;
+}
+
 .footer {
   border-top: 1px solid var(--color-border);
   color: var(--color-text-muted);
