@@ -2,10 +2,11 @@ import type { EndpointBody, postponeMatchEndpoint } from '@league/api';
 import { convertInstantToLocalTime } from '@league/domain';
 import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
+import { requireOrganizedLeagueId } from '../access/league-access';
 import { runLeagueTransaction } from '../leagues/league-transaction';
 import type { LockedMatch } from '../matches/locked-match';
 import { lockScheduleMatches, type ScheduleMatch } from '../schedule/schedule-matches';
-import { requireMatchOrganizer, saveOrganizerChange } from './organizer-change';
+import { saveOrganizerChange } from './organizer-change';
 import { createPostponeChange } from './status-changes';
 
 /** The league's scheduled matches whose date in `timeZone` equals that of `match`. */
@@ -28,7 +29,7 @@ export async function postponeMatch(
   matchId: string,
   { reason, includesSameDay }: EndpointBody<typeof postponeMatchEndpoint>,
 ): Promise<{ version: number }> {
-  const leagueId = await requireMatchOrganizer(context.database, userId, matchId);
+  const leagueId = await requireOrganizedLeagueId(context.database, userId, 'matches', matchId);
   const change = createPostponeChange(reason);
   return runLeagueTransaction(context.database, leagueId, async (transaction, { timeZone }) => {
     const match = await saveOrganizerChange(context, transaction, { userId, matchId }, change);

@@ -1,6 +1,6 @@
 import type { LeaguePlayer } from '@league/api';
 import type { Context } from '../../context';
-import { requireOrganizer, requireVisibleLeagueId } from '../access/league-access';
+import { requireOrganizedLeagueId } from '../access/league-access';
 import { selectLeaguePlayers } from './league-players';
 
 /** The latest to leave comes first. Deleted accounts, which have no displayName, are excluded. */
@@ -9,8 +9,7 @@ export async function listFormerPlayers(
   userId: string,
   teamId: string,
 ): Promise<{ players: LeaguePlayer[] }> {
-  const leagueId = await requireVisibleLeagueId(database, userId, 'teams', teamId);
-  await requireOrganizer(database, userId, leagueId);
+  const leagueId = await requireOrganizedLeagueId(database, userId, 'teams', teamId);
   const players = await selectLeaguePlayers(database)
     .where('players.leagueId', '=', leagueId)
     .where('memberships.teamId', '=', teamId)
