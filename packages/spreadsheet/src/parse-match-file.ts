@@ -1,3 +1,4 @@
+import { groupBy } from '@league/domain';
 import type { Table } from './columns/find-table';
 import { MATCH_FORMAT, type MatchField } from './columns/match-columns';
 import type { ImportError } from './import-error';
@@ -83,10 +84,18 @@ function listMissingYearErrors(records: MatchRecord[], dateOrder: DateOrder): Im
   return [{ code: 'missing_year', message, value, ...record.location }];
 }
 
+/** Reading a date is the slowest step of a row, and a season repeats a few dates. */
+function listFirstRecordPerDate(records: MatchRecord[]): MatchRecord[] {
+  const recordsByDate = groupBy(records, (record) => record.cells.date);
+  return [...recordsByDate.values()].flatMap((dateRecords) => dateRecords.slice(0, 1));
+}
+
 function parseMatchRecords(
   records: MatchRecord[],
-  { dateOrder = detectDateOrder(records), firstYear }: MatchFileOptions,
+  options: MatchFileOptions,
 ): ParsedRows<MatchFileRow> {
+  const dateRecords = listFirstRecordPerDate(records);
+  const { dateOrder = detectDateOrder(dateRecords), firstYear } = options;
   const parseKickoff = createKickoffParser(dateOrder, firstYear);
   const { rows, errors } = parseRecords(records, (cells) => ({
     round: parseRound(cells.round),
@@ -95,7 +104,7 @@ function parseMatchRecords(
     ...parseTeamNames(getTeamNames(cells)),
     ...parseResult(cells),
   }));
-  const yearErrors = firstYear === undefined ? listMissingYearErrors(records, dateOrder) : [];
+  const yearErrors = firstYear === undefined ? listMissingYearErrors(dateRecords, dateOrder) : [];
   return { rows, errors: [...yearErrors, ...errors] };
 }
 

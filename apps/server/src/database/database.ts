@@ -13,6 +13,13 @@ export type Database = Kysely<DB>;
 export type Transaction = KyselyTransaction<DB>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+// Every query reads a few index ranges. With PostgreSQL's defaults, a high row estimate gets a
+// table scan, parallel workers or 100 ms of JIT compilation.
+const PLANNER_SETTINGS = `
+  set jit = off;
+  set max_parallel_workers_per_gather = 0;
+  set random_page_cost = 1.1;
+`;
 
 function createTypeParsers(): pg.CustomTypesConfig {
   const { builtins } = pg.types;
@@ -31,6 +38,7 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     types: createTypeParsers(),
+    onConnect: (client) => client.query(PLANNER_SETTINGS),
   });
   // Without these listeners, a lost connection would end the process.
   const logError = (error: Error): void => logger.warn({ err: error }, 'database connection lost');

@@ -5,6 +5,7 @@ import { LRUCache } from 'lru-cache';
 import { getRouteInput, getRouteOptions, type RouteInput } from './register-route';
 
 const RESPONSES_PER_ROUTE = 1000;
+const BYTES_PER_ROUTE = 16 * 1024 * 1024;
 
 interface CachedRoute<E extends Endpoint> {
   /** Checks access, and reads a value from the database that changes with the response. */
@@ -30,7 +31,10 @@ export function registerCachedRoute<E extends Endpoint>(
   endpoint: E,
   route: CachedRoute<E>,
 ): void {
-  const cache = new LRUCache<string, CacheEntry>({ max: RESPONSES_PER_ROUTE });
+  const cache = new LRUCache<string, CacheEntry>({
+    max: RESPONSES_PER_ROUTE,
+    maxSize: BYTES_PER_ROUTE,
+  });
 
   async function serializeResponse(input: RouteInput<E>): Promise<SerializedResponse> {
     const response = endpoint.response.parse(await route.loadResponse(input));
@@ -44,8 +48,15 @@ export function registerCachedRoute<E extends Endpoint>(
     const entry = cache.get(key);
     if (entry?.version === version) return entry.response;
     const response = serializeResponse(input);
-    cache.set(key, { version, response });
-    response.catch(() => cache.delete(key));
+    // The entry is stored again once its size is known, unless a newer one has replaced it.
+    cache.set(key, { version, response }, { size: 1 });
+    response.then(
+      ({ body }) => {
+        if (cache.peek(key)?.response !== response) return;
+        cache.set(key, { version, response }, { size: body.length });
+      },
+      () => cache.delete(key),
+    );
     return response;
   }
 

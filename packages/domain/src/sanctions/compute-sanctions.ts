@@ -1,4 +1,4 @@
-import { groupBy } from '../collections';
+import { groupBy, sumBy } from '../collections';
 import type { SanctionReason } from '../league-rules';
 import { countAccumulatedYellows } from './card-totals';
 import {
@@ -70,11 +70,16 @@ function serveSanctions(
   const isTeamMatch = (match: DisciplineMatch): boolean =>
     findPlayerTeamId(memberships, match) !== null;
   const pendingMatches = record.pendingMatches.filter(isTeamMatch);
-  for (const match of record.matches.filter(isTeamMatch)) {
+  let unservedCount = sumBy(sanctions, countSanctionMatches);
+  for (const match of record.matches) {
+    if (unservedCount === 0) return;
+    if (!isTeamMatch(match)) continue;
     const sanction = sanctions.find((candidate) =>
       canServeSanction(match, candidate, pendingMatches),
     );
-    sanction?.servedMatches.push(match);
+    if (!sanction) continue;
+    sanction.servedMatches.push(match);
+    unservedCount -= 1;
   }
 }
 
@@ -90,7 +95,7 @@ export function computeSanctions(record: DisciplineRecord): Sanction[] {
     const adjustments = record.adjustments.filter(
       ({ playerId, sanctionKey }) => playerId === cause.playerId && sanctionKey === cause.key,
     );
-    return { ...cause, adjustments, servedMatches: [] };
+    return { adjustments, servedMatches: [], ...cause };
   });
 
   const membershipsByPlayerId = groupBy(record.memberships, (row) => row.playerId);

@@ -41,12 +41,12 @@ export interface PlayerMatchCards extends PlayerCards {
 export function groupCardsByPlayer(record: DisciplineRecord): Map<string, PlayerMatchCards[]> {
   const identifiedEvents = record.cardEvents.filter((event) => event.playerId !== null);
   const eventsByMatchId = groupBy(identifiedEvents, (event) => event.matchId);
-  const playerMatchCards = record.matches.flatMap((match) =>
-    [...computePlayerCards(eventsByMatchId.get(match.id) ?? [])].map(([playerId, cards]) => ({
-      ...cards,
-      playerId,
-      match,
-    })),
-  );
+  const playerMatchCards: PlayerMatchCards[] = [];
+  for (const match of record.matches) {
+    for (const [playerId, cards] of computePlayerCards(eventsByMatchId.get(match.id) ?? [])) {
+      const { events, dismissal, accumulatedYellowCount } = cards;
+      playerMatchCards.push({ playerId, match, events, dismissal, accumulatedYellowCount });
+    }
+  }
   return groupBy(playerMatchCards, (cards) => cards.playerId);
 }

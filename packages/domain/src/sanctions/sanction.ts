@@ -31,21 +31,23 @@ export interface Sanction {
   servedMatches: { id: string; kickoffAt: string }[];
 }
 
+type SanctionProgress = Pick<Sanction, 'reason' | 'adjustments' | 'servedMatches'>;
+
 function isEffective(effectiveAt: string | null, kickoffAt: string): boolean {
   return effectiveAt === null || effectiveAt < kickoffAt;
 }
 
-export function isSanctionLifted({ adjustments }: Sanction): boolean {
+export function isSanctionLifted({ adjustments }: SanctionProgress): boolean {
   return adjustments.some((adjustment) => adjustment.type === 'lift');
 }
 
 /** The full length: one match for a card, plus what organizers added. */
-export function countSanctionMatches({ reason, adjustments }: Sanction): number {
+export function countSanctionMatches({ reason, adjustments }: SanctionProgress): number {
   const automaticMatchCount = reason === 'manual' ? 0 : 1;
   return automaticMatchCount + sumBy(adjustments, (adjustment) => adjustment.matchCount);
 }
 
-export function countMatchesRemaining(sanction: Sanction): number {
+export function countMatchesRemaining(sanction: SanctionProgress): number {
   if (isSanctionLifted(sanction)) return 0;
   return countSanctionMatches(sanction) - sanction.servedMatches.length;
 }
@@ -54,7 +56,7 @@ export function countMatchesRemaining(sanction: Sanction): number {
 export function isSanctionActiveAt(sanction: Sanction, kickoffAt: string): boolean {
   if (!isEffective(sanction.effectiveAt, kickoffAt)) return false;
   const matchesRemaining = countMatchesRemaining({
-    ...sanction,
+    reason: sanction.reason,
     adjustments: sanction.adjustments.filter((row) => isEffective(row.effectiveAt, kickoffAt)),
     servedMatches: sanction.servedMatches.filter((match) => match.kickoffAt < kickoffAt),
   });

@@ -68,9 +68,13 @@ export function findFreeSlot(
   for (let delayMs = DELAY_STEP_MS; delayMs <= MAX_DELAY_MS; delayMs += DELAY_STEP_MS) {
     candidates.push({ ...match, startMs: match.startMs + delayMs, endMs: match.endMs + delayMs });
   }
+  const searchInterval = { startMs: match.startMs, endMs: match.endMs + MAX_DELAY_MS };
+  const nearbyMatches = matches.filter(
+    (other) => other !== match && isOverlapping(other, searchInterval),
+  );
   return candidates.find((candidate) => {
-    const occupiedIds = matches
-      .filter((other) => other !== match && isOverlapping(other, candidate))
+    const occupiedIds = nearbyMatches
+      .filter((other) => isOverlapping(other, candidate))
       .flatMap(listResources)
       .map(({ resourceId }) => resourceId);
     return listResources(candidate).every(({ resourceId }) => !occupiedIds.includes(resourceId));

@@ -1,11 +1,14 @@
 import { LIMITS, normalizeText } from '@league/domain';
 import { ParseError } from '../import-error';
 
+const ASCII_WORD = /^[!-~]*$/;
 const PLACEHOLDER =
   /^([-?:./_ ]*|#?n\/[ad]|na|nan|nat|null|none|\\n|s\/[nd]|t\.?b\.?[acd]\.?|unknown|pendiente|(por|a|sin) (definir|confirmar|determinar|asignar|designar|fecha|hora))$/;
 
 /** Lower case, without accents, with ASCII digits and one kind of dash. */
 export function normalizeValue(text: string): string {
+  // Most cells are one ASCII word, and each is normalized several times.
+  if (ASCII_WORD.test(text)) return text.toLowerCase();
   return normalizeText(text.normalize('NFKC')).replace(/[\p{Pd}\u2212]/gu, '-');
 }
 

@@ -8,10 +8,24 @@ import { requireOrganizer } from '../access/league-access';
 const PAGE_SIZE = 50;
 
 // Organizers may see the email addresses of their staff, and of nobody else.
-const SUBJECT_USER_NAME = sql<string | null>`coalesce(
-  subject_users.display_name,
-  case when audit_entries.action in ('role_added', 'role_removed') then subject_users.email end
+const subjectUserNameColumn = sql<string | null>`(
+  select coalesce(display_name, case when action in ('role_added', 'role_removed') then email end)
+  from users where users.id = (details ->> 'subjectUserId')::uuid
 )`;
+
+// Subqueries, because planning seven joins takes longer than running them.
+const NAME_COLUMNS = [
+  sql<string | null>`(select coalesce(display_name, email) from users where users.id = user_id)`.as(
+    'userName',
+  ),
+  sql<string | null>`(select name from teams where teams.id = home_team_id)`.as('homeTeamName'),
+  sql<string | null>`(select name from teams where teams.id = away_team_id)`.as('awayTeamName'),
+  sql<string | null>`(select name from teams where teams.id = team_id)`.as('teamName'),
+  sql<string | null>`(select display_name from players where players.id = player_id)`.as(
+    'playerName',
+  ),
+  subjectUserNameColumn.as('subjectUserName'),
+];
 
 /** Entries store ids only, so a name here follows a later rename or account deletion. */
 export async function listAuditEntries(
@@ -24,32 +38,9 @@ export async function listAuditEntries(
   const lastId = decodeCursor(cursor, z.int32());
   let query = database
     .selectFrom('auditEntries')
-    .leftJoin('users', 'users.id', 'auditEntries.userId')
     .leftJoin('matches', 'matches.id', 'auditEntries.matchId')
-    .leftJoin('teams as homeTeams', 'homeTeams.id', 'matches.homeTeamId')
-    .leftJoin('teams as awayTeams', 'awayTeams.id', 'matches.awayTeamId')
-    .leftJoin('teams', 'teams.id', 'auditEntries.teamId')
-    .leftJoin('players', 'players.id', 'auditEntries.playerId')
-    .leftJoin('users as subjectUsers', (join) =>
-      join.on(
-        'subjectUsers.id',
-        '=',
-        sql<string>`(audit_entries.details ->> 'subjectUserId')::uuid`,
-      ),
-    )
-    .select((eb) => [
-      'auditEntries.id',
-      'auditEntries.action',
-      'auditEntries.createdAt',
-      'auditEntries.reason',
-      'auditEntries.details',
-      eb.fn.coalesce('users.displayName', 'users.email').as('userName'),
-      'homeTeams.name as homeTeamName',
-      'awayTeams.name as awayTeamName',
-      'teams.name as teamName',
-      'players.displayName as playerName',
-      SUBJECT_USER_NAME.as('subjectUserName'),
-    ])
+    .select(['auditEntries.id', 'action', 'auditEntries.createdAt', 'reason', 'details'])
+    .select(NAME_COLUMNS)
     .where('auditEntries.leagueId', '=', leagueId)
     .orderBy('auditEntries.id', 'desc')
     .limit(PAGE_SIZE + 1);

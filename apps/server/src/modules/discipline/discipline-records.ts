@@ -21,8 +21,8 @@ export function selectCardEvents(
 }
 
 /**
- * One record for each league of `playerIds`, limited to those players, in which the matches with
- * one of `countedStatuses` count. It runs five queries for any number of players and leagues.
+ * One record for each league of `playerIds`, limited to those players and their teams, in which
+ * the matches with one of `countedStatuses` count. It runs five queries for any players and leagues.
  */
 export async function listDisciplineRecords(
   database: Database,
@@ -30,15 +30,20 @@ export async function listDisciplineRecords(
   countedStatuses: readonly MatchStatus[],
 ): Promise<DisciplineRecord[]> {
   if (playerIds.length === 0) return [];
-  const memberships = await database
-    .selectFrom('memberships')
-    .select(['leagueId', 'playerId', 'teamId', 'startedAt', 'endedAt'])
-    .where('playerId', '=', anyOfIds(playerIds))
-    .orderBy('endedAt', (order) => order.asc().nullsLast())
-    .execute();
+  const [memberships, cardEvents] = await Promise.all([
+    database
+      .selectFrom('memberships')
+      .select(['leagueId', 'playerId', 'teamId', 'startedAt', 'endedAt'])
+      .where('playerId', '=', anyOfIds(playerIds))
+      .orderBy('endedAt', (order) => order.asc().nullsLast())
+      .execute(),
+    selectCardEvents(database).where('playerId', '=', anyOfIds(playerIds)).execute(),
+  ]);
+  const rowTeamIds = [...memberships, ...cardEvents].flatMap((row) => row.teamId ?? []);
+  const anyTeamId = anyOfIds([...new Set(rowTeamIds)]);
   const membershipsByLeagueId = groupBy(memberships, (row) => row.leagueId);
   const leagueIds = [...membershipsByLeagueId.keys()];
-  const [leagues, matches, cardEvents, adjustments] = await Promise.all([
+  const [leagues, matches, adjustments] = await Promise.all([
     database
       .selectFrom('leagues')
       .select(['id', 'yellowsForSuspension', 'resetsYellowsForKnockout'])
@@ -51,11 +56,18 @@ export async function listDisciplineRecords(
       .select(sql<boolean>`outcome = any(${AWARDED_OUTCOMES})`.as('isAwarded'))
       .where('leagueId', '=', anyOfIds(leagueIds))
       .where('status', 'not in', ['postponed', 'cancelled'])
+      .where((eb) =>
+        eb.or([
+          eb('homeTeamId', '=', anyTeamId),
+          eb('awayTeamId', '=', anyTeamId),
+          // Any team's knockout match shows that the stage has started, which can reset yellows.
+          eb('knockoutTieId', 'is not', null),
+        ]),
+      )
       .orderBy('kickoffAt')
       .orderBy('round')
       .orderBy('id')
       .execute(),
-    selectCardEvents(database).where('playerId', '=', anyOfIds(playerIds)).execute(),
     database
       .selectFrom('sanctionAdjustments')
       .leftJoin('matches', 'matches.id', 'sanctionAdjustments.matchId')

@@ -27,8 +27,8 @@ export async function listSuspensions(
   leagueId: string,
 ): Promise<Page<SuspendedPlayer>> {
   const players = await listLeagueDiscipline(database, leagueId);
-  const items = players.flatMap(({ suspension, ...player }) =>
-    suspension && player.isActive ? { ...player, suspension } : [],
+  const items = players.flatMap((player) =>
+    player.suspension && player.isActive ? { ...player, suspension: player.suspension } : [],
   );
   return { items, nextCursor: null };
 }
@@ -47,14 +47,14 @@ export async function getDiscipline(
     .execute();
   return {
     players: players.map((player) => ({
-      ...player,
       isOneCardAway:
         player.isActive && player.yellowCardCount > 0 && player.yellowsUntilSuspension === 1,
+      ...player,
       sanctions: player.sanctions.map((sanction) => ({
-        ...sanction,
         adjustments: adjustments.filter(
           (row) => row.playerId === player.playerId && row.sanctionKey === sanction.key,
         ),
+        ...sanction,
       })),
     })),
   };

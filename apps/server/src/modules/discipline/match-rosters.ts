@@ -7,6 +7,7 @@ import {
   isSanctionActiveAt,
   type MembershipPeriod,
 } from '@league/domain';
+import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { anyOfIds } from '../../database/any-of-ids';
 import type { Database } from '../../database/database';
@@ -18,12 +19,27 @@ import { listIneligiblePlayerIds } from './knockout-eligibility';
 
 type RosterMembership = RosterPlayer & MembershipPeriod;
 
-/** Every membership, oldest first, of everyone who has been in one of `teamIds`. */
-function listMembershipHistory(database: Database, teamIds: string[]): Promise<RosterMembership[]> {
-  const playerIds = database
-    .selectFrom('memberships')
-    .select('playerId')
-    .where('teamId', '=', anyOfIds(teamIds));
+/** `participants` are the players whom an event names or a report ticks as present. */
+export type RosterScope = 'everyone' | 'participants';
+
+function selectPlayerIds(matches: readonly MatchSummary[], scope: RosterScope): RawBuilder<string> {
+  if (scope === 'everyone') {
+    const teamIds = matches.flatMap((match) => [match.homeTeam.id, match.awayTeam.id]);
+    return sql`(select player_id from memberships where team_id = ${anyOfIds(teamIds)})`;
+  }
+  const anyMatchId = anyOfIds(matches.map((match) => match.id));
+  return sql`(
+    select player_id from match_appearances where match_id = ${anyMatchId}
+    union
+    select unnest(array[player_id, incoming_player_id]) from match_events where match_id = ${anyMatchId}
+  )`;
+}
+
+/** Every membership of each player, oldest first. */
+function listMembershipHistory(
+  database: Database,
+  playerIds: RawBuilder<string>,
+): Promise<RosterMembership[]> {
   return database
     .selectFrom('memberships')
     .innerJoin('players', 'players.id', 'memberships.playerId')
@@ -47,9 +63,10 @@ function findMatchMembership(
 export async function listMatchRosters<Match extends MatchSummary>(
   database: Database,
   matches: readonly Match[],
+  scope: RosterScope = 'everyone',
 ): Promise<(Match & { rosters: MatchRosters })[]> {
-  const teamIds = matches.flatMap((match) => [match.homeTeam.id, match.awayTeam.id]);
-  const histories = groupBy(await listMembershipHistory(database, teamIds), (row) => row.playerId);
+  const memberships = await listMembershipHistory(database, selectPlayerIds(matches, scope));
+  const histories = groupBy(memberships, (row) => row.playerId);
   const playerIds = [...histories.keys()];
   const [records, ineligiblePlayerIds, appearances] = await Promise.all([
     listDisciplineRecords(database, playerIds, ENDED_STATUSES),

@@ -23,8 +23,9 @@ import type { Database } from '../../database/database';
 import { selectMatchSummaries } from '../matches/match-queries';
 import { listDisciplineRecords } from './discipline-records';
 
-interface PlayerReplay extends Omit<PlayerDiscipline, 'suspension'> {
+interface PlayerReplay {
   playerId: string;
+  totals: Omit<PlayerDiscipline, 'suspension'>;
   suspension: SuspensionSummary | null;
 }
 
@@ -63,8 +64,10 @@ function replayRecord(record: DisciplineRecord): PlayerReplay[] {
     const sanctions = sanctionsByPlayerId.get(playerId) ?? [];
     return {
       playerId,
-      ...computeCardTotals(cardsByPlayerId.get(playerId) ?? [], rules, hasKnockoutStarted),
-      sanctions: sanctions.map(toPlayerSanction),
+      totals: {
+        sanctions: sanctions.map(toPlayerSanction),
+        ...computeCardTotals(cardsByPlayerId.get(playerId) ?? [], rules, hasKnockoutStarted),
+      },
       suspension: summarizeSuspension(sanctions, memberships, record),
     };
   });
@@ -95,7 +98,11 @@ export async function addPlayerDiscipline<Player extends { playerId: string }>(
   return players.flatMap((player) => {
     const replay = replaysByPlayerId.get(player.playerId);
     if (!replay) return [];
-    const suspension = replay.suspension && toSuspension(replay.suspension, missedMatches);
-    return { ...player, ...replay, suspension };
+    const { totals, suspension } = replay;
+    return {
+      suspension: suspension && toSuspension(suspension, missedMatches),
+      ...player,
+      ...totals,
+    };
   });
 }

@@ -26,16 +26,24 @@ const sampleTeamsColumn = sql<LeagueListing['sampleTeams']>`to_json(array(
   where league_id = leagues.id and not is_withdrawn order by normalized_name limit 3
 ))`;
 
+const LISTING_COLUMNS = [
+  'id',
+  'name',
+  'city',
+  'season',
+  'timeZone',
+  'isPublic',
+  teamCountColumn.as('teamCount'),
+  sampleTeamsColumn.as('sampleTeams'),
+] as const;
+
 // As JSON it keeps its microseconds, which a cursor needs.
 const exactCreatedAtColumn = sql<string>`to_json(leagues.created_at)`;
 
 export function selectLeagueListings(
   database: Database,
 ): SelectQueryBuilder<DB, 'leagues', LeagueListing> {
-  return database
-    .selectFrom('leagues')
-    .select(['id', 'name', 'city', 'season', 'timeZone', 'isPublic'])
-    .select([teamCountColumn.as('teamCount'), sampleTeamsColumn.as('sampleTeams')]);
+  return database.selectFrom('leagues').select(LISTING_COLUMNS);
 }
 
 export async function searchLeagues(
@@ -43,13 +51,24 @@ export async function searchLeagues(
   { search, cursor }: EndpointQuery<typeof searchLeaguesEndpoint>,
 ): Promise<Page<LeagueListing>> {
   const lastKey = decodeCursor(cursor, cursorSchema);
-  let query = selectLeagueListings(database).where('isPublic', '=', true).where(isSeasonCurrent);
-  if (search) query = query.where(sql<SqlBool>`search_vector @@ build_search_query(${search})`);
+  let candidates = database
+    .selectFrom('leagues')
+    .selectAll()
+    .where('isPublic', '=', true)
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc');
+  if (search)
+    candidates = candidates.where(sql<SqlBool>`search_vector @@ build_search_query(${search})`);
   if (lastKey) {
-    query = query.where((eb) => eb(eb.refTuple('createdAt', 'id'), '<', eb.tuple(...lastKey)));
+    candidates = candidates.where((eb) =>
+      eb(eb.refTuple('createdAt', 'id'), '<', eb.tuple(...lastKey)),
+    );
   }
-  const rows = await query
-    .select(exactCreatedAtColumn.as('exactCreatedAt'))
+  // The subquery sorts first, so that isSeasonCurrent runs only until the page is full.
+  const rows = await database
+    .selectFrom(candidates.as('leagues'))
+    .select([...LISTING_COLUMNS, exactCreatedAtColumn.as('exactCreatedAt')])
+    .where(isSeasonCurrent)
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
     .limit(PAGE_SIZE + 1)

@@ -22,10 +22,10 @@ function listRefereeAccounts(
   database: Database,
   leagueId: string,
 ): Promise<{ id: string; name: string }[]> {
-  const refereeIds = sql<string>`(
+  const anyRefereeId = sql<string>`any(array(
     select user_id from league_roles where league_id = ${leagueId} and role = 'referee'
     union select referee_id from ledger_entries where league_id = ${leagueId}
-  )`;
+  ))`;
   return database
     .selectFrom('users')
     .leftJoin('leagueRoles', (join) =>
@@ -38,7 +38,7 @@ function listRefereeAccounts(
       'users.id',
       eb.fn.coalesce('users.displayName', 'leagueRoles.displayName', 'users.email').as('name'),
     ])
-    .where('users.id', 'in', refereeIds)
+    .where('users.id', '=', anyRefereeId)
     .orderBy('name')
     .execute();
 }

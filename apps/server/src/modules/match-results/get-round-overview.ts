@@ -38,6 +38,8 @@ export async function getRoundOverview(
   const matches = await listOrganizerMatches(
     context,
     listedRows.map((row) => row.id),
+    // The overview has no rosters, and flags only the players who took part.
+    'participants',
   );
   const matchById = new Map(matches.map((match) => [match.id, match]));
   return {

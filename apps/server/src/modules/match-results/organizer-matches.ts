@@ -3,7 +3,7 @@ import { computePlayerCards, computeReportFlags, getAttentionReason } from '@lea
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { anyOfIds } from '../../database/any-of-ids';
-import { listMatchRosters } from '../discipline/match-rosters';
+import { listMatchRosters, type RosterScope } from '../discipline/match-rosters';
 import { listMatchDetails, selectMatchSummaries } from '../matches/match-queries';
 import { getReportContent, listLatestReports } from './report-queries';
 
@@ -21,6 +21,7 @@ const firstLegScoreColumn = sql<MatchReview['firstLegScore']>`(
 export async function listOrganizerMatches(
   { database, clock }: Context,
   matchIds: string[],
+  rosterScope: RosterScope = 'everyone',
 ): Promise<Omit<MatchReview, 'pendingItems'>[]> {
   const matches = await listMatchDetails(
     selectMatchSummaries(database)
@@ -29,7 +30,7 @@ export async function listOrganizerMatches(
       .orderBy('matches.id'),
   );
   const [matchesWithRosters, reportById, rows] = await Promise.all([
-    listMatchRosters(database, matches),
+    listMatchRosters(database, matches, rosterScope),
     listLatestReports(database, matchIds),
     database
       .selectFrom('matches')

@@ -11,7 +11,9 @@ import type { Database } from '../../database/database';
 import { createPage, decodeCursor } from '../../http/pagination';
 import { selectMatchSummaries } from './match-queries';
 
-const PAGE_SIZE = 500;
+const LEAGUE_PAGE_SIZE = 200;
+// A team's screens and calendar read one page.
+const TEAM_PAGE_SIZE = 500;
 const cursorSchema = z.tuple([instantSchema, idSchema]);
 
 export async function listLeagueMatches(
@@ -19,6 +21,7 @@ export async function listLeagueMatches(
   leagueId: string,
   { round, teamId, cursor }: EndpointQuery<typeof listLeagueMatchesEndpoint>,
 ): Promise<Page<MatchSummary>> {
+  const pageSize = teamId ? TEAM_PAGE_SIZE : LEAGUE_PAGE_SIZE;
   const lastKey = decodeCursor(cursor, cursorSchema);
   let query = selectMatchSummaries(database).where('matches.leagueId', '=', leagueId);
   if (round) query = query.where('matches.round', '=', round);
@@ -31,7 +34,7 @@ export async function listLeagueMatches(
   const rows = await query
     .orderBy('matches.kickoffAt')
     .orderBy('matches.id')
-    .limit(PAGE_SIZE + 1)
+    .limit(pageSize + 1)
     .execute();
-  return createPage(rows, PAGE_SIZE, (match) => [match.kickoffAt, match.id]);
+  return createPage(rows, pageSize, (match) => [match.kickoffAt, match.id]);
 }

@@ -25,7 +25,8 @@ async function loadStageRecord(database: Database, leagueId: string): Promise<St
       .selectFrom('teamMatchResults')
       .select(['matchId', 'teamId', 'opponentId', 'goalsFor', 'goalsAgainst', 'result', 'points'])
       .select('isAwardedInAdvance')
-      .where('stageId', '=', stageId)
+      // With leagueId, the view joins one league by its key.
+      .where((eb) => eb.and({ leagueId, stageId }))
       .orderBy('kickoffAt')
       // PostgreSQL reports every column of a view as nullable.
       .$narrowType<TeamMatchResult>()
