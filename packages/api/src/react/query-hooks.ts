@@ -56,8 +56,12 @@ export function useApiPagedQuery<E extends PagedEndpoint>(
   return useInfiniteQuery({
     queryKey: [...getQueryKey(endpoint, request), 'paged'],
     queryFn: ({ pageParam }): Promise<Page<PageItem<E>>> =>
-      api.request(endpoint, { ...request, query: { ...request.query, cursor: pageParam } }),
-    initialPageParam: undefined as string | undefined,
+      api.request(endpoint, {
+        ...request,
+        query: { ...request.query, cursor: pageParam ?? undefined },
+      }),
+    // Not undefined, which the phone's stored cache would restore as null.
+    initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: (data) => data.pages.flatMap((page) => page.items),
     ...options,
