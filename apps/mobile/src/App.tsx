@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Device } from './device/device';
 import { AppNavigation } from './navigation/AppNavigation';
 import { ErrorBoundary } from './navigation/ErrorBoundary';
+import { StartupFailureScreen } from './navigation/StartupFailureScreen';
 import { createServices, type Services } from './services/create-services';
 import { OutboxController } from './services/OutboxController';
 import { ServicesContext } from './services/services-context';
@@ -18,25 +19,29 @@ import { applyTheme, ThemeController } from './ui/theme/ThemeController';
 interface AppProps {
   device: Device;
   /** Passed by an entry whose background task needs the same services. */
-  sharedServices?: Promise<Services>;
+  loadServices?(): Promise<Services>;
 }
 
-export function App({ device, sharedServices }: AppProps): ReactNode {
+export function App({ device, loadServices }: AppProps): ReactNode {
   const [services, setServices] = useState<Services | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
-  const isReady = services !== null && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
-    void (sharedServices ?? createServices(device)).then((createdServices) => {
-      applyTheme(createdServices);
-      setServices(createdServices);
-    });
-  }, [device, sharedServices]);
-  useEffect(() => {
-    if (isReady) device.hideSplashScreen();
-  }, [device, isReady]);
+    if (hasFailed) return;
+    (loadServices?.() ?? createServices(device)).then(
+      (loadedServices) => {
+        applyTheme(loadedServices);
+        setServices(loadedServices);
+      },
+      () => setHasFailed(true),
+    );
+  }, [device, hasFailed, loadServices]);
 
-  if (!isReady) return null;
+  if (!areFontsLoaded && !fontError) return null;
+  if (hasFailed)
+    return <StartupFailureScreen device={device} onRetry={() => setHasFailed(false)} />;
+  if (!services) return null;
   return (
     <ServicesContext value={services}>
       <I18nextProvider i18n={services.i18n}>
@@ -45,7 +50,7 @@ export function App({ device, sharedServices }: AppProps): ReactNode {
             <ThemeController />
             <OutboxController />
             <ToastProvider>
-              <ErrorBoundary analytics={device.analytics}>
+              <ErrorBoundary device={device}>
                 <AppNavigation />
               </ErrorBoundary>
             </ToastProvider>

@@ -34,6 +34,7 @@ export function createPreviewImages(switches: StoreApi<Switches>): Images {
         ? { status: 'picked', uri: await convertToJpegDataUrl(file) }
         : { status: 'cancelled' };
     },
+    takeInterruptedImage: async () => null,
     readImage: async (uri) => (await fetch(uri)).blob(),
     deleteImage: () => Promise.resolve(),
     clearCache: () => Promise.resolve(),

@@ -6,7 +6,13 @@ import { createSwitchableNetwork } from '@league/preview/switchable-network';
 import { createStore } from 'zustand/vanilla';
 import { createFakePush } from './fake-push';
 
-function createMemoryStorage() {
+/** A one-pixel PNG, for `answers.pickedImage`. */
+export const PICKED_IMAGE = {
+  status: 'picked',
+  uri: 'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAIAAACQd1PeAAAACXBIWXMAAAPoAAAD6AG1e1JrAAAADElEQVQImWP4z8AAAAMBAQCc479ZAAAAAElFTkSuQmCC',
+};
+
+export function createMemoryStorage() {
   const values = new Map();
   return {
     getItem: async (key) => values.get(key) ?? null,
@@ -26,6 +32,7 @@ export function createFakeDevice({ serverUrl, connection, languageTag = 'en-GB' 
     analyticsEvents: [],
     dialogs: [],
     haptics: [],
+    imageSources: [],
     sharedTexts: [],
     openedUrls: [],
     prefetchedUrls: [],
@@ -37,6 +44,7 @@ export function createFakeDevice({ serverUrl, connection, languageTag = 'en-GB' 
     isConfirmed: true,
     clipboard: '',
     pickedImage: { status: 'cancelled' },
+    interruptedImageUri: null,
   };
 
   return {
@@ -69,7 +77,11 @@ export function createFakeDevice({ serverUrl, connection, languageTag = 'en-GB' 
       readClipboard: async () => answers.clipboard,
     },
     images: {
-      pickImage: async () => answers.pickedImage,
+      async pickImage(source) {
+        calls.imageSources.push(source);
+        return answers.pickedImage;
+      },
+      takeInterruptedImage: async () => answers.interruptedImageUri,
       readImage: async (dataUrl) => (await fetch(dataUrl)).blob(),
       deleteImage: async () => undefined,
       clearCache: async () => undefined,

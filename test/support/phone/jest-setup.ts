@@ -14,6 +14,12 @@ delete globalThis.crypto;
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// Real timers and a real server update the app at any moment, also between two awaits of a test, so
+// act() cannot enclose every update. Testing Library turns the flag on again inside its own act().
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );

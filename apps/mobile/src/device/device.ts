@@ -56,6 +56,8 @@ export type PickImageResult =
 export interface Images {
   /** The result is a shrunken JPEG that stays on the phone until `deleteImage`. */
   pickImage(source: ImageSource, options: { isSquare: boolean }): Promise<PickImageResult>;
+  /** The result of a `pickImage` during which Android destroyed the app, once. */
+  takeInterruptedImage(): Promise<string | null>;
   readImage(uri: string): Promise<Blob>;
   deleteImage(uri: string): Promise<void>;
   /** Stores remote images on disk, so that they show offline. */

@@ -1,11 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Analytics } from '../device/analytics';
+import type { Device } from '../device/device';
 import { Button, Column, EmptyState, Screen, ScrollContent } from '../ui';
 
 interface ErrorBoundaryProps {
-  analytics: Analytics;
+  device: Device;
   children: ReactNode;
   /** Offered beside Retry, for a screen that fails every time. */
   onLeave?(): void;
@@ -35,7 +35,8 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasCrashed: b
   }
 
   override componentDidCatch(error: unknown): void {
-    this.props.analytics.reportCrash(error);
+    this.props.device.analytics.reportCrash(error);
+    this.props.device.hideSplashScreen();
   }
 
   override render(): ReactNode {

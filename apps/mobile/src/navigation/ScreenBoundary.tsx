@@ -6,10 +6,10 @@ import { ErrorBoundary } from './ErrorBoundary';
 /** Wraps each screen, so that one crash leaves the others and the way back to them. */
 export function ScreenBoundary({ children }: { children: ReactNode }): ReactNode {
   const navigation = useNavigation();
-  const { analytics } = useDevice();
+  const device = useDevice();
   return (
     <ErrorBoundary
-      analytics={analytics}
+      device={device}
       onLeave={navigation.canGoBack() ? () => navigation.goBack() : undefined}
     >
       {children}

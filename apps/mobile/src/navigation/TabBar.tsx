@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useRoles } from '../services/use-profile';
-import { Icon, Text, Touchable } from '../ui';
+import { Icon, TAB_LIST_PROPS, Text, Touchable } from '../ui';
 import type { TabParamList } from './routes';
 
 type TabName = keyof TabParamList;
@@ -31,7 +31,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const roles = useRoles();
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View {...TAB_LIST_PROPS} style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
         const name = route.name as TabName;
         const { icon, role } = TABS[name];
@@ -43,7 +43,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             key={route.key}
             role="tab"
             aria-selected={isSelected}
-            style={styles.tab(isSelected)}
+            style={[styles.tab, isSelected && styles.selectedTab]}
             onPress={() => {
               navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
               navigation.navigate(name);
@@ -54,7 +54,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               variant="micro"
               weight={isSelected ? 'semibold' : 'medium'}
               color={color}
+              align="center"
               numberOfLines={1}
+              style={styles.label}
             >
               {t(name)}
             </Text>
@@ -72,16 +74,18 @@ const styles = StyleSheet.create((theme) => ({
     borderTopWidth: theme.dividerWidth,
     borderColor: theme.colors.border,
   },
-  tab: (isSelected: boolean) => ({
+  tab: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 48,
+
     minHeight: 54,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    // Sun mode has one text colour, so the background marks the selected tab.
-    backgroundColor:
-      isSelected && theme.isHighContrast ? theme.colors.primarySubtle : theme.colors.surface,
-  }),
+  },
+  label: { minWidth: 48 },
+  // Sun mode has one text colour, so the background marks the selected tab.
+  selectedTab: {
+    backgroundColor: theme.isHighContrast ? theme.colors.primarySubtle : theme.colors.surface,
+  },
 }));

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { CommunityScreen } from '../features/community/CommunityScreen';
 import { DiscoverScreen } from '../features/discover/DiscoverScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
+import { InterruptedImageController } from '../features/images/InterruptedImageController';
 import { AgendaScreen } from '../features/referee/agenda/AgendaScreen';
 import { RefereeStartup } from '../features/referee/agenda/RefereeStartup';
 import { RoundOverviewScreen } from '../features/round/RoundOverviewScreen';
@@ -30,6 +31,7 @@ export function TabNavigator(): ReactNode {
         <Tab.Screen name="Settings" component={SettingsScreen} />
       </Tab.Navigator>
       <RefereeStartup />
+      <InterruptedImageController />
     </>
   );
 }

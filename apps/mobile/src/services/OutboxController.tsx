@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { AppState } from 'react-native';
+import { subscribeToForeground } from './app-state';
 import { useDevice, useOutbox } from './services-context';
 
 /** Sends the signed-in user's outbox on launch, sign-in, foreground, reconnect and timer. */
@@ -16,10 +16,9 @@ export function OutboxController(): ReactNode {
     [network, outbox],
   );
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void outbox.sendAllItems();
+    return subscribeToForeground((isInForeground) => {
+      if (isInForeground) void outbox.sendAllItems();
     });
-    return () => subscription.remove();
   }, [outbox]);
 
   return null;

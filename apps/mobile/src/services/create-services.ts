@@ -29,7 +29,7 @@ export async function createServices(device: Device): Promise<Services> {
     loadPreferences(storage),
     loadSession(device),
     loadOutboxes(device, storage),
-    loadPostDrafts(storage, device.images),
+    loadPostDrafts(storage, device),
   ]);
   const pushPermission = await loadPushPermission(device.push, preferences);
 
@@ -53,5 +53,20 @@ export async function createServices(device: Device): Promise<Services> {
     getOutbox,
     postDrafts,
     i18n: translator,
+  };
+}
+
+/**
+ * The returned function builds the services once: two instances would each rotate the refresh token
+ * and each number the outbox items. After a failure, its next call tries again.
+ */
+export function createServicesLoader(device: Device): () => Promise<Services> {
+  let services: Promise<Services> | undefined;
+  return () => {
+    services ??= createServices(device).catch((error: unknown) => {
+      services = undefined;
+      throw error;
+    });
+    return services;
   };
 }

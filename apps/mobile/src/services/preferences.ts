@@ -4,6 +4,8 @@ import type { KeyValueStorage } from '../device/device';
 
 const STORAGE_KEY = 'preferences';
 
+export type ImageTarget = { type: 'player'; playerId: string } | { type: 'post'; leagueId: string };
+
 /** Settings of this phone, whoever is signed in. */
 export interface Preferences {
   isSunMode: boolean;
@@ -19,6 +21,8 @@ export interface Preferences {
   roundLeagueId: string | null;
   /** The league that was last chosen on the Community tab. */
   communityLeagueId: string | null;
+  /** What the camera or gallery was last opened for. */
+  imageTarget: ImageTarget | null;
 }
 
 const DEFAULT_PREFERENCES: Preferences = {
@@ -31,6 +35,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   isAnalyticsEnabled: true,
   roundLeagueId: null,
   communityLeagueId: null,
+  imageTarget: null,
 };
 
 /** A store whose every `setState` is saved. */

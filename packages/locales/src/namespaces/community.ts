@@ -30,8 +30,6 @@ export const community = defineNamespace({
     goneMessage: 'It was deleted, or it’s no longer visible to you.',
     openLeague: 'Open league',
     backToFeed: 'Go to Community',
-    discardTitle: 'Discard what you wrote?',
-    discard: 'Discard',
     composer: {
       prompt: 'Write a post',
       title: 'New post',
@@ -132,8 +130,6 @@ export const community = defineNamespace({
     goneMessage: 'Se ha eliminado o ya no es visible para ti.',
     openLeague: 'Abrir liga',
     backToFeed: 'Ir a Comunidad',
-    discardTitle: '¿Descartar lo que has escrito?',
-    discard: 'Descartar',
     composer: {
       prompt: 'Escribe algo',
       title: 'Nueva publicación',

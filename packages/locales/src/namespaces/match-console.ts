@@ -17,6 +17,11 @@ export const matchConsole = defineNamespace({
     },
     firstHalf: 'First half',
     typedMinutes: 'Typed minutes',
+    leave: {
+      title: 'Leave the match in play?',
+      message: 'Everything is saved and the clock keeps running. You can come back from Agenda.',
+      action: 'Leave',
+    },
     endTitle: 'End the match?',
     endEarly: 'End without a second half',
     abandon: 'Abandon the match',
@@ -92,6 +97,11 @@ export const matchConsole = defineNamespace({
     },
     firstHalf: 'Primera parte',
     typedMinutes: 'Minutos a mano',
+    leave: {
+      title: '¿Salir del partido en juego?',
+      message: 'Todo está guardado y el reloj sigue en marcha. Puedes volver desde Agenda.',
+      action: 'Salir',
+    },
     endTitle: '¿Finalizar el partido?',
     endEarly: 'Finalizar sin segunda parte',
     abandon: 'Suspender el partido',

@@ -9,6 +9,11 @@ export const navigation = defineNamespace({
     Round: 'Round',
     Community: 'Community',
     Settings: 'Settings',
+    startupFailure: {
+      title: 'Matchday couldn’t start',
+      message:
+        'This phone’s storage didn’t respond. Free up some space or restart the phone, then try again.',
+    },
   },
   es: {
     Home: 'Inicio',
@@ -17,5 +22,10 @@ export const navigation = defineNamespace({
     Round: 'Jornada',
     Community: 'Comunidad',
     Settings: 'Ajustes',
+    startupFailure: {
+      title: 'Matchday no ha podido abrirse',
+      message:
+        'El almacenamiento del teléfono no responde. Libera espacio o reinicia el teléfono y vuelve a intentarlo.',
+    },
   },
 });

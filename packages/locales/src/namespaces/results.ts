@@ -85,8 +85,6 @@ export const results = defineNamespace({
       sameDayHint: 'For a rained-off day. Matches that have started go on.',
       reasonHint: 'Kept in the league’s audit log.',
       publicReasonHint: 'Kept with the result, where everyone in the league can read it.',
-      discardTitle: 'Discard your changes?',
-      discard: 'Discard',
     },
     reason: {
       paperSheet: 'Paper match sheet',
@@ -190,8 +188,6 @@ export const results = defineNamespace({
       sameDayHint: 'Para un día de lluvia. Los partidos ya empezados siguen.',
       reasonHint: 'Queda en el historial de cambios de la liga.',
       publicReasonHint: 'Queda junto al resultado, donde toda la liga puede leerlo.',
-      discardTitle: '¿Descartar los cambios?',
-      discard: 'Descartar',
     },
     reason: {
       paperSheet: 'Acta en papel',

@@ -47,6 +47,11 @@ export function createNativeImages(): Images {
         ? { status: 'picked', uri: await saveShrunkenJpeg(asset) }
         : { status: 'cancelled' };
     },
+    async takeInterruptedImage() {
+      const result = await ImagePicker.getPendingResultAsync();
+      const asset = result && 'assets' in result ? result.assets?.[0] : undefined;
+      return asset ? saveShrunkenJpeg(asset) : null;
+    },
     readImage: async (uri) => getStoredFile(uri),
     async deleteImage(uri) {
       const file = getStoredFile(uri);

@@ -2,14 +2,13 @@ import { ApiError, getSubscriptionLinks, revokeCalendarFeedEndpoint } from '@lea
 import { useApiMutation } from '@league/api/react';
 import { useMutation } from '@tanstack/react-query';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Copy from 'lucide-react-native/icons/copy';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useDevice } from '../../services/services-context';
-import { Banner, Button, Column, Sheet, Text, useConfirm, useToast } from '../../ui';
+import { AlertBanner, Banner, Button, Column, Sheet, Text, useConfirm, useToast } from '../../ui';
 import { useCalendarFeed, type CalendarTeam } from './use-calendar-feed';
 
 type Destination = 'webcal' | 'google' | 'clipboard';
@@ -64,9 +63,7 @@ export function CalendarSheet({ team, onClose }: CalendarSheetProps): ReactNode 
       </Text>
       {!isPublic && <Banner tone="neutral" icon={Lock} message={t('secretNote')} />}
       {error && (
-        <Banner
-          tone="danger"
-          icon={CircleAlert}
+        <AlertBanner
           message={error instanceof ApiError ? t(`errors:${error.code}`) : t('openFailed')}
         />
       )}

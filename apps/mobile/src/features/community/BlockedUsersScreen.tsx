@@ -11,13 +11,13 @@ import {
   CardSegment,
   EmptyState,
   ListRow,
+  PagedList,
   QueryView,
   Screen,
   SkeletonRows,
   Text,
   useToast,
 } from '../../ui';
-import { PagedList } from './PagedList';
 
 function BlockedUserRow({ user }: { user: BlockedUser }): ReactNode {
   const { t, i18n } = useTranslation('community');

@@ -7,10 +7,9 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../services/services-context';
-import { Banner, Column, EmptyState, QueryView, SkeletonRows } from '../../ui';
+import { Banner, Column, EmptyState, PagedList, QueryView, SkeletonRows } from '../../ui';
 import { PostComposer } from './composer/PostComposer';
 import { PostMenuSheet } from './menu/PostMenuSheet';
-import { PagedList } from './PagedList';
 import { CardSeparator, FeedCard, PostSkeletons } from './PostCard';
 
 function FeedHeader({ community }: { community: Community }): ReactNode {

@@ -6,8 +6,17 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
-import { BackHeader, Badge, Button, EmptyState, QueryView, Row, Screen, useToast } from '../../ui';
-import { PagedList } from './PagedList';
+import {
+  BackHeader,
+  Badge,
+  Button,
+  EmptyState,
+  PagedList,
+  QueryView,
+  Row,
+  Screen,
+  useToast,
+} from '../../ui';
 import { CardSeparator, PostCard, PostSkeletons } from './PostCard';
 
 function ReportedPostCard({ post }: { post: ModeratedPost }): ReactNode {

@@ -6,6 +6,7 @@ import {
   reportPost,
 } from '@league/test-support/community-fixtures';
 import { createMatchFixture } from '@league/test-support/match-fixtures';
+import { PICKED_IMAGE } from '@league/test-support/phone/fake-device';
 import {
   app,
   createDevice,
@@ -15,9 +16,6 @@ import {
   restartApp,
 } from '@league/test-support/phone/render-app';
 import { screen, waitFor } from '@testing-library/react-native';
-
-const ONE_PIXEL_PNG =
-  'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
 
 /** A phone that loses the reply to its first POST to a path that ends in `pathSuffix`. */
 async function createDeviceWithLostReply(user, pathSuffix) {
@@ -61,7 +59,7 @@ test('asks for the terms before the first post', async () => {
 test('keeps a failed upload as a draft that Retry publishes after a restart', async () => {
   const { league, reader } = await createPostFixture(app);
   const device = await createDeviceWithLostReply(reader, '/post-images');
-  device.answers.pickedImage = { status: 'picked', uri: ONE_PIXEL_PNG };
+  device.answers.pickedImage = PICKED_IMAGE;
   await writeDraft(reader, device);
   await pressButton('Gallery');
   await screen.findByText('Remove photo');

@@ -1,15 +1,12 @@
 import { createPostEndpoint, getErrorCode, uploadPostImageEndpoint } from '@league/api';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import type { PostDraft } from '../../services/post-drafts';
+import { EMPTY_DRAFT_CONTENT, type DraftContent, type PostDraft } from '../../services/post-drafts';
 import { useServices, useSession } from '../../services/services-context';
 import { useToast } from '../../ui';
 
-type DraftContent = Pick<PostDraft, 'body' | 'imageUri' | 'errorCode'>;
-
-const EMPTY_CONTENT: DraftContent = { body: '', imageUri: null, errorCode: null };
-
 export interface DraftEditor {
+  leagueId: string;
   draft: DraftContent;
   isPublishing: boolean;
   updateDraft(changes: Partial<DraftContent>): void;
@@ -44,15 +41,16 @@ export function usePostDraft(
       void queryClient.invalidateQueries();
       await discardDraft();
     },
-    onError: (error, draft) => postDrafts.saveDraft({ ...draft, errorCode: getErrorCode(error) }),
+    onError: (error) =>
+      postDrafts.updateDraft(userId, leagueId, { errorCode: getErrorCode(error) }),
   });
 
   return {
-    draft: savedDraft ?? EMPTY_CONTENT,
+    leagueId,
+    draft: savedDraft ?? EMPTY_DRAFT_CONTENT,
     isPublishing: publication.isPending,
     updateDraft(changes) {
-      const draft = savedDraft ?? { ...EMPTY_CONTENT, id: device.createUuid(), userId, leagueId };
-      postDrafts.saveDraft({ ...draft, errorCode: null, ...changes }).catch(showErrorToast);
+      postDrafts.updateDraft(userId, leagueId, changes).catch(showErrorToast);
     },
     discardDraft,
     publishDraft: () => savedDraft && publication.mutate(savedDraft),

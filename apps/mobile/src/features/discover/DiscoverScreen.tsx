@@ -8,13 +8,13 @@ import {
   Button,
   CardSegment,
   EmptyState,
+  PagedList,
   QueryView,
   Screen,
   ScrollContent,
   Section,
   SkeletonRows,
   TitleHeader,
-  VirtualList,
 } from '../../ui';
 import { LeagueRow } from './LeagueRow';
 import { SearchField } from './SearchField';
@@ -49,10 +49,6 @@ export function DiscoverScreen(): ReactNode {
     </ScrollContent>
   );
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
-
   return (
     <Screen>
       <TitleHeader title={t('navigation:Discover')} actions={inviteButton} />
@@ -69,9 +65,8 @@ export function DiscoverScreen(): ReactNode {
           leagues.length === 0 ? (
             emptyState
           ) : (
-            <VirtualList
-              data={leagues}
-              keyExtractor={(league) => league.id}
+            <PagedList
+              query={query}
               renderItem={({ item, index }) => (
                 <CardSegment isFirst={index === 0} isLast={index === leagues.length - 1}>
                   <LeagueRow league={item} />
@@ -79,14 +74,6 @@ export function DiscoverScreen(): ReactNode {
               )}
               ListHeaderComponent={<Section title={listTitle} />}
               ListHeaderComponentStyle={{ paddingBottom: 8 }}
-              ListFooterComponent={
-                query.isFetchingNextPage ? (
-                  <SkeletonRows rowCount={1} rowHeight={LEAGUE_ROW_HEIGHT} />
-                ) : null
-              }
-              ListFooterComponentStyle={{ paddingTop: 8 }}
-              onEndReached={loadNextPage}
-              onRefresh={query.refetch}
             />
           )
         }

@@ -48,8 +48,8 @@ function CardFooter({ match, updatedAt }: LoadedMatch): ReactNode {
   return (
     <Row gap={6} justify="center" style={styles.footer}>
       <BallIcon size={16} color="onKit" />
-      <Text variant="caption" color="onKit" numberOfLines={1}>
-        <Text variant="caption" weight="semibold" color="onKit">
+      <Text variant="caption" color="onKit" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text variant="caption" weight="semibold" color="onKit" maxFontSizeMultiplier={1.3}>
           {formatMatchMinute(goal)} {formatPlayerName(i18n, goal.playerName, goal.shirtNumber)}
         </Text>
         {` · ${goal.type === 'own_goal' ? t('event.own_goal') : team.name}`}
@@ -72,6 +72,7 @@ function LiveMatchCard(loaded: LoadedMatch): ReactNode {
             color="onKit"
             align="center"
             numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
             style={styles.context}
           >
             {formatMatchContext(i18n, match)}

@@ -1,10 +1,8 @@
 import type { InvitePreview } from '@league/api';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
-import { Column, Icon, PlayerPortrait, RowCard, Text, Touchable } from '../../ui';
+import { Column, OptionMark, PlayerPortrait, RowCard, Text, Touchable } from '../../ui';
 
 interface ClaimListProps {
   invite: InvitePreview;
@@ -34,11 +32,7 @@ export function ClaimList({ invite, selectedPlayerId, onSelect }: ClaimListProps
               <Text weight={isSelected ? 'semibold' : 'medium'} style={styles.name}>
                 {displayName}
               </Text>
-              <Icon
-                icon={isSelected ? CircleCheck : Circle}
-                size={22}
-                color={isSelected ? 'primary' : 'borderStrong'}
-              />
+              <OptionMark role="radio" isChecked={isSelected} />
             </Touchable>
           );
         })}

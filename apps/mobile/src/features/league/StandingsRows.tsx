@@ -15,7 +15,7 @@ function Cell({ width, ...props }: TextProps & { width: number }): ReactNode {
       numberOfLines={1}
       adjustsFontSizeToFit
       maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
-      style={{ width, flexGrow: 1 }}
+      style={{ width }}
       {...props}
     />
   );
@@ -103,11 +103,13 @@ export function StandingsTeamRow({ row, layout, isHighlighted }: StandingsTeamRo
             {formatStandingsCell(row, name)}
           </Cell>
         ))}
-        <Row gap={2} justify="flex-end" style={{ width: formWidth }}>
-          {form.map((result, index) => (
-            <ResultBadge key={index} result={result} />
-          ))}
-        </Row>
+        {formLength > 0 && (
+          <Row gap={2} justify="flex-end" style={{ width: formWidth }}>
+            {form.map((result, index) => (
+              <ResultBadge key={index} result={result} />
+            ))}
+          </Row>
+        )}
       </Row>
     </Touchable>
   );
@@ -122,7 +124,7 @@ const styles = StyleSheet.create((theme) => ({
     paddingRight: 10,
     paddingVertical: isStacked ? 8 : 2,
   }),
-  stackedCells: { paddingLeft: 24 },
+  stackedCells: { justifyContent: 'space-around', paddingLeft: 24 },
   headerRow: { minHeight: 34 },
   teamHeader: { flex: 1, alignSelf: 'center', paddingLeft: 52 },
   teamRow: { minHeight: theme.touchTarget },

@@ -5,7 +5,15 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
-import { BackHeader, QueryView, Screen, ScrollContent, SkeletonRows, TopTabs } from '../../ui';
+import {
+  BackHeader,
+  KitBackdrop,
+  QueryView,
+  Screen,
+  ScrollContent,
+  SkeletonRows,
+  TopTabs,
+} from '../../ui';
 import { ConnectionNotice } from './ConnectionNotice';
 import { KnockoutTab } from './KnockoutTab';
 import { MatchHeader, MatchHeaderSkeleton, MatchTitleBar } from './MatchHeader';
@@ -49,6 +57,7 @@ function MatchContent({ match, live }: { match: MatchDetail; live: LiveMatch }):
       <MatchTitleBar match={match} hasScore={isScoreHidden && hasMatchStarted(match.status)} />
       <ScrollContent
         header={header}
+        backdrop={<KitBackdrop kit={match.homeTeam.kit} awayKit={match.awayTeam.kit} />}
         onRefresh={() => queryClient.invalidateQueries()}
         onScroll={(event) =>
           setIsScoreHidden(event.nativeEvent.contentOffset.y > SCORE_HIDDEN_OFFSET)

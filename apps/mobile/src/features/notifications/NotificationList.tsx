@@ -13,12 +13,12 @@ import {
   CardSegment,
   Column,
   EmptyState,
+  PagedList,
   QueryView,
   Section,
   Skeleton,
   SkeletonRows,
 } from '../../ui';
-import { PagedList } from '../community/PagedList';
 import { NotificationRow } from './NotificationRow';
 import { PushPermissionBanner } from './PushPermissionBanner';
 import { useNotificationActions } from './use-notification-actions';

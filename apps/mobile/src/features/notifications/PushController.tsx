@@ -2,8 +2,8 @@ import { useApi } from '@league/api/react';
 import { selectLanguage } from '@league/domain';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 import * as z from 'zod';
+import { subscribeToForeground } from '../../services/app-state';
 import { usePushPermission, useServices } from '../../services/services-context';
 import { startTokenRegistration } from './token-registration';
 import { useNotificationActions } from './use-notification-actions';
@@ -21,10 +21,9 @@ export function PushController({ onOpenLink }: { onOpenLink(path: string): void 
 
   useEffect(() => {
     void pushPermission.refreshPermission();
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void pushPermission.refreshPermission();
+    return subscribeToForeground((isInForeground) => {
+      if (isInForeground) void pushPermission.refreshPermission();
     });
-    return () => subscription.remove();
   }, [pushPermission]);
 
   useEffect(

@@ -1,7 +1,7 @@
 import { registerDeviceTokenEndpoint, type ApiClient, type DeviceToken } from '@league/api';
 import type { Language } from '@league/domain';
-import { AppState } from 'react-native';
 import type { Device, Unsubscribe } from '../../device/device';
+import { subscribeToForeground } from '../../services/app-state';
 
 /** Keeps the server's token current. A failure is repeated at the next reconnection or foreground. */
 export function startTokenRegistration(
@@ -28,12 +28,12 @@ export function startTokenRegistration(
   sendCurrentToken();
   const unsubscribeFromTokens = push.subscribeToTokens(sendToken);
   const unsubscribeFromConnectivity = network.subscribeToConnectivity(sendCurrentToken);
-  const appStateSubscription = AppState.addEventListener('change', (state) => {
-    if (state === 'active') sendCurrentToken();
+  const unsubscribeFromForeground = subscribeToForeground((isInForeground) => {
+    if (isInForeground) sendCurrentToken();
   });
   return () => {
     unsubscribeFromTokens();
     unsubscribeFromConnectivity();
-    appStateSubscription.remove();
+    unsubscribeFromForeground();
   };
 }

@@ -1,15 +1,13 @@
 import { removePlayerPhotoEndpoint, uploadPlayerPhotoEndpoint, type PlayerCard } from '@league/api';
 import { useApiMutation } from '@league/api/react';
-import { useMutation } from '@tanstack/react-query';
 import Camera from 'lucide-react-native/icons/camera';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Images from 'lucide-react-native/icons/images';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ImageSource } from '../../device/device';
 import { useDevice } from '../../services/services-context';
-import { Banner, Button, Column, ErrorBanner, Sheet, Text, useConfirm } from '../../ui';
-import { PickFailureBanner } from './PickFailureBanner';
+import { AlertBanner, Button, Column, ErrorBanner, Sheet, Text, useConfirm } from '../../ui';
+import { PickFailureBanner } from '../images/PickFailureBanner';
+import { useImagePicker } from '../images/use-image-picker';
 
 const SOURCE_BUTTONS = [
   { source: 'camera', labelKey: 'takePhoto', icon: Camera, variant: 'primary' },
@@ -29,15 +27,9 @@ export function PhotoSheet({ player, onClose }: PhotoSheetProps): ReactNode {
   const [imageUri, setImageUri] = useState<string>();
   const uploadPhoto = useApiMutation(uploadPlayerPhotoEndpoint, { onSuccess: onClose });
   const removePhoto = useApiMutation(removePlayerPhotoEndpoint, { onSuccess: onClose });
-  const pickPhoto = useMutation({
-    async mutationFn(source: ImageSource) {
-      const result = await images.pickImage(source, { isSquare: true });
-      if (result.status === 'picked') {
-        setImageUri(result.uri);
-        uploadPhoto.mutate({ params, file: await images.readImage(result.uri) });
-      }
-      return result.status;
-    },
+  const pickPhoto = useImagePicker({ type: 'player', playerId: player.playerId }, async (uri) => {
+    setImageUri(uri);
+    uploadPhoto.mutate({ params, file: await images.readImage(uri) });
   });
   const isSaving = pickPhoto.isPending || uploadPhoto.isPending;
 
@@ -54,11 +46,9 @@ export function PhotoSheet({ player, onClose }: PhotoSheetProps): ReactNode {
   return (
     <Sheet title={t('photo')} onClose={onClose}>
       <Text color="textMuted">{t('photoMessage')}</Text>
-      <PickFailureBanner isDenied={pickPhoto.data === 'denied'} isError={pickPhoto.isError} />
+      <PickFailureBanner picker={pickPhoto} />
       {uploadPhoto.isError && (
-        <Banner
-          tone="danger"
-          icon={CircleAlert}
+        <AlertBanner
           message={t(`errors:${uploadPhoto.error.code}`)}
           action={{
             label: t('common:retry'),

@@ -52,6 +52,7 @@ export function PlayerFields({
           autoCorrect={false}
           maxLength={LIMITS.nameLength}
           enterKeyHint="next"
+          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('shirtNumber')}
         />
       )}

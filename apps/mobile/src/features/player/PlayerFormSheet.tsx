@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Sheet, Text, useConfirm } from '../../ui';
+import { Button, Sheet, Text } from '../../ui';
 import { PlayerFields, type PlayerFieldsProps } from './PlayerFields';
 import type { PlayerValues } from './use-player-form';
 
@@ -19,27 +19,22 @@ export function PlayerFormSheet({
   onClose,
   ...fieldProps
 }: PlayerFormSheetProps): ReactNode {
-  const { t } = useTranslation(['player', 'common']);
-  const confirm = useConfirm();
+  const { t } = useTranslation();
   const { form, mutation } = fieldProps;
   const { isDirty } = useFormState({ control: form.control });
-
-  async function requestClose(): Promise<void> {
-    const question = { title: t('discardTitle'), confirmLabel: t('discard'), isDestructive: true };
-    if (!isDirty || (await confirm(question))) onClose();
-  }
 
   return (
     <Sheet
       title={title}
       footer={
         <Button
-          label={t('common:save')}
+          label={t('save')}
           isLoading={mutation.isPending}
           onPress={form.handleSubmit(onSubmit)}
         />
       }
-      onClose={requestClose}
+      hasUnsavedInput={isDirty}
+      onClose={onClose}
     >
       {message ? <Text color="textMuted">{message}</Text> : null}
       <PlayerFields {...fieldProps} />

@@ -13,6 +13,7 @@ import {
   EmptyState,
   EventIcon,
   IconButton,
+  KitBackdrop,
   KitBackHeader,
   OfflineNotice,
   QueryView,
@@ -118,6 +119,7 @@ export function PlayerScreen({ route }: ScreenProps<'Player'>): ReactNode {
             <OfflineNotice query={query} />
             <ScrollContent
               header={<PlayerHero player={player} onEditPhoto={() => setSheetName('photo')} />}
+              backdrop={<KitBackdrop kit={player.team.kit} />}
               onRefresh={query.refetch}
             >
               <PlayerSeason player={player} />

@@ -10,7 +10,14 @@ export function ScoreboardCard({ match }: { match: MatchSummary }): ReactNode {
   return (
     <KitGradient variant="card" kit={match.homeTeam.kit} awayKit={match.awayTeam.kit}>
       <Column style={styles.content}>
-        <Text variant="caption" weight="medium" color="onKit" align="center" style={styles.context}>
+        <Text
+          variant="caption"
+          weight="medium"
+          color="onKit"
+          align="center"
+          maxFontSizeMultiplier={1.3}
+          style={styles.context}
+        >
           {formatMatchContext(i18n, match)}
         </Text>
         <Scoreboard match={match} />

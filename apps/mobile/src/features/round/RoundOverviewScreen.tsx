@@ -1,11 +1,10 @@
-import type { LeagueSummary } from '@league/api';
-import { useKnownRounds, useRoundOverview } from '@league/api/react';
+import { getProfileEndpoint, type LeagueSummary } from '@league/api';
+import { useApiQuery, useKnownRounds, useRoundOverview } from '@league/api/react';
 import { useIsFocused } from '@react-navigation/native';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice, usePreference } from '../../services/services-context';
-import { useProfile } from '../../services/use-profile';
 import {
   Button,
   EmptyState,
@@ -32,6 +31,16 @@ function ConsoleEmptyState({ cause }: { cause: 'noLeague' | 'noMatches' }): Reac
   );
 }
 
+function RoundSkeleton(): ReactNode {
+  return (
+    <>
+      <Skeleton height={68} radius={16} />
+      <Skeleton width={120} height={20} />
+      <SkeletonRows rowCount={4} rowHeight={MATCH_ROW_HEIGHT} />
+    </>
+  );
+}
+
 interface LeagueRoundProps {
   league: LeagueSummary;
   leagues: LeagueSummary[];
@@ -49,16 +58,7 @@ function LeagueRound({ league, leagues, onSelectLeague }: LeagueRoundProps): Rea
   return (
     <Screen>
       <RoundHeader {...roundProps} onOpenPicker={() => setIsPickerOpen(true)} />
-      <QueryView
-        query={query}
-        skeleton={
-          <>
-            <Skeleton height={68} radius={16} />
-            <Skeleton width={120} height={20} />
-            <SkeletonRows rowCount={4} rowHeight={MATCH_ROW_HEIGHT} />
-          </>
-        }
-      >
+      <QueryView query={query} skeleton={<RoundSkeleton />}>
         {(overview) => (
           <ScrollContent key={overview.round} onRefresh={query.refetch}>
             <PushOffer leagueRole="organizer" />
@@ -85,7 +85,8 @@ function LeagueRound({ league, leagues, onSelectLeague }: LeagueRoundProps): Rea
 export function RoundOverviewScreen(): ReactNode {
   const { t } = useTranslation('results');
   const [leagueId, setLeagueId] = usePreference('roundLeagueId');
-  const roles = useProfile()?.roles ?? [];
+  const profileQuery = useApiQuery(getProfileEndpoint, {});
+  const roles = profileQuery.data?.roles ?? [];
   const leagues = roles.filter(({ role }) => role === 'organizer').map(({ league }) => league);
   const league = leagues.find(({ id }) => id === leagueId) ?? leagues[0];
   if (league)
@@ -95,9 +96,13 @@ export function RoundOverviewScreen(): ReactNode {
   return (
     <Screen>
       <TitleHeader title={t('round')} />
-      <ScrollContent>
-        <ConsoleEmptyState cause="noLeague" />
-      </ScrollContent>
+      <QueryView query={profileQuery} skeleton={<RoundSkeleton />}>
+        {() => (
+          <ScrollContent onRefresh={profileQuery.refetch}>
+            <ConsoleEmptyState cause="noLeague" />
+          </ScrollContent>
+        )}
+      </QueryView>
     </Screen>
   );
 }

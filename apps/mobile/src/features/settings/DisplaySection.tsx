@@ -5,7 +5,8 @@ import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice, usePreference, useSession } from '../../services/services-context';
-import { Column, RowCard, Section, SegmentedControl, SwitchRow, Text } from '../../ui';
+import { Column, RowCard, Section, SwitchRow, Text } from '../../ui';
+import { LanguageControl } from './LanguageControl';
 
 export function DisplaySection(): ReactNode {
   const { t } = useTranslation(['settings', 'common']);
@@ -34,14 +35,10 @@ export function DisplaySection(): ReactNode {
         />
         <Column gap={8} padding={16}>
           <Text weight="medium">{t('language')}</Text>
-          <SegmentedControl
+          <LanguageControl
             label={t('language')}
             value={language}
-            options={[
-              { value: null, label: t('automatic') },
-              { value: 'en', label: 'English' },
-              { value: 'es', label: 'Español' },
-            ]}
+
             onChange={changeLanguage}
           />
         </Column>

@@ -1,7 +1,9 @@
+import { useFocusEffect } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform } from 'react-native';
 import type { ScreenProps } from '../../navigation/routes';
 import { usePreference, useSession } from '../../services/services-context';
 import { Banner, Button, IconButton } from '../../ui';
@@ -17,6 +19,18 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const isFirstScreen = !navigation.canGoBack();
   const closeButton = !isFirstScreen && (
     <IconButton icon={X} label={t('common:close')} onPress={() => navigation.goBack()} />
+  );
+
+  // Android's back button would otherwise close the app from the second step.
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android' || !step.isCodeSent) return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        setStep({ ...step, isCodeSent: false });
+        return true;
+      });
+      return () => subscription.remove();
+    }, [step]),
   );
 
   function browseLeagues(): void {

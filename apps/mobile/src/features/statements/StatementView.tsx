@@ -8,16 +8,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
 import {
   BackHeader,
-  Button,
   CardSegment,
   Column,
   Crest,
   EmptyState,
+  PagedList,
   QueryView,
   Row,
   Screen,
   Text,
-  VirtualList,
 } from '../../ui';
 import { BalanceCard, BalanceSkeleton } from './BalanceCard';
 import { StatementRow } from './StatementRow';
@@ -73,16 +72,14 @@ export function StatementView({ kind, balanceQuery, entriesQuery }: StatementVie
     error: balanceQuery.error ?? entriesQuery.error,
     refetch: () => Promise.all([balanceQuery.refetch(), entriesQuery.refetch()]),
   };
-  const loadOlderEntries = (): void => void entriesQuery.fetchNextPage({ cancelRefetch: false });
 
   return (
     <Screen>
       <BackHeader title={t(`${kind}Statement.title`)} />
       <QueryView query={query} skeleton={<BalanceSkeleton />}>
         {({ balance: { league, ...balance }, entries }) => (
-          <VirtualList
-            data={entries}
-            keyExtractor={(entry) => entry.id}
+          <PagedList
+            query={entriesQuery}
             renderItem={({ item: entry, index }) => {
               const startsDay = entries[index - 1]?.date !== entry.date;
               return (
@@ -108,19 +105,7 @@ export function StatementView({ kind, balanceQuery, entriesQuery }: StatementVie
                 message={t(`${kind}Statement.empty`)}
               />
             }
-            ListFooterComponent={
-              entriesQuery.hasNextPage ? (
-                <Column padding={16}>
-                  <Button
-                    variant="subtle"
-                    label={t('showOlder')}
-                    isLoading={entriesQuery.isFetchingNextPage}
-                    onPress={loadOlderEntries}
-                  />
-                </Column>
-              ) : null
-            }
-            onEndReached={entriesQuery.hasNextPage ? loadOlderEntries : undefined}
+
             onRefresh={query.refetch}
           />
         )}

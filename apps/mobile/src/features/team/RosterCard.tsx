@@ -99,7 +99,7 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: isViewer || theme.isHighContrast ? theme.colors.primary : theme.colors.surface,
     backgroundColor: theme.colors.surface,
   }),
-  name: { flexGrow: 1, marginTop: 4, maxWidth: '100%' },
+  name: { marginTop: 4, marginBottom: 'auto', maxWidth: '100%' },
   number: { position: 'absolute', top: 4, left: 8 },
   captainBadge: {
     position: 'absolute',

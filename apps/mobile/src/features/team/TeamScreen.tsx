@@ -8,6 +8,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import {
   BackHeader,
   Banner,
+  KitBackdrop,
   KitBackHeader,
   OfflineNotice,
   QueryView,
@@ -45,7 +46,11 @@ function TeamContent({ team }: { team: TeamDetail }): ReactNode {
     </>
   );
   return (
-    <ScrollContent header={header} onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+    <ScrollContent
+      header={header}
+      backdrop={<KitBackdrop kit={team.kit} />}
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+    >
       {team.isWithdrawn && <Banner tone="warning" icon={Info} message={t('withdrawn')} />}
       {tab === 'roster' && <TeamRoster team={team} onInvite={() => setSelectedTab('invites')} />}
       {tab === 'matches' && <TeamMatches team={team} />}

@@ -1,12 +1,9 @@
 import { createInviteFixture, createMemberFixture } from '@league/test-support/invite-fixtures';
+import { PICKED_IMAGE } from '@league/test-support/phone/fake-device';
 import { app, fillField, pressButton, renderApp } from '@league/test-support/phone/render-app';
 import { screen } from '@testing-library/react-native';
 
 // A PNG of one pixel.
-const PICKED_IMAGE = {
-  status: 'picked',
-  uri: 'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAIAAACQd1PeAAAACXBIWXMAAAPoAAAD6AG1e1JrAAAADElEQVQImWP4z8AAAAMBAQCc479ZAAAAAElFTkSuQmCC',
-};
 
 /** A team with a listed player (9), a captain (5) and an open invite. */
 async function createCaptainFixture() {

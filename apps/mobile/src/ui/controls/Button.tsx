@@ -69,6 +69,8 @@ export function Button({
         weight="semibold"
         color={appearance.text}
         align="center"
+        // Buttons that share a row have no room for a word at the largest text sizes.
+        maxFontSizeMultiplier={size === 'medium' && !grow ? 2 : 1.3}
       >
         {label}
       </Text>

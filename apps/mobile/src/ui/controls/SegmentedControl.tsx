@@ -38,6 +38,7 @@ export function SegmentedControl<Value>({
               weight="semibold"
               color={isSelected ? 'onPrimary' : 'textMuted'}
               align="center"
+              maxFontSizeMultiplier={1.3}
               numberOfLines={hasEqualWidths ? 1 : undefined}
             >
               {option.label}

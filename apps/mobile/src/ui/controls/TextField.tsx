@@ -2,10 +2,11 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { Text } from '../content/Text';
+import { AlertText } from '../feedback/AlertText';
 import { Column } from '../layout/Flex';
 import { FONT_FAMILIES } from '../theme/themes';
 
-export interface TextFieldProps extends TextInputProps {
+export interface TextFieldProps extends Omit<TextInputProps, 'onFocus'> {
   label: string;
   hint?: string;
   error?: string | null;
@@ -20,7 +21,6 @@ export function TextField({
   error,
   isCode,
   style,
-  onFocus,
   onBlur,
   ...props
 }: TextFieldProps): ReactNode {
@@ -38,10 +38,7 @@ export function TextField({
         keyboardAppearance={theme.isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={isCode ? 1.3 : 2}
         {...props}
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
+        onFocus={() => setIsFocused(true)}
         onBlur={(event) => {
           setIsFocused(false);
           onBlur?.(event);
@@ -55,11 +52,7 @@ export function TextField({
           style,
         ]}
       />
-      {error ? (
-        <Text role="alert" variant="caption" weight="medium" color="danger">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <AlertText message={error} /> : null}
       {hint && !error ? (
         <Text variant="caption" color="textMuted">
           {hint}

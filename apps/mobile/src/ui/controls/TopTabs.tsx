@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Text } from '../content/Text';
+import { TAB_LIST_PROPS } from './tab-list-props';
 import { Touchable } from './Touchable';
 
 interface TopTabsProps<Value extends string> {
@@ -17,53 +18,57 @@ export function TopTabs<Value extends string>({
   onChange,
 }: TopTabsProps<Value>): ReactNode {
   return (
-    <View style={styles.bar}>
-      <ScrollView
-        role="tablist"
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.tabs}
-      >
-        {tabs.map((tab) => {
-          const isSelected = tab.value === value;
-          return (
-            <Touchable
-              key={tab.value}
-              role="tab"
-              aria-selected={isSelected}
-              style={styles.tab(isSelected)}
-              onPress={() => onChange(tab.value)}
+    <ScrollView
+      style={styles.bar}
+      {...TAB_LIST_PROPS}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.tabs}
+    >
+      {tabs.map((tab) => {
+        const isSelected = tab.value === value;
+        return (
+          <Touchable
+            key={tab.value}
+            role="tab"
+            aria-selected={isSelected}
+            style={[styles.tab, isSelected && styles.selectedTab]}
+            onPress={() => onChange(tab.value)}
+          >
+            <Text
+              weight={isSelected ? 'semibold' : 'medium'}
+              color={isSelected ? 'text' : 'textMuted'}
+              maxFontSizeMultiplier={1.3}
             >
-              <Text
-                weight={isSelected ? 'semibold' : 'medium'}
-                color={isSelected ? 'text' : 'textMuted'}
-              >
-                {tab.label}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </ScrollView>
-    </View>
+              {tab.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
   bar: {
+    flexGrow: 0,
+    flexShrink: 0,
     backgroundColor: theme.colors.surface,
     borderBottomWidth: theme.dividerWidth,
     borderColor: theme.colors.border,
   },
   tabs: { flexGrow: 1, paddingHorizontal: 16 },
-  tab: (isSelected: boolean) => ({
+  tab: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: theme.touchTarget,
     paddingHorizontal: 8,
     borderBottomWidth: 3,
-    borderColor: isSelected ? theme.colors.primary : theme.colors.surface,
-    backgroundColor:
-      isSelected && theme.isHighContrast ? theme.colors.primarySubtle : theme.colors.surface,
-  }),
+    borderColor: theme.colors.surface,
+  },
+  selectedTab: {
+    borderColor: theme.colors.primary,
+    backgroundColor: theme.isHighContrast ? theme.colors.primarySubtle : theme.colors.surface,
+  },
 }));

@@ -9,6 +9,7 @@ import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
 import { Column, Row } from '../layout/Flex';
+import { useAnnouncement } from './use-announcement';
 
 interface BannerProps {
   tone: Tone;
@@ -21,7 +22,7 @@ interface BannerProps {
 export function Banner({ tone, icon, title, message, action }: BannerProps): ReactNode {
   const color = TONES[tone].text;
   return (
-    <Row gap={12} aria-live="polite" style={[styles.banner, styles.tone(tone)]}>
+    <Row gap={12} style={[styles.banner, styles.tone(tone)]}>
       <Icon icon={icon} size={title ? 22 : 18} color={color} />
       <Column grow>
         {title ? (
@@ -52,10 +53,22 @@ export function Banner({ tone, icon, title, message, action }: BannerProps): Rea
   );
 }
 
+/** Why an action failed. Screen readers say it when it appears. */
+export function AlertBanner({
+  message,
+  action,
+}: {
+  message: string;
+  action?: BannerProps['action'];
+}): ReactNode {
+  useAnnouncement(message);
+  return <Banner tone="danger" icon={CircleAlert} message={message} action={action} />;
+}
+
 /** Why a save failed, in the user's words. Renders nothing while `error` is null. */
 export function ErrorBanner({ error }: { error: Error | null }): ReactNode {
   const { t } = useTranslation('errors');
-  return error && <Banner tone="danger" icon={CircleAlert} message={t(getErrorCode(error))} />;
+  return error && <AlertBanner message={t(getErrorCode(error))} />;
 }
 
 const styles = StyleSheet.create((theme) => ({

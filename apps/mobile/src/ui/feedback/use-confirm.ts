@@ -8,3 +8,11 @@ export function useConfirm(): (options: Omit<ConfirmOptions, 'cancelLabel'>) => 
   const device = useDevice();
   return (options) => device.showConfirmDialog({ ...options, cancelLabel: t('cancel') });
 }
+
+/** Asks before unsaved input is lost. */
+export function useConfirmDiscard(): () => Promise<boolean> {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  return () =>
+    confirm({ title: t('discardTitle'), confirmLabel: t('discard'), isDestructive: true });
+}

@@ -1,9 +1,8 @@
 import type { Kit } from '@league/domain';
-import { getKitGradient } from '@league/theme';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useUnistyles } from 'react-native-unistyles';
 import { BackHeader } from '../layout/Header';
+import { useKitColors } from './KitGradient';
 
 interface KitBackHeaderProps {
   kit: Kit;
@@ -12,10 +11,9 @@ interface KitBackHeaderProps {
 
 /** Stays in place above a KitGradient that scrolls, in the gradient's first colour. */
 export function KitBackHeader({ kit, actions }: KitBackHeaderProps): ReactNode {
-  const { colors, isHighContrast } = useUnistyles().theme;
-  const [kitColor] = getKitGradient(kit);
+  const [backgroundColor] = useKitColors({ kit });
   return (
-    <View style={{ backgroundColor: isHighContrast ? colors.primary : kitColor }}>
+    <View style={{ backgroundColor }}>
       <BackHeader color="onKit" actions={actions} />
     </View>
   );

@@ -6,22 +6,45 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
 
-interface KitGradientProps {
+interface KitProps {
   kit: Kit;
   awayKit?: Kit;
+}
+
+/** The first and last colour of a KitGradient. In Sun mode both are black. */
+export function useKitColors({ kit, awayKit }: KitProps): [string, string] {
+  const { colors, isHighContrast } = useUnistyles().theme;
+  const kitColors = useMemo(() => getKitGradient(kit, awayKit), [kit, awayKit]);
+  return isHighContrast ? [colors.primary, colors.primary] : kitColors;
+}
+
+/** The `backdrop` of a ScrollContent whose header is a KitGradient. */
+export function KitBackdrop(kits: KitProps): ReactNode {
+  const [firstColor, lastColor] = useKitColors(kits);
+  return (
+    <LinearGradient
+      colors={[firstColor, kits.awayKit ? lastColor : firstColor]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 0 }}
+      style={{ position: 'absolute', width: '100%', height: '50%' }}
+    />
+  );
+}
+
+interface KitGradientProps extends KitProps {
   /** `header` lies under the status bar and turns its text light. `card` has rounded corners. */
   variant: 'header' | 'card';
   children: ReactNode;
 }
 
-/** A background in the teams' colours for `onKit` text. In Sun mode it is solid black. */
+/** A background in the teams' colours for `onKit` text. */
 export function KitGradient({ kit, awayKit, variant, children }: KitGradientProps): ReactNode {
-  const { colors, radii, isHighContrast } = useUnistyles().theme;
+  const { radii } = useUnistyles().theme;
   const isFocused = useIsFocused();
-  const kitColors = useMemo(() => getKitGradient(kit, awayKit), [kit, awayKit]);
+  const kitColors = useKitColors({ kit, awayKit });
   return (
     <LinearGradient
-      colors={isHighContrast ? [colors.primary, colors.primary] : kitColors}
+      colors={kitColors}
       start={{ x: 0, y: 0 }}
       end={awayKit ? { x: 1, y: 0 } : { x: 0, y: 1 }}
       style={variant === 'card' && { borderRadius: radii.card, overflow: 'hidden' }}

@@ -11,7 +11,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Text } from '../content/Text';
-import { Touchable } from '../controls/Touchable';
 import { Appear } from '../feedback/Appear';
 import { Card } from '../layout/Card';
 import { Column, Row } from '../layout/Flex';
@@ -35,40 +34,30 @@ const PeriodRow = memo(function PeriodRow({
   );
 });
 
-const PlayerEventRow = memo(function PlayerEventRow({
-  onPress,
-  ...entry
-}: Entry & { onPress?(event: MatchEvent): void }): ReactNode {
+const PlayerEventRow = memo(function PlayerEventRow(entry: Entry): ReactNode {
   const { i18n } = useTranslation();
   const { title, detail } = formatPlayerEntry(i18n, entry);
   const isHome = entry.side === 'home';
   const align = isHome ? 'right' : 'auto';
-  const content = (
-    <View style={styles.eventRow(isHome)}>
-      <View style={styles.half(isHome)}>
-        <Column grow>
-          <Text weight="semibold" align={align} numberOfLines={2}>
-            {title}
-          </Text>
-          <Text variant="caption" color="textMuted" align={align} numberOfLines={2}>
-            {detail}
-          </Text>
-        </Column>
-        <EventIcon type={entry.type as PlayerEventType | 'second_yellow'} />
-      </View>
-      <Text variant="numeral" size={18} color="textMuted" align="center" style={styles.minute}>
-        {formatMatchMinute(entry.event)}
-      </Text>
-      <View style={styles.half(isHome)} />
-    </View>
-  );
   return (
     <Appear>
-      {onPress ? (
-        <Touchable onPress={() => onPress(entry.event)}>{content}</Touchable>
-      ) : (
-        <View accessible>{content}</View>
-      )}
+      <View accessible style={styles.eventRow(isHome)}>
+        <View style={styles.half(isHome)}>
+          <Column grow>
+            <Text weight="semibold" align={align} numberOfLines={2}>
+              {title}
+            </Text>
+            <Text variant="caption" color="textMuted" align={align} numberOfLines={2}>
+              {detail}
+            </Text>
+          </Column>
+          <EventIcon type={entry.type as PlayerEventType | 'second_yellow'} />
+        </View>
+        <Text variant="numeral" size={18} color="textMuted" align="center" style={styles.minute}>
+          {formatMatchMinute(entry.event)}
+        </Text>
+        <View style={styles.half(isHome)} />
+      </View>
     </Appear>
   );
 });
@@ -78,12 +67,10 @@ interface TimelineProps {
   events: readonly MatchEvent[];
   homeTeamId: string;
   timeZone: string;
-  /** Keep it stable, so that a new event renders its own row alone. */
-  onEventPress?(event: MatchEvent): void;
 }
 
 /** The two-sided timeline, newest first. */
-export function Timeline({ events, homeTeamId, timeZone, onEventPress }: TimelineProps): ReactNode {
+export function Timeline({ events, homeTeamId, timeZone }: TimelineProps): ReactNode {
   const entries = listTimelineEntries(events, homeTeamId).filter(
     (entry) => entry.type !== 'second_half',
   );
@@ -95,7 +82,7 @@ export function Timeline({ events, homeTeamId, timeZone, onEventPress }: Timelin
           entry.side === null ? (
             <PeriodRow key={entry.event.id} {...entry} timeZone={timeZone} />
           ) : (
-            <PlayerEventRow key={entry.event.id} {...entry} onPress={onEventPress} />
+            <PlayerEventRow key={entry.event.id} {...entry} />
           ),
         )}
     </Card>

@@ -15,11 +15,10 @@ interface BackHeaderProps {
   /** `onKit` inside a KitGradient. */
   color?: 'text' | 'onKit';
   actions?: ReactNode;
-  onBack?(): void;
 }
 
 /** The top of a pushed screen. It includes the status bar's inset. */
-export function BackHeader({ title, color = 'text', actions, onBack }: BackHeaderProps): ReactNode {
+export function BackHeader({ title, color = 'text', actions }: BackHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -29,7 +28,7 @@ export function BackHeader({ title, color = 'text', actions, onBack }: BackHeade
         icon={ChevronLeft}
         label={t('back')}
         color={color}
-        onPress={onBack ?? (() => navigation.goBack())}
+        onPress={() => navigation.goBack()}
       />
       <Row grow justify="center">
         {typeof title === 'string' ? (

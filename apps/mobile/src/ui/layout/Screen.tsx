@@ -1,8 +1,12 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { View, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { StyleSheet } from 'react-native-unistyles';
-import { useBottomInset, useRefreshControl } from './scroll-hooks';
+import { MIN_FOOTER_PADDING } from './KeyboardAvoidingContent';
+import { useBottomInset, useRefreshControl, useScrollToTopOnTabPress } from './scroll-hooks';
 
 // Leaves room for a field's error and the button under it.
 const KEYBOARD_CLEARANCE = 120;
@@ -16,6 +20,8 @@ interface ScrollContentProps {
   children: ReactNode;
   /** Shown edge to edge above `children`, and scrolls with them. */
   header?: ReactNode;
+  /** Continues a `header` in kit colours upward, into the gap that a pull opens on iOS. */
+  backdrop?: ReactNode;
   onRefresh?(): Promise<unknown>;
   onScroll?: ScrollViewProps['onScroll'];
 }
@@ -24,22 +30,30 @@ interface ScrollContentProps {
 export function ScrollContent({
   children,
   header,
+  backdrop,
   onRefresh,
   onScroll,
 }: ScrollContentProps): ReactNode {
   const bottomInset = useBottomInset();
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControl = useRefreshControl(onRefresh, backdrop ? 'onKit' : 'textMuted');
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
+  useScrollToTopOnTabPress(() => scrollView.current?.scrollTo({ y: 0 }));
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={refreshControl}
-      onScroll={onScroll}
-      contentContainerStyle={{ flexGrow: 1 }}
-    >
-      {header}
-      <View style={styles.content(bottomInset)}>{children}</View>
-    </KeyboardAwareScrollView>
+    <View style={styles.viewport}>
+      {backdrop}
+      <KeyboardAwareScrollView
+        ref={scrollView}
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        onScroll={onScroll}
+        contentContainerStyle={{ flexGrow: 1 }}
+      >
+        {header}
+        <View style={styles.content(bottomInset)}>{children}</View>
+      </KeyboardAwareScrollView>
+    </View>
   );
 }
 
@@ -50,18 +64,20 @@ export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
   screen: { flex: 1, backgroundColor: theme.colors.background },
+  viewport: { flex: 1 },
   content: (bottomInset: number) => ({
     flexGrow: 1,
     gap: 16,
     paddingHorizontal: 16,
     paddingTop: 12,
     paddingBottom: bottomInset + 24,
+    backgroundColor: theme.colors.background,
   }),
   footer: (bottomInset: number) => ({
     gap: 8,
     paddingHorizontal: 16,
     paddingTop: 12,
-    paddingBottom: Math.max(bottomInset, 12),
+    paddingBottom: Math.max(bottomInset, MIN_FOOTER_PADDING),
     backgroundColor: theme.colors.surface,
     borderTopWidth: theme.dividerWidth,
     borderColor: theme.colors.border,

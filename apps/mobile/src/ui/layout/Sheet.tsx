@@ -1,16 +1,26 @@
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, PanResponder, Pressable, ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Modal, Platform, Pressable, ScrollView, TextInput, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
 import { Appear } from '../feedback/Appear';
+import { useConfirmDiscard } from '../feedback/use-confirm';
 import { Row } from './Flex';
+import { KeyboardAvoidingContent, MIN_FOOTER_PADDING } from './KeyboardAvoidingContent';
+import { useDragToClose } from './use-drag-to-close';
 
-const CLOSE_DRAG_DISTANCE = 40;
+// Android ignores the keyboard request of an `autoFocus` field until the Modal's window has focus.
+function showKeyboardForFocusedField(): void {
+  if (Platform.OS === 'android' && TextInput.State.currentlyFocusedInput()) {
+    KeyboardController.setFocusTo('current');
+  }
+}
 
 interface SheetProps {
   title: string;
@@ -19,6 +29,8 @@ interface SheetProps {
   /** Stays in view, above the keyboard too, while `children` scroll. */
   footer?: ReactNode;
   children?: ReactNode;
+  /** Closing then asks first. */
+  hasUnsavedInput?: boolean;
   /** Called for the backdrop, a drag down, the close button and Android's back button. */
   onClose(): void;
 }
@@ -27,62 +39,70 @@ interface SheetProps {
  * A bottom sheet, open while mounted. iOS presents one modal at a time, so a flow of several steps
  * changes the content of one Sheet, and a system picker is awaited before the Sheet closes.
  */
-export function Sheet({ title, header, footer, children, onClose }: SheetProps): ReactNode {
+export function Sheet({
+  title,
+  header,
+  footer,
+  children,
+  hasUnsavedInput,
+  onClose,
+}: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const dragResponder = useMemo(
-    () =>
-      PanResponder.create({
-        onMoveShouldSetPanResponder: (_, gesture) => gesture.dy > CLOSE_DRAG_DISTANCE,
-        onPanResponderGrant: onClose,
-      }),
-    [onClose],
-  );
+  // A Modal would otherwise cover the screen that a link or a push opens.
+  const isScreenFocused = useIsFocused();
+  const confirmDiscard = useConfirmDiscard();
+  const { dragHandlers, dragStyle } = useDragToClose(requestClose);
+
+  async function requestClose(): Promise<void> {
+    if (!hasUnsavedInput || (await confirmDiscard())) onClose();
+  }
 
   return (
     <Modal
+      visible={isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onShow={showKeyboardForFocusedField}
+      onRequestClose={requestClose}
     >
-      <Pressable accessible={false} tabIndex={-1} style={styles.backdrop} onPress={onClose} />
-      <KeyboardAvoidingView
-        behavior="padding"
-        pointerEvents="box-none"
-        style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + 16 }}
-      >
-        <Appear offsetY={48} style={{ flexShrink: 1 }}>
-          <View style={styles.sheet(insets.bottom)} onAccessibilityEscape={onClose}>
-            <View {...dragResponder.panHandlers} style={styles.header}>
-              <View style={styles.handle} />
-              {header ?? (
-                <Row justify="space-between" gap={8}>
-                  <Text role="heading" variant="title">
-                    {title}
-                  </Text>
-                  <IconButton
-                    icon={X}
-                    label={t('close')}
-                    color="textMuted"
-                    style={styles.closeButton}
-                    onPress={onClose}
-                  />
-                </Row>
-              )}
+      <Pressable accessible={false} tabIndex={-1} style={styles.backdrop} onPress={requestClose} />
+      <KeyboardAvoidingContent>
+        <Animated.View style={[{ flexShrink: 1, marginTop: insets.top + 16 }, dragStyle]}>
+          <Appear offsetY={48} style={{ flexShrink: 1 }}>
+            <View style={styles.sheet(insets.bottom)} onAccessibilityEscape={requestClose}>
+              <View {...dragHandlers} style={styles.header}>
+                <View style={styles.handle} />
+                {header ?? (
+                  <Row justify="space-between" gap={8}>
+                    <Text role="heading" variant="title">
+                      {title}
+                    </Text>
+                    <IconButton
+                      icon={X}
+                      label={t('close')}
+                      color="textMuted"
+                      style={styles.closeButton}
+                      onPress={requestClose}
+                    />
+                  </Row>
+                )}
+              </View>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                alwaysBounceVertical={false}
+
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+              {footer && <View style={styles.footer}>{footer}</View>}
             </View>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-            {footer && <View style={styles.footer}>{footer}</View>}
-          </View>
-        </Appear>
-      </KeyboardAvoidingView>
+          </Appear>
+        </Animated.View>
+      </KeyboardAvoidingContent>
     </Modal>
   );
 }
@@ -98,7 +118,7 @@ const styles = StyleSheet.create((theme) => ({
   },
   sheet: (bottomInset: number) => ({
     flexShrink: 1,
-    paddingBottom: Math.max(bottomInset, 12),
+    paddingBottom: Math.max(bottomInset, MIN_FOOTER_PADDING),
     borderTopLeftRadius: theme.radii.sheet,
     borderTopRightRadius: theme.radii.sheet,
     backgroundColor: theme.colors.surface,

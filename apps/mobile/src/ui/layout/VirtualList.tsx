@@ -1,6 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
-import { useBottomInset, useRefreshControl } from './scroll-hooks';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactNode } from 'react';
+import { useBottomInset, useRefreshControl, useScrollToTopOnTabPress } from './scroll-hooks';
 
 interface VirtualListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
   onRefresh?(): Promise<unknown>;
@@ -10,8 +10,11 @@ interface VirtualListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'>
 export function VirtualList<Item>({ onRefresh, ...props }: VirtualListProps<Item>): ReactNode {
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
+  const list = useRef<FlashListRef<Item>>(null);
+  useScrollToTopOnTabPress(() => list.current?.scrollToTop({ animated: true }));
   return (
     <FlashList
+      ref={list}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}

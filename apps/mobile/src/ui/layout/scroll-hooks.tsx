@@ -1,5 +1,10 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useState, type ReactElement } from 'react';
+import type { ColorName } from '@league/theme';
+import {
+  BottomTabBarHeightContext,
+  type BottomTabNavigationProp,
+} from '@react-navigation/bottom-tabs';
+import { NavigationContext, type ParamListBase } from '@react-navigation/native';
+import { useContext, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnistyles } from 'react-native-unistyles';
@@ -13,6 +18,7 @@ export function useBottomInset(): number {
 /** Spins only for a pull, never for a refetch in the background. */
 export function useRefreshControl(
   onRefresh?: () => Promise<unknown>,
+  tintColor: ColorName = 'textMuted',
 ): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useUnistyles().theme;
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -20,7 +26,7 @@ export function useRefreshControl(
   return (
     <RefreshControl
       refreshing={isRefreshing}
-      tintColor={colors.textMuted}
+      tintColor={colors[tintColor]}
       colors={[colors.primary]}
       progressBackgroundColor={colors.surface}
       onRefresh={() => {
@@ -29,4 +35,15 @@ export function useRefreshControl(
       }}
     />
   );
+}
+
+/** Calls `scrollToTop` when the user presses the tab that is already open. */
+export function useScrollToTopOnTabPress(scrollToTop: () => void): void {
+  // useScrollToTop of React Navigation throws outside a navigator, where some screens are.
+  const navigation = useContext(NavigationContext) as
+    BottomTabNavigationProp<ParamListBase> | undefined;
+  const handleTabPress = useEffectEvent(() => {
+    if (navigation?.isFocused()) scrollToTop();
+  });
+  useEffect(() => navigation?.addListener('tabPress', () => handleTabPress()), [navigation]);
 }

@@ -1,8 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, Card, Column, IconButton, Row, Text } from '../../../ui';
-import { useConfirmDiscard } from '../use-confirm-discard';
+import { Badge, Button, Card, Column, IconButton, Row, Text, useConfirmDiscard } from '../../../ui';
 import type { DraftEditor } from '../use-post-draft';
 import { DraftError, PublishButton } from './DraftFields';
 import { DraftThumbnail } from './DraftImageField';
@@ -38,7 +37,7 @@ export function DraftCard({ editor, onEdit }: { editor: DraftEditor; onEdit(): v
         <IconButton
           icon={Trash}
           color="textMuted"
-          label={t('discard')}
+          label={t('common:discard')}
           disabled={editor.isPublishing}
           onPress={requestDiscard}
         />

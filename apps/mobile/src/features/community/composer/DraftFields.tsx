@@ -1,9 +1,8 @@
 import { postBodySchema } from '@league/api';
 import { LIMITS } from '@league/domain';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, type ButtonProps } from '../../../ui';
+import { AlertBanner, Button, type ButtonProps } from '../../../ui';
 import type { DraftEditor } from '../use-post-draft';
 import { BodyField } from './BodyField';
 import { DraftImageField } from './DraftImageField';
@@ -32,7 +31,7 @@ export function DraftError({ editor }: EditorProps): ReactNode {
   const { t } = useTranslation('errors');
   const { errorCode } = editor.draft;
   if (!errorCode || editor.isPublishing) return null;
-  return <Banner tone="danger" icon={CircleAlert} message={t(errorCode)} />;
+  return <AlertBanner message={t(errorCode)} />;
 }
 
 export function PublishButton({

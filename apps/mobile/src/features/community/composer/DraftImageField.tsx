@@ -1,15 +1,13 @@
 import { RADII } from '@league/theme';
-import { useMutation } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ImageSource } from '../../../device/device';
-import { useDevice } from '../../../services/services-context';
 import { Button, Row } from '../../../ui';
-import { PickFailureBanner } from '../../player/PickFailureBanner';
+import { PickFailureBanner } from '../../images/PickFailureBanner';
+import { useImagePicker } from '../../images/use-image-picker';
 import type { DraftEditor } from '../use-post-draft';
 
 const SOURCES = [
@@ -30,14 +28,10 @@ export function DraftThumbnail({ uri, size }: { uri: string; size: number }): Re
 
 export function DraftImageField({ editor }: { editor: DraftEditor }): ReactNode {
   const { t } = useTranslation('community');
-  const { images } = useDevice();
-  const { draft, isPublishing, updateDraft } = editor;
-  const pickImage = useMutation({
-    mutationFn: (source: ImageSource) => images.pickImage(source, { isSquare: false }),
-    onSuccess(result) {
-      if (result.status === 'picked') updateDraft({ imageUri: result.uri });
-    },
-  });
+  const { leagueId, draft, isPublishing, updateDraft } = editor;
+  const pickImage = useImagePicker({ type: 'post', leagueId }, (imageUri) =>
+    updateDraft({ imageUri }),
+  );
 
   if (draft.imageUri) {
     return (
@@ -70,10 +64,7 @@ export function DraftImageField({ editor }: { editor: DraftEditor }): ReactNode 
           />
         ))}
       </Row>
-      <PickFailureBanner
-        isDenied={pickImage.data?.status === 'denied'}
-        isError={pickImage.isError}
-      />
+      <PickFailureBanner picker={pickImage} />
     </>
   );
 }

@@ -2,7 +2,6 @@ import type { Post } from '@league/api';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet, useToast } from '../../../ui';
-import { useConfirmDiscard } from '../use-confirm-discard';
 import { EditPostForm } from './EditPostForm';
 import { PostActions } from './PostActions';
 import { ReportForm } from './ReportForm';
@@ -18,7 +17,6 @@ interface PostMenuSheetProps {
 export function PostMenuSheet({ post, onClose, onRemoved }: PostMenuSheetProps): ReactNode {
   const { t } = useTranslation(['community', 'common']);
   const { showToast } = useToast();
-  const confirmDiscard = useConfirmDiscard();
   const [step, setStep] = useState<'actions' | 'edit' | 'report'>('actions');
   const [body, setBody] = useState(post.body);
   const titles = {
@@ -27,10 +25,6 @@ export function PostMenuSheet({ post, onClose, onRemoved }: PostMenuSheetProps):
     report: t('menu.report'),
   };
 
-  async function requestClose(): Promise<void> {
-    if (body === post.body || (await confirmDiscard())) onClose();
-  }
-
   function finishRemoval(message: string): void {
     showToast(message);
     onClose();
@@ -38,7 +32,7 @@ export function PostMenuSheet({ post, onClose, onRemoved }: PostMenuSheetProps):
   }
 
   return (
-    <Sheet title={titles[step]} onClose={() => void requestClose()}>
+    <Sheet title={titles[step]} hasUnsavedInput={body !== post.body} onClose={onClose}>
       {step === 'actions' && (
         <PostActions
           post={post}

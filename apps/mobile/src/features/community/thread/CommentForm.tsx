@@ -8,10 +8,17 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useDevice } from '../../../services/services-context';
-import { Column, ErrorBanner, IconButton, Row, Sheet, TextField } from '../../../ui';
+import {
+  Column,
+  ErrorBanner,
+  IconButton,
+  Row,
+  Sheet,
+  TextField,
+  useConfirmDiscard,
+} from '../../../ui';
 import { TermsForm } from '../composer/TermsForm';
 import { useHasAcceptedTerms } from '../use-communities';
-import { useConfirmDiscard } from '../use-confirm-discard';
 
 export interface CommentFormProps {
   post: Post;

@@ -3,11 +3,19 @@ import { useApiPagedQuery } from '@league/api/react';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { StyleSheet } from 'react-native-unistyles';
-import { Card, CardSegment, Column, QuerySection, Section, SkeletonRows, Text } from '../../../ui';
+import {
+  Card,
+  CardSegment,
+  Column,
+  KeyboardAvoidingContent,
+  PagedList,
+  QuerySection,
+  Section,
+  SkeletonRows,
+  Text,
+} from '../../../ui';
 import { PostMenuSheet } from '../menu/PostMenuSheet';
-import { PagedList } from '../PagedList';
 import { PostCard } from '../PostCard';
 import { PostHeader, type PostProps } from '../PostHeader';
 import { ThreadFooter } from './ThreadFooter';
@@ -42,7 +50,7 @@ export function Thread({ post, onRefreshPost, onPostRemoved }: ThreadProps): Rea
   }, [sentComment, lastCommentId]);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <KeyboardAvoidingContent>
       <PagedList
         ref={listRef}
         query={query}
@@ -77,7 +85,7 @@ export function Thread({ post, onRefreshPost, onPostRemoved }: ThreadProps): Rea
           onRemoved={menuPost.id === post.id ? onPostRemoved : undefined}
         />
       )}
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingContent>
   );
 }
 

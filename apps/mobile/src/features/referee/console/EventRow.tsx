@@ -46,6 +46,7 @@ export const EventRow = memo(function EventRow(props: EventRowProps): ReactNode 
         weight="medium"
         color={team ? 'text' : 'textMuted'}
         numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
         style={styles.subject}
       >
         {subject}

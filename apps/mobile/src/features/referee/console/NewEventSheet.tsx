@@ -76,7 +76,7 @@ export const NewEventSheet = memo(function NewEventSheet({
           <Text role="heading" variant="title" size={isCompact ? 20 : 26}>
             {t(`question.${step}`)}
           </Text>
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
+          <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {team.name}
           </Text>
         </Column>

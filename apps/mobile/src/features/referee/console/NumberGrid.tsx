@@ -131,9 +131,9 @@ export function NumberGrid(props: NumberGridProps): ReactNode {
 const styles = StyleSheet.create((theme) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -4 },
   groupTitle: { width: '100%', paddingHorizontal: 6, paddingTop: 12, paddingBottom: 4 },
-  cell: { width: '25%', padding: 4 },
+  cell: { flexDirection: 'row', width: '25%', padding: 4 },
   tile: {
-    flexGrow: 1,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: 80,

@@ -1,8 +1,10 @@
 import { isMatchInPlay, MINUTE_MS } from '@league/domain';
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useDevice, useOutbox } from '../../../services/services-context';
 import type { LocalMatch } from '../../../sync/local-match';
+import { useConfirm } from '../../../ui';
 import { OrganizerBanners } from '../OrganizerBanners';
 import { MicrophoneBanner } from '../voice/MicrophoneBanner';
 import { useVoiceEntry } from '../voice/use-voice-entry';
@@ -27,6 +29,21 @@ function useHeartbeat(matchId: string, isEnabled: boolean): void {
   }, [isEnabled, matchId, outbox]);
 }
 
+/** A back gesture is easy to make by accident with the phone in a running hand. */
+function useLeaveConfirmation(isEnabled: boolean): void {
+  const { t } = useTranslation('matchConsole');
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  usePreventRemove(isEnabled, async ({ data }) => {
+    const isConfirmed = await confirm({
+      title: t('leave.title'),
+      message: t('leave.message'),
+      confirmLabel: t('leave.action'),
+    });
+    if (isConfirmed) navigation.dispatch(data.action);
+  });
+}
+
 interface RecordingViewProps {
   match: LocalMatch;
   recorder: MatchRecorder;
@@ -41,6 +58,7 @@ export function RecordingView({ match, recorder }: RecordingViewProps): ReactNod
   const clearChoice = useCallback(() => setChoice(null), []);
   useFocusEffect(useCallback(() => device.keepScreenAwake(), [device]));
   useHeartbeat(match.id, isMatchInPlay(match.status));
+  useLeaveConfirmation(isMatchInPlay(match.status));
 
   // A spoken event takes its minute from the clock.
   const hasVoiceEntry = !hasTypedMinutes(match);

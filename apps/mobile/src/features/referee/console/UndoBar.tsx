@@ -2,11 +2,10 @@ import { formatMatchMinute } from '@league/domain';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { LocalMatch } from '../../../sync/local-match';
 import { buildLocalEvent } from '../../../sync/local-record';
-import { Appear, Button, Column, Icon, Row, Text } from '../../../ui';
+import { Appear, Button, Column, Icon, Row, Text, useAnnouncement } from '../../../ui';
 import { formatEventSubject } from '../event-text';
 import { EntryIcon } from './EventRow';
 import type { MatchRecorder, RecordedChange } from './match-recorder';
@@ -33,9 +32,7 @@ export function UndoBar({ match, change, recorder }: UndoBarProps): ReactNode {
     const timer = setTimeout(() => recorder.lastChange.setState(null, true), UNDO_DURATION_MS);
     return () => clearTimeout(timer);
   }, [change, recorder]);
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(warningText ?? title);
-  }, [title, warningText]);
+  useAnnouncement(warningText ?? title);
 
   if (!event) return null;
   return (

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
 import { useOutbox } from '../../../services/services-context';
 import type { LocalMatch } from '../../../sync/local-match';
-import { Button, EmptyState, Sheet, Text, Touchable } from '../../../ui';
+import { AlertText, Button, EmptyState, Sheet, Touchable } from '../../../ui';
 import { UNSETTLED_STATUSES } from './item-statuses';
 import { OutboxItemGroup } from './OutboxItemGroup';
 import { SyncBadge } from './SyncBadge';
@@ -16,9 +16,7 @@ function SendNowButton(): ReactNode {
   return (
     <>
       {attempt.isSuccess && (
-        <Text role="alert" variant="caption" color="textMuted" align="center">
-          {t('stillUnsent')}
-        </Text>
+        <AlertText message={t('stillUnsent')} color="textMuted" align="center" />
       )}
       <Button label={t('sendNow')} isLoading={attempt.isPending} onPress={() => attempt.mutate()} />
     </>

@@ -8,10 +8,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LocalMatch } from '../../../sync/local-match';
 import {
+  AlertText,
   Button,
   Card,
   Column,
   Crest,
+  KeyboardAvoidingContent,
   ListRow,
   OptionRow,
   RowCard,
@@ -19,7 +21,6 @@ import {
   Section,
   Sheet,
   Stepper,
-  Text,
   TextField,
 } from '../../../ui';
 import { ReportEvents } from '../../round/review/ReportDetails';
@@ -116,7 +117,7 @@ export function OpenReport({ match }: { match: LocalMatch }): ReactNode {
   const { t } = useTranslation(['matchReport', 'results']);
   const form = useReportForm(match);
   return (
-    <>
+    <KeyboardAvoidingContent>
       <ReportLayout match={form.reportedMatch}>
         <ReportFlags match={match} />
         {match.status !== 'finished' && (
@@ -140,13 +141,9 @@ export function OpenReport({ match }: { match: LocalMatch }): ReactNode {
         {hasMatchStarted(match.status) && <CorrectionRows match={match} form={form} />}
       </ReportLayout>
       <ScreenFooter>
-        {form.errorMessage && (
-          <Text role="alert" variant="caption" weight="medium" color="danger" align="center">
-            {form.errorMessage}
-          </Text>
-        )}
+        {form.errorMessage && <AlertText message={form.errorMessage} align="center" />}
         <Button label={t('submit')} onPress={form.submitReport} />
       </ScreenFooter>
-    </>
+    </KeyboardAvoidingContent>
   );
 }

@@ -1,11 +1,10 @@
 import type { Language } from '@league/domain';
 import { useMutation } from '@tanstack/react-query';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../../services/services-context';
-import { Banner } from '../../../ui';
+import { AlertBanner, Banner } from '../../../ui';
 import type { VoiceActor } from './voice-machine';
 import { VoiceActions, VoiceMessage } from './VoiceLayout';
 
@@ -43,9 +42,7 @@ export function MissingVoicePack({ language, actor }: MissingVoicePackProps): Re
       {download.isSuccess && (
         <Banner tone="success" icon={Download} message={t('missingPack.started')} />
       )}
-      {download.isError && (
-        <Banner tone="danger" icon={CircleAlert} message={t('missingPack.failed')} />
-      )}
+      {download.isError && <AlertBanner message={t('missingPack.failed')} />}
       <VoiceActions
         secondary={{ label: t('common:close'), onPress: () => actor.send({ type: 'close' }) }}
         primary={speech.voicePackSource === 'download' ? downloadButton : undefined}

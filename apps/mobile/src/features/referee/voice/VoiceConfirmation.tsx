@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { LocalMatch } from '../../../sync/local-match';
-import { Banner, Column, EventIcon, Icon, Row, Shirt, Text } from '../../../ui';
+import { Banner, Column, EventIcon, Icon, Row, Shirt, Text, useAnnouncement } from '../../../ui';
 import { findEntryWarning, findPlayer, type PlayerEntry } from '../console/player-entry';
 import { CONFIRMATION_DELAY_MS, type VoiceActor } from './voice-machine';
 import { VoiceActions } from './VoiceLayout';
@@ -53,6 +53,8 @@ export function VoiceConfirmation({ match, entry, actor }: VoiceConfirmationProp
   const changesScore = !match.hasScoreOverride && getScoringSide(event, match.homeTeam.id) !== null;
   const score = countGoals([...match.events, event], match.homeTeam.id);
   const shirtSize = type === 'sub' ? 104 : 132;
+  const title = joinDetails(t(`matchConsole:button.${type}`), subject);
+  useAnnouncement(joinDetails(title, team.name));
 
   return (
     <>
@@ -62,9 +64,9 @@ export function VoiceConfirmation({ match, entry, actor }: VoiceConfirmationProp
         {type === 'sub' && <Icon icon={ArrowRight} size={28} color="primary" />}
         {type === 'sub' && <Shirt kit={team.kit} shirtNumber={shirtNumberIn} size={shirtSize} />}
       </Row>
-      <Column gap={6} aria-live="assertive">
+      <Column gap={6}>
         <Text role="heading" variant="display" align="center">
-          {joinDetails(t(`matchConsole:button.${type}`), subject)}
+          {title}
         </Text>
         <Text color="textMuted" align="center">
           {joinDetails(

@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Button, Column, Icon, Row, Text, type ButtonProps } from '../../../ui';
+import { Button, Column, Icon, Row, Text, useAnnouncement, type ButtonProps } from '../../../ui';
 import { DoubleTapGuard } from '../console/DoubleTapGuard';
 
 interface VoiceMessageProps {
@@ -14,8 +14,10 @@ interface VoiceMessageProps {
 }
 
 export function VoiceMessage({ icon, tone, title, message }: VoiceMessageProps): ReactNode {
+  // The `success` tone shows while the microphone is open, which would hear the screen reader.
+  useAnnouncement(tone === 'success' ? null : title);
   return (
-    <Column align="center" gap={8} aria-live="polite">
+    <Column align="center" gap={8}>
       <View style={[styles.disc, styles.tone(tone)]}>
         <Icon icon={icon} size={40} color={TONES[tone].text} />
       </View>

@@ -2,7 +2,7 @@ import { selectLanguage } from '@league/domain';
 import { useFocusEffect } from '@react-navigation/native';
 import { useActorRef, useSelector } from '@xstate/react';
 import { useCallback, useLayoutEffect } from 'react';
-import { AppState } from 'react-native';
+import { subscribeToForeground } from '../../../services/app-state';
 import { useServices } from '../../../services/services-context';
 import type { MatchRecorder } from '../console/match-recorder';
 import { getCurrentMatchTime } from '../console/player-entry';
@@ -36,11 +36,10 @@ export function useVoiceEntry(recorder: MatchRecorder): VoiceEntry {
         actor.send({ type: 'permission', isDenied: await device.speech.isMicrophoneDenied() });
       }
       void checkPermission();
-      const subscription = AppState.addEventListener('change', (state) => {
-        if (state === 'active') void checkPermission();
+      return subscribeToForeground((isInForeground) => {
+        if (isInForeground) void checkPermission();
         else actor.send({ type: 'background' });
       });
-      return () => subscription.remove();
     }, [actor, device]),
   );
   // A layout effect's cleanup runs before useActorRef stops the actor, so a countdown is saved.

@@ -1,7 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, ErrorBanner, Sheet, useConfirm } from '../../../ui';
+import { Banner, Button, ErrorBanner, Sheet } from '../../../ui';
 
 interface FormSheetProps {
   title: string;
@@ -29,21 +29,11 @@ export function FormSheet({
   children,
 }: FormSheetProps): ReactNode {
   const { t } = useTranslation(['results', 'common']);
-  const confirm = useConfirm();
-
-  async function requestClose(): Promise<void> {
-    const question = {
-      title: t('form.discardTitle'),
-      confirmLabel: t('form.discard'),
-      isDestructive: true,
-    };
-    if (!hasUnsavedInput || (await confirm(question))) onClose();
-  }
-
   return (
     <Sheet
       title={title}
-      onClose={() => void requestClose()}
+      hasUnsavedInput={hasUnsavedInput}
+      onClose={onClose}
       footer={
         <>
           <ErrorBanner error={submission.error} />

@@ -16,7 +16,17 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { Controller, useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Banner, Column, Crest, Divider, OptionRow, Row, Stepper, Text } from '../../../ui';
+import {
+  AlertText,
+  Banner,
+  Column,
+  Crest,
+  Divider,
+  OptionRow,
+  Row,
+  Stepper,
+  Text,
+} from '../../../ui';
 import { FormSheet } from './FormSheet';
 import { ReasonField } from './ReasonField';
 
@@ -111,9 +121,7 @@ export function ResultSheet(props: OrganizerForm<ResultAction>): ReactNode {
           </Text>
           <ScoreSteppers control={control} match={match} fieldSuffix="ShootoutScore" />
           {formState.isSubmitted && isShootoutLevel && (
-            <Text role="alert" variant="caption" weight="medium" color="danger">
-              {t('form.shootoutLevel')}
-            </Text>
+            <AlertText message={t('form.shootoutLevel')} />
           )}
         </Column>
       )}

@@ -17,6 +17,7 @@ import {
   ScrollContent,
   Section,
   Text,
+  useAnnouncement,
   useToast,
 } from '../../../ui';
 import { ReasonSheet } from '../actions/ReasonSheet';
@@ -42,6 +43,8 @@ export function ConflictResolution({ review }: { review: MatchReview }): ReactNo
     setIsSheetOpen(false);
     showToast(t('results:done.resolve_conflict'));
   });
+  const resultText = t('conflict.result', { result: formatResultSummary(i18n, resolvedMatch) });
+  useAnnouncement(resultText);
 
   return (
     <>
@@ -79,8 +82,8 @@ export function ConflictResolution({ review }: { review: MatchReview }): ReactNo
         </Section>
       </ScrollContent>
       <ScreenFooter>
-        <Text weight="semibold" align="center" aria-live="polite" maxFontSizeMultiplier={1.3}>
-          {t('conflict.result', { result: formatResultSummary(i18n, resolvedMatch) })}
+        <Text weight="semibold" align="center" maxFontSizeMultiplier={1.3}>
+          {resultText}
         </Text>
         <Button label={t('results:action.resolve_conflict')} onPress={() => setIsSheetOpen(true)} />
       </ScreenFooter>

@@ -27,12 +27,17 @@ import { FlagList } from './FlagList';
 import { PresentPlayers } from './PresentPlayers';
 import { ReportDetails, ReportEvents } from './ReportDetails';
 
-function ReportReview({ review }: { review: MatchReview }): ReactNode {
+interface ReportReviewProps {
+  review: MatchReview;
+  onRefresh(): Promise<unknown>;
+}
+
+function ReportReview({ review, onRefresh }: ReportReviewProps): ReactNode {
   const { t } = useTranslation('results');
   const actions = useMatchActions();
   return (
     <>
-      <ScrollContent>
+      <ScrollContent onRefresh={onRefresh}>
         <ReportDetails review={review} />
         <FlagList review={review} />
         <ReportEvents review={review} />
@@ -90,7 +95,7 @@ export function MatchReviewScreen({ route }: ScreenProps<'MatchReview'>): ReactN
             {review.hasConflict ? (
               <ConflictResolution review={review} />
             ) : (
-              <ReportReview review={review} />
+              <ReportReview review={review} onRefresh={query.refetch} />
             )}
           </>
         )}

@@ -25,7 +25,7 @@ export function SaveDraftForm({
     initialValues: { reason: t('results:reason.paperSheet') },
     validate: { reason: createValidator(reasonSchema, t('common:required')) },
   });
-  useBlocker({ shouldBlockFn: () => !window.confirm(t('results:form.discardTitle')) });
+  useBlocker({ shouldBlockFn: () => !window.confirm(t('common:discardTitle')) });
 
   const addedEvents = draft.lines.filter((line) => line.state === 'added');
   const deletedEventIds = draft.lines
@@ -72,7 +72,7 @@ export function SaveDraftForm({
         <ErrorBanner error={mutation.error} />
         <Group justify="flex-end" gap="xs">
           <Button variant="default" onClick={draft.clearDraft}>
-            {t('results:form.discard')}
+            {t('common:discard')}
           </Button>
           <Button type="submit" loading={mutation.isPending}>
             {t('common:save')}

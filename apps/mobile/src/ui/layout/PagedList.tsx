@@ -2,7 +2,8 @@ import type { FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ComponentProps, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, VirtualList } from '../../ui';
+import { Button } from '../controls/Button';
+import { VirtualList } from './VirtualList';
 
 interface PagedListProps<Item> extends Omit<ComponentProps<typeof VirtualList<Item>>, 'data'> {
   query: UseInfiniteQueryResult<Item[]>;

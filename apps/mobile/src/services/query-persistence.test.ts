@@ -1,0 +1,39 @@
+import { QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from '@tanstack/react-query-persist-client';
+import { createMemoryStorage } from '@league/test-support/phone/fake-device';
+import { CACHE_MAX_CHARACTER_COUNT, createPersistOptions } from './query-persistence';
+
+function createClient() {
+  return new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+}
+
+async function saveAndRestore(queryClient) {
+  const options = createPersistOptions(createMemoryStorage(), 'user');
+  const restoredClient = createClient();
+  await persistQueryClientSave({ ...options, queryClient });
+  await persistQueryClientRestore({ ...options, queryClient: restoredClient });
+  return restoredClient;
+}
+
+test('drops the oldest queries above the size limit', async () => {
+  const queryClient = createClient();
+  const data = 'x'.repeat(CACHE_MAX_CHARACTER_COUNT * 0.6);
+  queryClient.setQueryData(['older'], data, { updatedAt: Date.now() - 1000 });
+  queryClient.setQueryData(['newer'], data);
+
+  const restoredQueries = (await saveAndRestore(queryClient)).getQueryCache().getAll();
+
+  expect(restoredQueries.map(({ queryKey }) => queryKey)).toEqual([['newer']]);
+});
+
+test('stores only the first page of a list', async () => {
+  const queryClient = createClient();
+  queryClient.setQueryData(['list'], { pages: ['first', 'second'], pageParams: [null, 'cursor'] });
+
+  const restoredClient = await saveAndRestore(queryClient);
+
+  expect(restoredClient.getQueryData(['list'])).toEqual({ pages: ['first'], pageParams: [null] });
+});
