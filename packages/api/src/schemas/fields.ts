@@ -29,15 +29,22 @@ export const scoreSchema = z.int().min(0).max(LIMITS.score);
 export const roundSchema = z.int().min(1).max(LIMITS.round);
 export const versionSchema = z.int32().min(0);
 
-/** An ISO 8601 instant in a request. */
-export const instantSchema = z.iso
-  .datetime({ offset: true })
+const isoInstantSchema = z.union([
+  z.iso.datetime({ offset: true }),
+  z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }),
+]);
+
+/** An ISO 8601 instant in a request, with or without seconds. */
+export const instantSchema = z
+  .string()
+  .refine((text) => isoInstantSchema.safeParse(text).success, 'must be an ISO 8601 instant')
   // PostgreSQL refuses a very long fraction of a second.
   .max('YYYY-MM-DDTHH:mm:ss.SSSSSSSSS+HH:mm'.length)
   .regex(
     /^(19|2\d)\d\d-.*(Z|[+-](0\d|1[0-4]):\d\d)$/,
     'must be in the years 1900 to 2999, with an offset under 15 hours',
-  );
+  )
+  .meta({ format: 'date-time' });
 
 /** A calendar date as YYYY-MM-DD. */
 export const dateSchema = z.iso.date().regex(/^(19|2\d)/, 'must be in the years 1900 to 2999');
