@@ -20,7 +20,8 @@ type SanctionCause = Omit<Sanction, 'adjustments' | 'servedMatches'>;
 
 function createCardCause(cards: PlayerMatchCards, reason: SanctionReason): SanctionCause {
   const { id: matchId, kickoffAt } = cards.match;
-  const key = `${matchId}-${reason}`;
+  // Both dismissals share a key, so that correcting one into the other keeps its adjustments.
+  const key = `${matchId}-${reason === 'second_yellow' ? 'red' : reason}`;
   return { key, playerId: cards.playerId, matchId, reason, effectiveAt: kickoffAt };
 }
 

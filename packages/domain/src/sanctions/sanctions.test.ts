@@ -187,6 +187,13 @@ describe('adjustments', () => {
     expect(summarizeSanctions(matches, { adjustments })).toEqual([['red', 1, 'day2', 'day5']]);
   });
 
+  test('an extension survives correcting the red card to two yellows', () => {
+    const matches = [buildMatch(1, ['yellow', 'yellow'])];
+    const adjustments = [buildAdjustment('extend', 'day1-red', { day: 2, matchCount: 3 })];
+
+    expect(summarizeSanctions(matches, { adjustments })).toEqual([['second_yellow', 4]]);
+  });
+
   test('a lifted sanction keeps the matches that it had served', () => {
     const adjustments = [
       buildAdjustment('add', 'first', { matchCount: 5 }),
