@@ -62,7 +62,7 @@ export function registerCachedRoute<E extends Endpoint>(
 
   app.route({
     ...getRouteOptions(endpoint),
-    // A crowd behind one address makes these requests together, and they are cheap.
+    // Many viewers behind one address make these requests together, and they are cheap.
     config: { authentication: endpoint.authentication, rateLimit: false },
     async handler(request, reply) {
       const { body, etag } = await getResponse(getRouteInput(request, reply));

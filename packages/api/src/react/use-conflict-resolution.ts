@@ -24,7 +24,7 @@ export interface ConflictVersionOption {
   select(): void;
 }
 
-/** One thing that can count or not: an event, the score override, or the pending report. */
+/** One item that can count or not: an event, the score override, or the pending report. */
 export interface ConflictItem {
   key: string;
   /** Null for the pending report. */

@@ -38,7 +38,7 @@ export function listSeedOrder(roundSize: number): number[] {
   return listSeedOrder(roundSize / 2).flatMap((seed) => [seed, roundSize + 1 - seed]);
 }
 
-function placeBySeed(slots: readonly TieSlot[], roundSize: number): TieSlot[] {
+function orderBySeed(slots: readonly TieSlot[], roundSize: number): TieSlot[] {
   if (slots.includes('pending')) return slots.map(() => 'pending');
   const entrants = slots.filter(isEntrant).sort((first, second) => first.seed - second.seed);
   return listSeedOrder(roundSize).map((rank) => entrants[rank - 1] ?? 'empty');
@@ -73,7 +73,7 @@ export function computeBracket<Tie extends TieWithMatches>(
       .filter((tie) => tie.teamCount === roundSize && !tie.isThirdPlace)
       .sort((first, second) => first.position - second.position);
     const isSeeded = roundIndex === 0 || roundTies.some((tie) => tie.isReseeded);
-    const roundSlots = isSeeded ? placeBySeed(remaining, roundSize) : remaining;
+    const roundSlots = isSeeded ? orderBySeed(remaining, roundSize) : remaining;
     const resolvedTies: (Tie & TieState)[] = roundTies.map((tie) => resolveTie(tie, roundSlots));
     bracket.push(...resolvedTies);
     remaining = resolvedTies.map((tie) => tie.winner);

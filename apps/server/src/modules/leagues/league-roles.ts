@@ -1,5 +1,5 @@
 import type { addLeagueRoleEndpoint, EndpointBody, StaffMember } from '@league/api';
-import type { LeagueRole } from '@league/domain';
+import { UPCOMING_STATUSES, type LeagueRole } from '@league/domain';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../database/database';
@@ -67,10 +67,7 @@ export function listStaff(
         .whereRef('matches.refereeId', '=', 'users.id');
       return [
         matchCount.where('status', '<>', 'cancelled').$asScalar().as('matchCount'),
-        matchCount
-          .where('status', 'in', ['scheduled', 'postponed'])
-          .$asScalar()
-          .as('unplayedMatchCount'),
+        matchCount.where('status', 'in', UPCOMING_STATUSES).$asScalar().as('unplayedMatchCount'),
       ];
     })
     .where('leagueRoles.leagueId', '=', leagueId)

@@ -53,11 +53,11 @@ test('admits staff of a private league with their token', async () => {
   await expect.poll(() => viewer.messages).toMatchObject([{ type: 'snapshot' }]);
 });
 
-test('closes on a stranger to a private league without a message', async () => {
+test('closes on an outsider to a private league without a message', async () => {
   const match = await createMatchFixture(app, { isPublic: false });
-  const stranger = await createUserFixture(app);
+  const outsider = await createUserFixture(app);
 
-  const viewer = await connectViewer(app, match.id, stranger.tokens.accessToken);
+  const viewer = await connectViewer(app, match.id, outsider.tokens.accessToken);
 
   await expect.poll(() => viewer.closeCode).toBe(4404);
   expect(viewer.messages).toEqual([]);

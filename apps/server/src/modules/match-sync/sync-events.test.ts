@@ -28,7 +28,7 @@ describe('access', () => {
     await expect(request).rejects.toMatchObject({ status: 403 });
   });
 
-  test('returns 404 to a stranger when the league is private', async () => {
+  test('returns 404 to an outsider when the league is private', async () => {
     const match = await createMatchFixture(app, { isPublic: false });
 
     const request = sendEvents(match, [], { user: await createUserFixture(app) });
