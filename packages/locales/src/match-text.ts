@@ -41,13 +41,13 @@ export function formatMatchScore(match: Score & Pick<MatchSummary, 'status'>): s
   return hasMatchStarted(match.status) ? formatScore(match) : '–';
 }
 
-/** `displayName` is null for a number outside the roster and for a deleted account. */
+/** `displayName` is null, or "Player #N", for a number outside the roster or a deleted account. */
 export function formatPlayerName(
   translator: i18n,
   displayName: string | null,
   shirtNumber: number | null,
 ): string {
-  if (displayName !== null) return displayName;
+  if (displayName !== null && displayName !== `Player #${shirtNumber}`) return displayName;
   if (shirtNumber === null) return translator.t('match:unknownPlayer');
   return translator.t('match:numberedPlayer', { shirtNumber });
 }

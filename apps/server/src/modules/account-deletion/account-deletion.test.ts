@@ -102,5 +102,5 @@ test('keeps the goal in the top scorers without a name', async () => {
   await app.runDueJobs();
 
   const { items } = await readLeague(league, listScorersEndpoint);
-  expect(items).toMatchObject([{ displayName: null, shirtNumber: 9, goalCount: 1 }]);
+  expect(items).toMatchObject([{ displayName: 'Player #9', shirtNumber: 9, goalCount: 1 }]);
 });

@@ -25,7 +25,10 @@ export function selectLeaguePlayers(
     )
     .select([
       'players.id as playerId',
-      'players.displayName',
+      // A deleted account has no name. formatPlayerName translates this one.
+      sql<string>`coalesce(players.display_name, 'Player #' || memberships.shirt_number)`.as(
+        'displayName',
+      ),
       'players.photoUrl',
       'memberships.shirtNumber',
       'memberships.isCaptain',
