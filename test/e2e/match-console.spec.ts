@@ -12,7 +12,7 @@ function setAirplaneMode(page, isAirplaneMode) {
   return sendPreviewCommand(page, { type: 'setSwitches', switches: { isAirplaneMode } });
 }
 
-test('5: a fan sees the goals recorded in airplane mode without a refresh', async ({
+test('check 5: a fan sees the goals recorded in airplane mode without a refresh', async ({
   app,
   openPhone,
 }) => {
@@ -33,7 +33,7 @@ test('5: a fan sees the goals recorded in airplane mode without a refresh', asyn
   await expect(fanPhone.getByText('2–0', { exact: true })).toBeVisible();
 });
 
-test('10: Sun mode makes the buttons black and larger, also after a restart', async ({
+test('check 10: Sun mode makes the buttons black and larger, also after a restart', async ({
   app,
   openPhone,
 }) => {

@@ -24,7 +24,7 @@ import { act, screen } from '@testing-library/react-native';
 
 afterEach(() => jest.useRealTimers());
 
-test('4: the Agenda lists the matches of two leagues by kickoff', async () => {
+test('check 4: the Agenda lists the matches of two leagues by kickoff', async () => {
   const { league } = await createMatchFixture(
     app,
     { name: 'Later League' },
@@ -45,7 +45,7 @@ test('4: the Agenda lists the matches of two leagues by kickoff', async () => {
   ]);
 });
 
-test('5: events recorded in airplane mode are counted, and sent on reconnection', async () => {
+test('check 5: events recorded in airplane mode are counted, and sent on reconnection', async () => {
   const { match, device } = await openLiveConsole();
   device.setAirplaneMode(true);
   await recordEvent('Goal, Atlético Ribera', 9);
@@ -59,7 +59,7 @@ test('5: events recorded in airplane mode are counted, and sent on reconnection'
   await waitForServerMatch(match, { homeScore: 2, awayScore: 0 });
 });
 
-test('6: a goal spoken offline is confirmed, and saved after 5 s', async () => {
+test('check 6: a goal spoken offline is confirmed, and saved after 5 s', async () => {
   const { device } = await openLiveConsole();
   device.setAirplaneMode(true);
   jest.useFakeTimers({ doNotFake: ['nextTick', 'performance', 'queueMicrotask', 'setImmediate'] });
@@ -73,7 +73,7 @@ test('6: a goal spoken offline is confirmed, and saved after 5 s', async () => {
   expect(screen.getByLabelText('Atlético Ribera: 1')).toBeOnTheScreen();
 });
 
-test('7: without the microphone permission a banner replaces Voice, and taps record', async () => {
+test('check 7: without the microphone permission a banner replaces Voice, and taps record', async () => {
   const { match } = await openLiveConsole({ isMicrophoneAllowed: false });
 
   await recordEvent('Goal, Unión Norte', 10);
@@ -83,7 +83,7 @@ test('7: without the microphone permission a banner replaces Voice, and taps rec
   await waitForServerMatch(match, { awayScore: 1 });
 });
 
-test('9: a fifth confirmed yellow warns in the console and shows on the player card', async () => {
+test('check 9: a fifth confirmed yellow warns in the console and shows on the player card', async () => {
   const nextMatch = await createMatchFixture(app, {}, { round: 6 });
   const { league, home, away } = nextMatch;
   for (let round = 1; round <= 5; round++) {

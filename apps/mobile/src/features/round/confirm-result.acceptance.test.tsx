@@ -11,7 +11,7 @@ function findWinnerRow(points) {
   return screen.findByLabelText(new RegExp(`Atlético Ribera.*Points ${points}`));
 }
 
-test('acceptance check 8: a reported result enters the standings when it is confirmed', async () => {
+test('check 8: a reported result enters the standings when it is confirmed', async () => {
   const match = await createMatchFixture(app);
   await finishMatch(match, [buildPlayerEvent('goal', match.home, 9)]);
   await submitReport(match);
