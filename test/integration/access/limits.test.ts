@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import * as api from '@league/api';
 import { LIMITS } from '@league/domain';
 import { afterAll, describe, expect, test } from 'vitest';
+import { createComment, createPost } from '../../support/community-fixtures';
 import { buildImage, createImageFile } from '../../support/image-fixtures';
 import { createLeagueFixture } from '../../support/league-fixtures';
 import {
@@ -68,13 +69,13 @@ describe('a JSON body', () => {
     await expect(request).rejects.toMatchObject({ code: 'payload_too_large' });
   });
 
-  test('with a million invalid items is refused with a short message', async () => {
-    const body = { rows: buildList(1_000_000, () => ({})), defaults: IMPORT_DEFAULTS };
+  test.each([10_000, 1_000_000])('with %i invalid rows gets a short message', async (rowCount) => {
+    const body = { rows: buildList(rowCount, () => ({})), defaults: IMPORT_DEFAULTS };
 
     const request = requestAsOrganizer(league, api.previewMatchImportEndpoint, { body });
 
     await expect(request).rejects.toMatchObject(matchInvalidField('rows'));
-    await expect(request).rejects.toSatisfy(({ message }) => message.length < 1000);
+    await expect(request).rejects.toSatisfy(({ message }) => message.length <= 1000);
   });
 
   test('with arrays nested 400,000 deep has that event rejected', async () => {
@@ -166,6 +167,26 @@ describe('a league', () => {
     const request = requestAsOrganizer(league, api.previewRosterImportEndpoint, { body });
 
     await expect(request).rejects.toMatchObject(matchInvalidField('rows'));
+  });
+});
+
+describe('the community', () => {
+  test('refuses a post above 1,000 characters', async () => {
+    const request = createPost(league.organizer, league, {
+      body: 'a'.repeat(LIMITS.postLength + 1),
+    });
+
+    await expect(request).rejects.toMatchObject(matchInvalidField('body'));
+  });
+
+  test('refuses a comment above 500 characters', async () => {
+    const post = await createPost(league.organizer, league);
+
+    const request = createComment(league.organizer, post, {
+      body: 'a'.repeat(LIMITS.commentLength + 1),
+    });
+
+    await expect(request).rejects.toMatchObject(matchInvalidField('body'));
   });
 });
 

@@ -1,6 +1,7 @@
 import {
   CLOSE_CODE_NOT_FOUND,
   createCalendarFeedEndpoint,
+  deleteAccountEndpoint,
   removeLeagueRoleEndpoint,
   removePlayerEndpoint,
   undoClaimEndpoint,
@@ -88,4 +89,15 @@ describe.each([
 
     expect(listRoutesContaining(await readAllRoutes(league, user), LEAGUE_NAME)).toEqual([]);
   });
+});
+
+test('closes the socket of a member of a private league who deletes their account', async () => {
+  const { player, confirmedMatch } = await createRouteFixture(app, { isPublic: false });
+  const viewer = await connectViewer(app, confirmedMatch.id, player.tokens.accessToken);
+  await expect.poll(() => viewer.messages).toHaveLength(1);
+
+  await player.api.request(deleteAccountEndpoint, {});
+  await app.runDueJobs();
+
+  await expect.poll(() => viewer.closeCode).toBe(CLOSE_CODE_NOT_FOUND);
 });

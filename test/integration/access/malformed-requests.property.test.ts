@@ -4,7 +4,7 @@ import { ROUTES, toTestCases } from '../../support/route-table/index';
 import { createRouteFixture } from '../../support/route-table/route-fixture';
 import { isRefusal, sendRouteRequest } from '../../support/route-table/send-route-request';
 import { createTestApp } from '../../support/test-app';
-import { listEdgeValues, malformedValueArbitrary } from './malformed-values';
+import { listEdgeValues, MALFORMED_SEGMENTS, malformedValueArbitrary } from './malformed-values';
 import { listParameters, replaceParameter } from './request-parameters';
 
 const RANDOM_RUN_COUNT = Number(process.env.MALFORMED_RUN_COUNT ?? 2);
@@ -68,4 +68,22 @@ test.each(toTestCases(UPLOAD_ROUTES))('%s never fails on a corrupted image', asy
     expect(status).toBeLessThan(500);
   });
   await fc.assert(property, { numRuns: 10 * RANDOM_RUN_COUNT, endOnFailure: true });
+});
+
+test.each([
+  '/api/invites/*',
+  '/api/matches/*/live',
+  '/calendars/private/*.ics',
+  '/calendars/teams/*.ics',
+  '/join/*',
+  '/leagues/*',
+  '/matches/*',
+  '/media/*',
+  '/teams/*',
+])('GET %s refuses a malformed path segment', async (pathPattern) => {
+  for (const segment of MALFORMED_SEGMENTS) {
+    const response = await fetch(app.baseUrl + pathPattern.replace('*', segment));
+
+    expect({ status: response.status, text: await response.text() }, segment).toSatisfy(isRefusal);
+  }
 });

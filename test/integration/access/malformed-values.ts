@@ -41,3 +41,14 @@ export const malformedValueArbitrary = fc.oneof(
   fc.string({ unit: 'binary' }),
   fc.jsonValue({ maxDepth: 2 }),
 );
+
+/** Already percent-encoded, because encodeURIComponent cannot produce invalid UTF-8. */
+export const MALFORMED_SEGMENTS = [
+  '%00',
+  '%',
+  '%ff',
+  '%ED%A0%80',
+  'a%2Fb',
+  'a'.repeat(3000),
+  UNKNOWN_ID,
+];

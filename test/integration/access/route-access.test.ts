@@ -68,16 +68,12 @@ function listReferences(endpoint, request) {
 }
 
 describe('for an organizer of two leagues', async () => {
-  async function createLeaguePair() {
-    const league = await createRouteFixture(app);
-    return [league, await createRouteFixture(app, { organizer: league.organizer })];
-  }
-  const sharedPair = await createLeaguePair();
+  const league = await createRouteFixture(app);
+  const otherLeague = await createRouteFixture(app, { organizer: league.organizer });
   const routes = ROUTES.filter(({ endpoint }) => endpoint.body || /:.*:/.test(endpoint.path));
 
   test.each(toTestCases(routes))('%s refuses ids from the other league', async (_, route) => {
     const { endpoint, buildRequest } = route;
-    const [league, otherLeague] = route.consumesLeague ? await createLeaguePair() : sharedPair;
 
     for (const { path, value } of listReferences(endpoint, await buildRequest(otherLeague))) {
       const request = replaceParameter(await buildRequest(league), path, value);

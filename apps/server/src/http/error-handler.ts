@@ -8,6 +8,9 @@ interface ErrorBody {
   message: string;
 }
 
+// A validation message lists every invalid field, and an import can have 100,000 of them.
+const MAX_MESSAGE_LENGTH = 1000;
+
 /** Constraints that a well-formed request can violate. */
 const CONSTRAINT_ERRORS: Record<string, ErrorBody> = {
   leagues_currency_check: {
@@ -55,7 +58,8 @@ function describeError(error: FastifyError): ErrorBody {
   const constraintError =
     error instanceof pg.DatabaseError && CONSTRAINT_ERRORS[error.constraint ?? ''];
   if (constraintError) return constraintError;
-  const { statusCode = 500, message } = error;
+  const { statusCode = 500 } = error;
+  const message = error.message.slice(0, MAX_MESSAGE_LENGTH);
   if (statusCode === 413) return { code: 'payload_too_large', message };
   if (statusCode === 429) return { code: 'rate_limited', message };
   if (statusCode < 500) return { code: 'invalid_input', message };
