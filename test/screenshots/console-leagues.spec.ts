@@ -1,4 +1,5 @@
 import { createLeagueEndpoint } from '@league/api';
+import { createLeagueFixture } from '../support/league-fixtures';
 import { createMatchFixture, enterAndConfirmResult } from '../support/match-fixtures';
 import { createLeagueWithTeams } from '../support/schedule-fixtures';
 import { createUserFixture } from '../support/user-fixtures';
@@ -139,3 +140,22 @@ for (const [screen, name, urlPattern] of [
   );
   captureWeb(screen, 'error', describeDemoPage(name, { beforeOpen: failRequests(urlPattern) }));
 }
+
+captureWeb(
+  'setup-import',
+  'source',
+  async ({ app }) => {
+    const league = await createLeagueFixture(app);
+    return { user: league.organizer, path: `/console/setup/${league.id}/import` };
+  },
+  WITH_VARIANTS,
+);
+captureWeb(
+  'setup-import',
+  'published matches',
+  async ({ app }) => {
+    const { league } = await createMatchFixture(app, {}, { refereeId: null });
+    return { user: league.organizer, path: `/console/setup/${league.id}?step=schedule` };
+  },
+  WITH_VARIANTS,
+);

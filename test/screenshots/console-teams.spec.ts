@@ -1,4 +1,6 @@
+import { removePlayerEndpoint } from '@league/api';
 import { createLeagueFixture } from '../support/league-fixtures';
+import { createMatchFixture } from '../support/match-fixtures';
 import { captureWeb, failRequests, holdRequests } from './support/capture-screen';
 import { createExtremeTeam } from './support/roster-states';
 
@@ -76,3 +78,14 @@ captureWeb('team', 'empty', async ({ app }) => {
 });
 captureWeb('team', 'edit player', describeTeam({ act: selectAction('Pablo Rey', 'Edit player') }));
 captureWeb('team', 'transfer', describeTeam({ act: selectAction('Pablo Rey', 'Transfer') }));
+
+captureWeb(
+  'team',
+  'former players',
+  async ({ app }) => {
+    const { league, home } = await createMatchFixture(app);
+    await league.organizer.api.request(removePlayerEndpoint, { params: { id: home.playerIds[9] } });
+    return { user: league.organizer, path: `/console/leagues/${league.id}/teams/${home.id}` };
+  },
+  WITH_VARIANTS,
+);

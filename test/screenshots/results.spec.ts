@@ -1,4 +1,4 @@
-import { enterResultEndpoint } from '@league/api';
+import { enterResultEndpoint, postponeMatchEndpoint } from '@league/api';
 import { createLeagueFixture, createTeamFixture } from '../support/league-fixtures';
 import {
   createMatchFixture,
@@ -167,3 +167,24 @@ captureWeb('result-print', 'report', async ({ app }) => ({
   colorScheme: 'dark',
   language: 'es',
 }));
+
+capturePhone(
+  'postponement',
+  'form',
+  async ({ app }) =>
+    describeReview(await createMatchFixture(app), clickButton(/^(Postpone|Aplazar)/)),
+  WITH_VARIANTS,
+);
+captureWeb(
+  'postponement',
+  'match',
+  async ({ app }) => {
+    const match = await createMatchFixture(app);
+    await changeMatch(match, postponeMatchEndpoint);
+    return {
+      user: match.league.organizer,
+      path: `/console/leagues/${match.league.id}/matches/${match.id}`,
+    };
+  },
+  WITH_VARIANTS,
+);

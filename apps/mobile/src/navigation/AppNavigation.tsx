@@ -24,7 +24,8 @@ function getStateAfterSignIn(state: InitialState | undefined): InitialState {
 }
 
 function findFollowTarget(state: InitialState | undefined): FollowTarget | undefined {
-  const signInRoute = state?.routes.find((route) => route.name === 'SignIn');
+  // The last one, because on a first launch the stack also starts with SignIn.
+  const signInRoute = state?.routes.filter((route) => route.name === 'SignIn').at(-1);
   return (signInRoute?.params as RootStackParamList['SignIn'])?.followTarget;
 }
 

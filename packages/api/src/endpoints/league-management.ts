@@ -31,6 +31,8 @@ const leagueProgressSchema = seasonCountsSchema.extend({
   refereeCount: z.int(),
   /** Scheduled matches without a referee. */
   unassignedMatchCount: z.int(),
+  postponedMatchCount: z.int(),
+  firstPostponedRound: z.int().nullable(),
   /** Teams with a captain who has an account. */
   captainedTeamCount: z.int(),
   hasInvites: z.boolean(),

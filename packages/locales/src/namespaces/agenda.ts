@@ -32,7 +32,7 @@ export const agenda = defineNamespace({
     readyOffline: 'Listo sin conexión',
     task: { reopened: 'Reabierta', missing_report: 'Falta el acta' },
     empty: {
-      title: 'No tienes partidos',
+      title: 'No tienes próximos partidos',
       message: 'Aquí aparecen los partidos que te asignen, de todas tus ligas.',
       action: 'Volver a comprobar',
     },

@@ -64,7 +64,7 @@ export const setup = defineNamespace({
       title: 'Añade los equipos',
       hint: 'Pega sus nombres. Cada uno recibe una equipación y un escudo.',
       importHint:
-        '¿Ya tienes el calendario, los resultados o las plantillas en un archivo? Sus equipos se añaden solos.',
+        '¿Tienes el calendario o las plantillas en un archivo? Sus equipos se añaden solos.',
       import: 'Importar una hoja de cálculo',
     },
     referees: {

@@ -22,7 +22,7 @@ export function NextMatchesSection({ home: { nextMatches, teams } }: { home: Hom
         nextMatches.map((match) => (
           <RowCard key={match.id}>
             <MatchRow match={match} />
-            {match.venue && <VenueRow venue={match.venue} />}
+            {match.venue && match.status === 'scheduled' && <VenueRow venue={match.venue} />}
           </RowCard>
         ))
       ) : (

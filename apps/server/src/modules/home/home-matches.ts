@@ -49,18 +49,22 @@ export function listNextMatches(
   followed: FollowedIds,
 ): Promise<Home['nextMatches']> {
   const earliestKickoffAt = dayjs(clock.now()).subtract(KICKOFF_GRACE_HOURS, 'hour').toISOString();
-  const isUpcoming = sql<SqlBool>`status = 'scheduled' and kickoff_at > ${earliestKickoffAt}`;
+  const isUpcoming = sql<SqlBool>`status in ('scheduled', 'postponed') and kickoff_at > ${earliestKickoffAt}`;
   const isNextOfTeam = sql<SqlBool>`matches.id = any(array(
     select (
       select id from matches
       where (home_team_id = team_id or away_team_id = team_id) and ${isUpcoming}
+        and status = 'scheduled'
       order by kickoff_at limit 1
     )
     from unnest(${followed.teamIds}::uuid[]) as team_id
   ))`;
+  // Listed until its original kickoff, so that a player who missed the notification sees it.
+  const isPostponedOfTeam = sql`status = 'postponed' and ${isTeamMatch(followed)}`;
+  const isListedForTeam = sql<SqlBool>`(${isNextOfTeam} or ${isPostponedOfTeam})`;
   return selectMatchSummaries(database)
     .where(isUpcoming)
-    .where(followed.teamIds.length > 0 ? isNextOfTeam : isLeagueMatch(followed))
+    .where(followed.teamIds.length > 0 ? isListedForTeam : isLeagueMatch(followed))
     .orderBy('matches.kickoffAt')
     .orderBy('matches.id')
     .limit(NEXT_MATCH_LIMIT)

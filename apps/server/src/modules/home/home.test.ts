@@ -1,8 +1,9 @@
-import { getHomeEndpoint } from '@league/api';
+import { getHomeEndpoint, postponeMatchEndpoint } from '@league/api';
 import { followLeague, followTeam, makeLeaguePrivate } from '@league/test-support/follow-fixtures';
 import { createMemberFixture } from '@league/test-support/invite-fixtures';
 import {
   buildPlayerEvent,
+  changeMatch,
   createMatchFixture,
   enterAndConfirmResult,
   playAndConfirmMatch,
@@ -35,6 +36,16 @@ test('lists one next match per followed team', async () => {
   const { nextMatches } = await getHome(fan);
 
   expect(nextMatches).toMatchObject([{ id: match.id }, { id: otherMatch.id }]);
+});
+
+test('lists a postponed match before the next scheduled one', async () => {
+  const match = await createMatchFixture(app);
+  await scheduleRematch(match, 2);
+  await changeMatch(match, postponeMatchEndpoint);
+
+  const { nextMatches } = await getHome(await createTeamFollower(match.home));
+
+  expect(nextMatches).toMatchObject([{ status: 'postponed' }, { status: 'scheduled' }]);
 });
 
 test('lists a match between two followed teams once', async () => {

@@ -1,7 +1,12 @@
-import { getLeagueProgressEndpoint, listOrganizedLeaguesEndpoint } from '@league/api';
+import {
+  getLeagueProgressEndpoint,
+  listOrganizedLeaguesEndpoint,
+  postponeMatchEndpoint,
+} from '@league/api';
 import { createMemberFixture } from '@league/test-support/invite-fixtures';
 import { createLeagueFixture } from '@league/test-support/league-fixtures';
 import {
+  changeMatch,
   createMatchFixture,
   enterAndConfirmResult,
   scheduleMatch,
@@ -31,6 +36,17 @@ test('counts teams, captains, referees and matches', async () => {
     matchCount: 2,
     confirmedMatchCount: 1,
     unassignedMatchCount: 1,
+  });
+});
+
+test('counts postponed matches', async () => {
+  const match = await createMatchFixture(app, {}, { round: 3 });
+
+  await changeMatch(match, postponeMatchEndpoint);
+
+  expect(await getProgress(match.league)).toMatchObject({
+    postponedMatchCount: 1,
+    firstPostponedRound: 3,
   });
 });
 

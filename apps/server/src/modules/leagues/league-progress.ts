@@ -36,6 +36,15 @@ const SETUP_COLUMNS = [
   )`.as('hasInvites'),
 ];
 
+const POSTPONED_COLUMNS = [
+  sql<number>`(
+    select count(*) from matches where league_id = leagues.id and status = 'postponed'
+  )`.as('postponedMatchCount'),
+  sql<number | null>`(
+    select min(round) from matches where league_id = leagues.id and status = 'postponed'
+  )`.as('firstPostponedRound'),
+];
+
 export async function getLeagueProgress(
   database: Database,
   userId: string,
@@ -46,6 +55,7 @@ export async function getLeagueProgress(
     .selectFrom('leagues')
     .select(SEASON_COUNTS)
     .select(SETUP_COLUMNS)
+    .select(POSTPONED_COLUMNS)
     .select(REPORTED_POST_COUNT.as('reportedPostCount'))
     .where('id', '=', leagueId)
     .executeTakeFirstOrThrow(createNotFoundError);

@@ -30,3 +30,12 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
     </Paper>
   );
 }
+
+/** The empty state of a secondary section, without the drawing. */
+export function EmptySection({ message }: { message: string }): ReactNode {
+  return (
+    <Paper p="lg" c="dimmed" fz="sm" ta="center">
+      {message}
+    </Paper>
+  );
+}

@@ -40,10 +40,12 @@ export function AppOffer(): ReactNode {
   const stores = useStores();
   if (stores.length === 0) return null;
   return (
-    <section className={`container card stack ${classes.appOffer}`}>
-      <strong>{t('appOffer.title')}</strong>
-      <p className="muted">{t('appOffer.message')}</p>
-      <StoreLinks />
+    <section className={`container card ${classes.appOffer}`}>
+      <div className="stack">
+        <strong>{t('appOffer.title')}</strong>
+        <p className="muted">{t('appOffer.message')}</p>
+        <StoreLinks />
+      </div>
     </section>
   );
 }

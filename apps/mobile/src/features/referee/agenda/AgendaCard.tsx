@@ -75,7 +75,7 @@ export function AgendaCard({ match, nowMs }: AgendaCardProps): ReactNode {
         )}
       </Row>
       <MatchRow match={match} onPress={openMatch} />
-      {match.venue && !hasMatchEnded(match.status) && <VenueRow venue={match.venue} />}
+      {match.venue && match.status === 'scheduled' && <VenueRow venue={match.venue} />}
     </RowCard>
   );
 }

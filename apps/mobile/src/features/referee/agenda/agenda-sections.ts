@@ -7,7 +7,7 @@ import { listUnsettledItems, type StoredMatches } from '../../../sync/stored-mat
 export type AgendaMatch = LocalMatch | MatchSummary;
 
 export interface AgendaSections {
-  /** The match in play, else the next one. */
+  /** The match in play, else the next one unless that is postponed or cancelled. */
   featuredMatch: AgendaMatch | undefined;
   /** Matches with a missing, reopened or unsent report. */
   attentionMatches: AgendaMatch[];
@@ -48,9 +48,10 @@ export function computeAgendaSections(
   const needsAttention = (match: AgendaMatch): boolean =>
     hasMatchEnded(match.status) || isReportMissing(match, nowMs);
 
+  const nextMatch = matches.find((match) => !needsAttention(match));
   const featuredMatch =
     matches.filter((match) => isMatchInPlay(match.status)).at(-1) ??
-    matches.find((match) => match.status === 'scheduled' && !needsAttention(match));
+    (nextMatch?.status === 'scheduled' ? nextMatch : undefined);
   const otherMatches = matches.filter((match) => match !== featuredMatch);
   return {
     featuredMatch,

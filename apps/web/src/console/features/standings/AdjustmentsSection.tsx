@@ -1,16 +1,18 @@
 import { removePointAdjustmentEndpoint, type StandingsRow, type TeamSummary } from '@league/api';
 import { useApiMutation } from '@league/api/react';
-import { formatDate, formatSignedNumber } from '@league/locales';
+import { formatDate, formatSignedNumber, joinDetails } from '@league/locales';
 import { ActionIcon } from '@mantine/core';
 import { Trash2 } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeague, useLeagueLocale } from '../../shell/league-context';
 import { DataTable } from '../../ui/DataTable';
+import { ExportMenu } from '../../ui/ExportMenu';
 import { SectionHeader } from '../../ui/PageHeader';
 import { ReasonModal } from '../../ui/ReasonModal';
 import { TeamLabel } from '../../ui/TeamLabel';
 import { useToast } from '../../ui/use-toast';
+import { buildAdjustmentsExport } from './export-tables';
 
 type TeamAdjustment = StandingsRow['adjustments'][number] & { team: TeamSummary };
 
@@ -32,7 +34,11 @@ function RemoveAdjustmentModal({ adjustment, onClose }: RemoveAdjustmentModalPro
   return (
     <ReasonModal
       title={t('adjustments.removeTitle')}
-      description={`${adjustment.team.name} · ${formatSignedNumber(adjustment.points)} · ${adjustment.reason}`}
+      description={joinDetails(
+        adjustment.team.name,
+        formatSignedNumber(adjustment.points),
+        adjustment.reason,
+      )}
       submitLabel={t('common:remove')}
       isDestructive
       mutation={mutation}
@@ -43,7 +49,8 @@ function RemoveAdjustmentModal({ adjustment, onClose }: RemoveAdjustmentModalPro
 }
 
 export function AdjustmentsSection({ rows }: { rows: StandingsRow[] }): ReactNode {
-  const { t } = useTranslation(['consoleStandings', 'standings', 'common']);
+  const { t, i18n } = useTranslation(['consoleStandings', 'standings', 'common']);
+  const league = useLeague();
   const locale = useLeagueLocale();
   const [adjustmentToRemove, setAdjustmentToRemove] = useState<TeamAdjustment | null>(null);
   const adjustments = rows.flatMap((row) =>
@@ -65,7 +72,13 @@ export function AdjustmentsSection({ rows }: { rows: StandingsRow[] }): ReactNod
 
   return (
     <>
-      <SectionHeader title={t('adjustments.title')} />
+      <SectionHeader title={t('adjustments.title')}>
+        <ExportMenu
+          label={t('adjustments.export')}
+          fileName={`${league.name} - ${t('adjustments.title')}`}
+          loadTable={() => buildAdjustmentsExport(i18n, rows, league.timeZone)}
+        />
+      </SectionHeader>
       <DataTable
         label={t('adjustments.title')}
         rows={adjustments}

@@ -1,10 +1,11 @@
 import { listScorersEndpoint, type Scorer } from '@league/api';
 import { useApiAllPagesQuery } from '@league/api/react';
-import { Paper, Text } from '@mantine/core';
+import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeague } from '../../shell/league-context';
 import type { Column } from '../../ui/DataTable';
+import { EmptySection } from '../../ui/EmptyState';
 import { ExpandableTable } from '../../ui/ExpandableTable';
 import { ExportMenu } from '../../ui/ExportMenu';
 import { SectionHeader } from '../../ui/PageHeader';
@@ -49,9 +50,7 @@ export function ScorersSection(): ReactNode {
       <QueryView query={query}>
         {(scorers) =>
           scorers.length === 0 ? (
-            <Paper p="md" c="dimmed" fz="sm">
-              {t('consoleStandings:noScorers')}
-            </Paper>
+            <EmptySection message={t('consoleStandings:noScorers')} />
           ) : (
             <ExpandableTable
               label={t('scorers')}

@@ -1,5 +1,5 @@
-import type { LeaguePlayer, Scorer, StandingsTable } from '@league/api';
-import { formatPlayerName, STANDINGS_COLUMNS } from '@league/locales';
+import type { LeaguePlayer, Scorer, StandingsRow, StandingsTable } from '@league/api';
+import { formatPlayerName, getCalendarDate, STANDINGS_COLUMNS } from '@league/locales';
 import type { ExportCell, ExportTable } from '@league/spreadsheet';
 import type { i18n } from 'i18next';
 
@@ -37,5 +37,28 @@ export function buildScorersExport(translator: i18n, scorers: Scorer[]): ExportT
   return {
     header: [t('standings:position'), ...buildPlayerHeader(translator), t('standings:goals')],
     rows: scorers.map((row) => [row.position, ...buildPlayerCells(translator, row), row.goalCount]),
+  };
+}
+
+export function buildAdjustmentsExport(
+  { t }: i18n,
+  rows: StandingsRow[],
+  timeZone: string,
+): ExportTable {
+  return {
+    header: [
+      t('standings:team'),
+      t('standings:column.points'),
+      t('common:reason'),
+      t('consoleStandings:adjustments.date'),
+    ],
+    rows: rows.flatMap(({ teamName, adjustments }) =>
+      adjustments.map(({ points, reason, createdAt }) => [
+        teamName,
+        points,
+        reason,
+        getCalendarDate(createdAt, timeZone),
+      ]),
+    ),
   };
 }

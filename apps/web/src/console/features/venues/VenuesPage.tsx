@@ -11,6 +11,7 @@ import { BackLink } from '../../ui/links';
 import { PageHeader } from '../../ui/PageHeader';
 import { QueryView, SkeletonRows } from '../../ui/QueryView';
 import { defineMenuColumn, RowMenu } from '../../ui/RowMenu';
+import { VenueExportMenu } from './VenueExportMenu';
 import { DeleteVenueModal, VenueFormModal } from './VenueModals';
 
 type VenueDialog = { type: 'form'; venue?: Venue } | { type: 'delete'; venue: Venue };
@@ -66,6 +67,9 @@ export function VenuesPage(): ReactNode {
         {t('schedule:title')}
       </BackLink>
       <PageHeader title={t('title')} subtitle={t('subtitle')}>
+        {query.data && query.data.venues.length > 0 && (
+          <VenueExportMenu venues={query.data.venues} />
+        )}
         <Button leftSection={<Plus size={16} />} onClick={() => openForm()}>
           {t('add')}
         </Button>

@@ -3,6 +3,7 @@ import { useApiQuery } from '@league/api/react';
 import { Paper, Text, ThemeIcon } from '@mantine/core';
 import { Link } from '@tanstack/react-router';
 import {
+  CalendarClock,
   CalendarX,
   Check,
   ChevronRight,
@@ -29,6 +30,7 @@ const ITEMS = [
   { name: 'reportedMatches', icon: ClipboardCheck, color: 'yellow', page: 'results' },
   { name: 'otherMatches', icon: ClipboardList, color: 'yellow', page: 'results' },
   { name: 'clashes', icon: CalendarX, color: 'yellow', page: 'fixtures' },
+  { name: 'postponedMatches', icon: CalendarClock, color: 'yellow', page: 'fixtures' },
   { name: 'unassignedMatches', icon: Flag, color: 'gray', page: 'referees' },
   { name: 'teamsWithoutCaptain', icon: Ticket, color: 'gray', page: 'teams' },
 ] as const;
@@ -53,19 +55,20 @@ function computeCounts(
     reportedMatches: countMatches('reported'),
     otherMatches: attentionCount - attentionMatches.length,
     clashes: clashCount,
+    postponedMatches: progress.postponedMatchCount,
     // A league that has added no referee enters its results from paper.
     unassignedMatches: progress.refereeCount > 0 ? progress.unassignedMatchCount : 0,
     teamsWithoutCaptain: progress.teamCount - progress.captainedTeamCount,
   };
 }
 
-function AttentionRows({
-  counts,
-  clashRound,
-}: {
+interface AttentionRowsProps {
   counts: AttentionCounts;
-  clashRound?: number;
-}): ReactNode {
+  /** By item, the round that its link opens. */
+  rounds: Partial<AttentionCounts>;
+}
+
+function AttentionRows({ counts, rounds }: AttentionRowsProps): ReactNode {
   const { t } = useTranslation('overview');
   const leagueId = useLeague().id;
   const items = ITEMS.filter(({ name }) => counts[name] > 0);
@@ -76,7 +79,7 @@ function AttentionRows({
           <Link
             to={`/leagues/$leagueId/${page}`}
             params={{ leagueId }}
-            search={name === 'clashes' ? { round: clashRound } : {}}
+            search={{ round: rounds[name] }}
             className={classes.row}
           >
             <ThemeIcon size={34} radius="xl" variant="light" color={color}>
@@ -113,7 +116,10 @@ export function AttentionList(props: AttentionListProps): ReactNode {
         {({ clashCount, roundsWithClashes }) => (
           <AttentionRows
             counts={computeCounts(props, clashCount)}
-            clashRound={roundsWithClashes[0]}
+            rounds={{
+              clashes: roundsWithClashes[0],
+              postponedMatches: props.progress.firstPostponedRound ?? undefined,
+            }}
           />
         )}
       </QueryView>

@@ -22,6 +22,7 @@ export function SetupPage(): ReactNode {
   const navigate = useNavigate();
   const progressQuery = useLeagueProgressQuery(params.leagueId);
   const isComplete = progressQuery.data && !listPendingSteps(progressQuery.data).includes(step);
+  const isSchedulePublished = step === 'schedule' && isComplete;
   const nextStep = SETUP_STEPS[SETUP_STEPS.indexOf(step) + 1];
   const continueLabel = nextStep ? t('common:continue') : t('finish');
 
@@ -33,7 +34,10 @@ export function SetupPage(): ReactNode {
   return (
     <SetupLayout leagueId={params.leagueId}>
       <LeagueProvider leagueId={params.leagueId}>
-        <PageHeader title={t(`${step}.title`)} subtitle={t(`${step}.hint`)} />
+        <PageHeader
+          title={t(`${step}.title`)}
+          subtitle={!isSchedulePublished && t(`${step}.hint`)}
+        />
         {step === 'teams' && <TeamsStep onAdded={openNextStep} />}
         {step === 'referees' && <RefereesStep onAdded={openNextStep} />}
         {step === 'schedule' && (

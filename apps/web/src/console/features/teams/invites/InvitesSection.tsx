@@ -1,8 +1,9 @@
 import { createInviteEndpoint, listInvitesEndpoint } from '@league/api';
 import { useApiMutation, useApiPagedQuery } from '@league/api/react';
-import { Button, Paper, Text } from '@mantine/core';
+import { Button } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EmptySection } from '../../../ui/EmptyState';
 import { SectionHeader } from '../../../ui/PageHeader';
 import { QueryView, SkeletonRows } from '../../../ui/QueryView';
 import { NextPageButton } from '../../../ui/ShowMoreButton';
@@ -32,13 +33,7 @@ function CreateInviteButton({
 export function InvitesSection({ teamId }: { teamId: string }): ReactNode {
   const { t } = useTranslation(['roster', 'consoleTeams']);
   const query = useApiPagedQuery(listInvitesEndpoint, { params: { id: teamId } });
-  const emptyState = (
-    <Paper p="lg">
-      <Text size="sm" c="dimmed" ta="center">
-        {t('consoleTeams:noInvites')}
-      </Text>
-    </Paper>
-  );
+  const emptyState = <EmptySection message={t('consoleTeams:noInvites')} />;
   return (
     <>
       <SectionHeader title={t('invites')}>
