@@ -35,6 +35,7 @@ export function createPreviewImages(switches: StoreApi<Switches>): Images {
         : { status: 'cancelled' };
     },
     takeInterruptedImage: async () => null,
+    getCurrentUri: (uri) => uri,
     readImage: async (uri) => (await fetch(uri)).blob(),
     deleteImage: () => Promise.resolve(),
     clearCache: () => Promise.resolve(),

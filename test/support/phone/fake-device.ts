@@ -82,6 +82,7 @@ export function createFakeDevice({ serverUrl, connection, languageTag = 'en-GB' 
         return answers.pickedImage;
       },
       takeInterruptedImage: async () => answers.interruptedImageUri,
+      getCurrentUri: (uri) => uri,
       readImage: async (dataUrl) => (await fetch(dataUrl)).blob(),
       deleteImage: async () => undefined,
       clearCache: async () => undefined,

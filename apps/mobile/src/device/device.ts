@@ -1,8 +1,7 @@
 import type { Analytics } from './analytics';
 import type { Push } from './push';
 import type { Speech } from './speech';
-
-export type Unsubscribe = () => void;
+import type { Unsubscribe } from './unsubscribe';
 
 export type SqlValue = string | number | null;
 export type ExecuteSql = <Row = never>(sql: string, parameters?: SqlValue[]) => Promise<Row[]>;
@@ -58,6 +57,8 @@ export interface Images {
   pickImage(source: ImageSource, options: { isSquare: boolean }): Promise<PickImageResult>;
   /** The result of a `pickImage` during which Android destroyed the app, once. */
   takeInterruptedImage(): Promise<string | null>;
+  /** Where a picked image is now. An app update moves it on iOS. */
+  getCurrentUri(uri: string): string;
   readImage(uri: string): Promise<Blob>;
   deleteImage(uri: string): Promise<void>;
   /** Stores remote images on disk, so that they show offline. */

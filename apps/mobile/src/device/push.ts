@@ -1,5 +1,5 @@
 import type { DeviceToken } from '@league/api';
-import type { Unsubscribe } from './device';
+import type { Unsubscribe } from './unsubscribe';
 
 /** `requestable`: the system would show its prompt. `denied`: only system settings can allow it. */
 export type PushPermission = 'granted' | 'requestable' | 'denied';

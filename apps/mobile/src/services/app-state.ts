@@ -1,5 +1,5 @@
 import { AppState } from 'react-native';
-import type { Unsubscribe } from '../device/device';
+import type { Unsubscribe } from '../device/unsubscribe';
 
 /** Reports each time that the app comes to the foreground or leaves it. */
 export function subscribeToForeground(listener: (isInForeground: boolean) => void): Unsubscribe {

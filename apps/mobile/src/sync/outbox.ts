@@ -1,6 +1,6 @@
 import { getAgendaEndpoint, getErrorCode, type EndpointResponse } from '@league/api';
 import type { StoreApi } from 'zustand';
-import type { Unsubscribe } from '../device/device';
+import type { Unsubscribe } from '../device/unsubscribe';
 import { changeDraft } from './outbox-changes';
 import { getRetryDelayMs } from './retry-delay';
 import {

@@ -19,13 +19,14 @@ jest.mock('expo-secure-store', () => ({
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
 }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
 }));
 jest.mock('expo-file-system', () => ({
-  Paths: { document: 'documents' },
+  Paths: { document: 'documents', basename: (uri) => uri.split('/').at(-1) },
   File: jest.fn((...parts) => ({ uri: parts.join('/'), move: jest.fn() })),
 }));
 
@@ -89,6 +90,16 @@ describe('images', () => {
     const { result } = await pickFromGallery({ uri: 'photo.png', width: 800, height: 600 });
 
     expect(result.uri).toMatch(/^documents\//);
+  });
+
+  test('a stored image is found after the document directory has moved', () => {
+    expect(createNativeImages().getCurrentUri('previous/photo.jpg')).toBe('documents/photo.jpg');
+  });
+
+  test('an interrupted pick that failed gives no image', async () => {
+    ImagePicker.getPendingResultAsync.mockResolvedValue({ code: 'ERR_CROP', message: 'failed' });
+
+    expect(await createNativeImages().takeInterruptedImage()).toBeNull();
   });
 
   test('a refused camera permission is reported', async () => {

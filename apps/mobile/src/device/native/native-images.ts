@@ -52,6 +52,7 @@ export function createNativeImages(): Images {
       const asset = result && 'assets' in result ? result.assets?.[0] : undefined;
       return asset ? saveShrunkenJpeg(asset) : null;
     },
+    getCurrentUri: (uri) => getStoredFile(uri).uri,
     readImage: async (uri) => getStoredFile(uri),
     async deleteImage(uri) {
       const file = getStoredFile(uri);

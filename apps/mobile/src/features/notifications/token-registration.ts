@@ -1,6 +1,7 @@
 import { registerDeviceTokenEndpoint, type ApiClient, type DeviceToken } from '@league/api';
 import type { Language } from '@league/domain';
-import type { Device, Unsubscribe } from '../../device/device';
+import type { Device } from '../../device/device';
+import type { Unsubscribe } from '../../device/unsubscribe';
 import { subscribeToForeground } from '../../services/app-state';
 
 /** Keeps the server's token current. A failure is repeated at the next reconnection or foreground. */

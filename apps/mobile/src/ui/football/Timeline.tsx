@@ -44,10 +44,16 @@ const PlayerEventRow = memo(function PlayerEventRow(entry: Entry): ReactNode {
       <View accessible style={styles.eventRow(isHome)}>
         <View style={styles.half(isHome)}>
           <Column grow>
-            <Text weight="semibold" align={align} numberOfLines={2}>
+            <Text weight="semibold" align={align} numberOfLines={2} maxFontSizeMultiplier={1.5}>
               {title}
             </Text>
-            <Text variant="caption" color="textMuted" align={align} numberOfLines={2}>
+            <Text
+              variant="caption"
+              color="textMuted"
+              align={align}
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.5}
+            >
               {detail}
             </Text>
           </Column>

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Platform, Pressable, ScrollView, TextInput, View } from 'react-native';
+import { Modal, Platform, Pressable, TextInput, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +13,7 @@ import { Appear } from '../feedback/Appear';
 import { useConfirmDiscard } from '../feedback/use-confirm';
 import { Row } from './Flex';
 import { KeyboardAvoidingContent, MIN_FOOTER_PADDING } from './KeyboardAvoidingContent';
+import { SheetScrollView } from './SheetScrollView';
 import { useDragToClose } from './use-drag-to-close';
 
 // Android ignores the keyboard request of an `autoFocus` field until the Modal's window has focus.
@@ -90,14 +91,7 @@ export function Sheet({
                   </Row>
                 )}
               </View>
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                alwaysBounceVertical={false}
-
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
+              <SheetScrollView>{children}</SheetScrollView>
               {footer && <View style={styles.footer}>{footer}</View>}
             </View>
           </Appear>
@@ -133,6 +127,5 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.border,
   },
   closeButton: { marginRight: -12 },
-  content: { gap: 16, paddingHorizontal: 16, paddingVertical: 8 },
   footer: { gap: 8, paddingHorizontal: 16, paddingTop: 8 },
 }));

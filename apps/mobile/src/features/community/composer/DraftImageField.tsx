@@ -5,6 +5,7 @@ import Images from 'lucide-react-native/icons/images';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../../services/services-context';
 import { Button, Row } from '../../../ui';
 import { PickFailureBanner } from '../../images/PickFailureBanner';
 import { useImagePicker } from '../../images/use-image-picker';
@@ -17,9 +18,10 @@ const SOURCES = [
 
 export function DraftThumbnail({ uri, size }: { uri: string; size: number }): ReactNode {
   const { t } = useTranslation('community');
+  const { images } = useDevice();
   return (
     <Image
-      source={{ uri }}
+      source={{ uri: images.getCurrentUri(uri) }}
       accessibilityLabel={t('composer.photo')}
       style={{ width: size, height: size, borderRadius: RADII.control }}
     />

@@ -86,6 +86,7 @@ export function BracketColumns({ rounds, timeZone }: BracketColumnsProps): React
             <Section
               title={formatBracketRoundName(i18n, round)}
               action={createRoundLink(index - 1)}
+              hasOneLineHeader
             />
           </View>
           <View style={styles.ties(height)}>
