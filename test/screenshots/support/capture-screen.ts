@@ -1,6 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '../../support/browser/browser-test';
+import { emulateFontScale } from './large-text';
+import { listYogaDifferences } from './yoga-layout';
 
 const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../../screenshots', import.meta.url));
 const SMALL_PHONE = { viewport: { width: 320, height: 640 }, insets: { top: 20, bottom: 0 } };
@@ -10,6 +12,7 @@ const VARIANTS = {
     dark: { colorScheme: 'dark' },
     sun: { preferences: { isSunMode: true } },
     'spanish-320': { language: 'es', ...SMALL_PHONE },
+    'large-text': { fontScale: 2 },
   },
   web: {
     dark: { colorScheme: 'dark' },
@@ -70,10 +73,16 @@ function defineCapture(platform, screen, state, describeState, { hasVariants = f
       openPhone,
       openWeb,
     }) => {
-      const { act, isLoading, ...options } = await describeState({ app, demo });
+      const { act, isLoading, fontScale, ...options } = {
+        ...(await describeState({ app, demo })),
+        ...variantOptions,
+      };
       const page = await (platform === 'phone' ? openPhone : openWeb)({
         ...options,
-        ...variantOptions,
+        async beforeOpen(newPage) {
+          if (fontScale) await emulateFontScale(newPage, fontScale);
+          await options.beforeOpen?.(newPage);
+        },
       });
       await act?.(page);
       await waitUntilRendered(page, isLoading);
@@ -90,15 +99,16 @@ function defineCapture(platform, screen, state, describeState, { hasVariants = f
           'horizontal overflow',
         )
         .toBeLessThanOrEqual(0);
+      if (platform === 'phone') expect.soft(await listYogaDifferences(page)).toEqual([]);
       if (!process.env.SKIP_AXE) expect(await listSeriousViolations(page)).toEqual([]);
     });
   }
 }
 
 /**
- * Renders one state of a screen and checks it with axe. `describeState({ app, demo })` returns the
- * options of openPhone or openWeb, plus `act(page)` to reach the state and `isLoading` to accept a
- * skeleton. `hasVariants` adds dark, Sun mode, and Spanish at the narrowest width.
+ * Renders one state of a screen and checks it with axe, and a phone screen also with Yoga.
+ * `describeState({ app, demo })` returns the options of openPhone or openWeb, plus `act(page)` to
+ * reach the state and `isLoading` to accept a skeleton. `hasVariants` adds the platform's VARIANTS.
  */
 export function capturePhone(screen, state, describeState, options = {}) {
   defineCapture('phone', screen, state, describeState, options);
