@@ -1,4 +1,5 @@
 import { expect, test } from '../support/browser/browser-test';
+import { measureScriptBytes } from '../support/browser/script-bytes';
 import { createInviteFixture } from '../support/invite-fixtures';
 import { createLeagueFixture, createTeamFixture } from '../support/league-fixtures';
 import {
@@ -26,12 +27,7 @@ test('transfers at most 150 KB of JavaScript for the match page', async ({ demo,
   const page = await openWeb({ path: `/matches/${demo.elevenASide.featuredMatch.id}` });
   await page.getByRole('list', { name: 'Timeline' }).waitFor();
 
-  const scriptBytes = await page.evaluate(() =>
-    performance
-      .getEntriesByType('resource')
-      .filter((resource) => resource.name.endsWith('.js'))
-      .reduce((sum, resource) => sum + resource.encodedBodySize, 0),
-  );
+  const scriptBytes = await measureScriptBytes(page);
 
   expect(scriptBytes).toBeGreaterThan(0);
   expect(scriptBytes).toBeLessThanOrEqual(MATCH_PAGE_SCRIPT_LIMIT_BYTES);

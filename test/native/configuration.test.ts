@@ -2,7 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { runExpo } from '@league/dev-server/bundlers';
 import { getRepositoryPath } from '@league/dev-server/paths';
 import { expect, test } from 'vitest';
-import { RELEASE_ENVIRONMENT } from './release-environment';
+import { RELEASE_ENVIRONMENT } from '../support/native-export';
 
 const config = JSON.parse(
   await runExpo('apps/mobile', ['config', '--type', 'introspect', '--json'], RELEASE_ENVIRONMENT),

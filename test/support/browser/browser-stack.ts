@@ -1,15 +1,13 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import fastifyStatic from '@fastify/static';
-import { buildWebApp, runExpo } from '@league/dev-server/bundlers';
+import { buildWebApp } from '@league/dev-server/bundlers';
 import { startDevelopmentApi } from '@league/dev-server/development-api';
-import { getRepositoryPath } from '@league/dev-server/paths';
 import { seedDemoData } from '@league/dev-server/seed/seed-demo-data';
 import { createStartPageServer } from '@league/dev-server/start-page-server';
-import fastify from 'fastify';
 import { findFreePort } from '../free-port';
 import { createTestDatabase } from '../test-server';
+import { buildPreview, servePreviewBuild } from './preview-build';
 
 const LOOPBACK = { host: '127.0.0.1', port: 0 };
 
@@ -46,8 +44,7 @@ export default async function startBrowserStack() {
 
   const steps = await Promise.allSettled([
     seedDemoData(api),
-    skippedBuilds.includes('preview') ||
-      runExpo('dev/preview', ['export', '--platform', 'web', '--no-minify']),
+    skippedBuilds.includes('preview') || buildPreview(),
     skippedBuilds.includes('web') || buildWebApp({ isWatching: false }),
   ]);
   const failedStep = steps.find((step) => step.status === 'rejected');
@@ -56,17 +53,15 @@ export default async function startBrowserStack() {
     throw failedStep.reason;
   }
 
-  const preview = fastify({ forceCloseConnections: true });
-  await preview.register(fastifyStatic, { root: getRepositoryPath('dev/preview/dist') });
-  const previewUrl = await preview.listen(LOOPBACK);
-  const startPage = await createStartPageServer(api, previewUrl);
+  const preview = await servePreviewBuild();
+  const startPage = await createStartPageServer(api, preview.url);
   servers.push(preview, startPage);
 
   const { users, elevenASide, sevenASide, privateLeague, cup } = steps[0].value;
   process.env.BROWSER_STACK = JSON.stringify({
     serverUrl: api.url,
     databaseUrl,
-    previewUrl,
+    previewUrl: preview.url,
     startPageUrl: await startPage.listen(LOOPBACK),
     demo: {
       cup,
