@@ -109,7 +109,7 @@ const styles = StyleSheet.create((theme) => ({
   score: { flexShrink: 0 },
   status: {
     minWidth: 96,
-    maxWidth: '40%',
+    maxWidth: '44%',
     paddingHorizontal: 8,
     alignItems: 'center',
     justifyContent: 'center',
