@@ -7,6 +7,7 @@ import type {
 } from '@league/api';
 import { MAX_UNREAD_COUNT } from '@league/domain';
 import dayjs from 'dayjs';
+import { sql } from 'kysely';
 import * as z from 'zod';
 import type { Context } from '../../context';
 import type { Database } from '../../database/database';
@@ -23,14 +24,19 @@ export async function countUnreadNotifications(
   database: Database,
   userId: string,
 ): Promise<number> {
+  // Not a join, which PostgreSQL can plan as a scan of every league's causes.
+  const visibleCause = database
+    .selectFrom('notificationCauses')
+    .innerJoin('leagues', 'leagues.id', 'notificationCauses.leagueId')
+    .select('notificationCauses.id')
+    .where('notificationCauses.id', '=', sql.ref<number>('notifications.causeId'))
+    .where(isLeagueVisible(userId));
   const rows = await database
     .selectFrom('notifications')
-    .innerJoin('notificationCauses', 'notificationCauses.id', 'notifications.causeId')
-    .innerJoin('leagues', 'leagues.id', 'notificationCauses.leagueId')
     .select('causeId')
-    .where('notifications.userId', '=', userId)
+    .where('userId', '=', userId)
     .where('isRead', '=', false)
-    .where(isLeagueVisible(userId))
+    .where(visibleCause, 'is not', null)
     .limit(MAX_UNREAD_COUNT)
     .execute();
   return rows.length;
