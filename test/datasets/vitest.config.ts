@@ -1,9 +1,10 @@
+import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
     include: ['test/datasets/*.test.ts'],
-    globalSetup: ['test/datasets/require-dataset-directory.ts'],
+    globalSetup: [fileURLToPath(new URL('./require-dataset-directory.ts', import.meta.url))],
     // A dataset directory may hold only some kinds of data, which leaves other files without tests.
     passWithNoTests: true,
     testTimeout: 300_000,

@@ -30,7 +30,7 @@ function areColorsSimilar(first: string, second: string): boolean {
 }
 
 /** The colour that a team is known by: a white shirt is known by its trim. */
-export function getKitColor(kit: Kit): string {
+function getKitColor(kit: Kit): string {
   return areColorsSimilar(kit.primaryColor, WHITE) ? kit.secondaryColor : kit.primaryColor;
 }
 
