@@ -8,6 +8,7 @@ export async function startSmtpInbox() {
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    greetingDelay: 0,
     async onData(stream, _session, acknowledge) {
       messages.push(await simpleParser(stream));
       acknowledge();
