@@ -1,5 +1,5 @@
 /** Every event that the app reports. No property may hold a name, an email or user text. */
-export type AnalyticsEvent =
+type AnalyticsEvent =
   | { name: 'signed_in' }
   | { name: 'event_recorded'; eventType: string; source: string }
   | { name: 'sync_failed'; code: string };

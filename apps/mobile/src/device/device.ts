@@ -42,7 +42,7 @@ export interface Links {
   openSystemSettings(): Promise<void>;
 }
 
-export interface Sharing {
+interface Sharing {
   shareText(text: string): Promise<void>;
   copyText(text: string): Promise<void>;
   readClipboard(): Promise<string>;

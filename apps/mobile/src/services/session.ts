@@ -13,7 +13,7 @@ import { loadPendingSignOuts } from './pending-sign-outs';
 
 export const SESSION_STORAGE_KEY = 'session';
 
-export type StoredSession = EndpointResponse<typeof signInEndpoint>;
+type StoredSession = EndpointResponse<typeof signInEndpoint>;
 
 export interface SessionState {
   user: StoredSession['user'] | null;

@@ -16,7 +16,7 @@ import { useConfirm, useToast } from '../../../ui';
 import { runWrite } from '../run-write';
 import { formatReportResult } from './report-text';
 
-export interface ReportFields {
+interface ReportFields {
   notes: string;
   homeShootoutScore: number;
   awayShootoutScore: number;
