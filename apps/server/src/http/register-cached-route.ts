@@ -3,6 +3,7 @@ import type { Endpoint, EndpointInput, EndpointResponse } from '@league/api';
 import type { FastifyInstance } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { getRouteInput, getRouteOptions, type RouteInput } from './register-route';
+import { createSharedReader } from './shared-reads';
 
 const RESPONSES_PER_ROUTE = 1000;
 const BYTES_PER_ROUTE = 16 * 1024 * 1024;
@@ -35,6 +36,7 @@ export function registerCachedRoute<E extends Endpoint>(
     max: RESPONSES_PER_ROUTE,
     maxSize: BYTES_PER_ROUTE,
   });
+  const readVersion = createSharedReader<string | number>();
 
   async function serializeResponse(input: RouteInput<E>): Promise<SerializedResponse> {
     const response = endpoint.response.parse(await route.loadResponse(input));
@@ -44,7 +46,7 @@ export function registerCachedRoute<E extends Endpoint>(
 
   async function getResponse(input: RouteInput<E>): Promise<SerializedResponse> {
     const key = JSON.stringify([input.params, endpoint.query && input.query]);
-    const version = await route.getVersion(input);
+    const version = await readVersion(`${input.userId} ${key}`, () => route.getVersion(input));
     const entry = cache.get(key);
     if (entry?.version === version) return entry.response;
     const response = serializeResponse(input);
