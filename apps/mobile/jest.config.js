@@ -20,6 +20,7 @@ function createProject(platform, testMatch) {
 module.exports = {
   globalSetup: path.join(SUPPORT_DIRECTORY, 'start-server-process.cjs'),
   globalTeardown: path.join(SUPPORT_DIRECTORY, 'stop-server-process.cjs'),
+  testSequencer: path.join(SUPPORT_DIRECTORY, 'jest-sequencer.cjs'),
   testTimeout: 120_000,
   maxWorkers: 2,
   // Acceptance checks and native adapters run under both presets, and the rest under one.

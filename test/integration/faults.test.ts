@@ -34,6 +34,18 @@ afterAll(() => deployment.close());
 const buildGoals = (match, length) =>
   Array.from({ length }, () => buildPlayerEvent('goal', match.home, 9));
 
+async function killServer(server) {
+  server.child.kill('SIGKILL');
+  await server.exited;
+}
+
+/** A server for one test. Left running, its connections would add up past PostgreSQL's limit. */
+async function startOwnServer(settings) {
+  const server = await deployment.startServer(settings);
+  onTestFinished(() => killServer(server));
+  return server;
+}
+
 async function startProxy(url) {
   const proxy = await startTcpProxy(url, 5432);
   onTestFinished(() => proxy.close());
@@ -55,13 +67,12 @@ async function sendGoalsDuringFault(match, causeFault) {
 describe('a server killed during batches', () => {
   async function createMatchOnRestartableServer() {
     const settings = { PORT: String(await findFreePort()) };
-    const server = await deployment.startServer(settings);
+    const server = await startOwnServer(settings);
     const match = await createMatchFixture(server);
     await startMatch(match);
     async function restartServer() {
-      server.child.kill('SIGKILL');
-      await server.exited;
-      await deployment.startServer(settings);
+      await killServer(server);
+      await startOwnServer(settings);
     }
     return { server, match, restartServer };
   }
@@ -92,7 +103,7 @@ describe('a server killed during batches', () => {
 describe('cut database connections', () => {
   async function startServerBehindProxy() {
     const proxy = await startProxy(deployment.environment.DATABASE_URL);
-    return { proxy, server: await deployment.startServer({ DATABASE_URL: proxy.url }) };
+    return { proxy, server: await startOwnServer({ DATABASE_URL: proxy.url }) };
   }
 
   test('lose and double no goal', async () => {
@@ -131,7 +142,7 @@ describe('cut database connections', () => {
 
 test('a stalled SMTP server gives 503 until it answers again', async () => {
   const proxy = await startProxy(deployment.environment.SMTP_URL);
-  const server = await deployment.startServer({ SMTP_URL: `${proxy.url}?greetingTimeout=1500` });
+  const server = await startOwnServer({ SMTP_URL: `${proxy.url}?greetingTimeout=1500` });
   proxy.setMode('stall');
 
   await expect(requestSignInCode(server, createEmail())).rejects.toMatchObject({ status: 503 });

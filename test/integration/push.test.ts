@@ -30,9 +30,9 @@ async function queryDatabase({ environment }, statement, values) {
   return rows;
 }
 
-async function waitUntilJobsFinish() {
+async function waitUntilJobsFinish(jobDeployment = deployment) {
   const statement = 'select from graphile_worker.jobs where run_at <= now()';
-  await expect.poll(() => queryDatabase(deployment, statement)).toEqual([]);
+  await expect.poll(() => queryDatabase(jobDeployment, statement)).toEqual([]);
 }
 
 function stallGateway(gateway) {
@@ -166,17 +166,19 @@ test.each([
 );
 
 test('a push that timed out is delivered once its gateway answers again', async () => {
-  const { match, follower } = await createFollowedMatchFixture(server, { platform: 'ios' });
-  const { token } = await createFollowerFixture(server, match.home, { platform: 'android' });
+  const ownDeployment = await createSeparateDeployment();
+  const app = await ownDeployment.startServer(gateways.environment);
+  const { match, follower } = await createFollowedMatchFixture(app, { platform: 'ios' });
+  const { token } = await createFollowerFixture(app, match.home, { platform: 'android' });
   stallGateway(gateways.ios);
   stallGateway(gateways.android);
   await scoreOpeningGoal(match);
-  await waitUntilJobsFinish();
+  await waitUntilJobsFinish(ownDeployment);
   gateways.ios.isStalled = false;
   gateways.android.isStalled = false;
 
   await queryDatabase(
-    deployment,
+    ownDeployment,
     'select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), now())',
   );
 
