@@ -51,7 +51,7 @@ test('check 5: events recorded in airplane mode are counted, and sent on reconne
   await recordEvent('Goal, Atlético Ribera', 9);
   await recordEvent('Goal, Atlético Ribera', 7);
   await recordEvent('Yellow, Unión Norte', 4);
-  expect(screen.getByText('3 saved on this phone')).toBeOnTheScreen();
+  expect(await screen.findByText('3 saved on this phone')).toBeOnTheScreen();
 
   act(() => device.setAirplaneMode(false));
 
@@ -95,7 +95,7 @@ test('check 9: a fifth confirmed yellow warns in the console and shows on the pl
   const device = await openConsole(nextMatch);
 
   await recordEvent('Goal, Atlético Ribera', 4);
-  expect(screen.getByText('Number 4 is suspended')).toBeOnTheScreen();
+  expect(await screen.findByText('Number 4 is suspended')).toBeOnTheScreen();
 
   act(() => device.openLink(`/players/${home.playerIds[4]}`));
   expect(await screen.findByText('Suspended for 1 match')).toBeOnTheScreen();

@@ -76,7 +76,7 @@ describe('Match Console', () => {
     await pressButton(HOME_GOAL);
     await recordEvent('Other', 23);
 
-    expect(screen.getByText('Number 23 isn’t in the squad')).toBeOnTheScreen();
+    expect(await screen.findByText('Number 23 isn’t in the squad')).toBeOnTheScreen();
   });
 
   test("takes the minute from the clock, with added time by the league's half length", async () => {
@@ -96,7 +96,7 @@ describe('Match Console', () => {
     await recordEvent('Yellow, Unión Norte', 4);
     await recordEvent('Yellow, Unión Norte', 4);
 
-    expect(screen.getByText('Second yellow: sent off')).toBeOnTheScreen();
+    expect(await screen.findByText('Second yellow: sent off')).toBeOnTheScreen();
   });
 
   test('replaces an edited event', async () => {
@@ -219,14 +219,14 @@ describe('render counts', () => {
     expect(texts).toEqual([expect.stringMatching(/^11:\d\d$/), 'First half']);
   });
 
-  test('a new event renders only its row, the score and the pending counter', async () => {
+  test('a new event renders the score, then only the pending counter and its row', async () => {
     await openIdleConsole();
     await pressButton(HOME_GOAL);
     const numberButton = screen.getByLabelText('7, Hugo Nieto');
 
     const texts = await listRenderedTexts(() => fireEvent.press(numberButton));
 
-    expect(texts).toEqual(['1 saved on this phone', 2, '12′ · 7 Hugo Nieto', 'Undo']);
+    expect(texts).toEqual([2, '1 saved on this phone', '12′ · 7 Hugo Nieto', 'Undo']);
   });
 });
 

@@ -1,5 +1,5 @@
 import Sun from 'lucide-react-native/icons/sun';
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -26,8 +26,13 @@ const SunModeSwitch = memo(function SunModeSwitch(): ReactNode {
   );
 });
 
-export function ConsoleHeader({ match }: { match: LocalMatch }): ReactNode {
+const HeaderContent = memo(function HeaderContent({ match }: { match: LocalMatch }): ReactNode {
   return <BackHeader title={<OutboxButton match={match} />} actions={<SunModeSwitch />} />;
+});
+
+/** `match` is deferred, so that the pending counter does not delay the score. */
+export function ConsoleHeader({ match }: { match: LocalMatch }): ReactNode {
+  return <HeaderContent match={useDeferredValue(match)} />;
 }
 
 const styles = StyleSheet.create((theme) => ({

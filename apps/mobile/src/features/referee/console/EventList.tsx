@@ -6,7 +6,7 @@ import {
   isPlayerEventType,
   listTimelineEntries,
 } from '@league/domain';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { memo, useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -14,8 +14,10 @@ import { useStore } from 'zustand';
 import type { LocalMatch } from '../../../sync/local-match';
 import { RowCard, Text } from '../../../ui';
 import { formatEventSubject, formatEventSummary } from '../event-text';
+import { OrganizerBanners } from '../OrganizerBanners';
 import { EventRow } from './EventRow';
-import type { MatchRecorder } from './match-recorder';
+import type { MatchRecorder, RecordedChange } from './match-recorder';
+import { EarlyEndRows } from './PeriodControls';
 import { UndoBar } from './UndoBar';
 
 /** Any player event, and the one period event that the match rules allow to be undone. */
@@ -27,16 +29,19 @@ function isEditable(match: LocalMatch, event: MatchEvent): boolean {
 interface EventListProps {
   match: LocalMatch;
   recorder: MatchRecorder;
-  banners: ReactNode;
-  footer: ReactNode;
+  microphoneBanner: ReactNode;
   onEdit(eventId: string): void;
 }
 
-/** The console's only scrolling part: Undo, then the events, newest first. */
-export function EventList({ match, recorder, banners, footer, onEdit }: EventListProps): ReactNode {
+const EventListContent = memo(function EventListContent({
+  match,
+  lastChange,
+  recorder,
+  microphoneBanner,
+  onEdit,
+}: EventListProps & { lastChange: RecordedChange | null }): ReactNode {
   const { t, i18n } = useTranslation('matchConsole');
   const scrollView = useRef<ScrollView>(null);
-  const lastChange = useStore(recorder.lastChange);
   const undoBarEventId = lastChange?.addedEvents?.[0]?.id;
   const entries = listTimelineEntries(match.events, match.homeTeam.id)
     .filter(({ event }) => event.id !== undoBarEventId)
@@ -52,7 +57,8 @@ export function EventList({ match, recorder, banners, footer, onEdit }: EventLis
   return (
     <ScrollView ref={scrollView} style={styles.list} contentContainerStyle={styles.content}>
       {lastChange && <UndoBar match={match} change={lastChange} recorder={recorder} />}
-      {banners}
+      {microphoneBanner}
+      <OrganizerBanners match={match} />
       {entries.length > 0 && (
         <RowCard>
           {entries.map(({ event, type }) => (
@@ -75,9 +81,19 @@ export function EventList({ match, recorder, banners, footer, onEdit }: EventLis
           {t('noEvents')}
         </Text>
       )}
-      {footer}
+      <EarlyEndRows status={match.status} period={match.period} recorder={recorder} />
     </ScrollView>
   );
+});
+
+/**
+ * The console's only scrolling part: Undo, then the events, newest first. An action changes `match`
+ * and then `lastChange`. Both are deferred, so the list renders once and does not delay the score.
+ */
+export function EventList(props: EventListProps): ReactNode {
+  const match = useDeferredValue(props.match);
+  const lastChange = useDeferredValue(useStore(props.recorder.lastChange));
+  return <EventListContent {...props} match={match} lastChange={lastChange} />;
 }
 
 const styles = StyleSheet.create((theme) => ({

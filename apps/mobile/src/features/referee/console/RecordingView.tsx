@@ -1,11 +1,10 @@
 import { isMatchInPlay, MINUTE_MS } from '@league/domain';
 import { useFocusEffect, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice, useOutbox } from '../../../services/services-context';
 import type { LocalMatch } from '../../../sync/local-match';
 import { useConfirm } from '../../../ui';
-import { OrganizerBanners } from '../OrganizerBanners';
 import { MicrophoneBanner } from '../voice/MicrophoneBanner';
 import { useVoiceEntry } from '../voice/use-voice-entry';
 import { VoiceSheet } from '../voice/VoiceSheet';
@@ -16,7 +15,7 @@ import { EventList } from './EventList';
 import { EventSheet } from './EventSheet';
 import type { MatchRecorder } from './match-recorder';
 import { NewEventSheet } from './NewEventSheet';
-import { ConsoleFooter, EarlyEndRows } from './PeriodControls';
+import { ConsoleFooter } from './PeriodControls';
 import { hasTypedMinutes } from './player-entry';
 
 function useHeartbeat(matchId: string, isEnabled: boolean): void {
@@ -62,7 +61,10 @@ export function RecordingView({ match, recorder }: RecordingViewProps): ReactNod
 
   // A spoken event takes its minute from the clock.
   const hasVoiceEntry = !hasTypedMinutes(match);
-  const periodProps = { status: match.status, period: match.period, recorder };
+  const microphoneBanner = useMemo(
+    () => hasVoiceEntry && voice.isMicrophoneDenied && <MicrophoneBanner actor={voice.actor} />,
+    [hasVoiceEntry, voice.actor, voice.isMicrophoneDenied],
+  );
   const isSheetOpen = choice !== null || editedEventId !== null || voice.isOpen;
   return (
     <>
@@ -71,17 +73,13 @@ export function RecordingView({ match, recorder }: RecordingViewProps): ReactNod
       <EventList
         match={match}
         recorder={recorder}
-        banners={
-          <>
-            {hasVoiceEntry && voice.isMicrophoneDenied && <MicrophoneBanner actor={voice.actor} />}
-            <OrganizerBanners match={match} />
-          </>
-        }
-        footer={<EarlyEndRows {...periodProps} />}
+        microphoneBanner={microphoneBanner}
         onEdit={setEditedEventId}
       />
       <ConsoleFooter
-        {...periodProps}
+        status={match.status}
+        period={match.period}
+        recorder={recorder}
         onVoicePress={hasVoiceEntry && !voice.isMicrophoneDenied ? voice.startListening : undefined}
       />
       {!isSheetOpen && <DoubleTapGuard key={match.status} />}

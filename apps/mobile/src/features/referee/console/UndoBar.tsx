@@ -29,7 +29,10 @@ export function UndoBar({ match, change, recorder }: UndoBarProps): ReactNode {
   const warningText = warning && t(`warning.${warning.type}`, { shirtNumber: warning.shirtNumber });
 
   useEffect(() => {
-    const timer = setTimeout(() => recorder.lastChange.setState(null, true), UNDO_DURATION_MS);
+    const timer = setTimeout(() => {
+      // `change` is deferred, so the store may already hold a newer one.
+      if (recorder.lastChange.getState() === change) recorder.lastChange.setState(null, true);
+    }, UNDO_DURATION_MS);
     return () => clearTimeout(timer);
   }, [change, recorder]);
   useAnnouncement(warningText ?? title);
