@@ -1,4 +1,4 @@
-import { Link } from '@tanstack/react-router';
+import { Link, useMatch, useParams } from '@tanstack/react-router';
 import {
   CalendarDays,
   ClipboardCheck,
@@ -32,6 +32,14 @@ const PAGES = [
   { name: 'settings', path: 'settings', icon: Settings },
 ] as const;
 
+/** The sidebar page that leads to the current one, if the path does not show it. */
+function useParentPageName(): (typeof PAGES)[number]['name'] | null {
+  const { matchId } = useParams({ strict: false });
+  const importRoute = useMatch({ from: '/leagues/$leagueId/import', shouldThrow: false });
+  if (importRoute) return importRoute.search.kind === 'roster' ? 'teams' : 'matches';
+  return matchId ? 'results' : null;
+}
+
 export function LeagueNavigation({
   leagueId,
   onNavigate,
@@ -40,6 +48,7 @@ export function LeagueNavigation({
   onNavigate(): void;
 }): ReactNode {
   const { t } = useTranslation('consoleShell');
+  const parentPageName = useParentPageName();
   return (
     <div className={classes.links}>
       {PAGES.map(({ name, path, icon: Icon }) => (
@@ -48,6 +57,7 @@ export function LeagueNavigation({
           to={`/leagues/${leagueId}/${path}` as string}
           activeOptions={{ exact: path === '' }}
           className={classes.link}
+          data-parent={name === parentPageName}
           onClick={onNavigate}
         >
           <Icon size={18} />

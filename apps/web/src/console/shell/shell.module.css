@@ -27,7 +27,8 @@
   font-weight: 500;
   text-decoration: none;
 
-  &[aria-current='page'] {
+  &[aria-current='page'],
+  &[data-parent='true'] {
     background: var(--color-primary-subtle);
     color: var(--color-primary);
     font-weight: 600;

@@ -17,12 +17,12 @@ export function Banner({ color, icon: Icon, action, children }: BannerProps): Re
     <Paper
       role={color === 'red' ? 'alert' : 'status'}
       px="md"
-      py={action ? 6 : 12}
+      py={6}
       bg={`var(--mantine-color-${color}-light)`}
       c={color}
     >
       <Group gap={4} justify="flex-end">
-        <Group gap={10} wrap="nowrap" flex="1 1 220px" miw={0}>
+        <Group gap={10} wrap="nowrap" flex="1 1 220px" miw={0} py={6}>
           <Icon size={18} style={{ flex: 'none' }} />
           <Text component="div" size="sm" miw={0}>
             {children}

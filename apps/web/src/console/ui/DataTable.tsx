@@ -30,8 +30,8 @@ export function DataTable<Row>({
   getRowKey,
 }: DataTableProps<Row>): ReactNode {
   return (
-    <Paper tabIndex={0} pos="relative" style={{ overflowX: 'auto' }}>
-      <Table aria-label={label} horizontalSpacing="min(16px, 2vw)">
+    <Paper tabIndex={0} pos="relative" px={{ base: 8, sm: 0 }} style={{ overflowX: 'auto' }}>
+      <Table aria-label={label} horizontalSpacing="min(16px, 1.6vw)">
         <Table.Thead>
           <Table.Tr>
             {columns.map(
@@ -50,7 +50,7 @@ export function DataTable<Row>({
           {rows.map((row) => (
             <Table.Tr key={getRowKey(row)} h={52}>
               {columns.map(({ align, visibleFrom, renderCell }, index) => (
-                <Table.Td key={index} ta={align} py={6} visibleFrom={visibleFrom}>
+                <Table.Td key={index} ta={align} py={8} visibleFrom={visibleFrom}>
                   {renderCell(row)}
                 </Table.Td>
               ))}

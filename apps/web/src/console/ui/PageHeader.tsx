@@ -32,7 +32,7 @@ export function PageHeader({ title, subtitle, leading, children }: PageHeaderPro
         </Box>
       </Group>
       {children && (
-        <Group gap="xs" className="screen-only">
+        <Group gap="xs" className="actions screen-only">
           {children}
         </Group>
       )}
@@ -52,7 +52,7 @@ export function SectionHeader({ title, subtitle, children }: SectionHeaderProps)
         )}
       </Box>
       {children && (
-        <Group gap="xs" className="screen-only">
+        <Group gap="xs" className="actions screen-only">
           {children}
         </Group>
       )}

@@ -3,10 +3,13 @@ import { formatDate } from '@league/locales';
 import { Button, Group, Paper, Skeleton, Stack } from '@mantine/core';
 import { Link } from '@tanstack/react-router';
 import { CircleAlert, CloudOff, Lock } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from './Banner';
 import { EmptyState } from './EmptyState';
+
+/** True inside a QueryView that shows "Last updated", so that its sections do not repeat it. */
+const OfflineBannerContext = createContext(false);
 
 export function SkeletonRows({ rowCount = 6 }: { rowCount?: number }): ReactNode {
   return (
@@ -52,19 +55,20 @@ export function QueryView<Data>({
   children,
 }: QueryViewProps<Data>): ReactNode {
   const { t, i18n } = useTranslation(['common', 'errors']);
+  const hasOuterBanner = useContext(OfflineBannerContext);
   const { data, error } = query;
   if (error && !error.isRetryable) return <NotFound />;
   if (data !== undefined) {
     const time = formatDate(query.dataUpdatedAt, 'time', { language: i18n.language });
     return (
-      <>
-        {error && (
+      <OfflineBannerContext value={hasOuterBanner || error !== null}>
+        {error && !hasOuterBanner && (
           <Banner color="yellow" icon={CloudOff}>
             {t('lastUpdated', { time })}
           </Banner>
         )}
         {children(data)}
-      </>
+      </OfflineBannerContext>
     );
   }
   if (!error)

@@ -1,9 +1,9 @@
-import { Button, Group, Paper, Stack, Text } from '@mantine/core';
+import { Button, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorBanner } from './Banner';
 import type { FormModalProps } from './FormModal';
 import { NavigationGuard } from './NavigationGuard';
+import { StickyBar } from './StickyBar';
 
 interface SaveBarProps {
   mutation: FormModalProps['mutation'];
@@ -14,28 +14,17 @@ interface SaveBarProps {
 export function SaveBar({ mutation, onDiscard }: SaveBarProps): ReactNode {
   const { t } = useTranslation('consoleShell');
   return (
-    <Paper
-      pos="sticky"
-      bottom={12}
-      p="sm"
-      bd="1px solid var(--color-border-strong)"
-      style={{ zIndex: 3 }}
-    >
-      <Stack gap="xs">
-        <ErrorBanner error={mutation.error} />
-        <Group justify="flex-end" gap="xs">
-          <Text size="sm" fw={600} mr="auto" pl={4} visibleFrom="xs">
-            {t('unsaved.status')}
-          </Text>
-          <Button variant="default" disabled={mutation.isPending} onClick={onDiscard}>
-            {t('unsaved.discard')}
-          </Button>
-          <Button type="submit" loading={mutation.isPending}>
-            {t('unsaved.save')}
-          </Button>
-        </Group>
-      </Stack>
+    <StickyBar error={mutation.error}>
+      <Text size="sm" fw={600} mr="auto" visibleFrom="xs">
+        {t('unsaved.status')}
+      </Text>
+      <Button variant="default" disabled={mutation.isPending} onClick={onDiscard}>
+        {t('unsaved.discard')}
+      </Button>
+      <Button type="submit" loading={mutation.isPending}>
+        {t('unsaved.save')}
+      </Button>
       <NavigationGuard />
-    </Paper>
+    </StickyBar>
   );
 }

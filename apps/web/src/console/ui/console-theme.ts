@@ -58,6 +58,19 @@ export const consoleTheme = createTheme({
   primaryColor: 'green',
   variantColorResolver: resolveVariantColors,
   colors: {
+    // Mantine's own greys are bluish. Skeletons, tracks and disabled controls read these shades.
+    gray: [
+      '#F7F8F6',
+      '#ECEFEB',
+      '#E4E8E3',
+      '#DDE2DC',
+      '#C9D1CC',
+      '#9CA8A1',
+      '#859089',
+      '#5B665F',
+      '#29322D',
+      '#101613',
+    ],
     dark: [
       '#F3F6F4',
       '#C9D1CC',
@@ -95,6 +108,7 @@ export const consoleTheme = createTheme({
       defaultProps: { allowDecimal: false, allowNegative: false, hideControls: true },
     },
     Paper: { defaultProps: { radius: 'lg' } },
+    Tabs: { defaultProps: { variant: 'pills', radius: 'xl' } },
     Table: {
       defaultProps: {
         verticalSpacing: 10,

@@ -23,6 +23,47 @@ body {
   white-space: nowrap;
 }
 
+/* The buttons of a header or a StickyBar. */
+.actions {
+  & > .mantine-ActionIcon-root {
+    width: 36px;
+    height: 36px;
+    border-color: var(--color-border);
+    background: var(--color-surface);
+    color: var(--color-text);
+
+    &:hover {
+      background: var(--color-surface-muted);
+    }
+  }
+
+  @media (width < 36em) {
+    &:has(> .mantine-Button-root),
+    & > .mantine-Button-root {
+      flex-grow: 1;
+    }
+
+    & > .mantine-Button-root {
+      padding-inline: 8px;
+    }
+  }
+}
+
+.mantine-Tabs-tab {
+  font-weight: 600;
+
+  &[data-active] {
+    background: var(--color-text);
+    color: var(--color-background);
+  }
+}
+
+/* Without a shadow, only its border separates a dropdown from the card below. */
+.mantine-Menu-dropdown,
+.mantine-Popover-dropdown {
+  border-color: var(--color-border-strong);
+}
+
 .mantine-Badge-root {
   min-width: max-content;
   font-weight: 600;

@@ -170,3 +170,8 @@
     display: none;
   }
 }
+
+/* The matches beside it already say "Last updated". */
+.aside [role='status'] {
+  display: none;
+}

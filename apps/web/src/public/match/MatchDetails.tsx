@@ -9,6 +9,7 @@ import { Crest } from '../../shared/Crest';
 import { TeamForm } from '../../shared/TeamForm';
 import { MatchSection } from '../ui/MatchRow';
 import { QueryView } from '../ui/QueryView';
+import classes from './match.module.css';
 
 function getDirectionsUrl({ name, address }: NonNullable<MatchSummary['venue']>): string {
   return `https://www.google.com/maps/dir/?api=1&destination=${encodeURIComponent(address ?? name)}`;
@@ -22,7 +23,7 @@ export function MatchDetails({ match }: { match: MatchSummary }): ReactNode {
       {match.status !== 'postponed' && (
         <div className="row">
           <CalendarDays aria-hidden size={18} className="muted" />
-          {formatKickoff(i18n, match)}
+          <p className={classes.kickoff}>{formatKickoff(i18n, match)}</p>
         </div>
       )}
       {venue && (

@@ -52,6 +52,11 @@
   text-align: right;
 }
 
+/* Spanish weekdays are lower case. */
+.kickoff::first-letter {
+  text-transform: uppercase;
+}
+
 .timeline {
   padding: 8px;
 }

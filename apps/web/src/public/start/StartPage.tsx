@@ -52,12 +52,12 @@ function LeagueResults({ text }: { text: string }): ReactNode {
             />
           ) : (
             <>
+              <OfflineNotice query={query} />
               <div className="card">
                 {leagues.map((league) => (
                   <LeagueRow key={league.id} league={league} />
                 ))}
               </div>
-              <OfflineNotice query={query} />
               <NextPageButton query={query} />
             </>
           )

@@ -112,7 +112,11 @@ export default function TeamPage({ teamId }: { teamId: string }): ReactNode {
                 <a href={`/leagues/${team.league.id}`} className={classes.leagueLink}>
                   {team.league.name} · {team.league.season}
                 </a>
-                <TeamForm results={team.form} />
+                {team.form.length > 0 && (
+                  <div className={classes.form}>
+                    <TeamForm results={team.form} />
+                  </div>
+                )}
               </div>
             </div>
           </KitHeader>

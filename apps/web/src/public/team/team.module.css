@@ -11,6 +11,15 @@
   text-underline-offset: 3px;
 }
 
+/* Keeps a red or green result visible on a kit of that colour. */
+.form {
+  display: flex;
+  width: fit-content;
+  padding: 3px;
+  border-radius: 9px;
+  background: var(--color-on-kit);
+}
+
 .count {
   display: flex;
   flex: none;

@@ -30,7 +30,9 @@ function TeamLine({ match, side }: { match: MatchSummary; side: TeamSide }): Rea
       <span className="grow">{match[`${side}Team`].name}</span>
       {shootoutScore !== null && <small>({shootoutScore})</small>}
       {hasMatchStarted(match.status) && (
-        <span className={`numeral ${classes.score}`}>{match[`${side}Score`]}</span>
+        <span className={`numeral ${classes.score}`} data-live={isMatchInPlay(match.status)}>
+          {match[`${side}Score`]}
+        </span>
       )}
     </div>
   );

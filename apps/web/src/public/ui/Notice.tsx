@@ -1,11 +1,18 @@
 import { formatDate } from '@league/locales';
+import { CloudOff, Info, type LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import classes from './ui.module.css';
 
-export function Notice({ children }: { children: string }): ReactNode {
+interface NoticeProps {
+  icon?: LucideIcon;
+  children: string;
+}
+
+export function Notice({ icon: Icon = Info, children }: NoticeProps): ReactNode {
   return (
     <p role="status" className={classes.notice}>
+      <Icon aria-hidden size={18} />
       {children}
     </p>
   );
@@ -20,5 +27,5 @@ export function OfflineNotice({
   const { t, i18n } = useTranslation();
   if (!query.error) return null;
   const time = formatDate(query.dataUpdatedAt, 'time', { language: i18n.language });
-  return <Notice>{t('lastUpdated', { time })}</Notice>;
+  return <Notice icon={CloudOff}>{t('lastUpdated', { time })}</Notice>;
 }

@@ -8,7 +8,7 @@
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  column-gap: 16px;
+  column-gap: 12px;
 }
 
 .header a,
@@ -86,6 +86,9 @@
 }
 
 .notice {
+  display: flex;
+  align-items: center;
+  gap: 10px;
   padding: 12px 16px;
   border-radius: 16px;
   background: var(--color-warning-subtle);
@@ -123,6 +126,10 @@
 .score {
   flex: none;
   font-size: 1.25rem;
+}
+
+.score[data-live='true'] {
+  color: var(--color-danger);
 }
 
 .matchStatus {

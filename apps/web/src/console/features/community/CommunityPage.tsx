@@ -14,7 +14,7 @@ export function CommunityPage(): ReactNode {
     <>
       <PageHeader title={t('community:title')} subtitle={t('subtitle')} />
       <Tabs defaultValue="reported" keepMounted={false} maw={820}>
-        <Tabs.List mb="md">
+        <Tabs.List mb="md" style={{ columnGap: 0 }}>
           {TABS.map((tab) => (
             <Tabs.Tab key={tab} value={tab} px={{ base: 'xs', xs: 'md' }}>
               {t(`tabs.${tab}`)}

@@ -3,7 +3,7 @@ import { Handshake } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeague } from '../../shell/league-context';
-import { EmptyState } from '../../ui/EmptyState';
+import { EmptySection, EmptyState } from '../../ui/EmptyState';
 import { ExportMenu } from '../../ui/ExportMenu';
 import { SectionHeader } from '../../ui/PageHeader';
 import { CardsTable } from './CardsTable';
@@ -42,10 +42,12 @@ export function DisciplineSections({ players }: { players: DisciplinePlayer[] })
       )}
       <SectionHeader
         title={t('oneCardAway')}
-        subtitle={t(playersOneCardAway.length > 0 ? 'oneCardAwayHint' : 'nobodyOneCardAway')}
+        subtitle={playersOneCardAway.length > 0 && t('oneCardAwayHint')}
       />
-      {playersOneCardAway.length > 0 && (
+      {playersOneCardAway.length > 0 ? (
         <CardsTable label={t('oneCardAway')} players={playersOneCardAway} />
+      ) : (
+        <EmptySection message={t('nobodyOneCardAway')} />
       )}
       {endedRows.length > 0 && (
         <>

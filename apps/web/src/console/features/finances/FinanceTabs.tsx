@@ -16,7 +16,6 @@ import { ExportMenu } from '../../ui/ExportMenu';
 import { listAccounts, type Account } from './accounts';
 import { AccountsTable } from './AccountsTable';
 import { FINANCE_TABS, financesSearchSchema } from './finances-search';
-import classes from './finances.module.css';
 import { LedgerTable } from './LedgerTable';
 import { useExportTables } from './use-export-tables';
 
@@ -51,11 +50,11 @@ export function FinanceTabs({ summary, onPay }: FinanceTabsProps): ReactNode {
   }
 
   return (
-    <Tabs variant="pills" radius="xl" value={tab} onChange={selectTab}>
-      <Group gap="xs" mt="xs" mb="sm">
+    <Tabs value={tab} onChange={selectTab}>
+      <Group gap="xs" mt="xs" mb="sm" className="actions">
         <Tabs.List mr="auto">
           {FINANCE_TABS.map((name) => (
-            <Tabs.Tab key={name} value={name} className={classes.tab}>
+            <Tabs.Tab key={name} value={name}>
               {t(`tabs.${name}`)}
             </Tabs.Tab>
           ))}

@@ -44,7 +44,6 @@ export function FinancesPage(): ReactNode {
       <PageHeader title={t('title')} subtitle={t('subtitle', { season, currency })}>
         <Button
           variant="default"
-          flex="auto"
           leftSection={<Tags size={16} />}
           disabled={isUnloaded}
           onClick={pricesModal.open}
@@ -53,7 +52,6 @@ export function FinancesPage(): ReactNode {
         </Button>
         <Button
           variant="default"
-          flex="auto"
           leftSection={<ReceiptText size={16} />}
           disabled={isUnloaded}
           onClick={() => setDraft(createDraft('expense'))}
@@ -61,7 +59,6 @@ export function FinancesPage(): ReactNode {
           {t('addExpense')}
         </Button>
         <Button
-          flex="auto"
           leftSection={<HandCoins size={16} />}
           disabled={isUnloaded}
           onClick={() => setDraft(createDraft('team_payment'))}

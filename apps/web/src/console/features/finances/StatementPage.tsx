@@ -56,7 +56,6 @@ function Statement({ summary, account }: { summary: FinanceSummary; account: Acc
             >
               <Button
                 variant="default"
-                flex="auto"
                 leftSection={<Printer size={16} />}
                 onClick={() => window.print()}
               >
@@ -66,7 +65,7 @@ function Statement({ summary, account }: { summary: FinanceSummary; account: Acc
                 fileName={`${t('statement.title')} ${name}`}
                 loadTable={() => buildStatementTable(kind, entries.toReversed())}
               />
-              <Button flex="auto" leftSection={<HandCoins size={16} />} onClick={paymentModal.open}>
+              <Button leftSection={<HandCoins size={16} />} onClick={paymentModal.open}>
                 {t('recordPayment')}
               </Button>
             </PageHeader>

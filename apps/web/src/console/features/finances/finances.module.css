@@ -17,13 +17,10 @@
   overflow-wrap: anywhere;
 }
 
-.tab {
-  font-weight: 600;
-}
-
-.tab[data-active] {
-  background: var(--color-text);
-  color: var(--color-background);
+@media print {
+  .figureRow > * {
+    border: 1px solid var(--color-border);
+  }
 }
 
 @media screen and (width < 48em) {

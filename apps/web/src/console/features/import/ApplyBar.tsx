@@ -1,8 +1,7 @@
-import { Box, Button, Checkbox, Group, Paper, Progress, Stack, Text } from '@mantine/core';
+import { Box, Button, Checkbox, Progress, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorBanner } from '../../ui/Banner';
-import classes from './import.module.css';
+import { StickyBar } from '../../ui/StickyBar';
 
 interface ApplyBarProps {
   changeCount: number;
@@ -52,22 +51,17 @@ export function ApplyBar({
   }
 
   return (
-    <Paper px="md" py="sm" className={classes.applyBar}>
-      <Stack gap="sm">
-        <ErrorBanner error={mutation.error} />
-        <Group justify="flex-end" gap="8px 24px">
-          <Box flex="1 1 220px">{renderStatus()}</Box>
-          {changeCount > 0 && (
-            <Button
-              disabled={isDisabled || (problemCount > 0 && !isSkipping)}
-              loading={mutation.isPending}
-              onClick={onApply}
-            >
-              {t('apply.submit', { count: changeCount })}
-            </Button>
-          )}
-        </Group>
-      </Stack>
-    </Paper>
+    <StickyBar error={mutation.error}>
+      <Box flex="1 1 220px">{renderStatus()}</Box>
+      {changeCount > 0 && (
+        <Button
+          disabled={isDisabled || (problemCount > 0 && !isSkipping)}
+          loading={mutation.isPending}
+          onClick={onApply}
+        >
+          {t('apply.submit', { count: changeCount })}
+        </Button>
+      )}
+    </StickyBar>
   );
 }

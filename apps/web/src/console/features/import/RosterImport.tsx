@@ -12,7 +12,7 @@ import {
   type RosterField,
   type RosterFileRow,
 } from '@league/spreadsheet';
-import { Autocomplete, Text } from '@mantine/core';
+import { Autocomplete, Box, Text } from '@mantine/core';
 import { useDebouncedState, useSetState } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -63,9 +63,20 @@ function usePlayerColumns(): Column<PlayerPreviewRow>[] {
         </>
       ),
     },
-    { header: t('field.displayName'), renderCell: ({ input }) => input.displayName },
+    {
+      header: t('field.displayName'),
+      renderCell: ({ input }) => (
+        <>
+          {input.displayName}
+          <Box hiddenFrom="xs" mt={2} c="dimmed">
+            <ImportedTeam name={input.teamName} />
+          </Box>
+        </>
+      ),
+    },
     {
       header: t('field.teamName'),
+      visibleFrom: 'xs',
       renderCell: ({ input }) => <ImportedTeam name={input.teamName} />,
     },
   ];

@@ -6,10 +6,3 @@
   border-color: var(--color-primary);
   background: var(--color-primary-subtle);
 }
-
-.applyBar {
-  position: sticky;
-  bottom: 12px;
-  z-index: 2;
-  border: 1px solid var(--color-border-strong);
-}

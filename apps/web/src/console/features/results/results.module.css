@@ -27,8 +27,8 @@
   grid-area: teams;
   flex-basis: 100%;
   display: grid;
-  grid-template-columns: minmax(0, 1fr) minmax(52px, auto) minmax(0, 1fr);
-  gap: 4px;
+  grid-template-columns: minmax(0, 1fr) minmax(40px, auto) minmax(0, 1fr);
+  gap: 8px;
   align-items: center;
   min-height: 40px;
   border-radius: var(--mantine-radius-md);

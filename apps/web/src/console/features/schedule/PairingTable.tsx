@@ -51,13 +51,8 @@ export function PairingTable<Row extends PairingRow>({
 
   const stackedColumn: Column<Row> = {
     header: t('match'),
-    headerContent: (
-      <Text inherit pl={6}>
-        {label}
-      </Text>
-    ),
     renderCell: (row) => (
-      <Stack gap={6} py={6} pl={6}>
+      <Stack gap={6} py={4}>
         {renderKickoff(row)}
         <Group justify="space-between" wrap="nowrap">
           <Stack gap={6} miw={0}>

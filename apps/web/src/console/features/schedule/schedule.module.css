@@ -47,11 +47,8 @@
   }
 }
 
-.publishBar {
-  position: sticky;
-  bottom: 0;
-  z-index: 3;
-  margin-block: -8px;
-  padding-block: 12px;
-  background: var(--color-background);
+@media (width < 36em) {
+  .timeline {
+    grid-template-columns: 84px minmax(var(--min-track-width), 1fr);
+  }
 }

@@ -6,20 +6,21 @@ import {
   formatTieBreakNotes,
   STANDINGS_COLUMNS,
 } from '@league/locales';
-import { Badge, Group, Stack, Text } from '@mantine/core';
+import { Badge, ColorSwatch, Group, Stack, Text, VisuallyHidden } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TeamForm } from '../../../shared/TeamForm';
 import { DataTable, type Column } from '../../ui/DataTable';
 import { SectionHeader } from '../../ui/PageHeader';
 import { TeamLabel } from '../../ui/TeamLabel';
+import classes from './standings.module.css';
 
 function TeamCell({ row }: { row: StandingsRow }): ReactNode {
   const { t } = useTranslation(['standings', 'bracket']);
   return (
     <Group gap={8}>
       <TeamLabel team={row.team} />
-      {row.isQualifying && <Badge visibleFrom="xs">{t('bracket:qualifying')}</Badge>}
+      {row.isQualifying && <VisuallyHidden>{t('bracket:qualifying')}</VisuallyHidden>}
       {row.isWithdrawn && <Badge color="gray">{t('withdrawn')}</Badge>}
       {row.adjustments.map(({ id, points, reason }) => (
         <Badge key={id} color={points < 0 ? 'red' : 'green'} title={reason}>
@@ -33,7 +34,7 @@ function TeamCell({ row }: { row: StandingsRow }): ReactNode {
 const NARROW_COLUMNS = ['matchCount', 'goalDifference', 'points'];
 
 export function StandingsTable({ table: { group, rows } }: { table: Table }): ReactNode {
-  const { t, i18n } = useTranslation('standings');
+  const { t, i18n } = useTranslation(['standings', 'bracket']);
   const title = group ? formatGroupName(i18n, group.name) : t('title');
   const notes = formatTieBreakNotes(i18n, rows);
   const numericColumns = STANDINGS_COLUMNS.map((name): Column<StandingsRow> => ({
@@ -60,7 +61,11 @@ export function StandingsTable({ table: { group, rows } }: { table: Table }): Re
             isHeaderHidden: true,
             align: 'right',
             width: 32,
-            renderCell: (row) => row.position,
+            renderCell: (row) => (
+              <span className={classes.position} data-qualifying={row.isQualifying}>
+                {row.position}
+              </span>
+            ),
           },
           { header: t('team'), renderCell: (row) => <TeamCell row={row} /> },
           ...numericColumns,
@@ -72,6 +77,12 @@ export function StandingsTable({ table: { group, rows } }: { table: Table }): Re
           },
         ]}
       />
+      {rows.some((row) => row.isQualifying) && (
+        <Group gap={6} px={4} mt={-6} fz="xs" c="dimmed">
+          <ColorSwatch color="var(--color-primary)" size={10} radius={3} withShadow={false} />
+          {t('bracket:qualifying')}
+        </Group>
+      )}
       {notes.length > 0 && (
         <Stack gap={2} px={4} mt={-6}>
           {notes.map((note) => (

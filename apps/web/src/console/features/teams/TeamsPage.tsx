@@ -68,7 +68,10 @@ export function TeamsPage(): ReactNode {
 
   return (
     <>
-      <PageHeader title={t('consoleShell:pages.teams')} subtitle={hasTeams && summary}>
+      <PageHeader
+        title={t('consoleShell:pages.teams')}
+        subtitle={hasTeams ? summary : league.season}
+      >
         {hasTeams && (
           <>
             {importButton}

@@ -78,9 +78,7 @@ export function VenuesPage(): ReactNode {
         {({ venues }) =>
           venues.length === 0 ? (
             <EmptyState icon={MapPin} title={t('emptyTitle')} message={t('emptyMessage')}>
-              <Button variant="light" onClick={() => openForm()}>
-                {t('add')}
-              </Button>
+              <Button onClick={() => openForm()}>{t('add')}</Button>
             </EmptyState>
           ) : (
             <DataTable

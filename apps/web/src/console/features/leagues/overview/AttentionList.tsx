@@ -73,7 +73,7 @@ function AttentionRows({ counts, rounds }: AttentionRowsProps): ReactNode {
   const leagueId = useLeague().id;
   const items = ITEMS.filter(({ name }) => counts[name] > 0);
   return (
-    <Paper component="ul" className={classes.list}>
+    <Paper component="ul" flex="auto" className={classes.list}>
       {items.map(({ name, icon: Icon, color, page }) => (
         <li key={name}>
           <Link

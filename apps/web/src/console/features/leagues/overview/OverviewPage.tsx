@@ -56,18 +56,15 @@ function SeasonOverview({ progress }: { progress: LeagueProgress }): ReactNode {
     <QueryView query={query} skeleton={SKELETON}>
       {(overview) => (
         <>
-          <SimpleGrid cols={COLUMN_COUNTS}>
+          <SimpleGrid cols={isKnockoutOnly ? 1 : COLUMN_COUNTS}>
             <Stack>
               <AttentionList progress={progress} overview={overview} />
-              {!isKnockoutOnly && <PublicLink />}
             </Stack>
-            <Stack>
-              {isKnockoutOnly ? (
-                <PublicLink />
-              ) : (
+            {!isKnockoutOnly && (
+              <Stack>
                 <LeadingTeams isFinal={progress.confirmedMatchCount === progress.matchCount} />
-              )}
-            </Stack>
+              </Stack>
+            )}
           </SimpleGrid>
           <CurrentRound overview={overview} />
         </>
@@ -93,7 +90,8 @@ export function OverviewPage(): ReactNode {
         {(progress) => (
           <>
             {findResumeStep(progress) && <SetupChecklist progress={progress} />}
-            {progress.matchCount > 0 ? <SeasonOverview progress={progress} /> : <PublicLink />}
+            {progress.matchCount > 0 && <SeasonOverview progress={progress} />}
+            <PublicLink />
           </>
         )}
       </QueryView>

@@ -13,7 +13,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeague } from '../../../shell/league-context';
 import { EmptyState } from '../../../ui/EmptyState';
-import { ButtonLink, TextLink } from '../../../ui/links';
+import { BackLink, ButtonLink } from '../../../ui/links';
 import { PageHeader, SectionHeader } from '../../../ui/PageHeader';
 import { QueryView } from '../../../ui/QueryView';
 import { useActiveTeams } from '../team-selection';
@@ -118,14 +118,10 @@ export function KnockoutSetupPage(): ReactNode {
   const params = { leagueId: useLeague().id };
   return (
     <>
-      <PageHeader
-        title={t('setup.title')}
-        subtitle={
-          <TextLink inherit to="/leagues/$leagueId/playoffs" params={params}>
-            {t('title')}
-          </TextLink>
-        }
-      />
+      <BackLink to="/leagues/$leagueId/playoffs" params={params}>
+        {t('title')}
+      </BackLink>
+      <PageHeader title={t('setup.title')} />
       <SetupContent />
     </>
   );

@@ -35,7 +35,7 @@ function LegInputs({ leg, dateLabel, draft: { legChanges }, onChange }: LegInput
     onChange({ legChanges: { ...legChanges, [leg.key]: { ...legChanges[leg.key], ...changes } } });
   return (
     <Grid>
-      <Grid.Col span={{ base: 7, xs: 4 }}>
+      <Grid.Col span={{ base: 12, xs: 4 }}>
         <TextInput
           type="date"
           label={dateLabel ?? t('form.date')}
@@ -44,7 +44,7 @@ function LegInputs({ leg, dateLabel, draft: { legChanges }, onChange }: LegInput
           onChange={(event) => changeLeg({ date: event.target.value })}
         />
       </Grid.Col>
-      <Grid.Col span={{ base: 5, xs: 3 }}>
+      <Grid.Col span={{ base: 12, xs: 3 }}>
         <TextInput
           type="time"
           label={t('kickoff')}

@@ -100,12 +100,7 @@ export function EventEntryForm({
         {t('entry.hint')}
       </Text>
       <Group gap={8} mt="xs" align="flex-start">
-        <TextInput
-          label={t('entry.minute')}
-
-          flex="1 1 64px"
-          {...form.getInputProps('minute')}
-        />
+        <TextInput label={t('entry.minute')} flex="1 1 64px" {...form.getInputProps('minute')} />
         <NativeSelect
           label={t('entry.team')}
           flex="3 1 140px"
@@ -123,7 +118,12 @@ export function EventEntryForm({
         />
         {renderNumberInput('shirtNumber', t(isSubstitution ? 'entry.numberOut' : 'number'))}
         {isSubstitution && renderNumberInput('shirtNumberIn', t('entry.numberIn'))}
-        <Button type="submit" variant="light" mt={25}>
+        <Button
+          type="submit"
+          variant="light"
+          w={{ base: '100%', sm: 'auto' }}
+          mt={{ base: 4, sm: 25 }}
+        >
           {t('common:add')}
         </Button>
       </Group>

@@ -10,7 +10,7 @@ function ScoreboardTeam({ team }: { team: TeamSummary }): ReactNode {
   return (
     <Stack flex={1} miw={0} maw={260} align="center" gap={8}>
       <Crest team={team} size={64} isOnKit />
-      <Text fw={600} maw="100%">
+      <Text fz={{ base: 'sm', sm: 'md' }} fw={600} lh={1.3} maw="100%">
         {team.name}
       </Text>
     </Stack>
@@ -30,11 +30,11 @@ export function Scoreboard({ review }: { review: MatchReview }): ReactNode {
     >
       <Group justify="center" align="flex-start" gap="xs" wrap="nowrap">
         <ScoreboardTeam team={review.homeTeam} />
-        <Stack gap={0} maw="40%">
-          <Text className="numeral" fz={{ base: 48, sm: 72 }} lh="72px">
+        <Stack gap={0} maw="40%" align="center">
+          <Text className="numeral" fz={{ base: 48, sm: 72 }} lh={{ base: '48px', sm: '72px' }}>
             {formatMatchScore(review)}
           </Text>
-          <Text size="sm" fw={500}>
+          <Text fz={{ base: 'xs', sm: 'sm' }} fw={500}>
             {formatMatchStatus(i18n, review)}
           </Text>
         </Stack>

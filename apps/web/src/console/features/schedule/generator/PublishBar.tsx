@@ -1,15 +1,14 @@
 import { publishScheduleEndpoint, type SchedulePlan, type SchedulePreview } from '@league/api';
 import { useApiMutation } from '@league/api/react';
-import { Button, Checkbox, Group, List } from '@mantine/core';
+import { Button, Checkbox, List } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeague } from '../../../shell/league-context';
-import { ErrorBanner } from '../../../ui/Banner';
 import { FormModal } from '../../../ui/FormModal';
+import { StickyBar } from '../../../ui/StickyBar';
 import { useToast } from '../../../ui/use-toast';
 import { useAssignRefereesMutation, useRefereesQuery } from '../../referees/use-referees';
-import classes from '../schedule.module.css';
 
 interface PublishBarProps {
   plan: SchedulePlan;
@@ -47,25 +46,23 @@ export function PublishBar({
 
   return (
     <>
-      {!isConfirming && <ErrorBanner error={publication.error} />}
-      <Group justify="flex-end" gap="sm" className={classes.publishBar}>
+      <StickyBar error={isConfirming ? null : publication.error}>
         {hasReferees && (
           <Checkbox
             label={t('assignReferees')}
-            mr="sm"
+            mr="auto"
             checked={assignsReferees}
             onChange={(event) => setAssignsReferees(event.currentTarget.checked)}
           />
         )}
         <Button
-          size="md"
           disabled={!isPreviewCurrent || preview.matches.length === 0}
           loading={publication.isPending}
           onClick={reusedMatchCount + droppedMatchCount > 0 ? confirmation.open : publishPlan}
         >
           {t('publish')}
         </Button>
-      </Group>
+      </StickyBar>
       {isConfirming && (
         <FormModal
           title={t('replaceTitle')}

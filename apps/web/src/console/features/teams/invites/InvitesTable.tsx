@@ -2,7 +2,7 @@ import { revokeInviteEndpoint, type Invite, type InviteWithUses } from '@league/
 import { useApiMutation } from '@league/api/react';
 import { formatInviteCode } from '@league/domain';
 import { formatDate, formatPlayerName } from '@league/locales';
-import { Badge, Button, Group, Text } from '@mantine/core';
+import { Badge, Box, Button, Group, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -79,8 +79,23 @@ export function InvitesTable({ invites }: { invites: InviteWithUses[] }): ReactN
   const { t } = useTranslation(['consoleTeams', 'roster']);
   const locale = useLeagueLocale();
   const columns: Column<InviteWithUses>[] = [
-    { header: t('inviteCode'), renderCell: (invite) => <CodeCell invite={invite} /> },
-    { header: t('usedBy'), width: '40%', renderCell: (invite) => <UsesCell invite={invite} /> },
+    {
+      header: t('inviteCode'),
+      renderCell: (invite) => (
+        <>
+          <CodeCell invite={invite} />
+          <Box hiddenFrom="xs" mt={4}>
+            <UsesCell invite={invite} />
+          </Box>
+        </>
+      ),
+    },
+    {
+      header: t('usedBy'),
+      width: '40%',
+      visibleFrom: 'xs',
+      renderCell: (invite) => <UsesCell invite={invite} />,
+    },
     {
       header: t('expires'),
       visibleFrom: 'sm',
