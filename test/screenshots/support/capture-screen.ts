@@ -34,7 +34,7 @@ export function failRequests(urlPattern, code = 'internal_error', status = 500) 
     );
 }
 
-async function waitUntilRendered(page, isLoading) {
+export async function waitUntilRendered(page, isLoading = false) {
   await page
     .locator('#root')
     .getByText(/./)
@@ -48,6 +48,13 @@ async function waitUntilRendered(page, isLoading) {
     if (!isLoading)
       await expect(page.getByRole('progressbar', { name: /^(Loading|Cargando)$/ })).toHaveCount(0);
   }
+}
+
+// Unlike `fullPage`, this lays the sidebar and sticky bars out for the whole page.
+async function fitViewportToContent(page) {
+  if (await page.locator('[aria-modal=true]').count()) return;
+  const height = await page.evaluate(() => document.documentElement.scrollHeight);
+  await page.setViewportSize({ ...page.viewportSize(), height });
 }
 
 async function listSeriousViolations(page) {
@@ -86,10 +93,10 @@ function defineCapture(platform, screen, state, describeState, { hasVariants = f
       });
       await act?.(page);
       await waitUntilRendered(page, isLoading);
+      if (platform === 'web') await fitViewportToContent(page);
       const fileName = `${state.replaceAll(' ', '-')}.${variantIndex}-${variant}.png`;
       await page.screenshot({
         path: `${OUTPUT_DIRECTORY}/${platform}-${screen}/${fileName}`,
-        fullPage: platform === 'web',
         animations: 'disabled',
       });
 
