@@ -48,8 +48,10 @@ export async function createDatabaseIfMissing(databaseName: string): Promise<str
 }
 
 export async function dropDatabase(databaseName: string): Promise<void> {
-  await runMaintenanceQuery(
-    `drop database if exists ${pg.escapeIdentifier(databaseName)} with (force)`,
+  const statement = `drop database if exists ${pg.escapeIdentifier(databaseName)}`;
+  // The plain statement waits for connections that are closing; `force` would make them fail.
+  await runMaintenanceQuery(statement).catch(() =>
+    runMaintenanceQuery(`${statement} with (force)`),
   );
 }
 
