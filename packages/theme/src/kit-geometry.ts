@@ -27,7 +27,7 @@ export const SHIRT = {
     hoops:
       'M0 20 h120 v12 h-120 Z M0 47 h120 v12 h-120 Z M0 74 h120 v12 h-120 Z M0 101 h120 v12 h-120 Z',
     halves: 'M60 0 h60 v124 h-60 Z',
-    band: 'M27 50 h66 v26 h-66 Z',
+    band: 'M0 18 h120 v17 h-120 Z',
     sash: 'M84 0 L102 10 L36 124 L18 114 Z',
     chevron: 'M20 4 L60 22 L100 4 V17 L60 35 L20 17 Z',
   } satisfies Record<KitPattern, string>,

@@ -19,7 +19,7 @@ function CrashScreen({ onRetry, onLeave }: { onRetry(): void; onLeave?(): void }
         <Column grow justify="center">
           <EmptyState icon={CircleAlert} title={t('crashTitle')} message={t('crashMessage')}>
             <Button label={t('retry')} onPress={onRetry} />
-            {onLeave && <Button variant="subtle" label={t('back')} onPress={onLeave} />}
+            {onLeave && <Button variant="outline" label={t('back')} onPress={onLeave} />}
           </EmptyState>
         </Column>
       </ScrollContent>

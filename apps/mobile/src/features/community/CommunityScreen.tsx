@@ -38,7 +38,7 @@ function Introduction(): ReactNode {
                 label={t('findLeague')}
                 onPress={() => navigate('Tabs', { screen: 'Discover' })}
               />
-              <Button variant="subtle" label={t('useInvite')} onPress={() => navigate('Join')} />
+              <Button variant="outline" label={t('useInvite')} onPress={() => navigate('Join')} />
             </>
           ) : (
             <Button label={t('common:signIn')} onPress={() => navigate('SignIn')} />

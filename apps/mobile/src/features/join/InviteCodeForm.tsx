@@ -50,7 +50,7 @@ export function InviteCodeForm({ text, onChangeText, onSubmit }: InviteCodeFormP
         <Row gap={8}>
           <Button
             grow
-            variant="subtle"
+            variant="outline"
             icon={ClipboardPaste}
             label={t('paste')}
             onPress={async () => submitText(await sharing.readClipboard())}

@@ -11,13 +11,13 @@ export function InviteTeamCard({ invite }: { invite: InvitePreview }): ReactNode
       <Row gap={12} padding={16}>
         <Crest team={team} size={64} isOnKit />
         <Column grow gap={2}>
-          <Text variant="caption" color="onKit">
+          <Text variant="caption" color="onKit" maxFontSizeMultiplier={1.3}>
             {t(isForCaptain ? 'invitedAsCaptain' : 'invited')}
           </Text>
           <Text role="heading" variant="title" size={30} color="onKit">
             {team.name}
           </Text>
-          <Text variant="caption" weight="medium" color="onKit">
+          <Text variant="caption" weight="medium" color="onKit" maxFontSizeMultiplier={1.3}>
             {`${league.name} · ${league.city} · ${league.season}`}
           </Text>
         </Column>

@@ -70,34 +70,30 @@ export function JoinForm({ code, invite, onRefused }: JoinFormProps): ReactNode 
             message={t('rosterClosedMessage')}
           />
         )}
-        {!isRosterClosed && (
+        {!isRosterClosed && canClaim && (
+          <SegmentedControl<JoinMode>
+            label={t('mode')}
+            options={[
+              { value: 'claim', label: t('modeClaim') },
+              { value: 'new', label: t('modeNew') },
+            ]}
+            value={mode}
+            onChange={setMode}
+          />
+        )}
+        {!isRosterClosed && !isClaiming && (
           <Card>
-            {canClaim && (
-              <SegmentedControl<JoinMode>
-                label={t('mode')}
-                options={[
-                  { value: 'claim', label: t('modeClaim') },
-                  { value: 'new', label: t('modeNew') },
-                ]}
-                value={mode}
-                onChange={setMode}
-              />
-            )}
-            {!isClaiming && (
-              <>
-                <PlayerFields
-                  form={form}
-                  kit={invite.team.kit}
-                  takenShirtNumbers={invite.takenShirtNumbers}
-                  mutation={acceptInvite}
-                />
-                <Button
-                  label={t('join')}
-                  isLoading={acceptInvite.isPending}
-                  onPress={form.handleSubmit(joinTeam)}
-                />
-              </>
-            )}
+            <PlayerFields
+              form={form}
+              kit={invite.team.kit}
+              takenShirtNumbers={invite.takenShirtNumbers}
+              mutation={acceptInvite}
+            />
+            <Button
+              label={t('join')}
+              isLoading={acceptInvite.isPending}
+              onPress={form.handleSubmit(joinTeam)}
+            />
           </Card>
         )}
         {isClaiming && (

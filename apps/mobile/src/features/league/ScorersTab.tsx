@@ -79,7 +79,7 @@ export function ScorersTab({ leagueId, onShowMatches }: ScorersTabProps): ReactN
               title={t('scorers.emptyTitle')}
               message={t('scorers.emptyMessage')}
             >
-              <Button variant="subtle" label={t('scorers.seeMatches')} onPress={onShowMatches} />
+              <Button variant="outline" label={t('scorers.seeMatches')} onPress={onShowMatches} />
             </EmptyState>
           }
           onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}

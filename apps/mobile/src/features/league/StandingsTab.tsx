@@ -10,10 +10,9 @@ import {
   SegmentedControl,
   Skeleton,
   SkeletonRows,
-  Text,
 } from '../../ui';
 import { useFollowedIds } from '../follows/use-follows';
-import { StandingsTable } from './StandingsTable';
+import { ConfirmedResultsNote, StandingsTable } from './StandingsTable';
 import { STANDINGS_VIEWS, type StandingsView } from './use-standings-layout';
 import { usePollingInterval } from './use-polling-interval';
 
@@ -62,9 +61,7 @@ export function StandingsTab({ leagueId }: { leagueId: string }): ReactNode {
                   highlightedTeamIds={followedIds}
                 />
               ))}
-              <Text variant="caption" color="textMuted" align="center">
-                {t('standings.onlyConfirmed')}
-              </Text>
+              <ConfirmedResultsNote />
             </>
           )}
         </ScrollContent>

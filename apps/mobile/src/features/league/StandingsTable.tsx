@@ -57,6 +57,15 @@ export function StandingsTable({
   );
 }
 
+export function ConfirmedResultsNote(): ReactNode {
+  const { t } = useTranslation('league');
+  return (
+    <Text variant="caption" color="textMuted" style={styles.note}>
+      {t('standings.onlyConfirmed')}
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create((theme) => ({
   note: { paddingHorizontal: 4 },
   qualifyingLegend: { width: 8, height: 8, borderRadius: 2, backgroundColor: theme.colors.primary },

@@ -65,7 +65,12 @@ export function MatchTitleBar({
     />
   );
   return (
-    <KitGradient variant="header" kit={match.homeTeam.kit} awayKit={match.awayTeam.kit}>
+    <KitGradient
+      variant="header"
+      kit={match.homeTeam.kit}
+      awayKit={match.awayTeam.kit}
+      isShaded={false}
+    >
       <BackHeader
         color="onKit"
         title={hasScore ? <CompactScore match={match} /> : <LeagueLink match={match} />}
@@ -88,6 +93,7 @@ function ScorerColumn({ match, side }: { match: MatchDetail; side: TeamSide }): 
           variant="caption"
           color="onKit"
           align={side === 'home' ? 'right' : 'auto'}
+          maxFontSizeMultiplier={1.3}
         >
           {line}
         </Text>

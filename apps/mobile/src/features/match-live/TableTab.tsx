@@ -1,13 +1,11 @@
 import { getStandingsEndpoint, type MatchSummary } from '@league/api';
 import { useApiQuery } from '@league/api/react';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { QuerySection, SkeletonRows, Text } from '../../ui';
-import { StandingsTable } from '../league/StandingsTable';
+import { QuerySection, SkeletonRows } from '../../ui';
+import { ConfirmedResultsNote, StandingsTable } from '../league/StandingsTable';
 import { usePollingInterval } from '../league/use-polling-interval';
 
 export function TableTab({ match }: { match: MatchSummary }): ReactNode {
-  const { t } = useTranslation('league');
   const query = useApiQuery(
     getStandingsEndpoint,
     { params: { id: match.league.id } },
@@ -27,9 +25,7 @@ export function TableTab({ match }: { match: MatchSummary }): ReactNode {
                 highlightedTeamIds={teamIds}
               />
             ))}
-          <Text variant="caption" color="textMuted" align="center">
-            {t('standings.onlyConfirmed')}
-          </Text>
+          <ConfirmedResultsNote />
         </>
       )}
     </QuerySection>

@@ -33,7 +33,7 @@ function NoNotifications(): ReactNode {
   return (
     <EmptyState icon={Bell} title={t('empty.title')} message={t('empty.message')}>
       <Button
-        variant="subtle"
+        variant="outline"
         label={t('empty.action')}
         onPress={() => navigation.navigate('Tabs', { screen: 'Discover' }, { pop: true })}
       />

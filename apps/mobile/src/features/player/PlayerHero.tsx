@@ -65,7 +65,7 @@ export function PlayerHero({ player, onEditPhoto }: PlayerHeroProps): ReactNode 
       <Row gap={12} style={styles.hero}>
         <Column grow>
           {player.isCaptain && player.isActive && (
-            <Text variant="caption" weight="semibold" color="onKit">
+            <Text variant="caption" weight="semibold" color="onKit" maxFontSizeMultiplier={1.3}>
               {t('roster:captain')}
             </Text>
           )}
@@ -83,14 +83,14 @@ export function PlayerHero({ player, onEditPhoto }: PlayerHeroProps): ReactNode 
             onPress={() => navigation.navigate('Team', { teamId: team.id })}
           >
             <Crest team={team} isOnKit />
-            <Text weight="semibold" color="onKit" numberOfLines={3}>
+            <Text weight="semibold" color="onKit" numberOfLines={3} maxFontSizeMultiplier={1.3}>
               {team.name}
             </Text>
           </Touchable>
           {player.canEditIdentity && (
             <Touchable style={styles.link} onPress={onEditPhoto}>
               <Icon icon={Camera} size={22} color="onKit" />
-              <Text variant="caption" weight="medium" color="onKit">
+              <Text variant="caption" weight="medium" color="onKit" maxFontSizeMultiplier={1.3}>
                 {player.photoUrl === null ? addPhotoLabel : t('changePhoto')}
               </Text>
             </Touchable>

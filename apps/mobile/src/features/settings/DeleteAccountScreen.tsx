@@ -74,7 +74,7 @@ export function DeleteAccountScreen(): ReactNode {
         <ErrorBanner error={deleteAccount.error} />
         {getErrorCode(deleteAccount.error) === 'last_organizer' && (
           <Button
-            variant="subtle"
+            variant="outline"
             label={t('openConsole')}
             onPress={() => links.openUrl(`${serverUrl}/console`)}
           />

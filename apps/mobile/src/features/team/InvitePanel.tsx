@@ -59,7 +59,7 @@ function InviteList({ teamName, invites, onCreate }: InviteListProps): ReactNode
         <ActiveInviteCard key={invite.id} teamName={teamName} invite={invite} />
       ))}
       <Button
-        variant={activeInvites.length > 0 ? 'subtle' : 'primary'}
+        variant={activeInvites.length > 0 ? 'outline' : 'primary'}
         icon={Plus}
         label={t('team:newInvite')}
         onPress={onCreate}

@@ -31,7 +31,7 @@ export function TeamHero({ team }: { team: TeamDetail }): ReactNode {
               style={styles.leagueLink}
               onPress={() => navigation.navigate('League', { leagueId: league.id })}
             >
-              <Text variant="caption" weight="medium" color="onKit">
+              <Text variant="caption" weight="medium" color="onKit" maxFontSizeMultiplier={1.3}>
                 {`${league.name} · ${league.season}`}
               </Text>
               <Icon icon={ChevronRight} size={16} color="onKit" />

@@ -69,7 +69,7 @@ export function TeamRoster({ team, onInvite }: TeamRosterProps): ReactNode {
       {team.roster.length === 0 ? (
         <EmptyState icon={Users} title={t('empty')} message={t('emptyMessage')}>
           {canAddPlayer && <Button label={t('team:invitePlayers')} onPress={onInvite} />}
-          {canAddPlayer && <Button variant="subtle" {...addPlayerAction} />}
+          {canAddPlayer && <Button variant="outline" {...addPlayerAction} />}
         </EmptyState>
       ) : (
         <Section

@@ -56,7 +56,7 @@ const styles = StyleSheet.create((theme) => ({
     flexWrap: 'wrap',
     padding: 4,
     borderRadius: theme.radii.card,
-    backgroundColor: theme.colors.surfaceMuted,
+    backgroundColor: theme.colors.surface,
     borderWidth: theme.dividerWidth,
     borderColor: theme.colors.border,
   },
@@ -68,6 +68,6 @@ const styles = StyleSheet.create((theme) => ({
     minHeight: theme.touchTarget - 8,
     paddingHorizontal: 8,
     borderRadius: theme.radii.control,
-    backgroundColor: isSelected ? theme.colors.primary : theme.colors.surfaceMuted,
+    backgroundColor: isSelected ? theme.colors.primary : theme.colors.surface,
   }),
 }));

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Text } from '../content/Text';
+import { useIsNarrowWindow } from '../layout/use-is-narrow-window';
 import { TAB_LIST_PROPS } from './tab-list-props';
 import { Touchable } from './Touchable';
 
@@ -17,13 +18,14 @@ export function TopTabs<Value extends string>({
   value,
   onChange,
 }: TopTabsProps<Value>): ReactNode {
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <ScrollView
       style={styles.bar}
       {...TAB_LIST_PROPS}
       horizontal
       showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.tabs}
+      contentContainerStyle={styles.tabs(isNarrowWindow)}
     >
       {tabs.map((tab) => {
         const isSelected = tab.value === value;
@@ -57,7 +59,7 @@ const styles = StyleSheet.create((theme) => ({
     borderBottomWidth: theme.dividerWidth,
     borderColor: theme.colors.border,
   },
-  tabs: { flexGrow: 1, paddingHorizontal: 16 },
+  tabs: (isNarrowWindow: boolean) => ({ flexGrow: 1, paddingHorizontal: isNarrowWindow ? 4 : 16 }),
   tab: {
     flexGrow: 1,
     alignItems: 'center',

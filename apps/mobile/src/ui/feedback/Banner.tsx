@@ -43,6 +43,7 @@ export function Banner({ tone, icon, title, message, action }: BannerProps): Rea
             weight="semibold"
             color={color}
             align="right"
+            maxFontSizeMultiplier={1.3}
             style={styles.actionLabel}
           >
             {action.label}

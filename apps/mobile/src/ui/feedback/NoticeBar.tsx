@@ -13,7 +13,7 @@ export function NoticeBar({ icon, message }: { icon: LucideIcon; message: string
   return (
     <Row gap={6} justify="center" style={styles.bar}>
       <Icon icon={icon} size={15} color="warning" />
-      <Text variant="caption" weight="medium" color="warning">
+      <Text variant="caption" weight="medium" color="warning" maxFontSizeMultiplier={1.3}>
         {message}
       </Text>
     </Row>

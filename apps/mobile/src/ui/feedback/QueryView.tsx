@@ -44,7 +44,7 @@ function LoadFailure({ error, onRetry }: { error: ApiError; onRetry(): void }): 
       <EmptyState icon={Lock} title={t('unavailable')} message={message}>
         {!user && <Button label={t('signIn')} onPress={() => navigation.navigate('SignIn')} />}
         <Button
-          variant="subtle"
+          variant="outline"
           label={t('goHome')}
           onPress={() => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true })}
         />

@@ -6,6 +6,8 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
 
+const SHADE_COLORS = ['#00000000', '#00000059'] as const;
+
 interface KitProps {
   kit: Kit;
   awayKit?: Kit;
@@ -34,11 +36,19 @@ export function KitBackdrop(kits: KitProps): ReactNode {
 interface KitGradientProps extends KitProps {
   /** `header` lies under the status bar and turns its text light. `card` has rounded corners. */
   variant: 'header' | 'card';
+  /** Darkens the gradient towards its bottom edge. Defaults to true with an `awayKit`. */
+  isShaded?: boolean;
   children: ReactNode;
 }
 
 /** A background in the teams' colours for `onKit` text. */
-export function KitGradient({ kit, awayKit, variant, children }: KitGradientProps): ReactNode {
+export function KitGradient({
+  kit,
+  awayKit,
+  variant,
+  isShaded = Boolean(awayKit),
+  children,
+}: KitGradientProps): ReactNode {
   const { radii } = useUnistyles().theme;
   const isFocused = useIsFocused();
   const kitColors = useKitColors({ kit, awayKit });
@@ -50,6 +60,12 @@ export function KitGradient({ kit, awayKit, variant, children }: KitGradientProp
       style={variant === 'card' && { borderRadius: radii.card, overflow: 'hidden' }}
     >
       {variant === 'header' && isFocused && <StatusBar style="light" />}
+      {isShaded && (
+        <LinearGradient
+          colors={SHADE_COLORS}
+          style={{ position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 }}
+        />
+      )}
       {children}
     </LinearGradient>
   );

@@ -3,20 +3,19 @@ import { hasMatchStarted, isMatchInPlay } from '@league/domain';
 import { formatDate, formatMatchStatus } from '@league/locales';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
 import { Appear } from '../feedback/Appear';
 import { Column, Row } from '../layout/Flex';
+import { useIsNarrowWindow } from '../layout/use-is-narrow-window';
 import { Crest } from './Crest';
 import { LiveMinute } from './LiveMinute';
 
-const NARROW_WINDOW_WIDTH = 360;
-
 /** Shrinks the text on a narrow phone, where a team's name would break inside a word. */
 function useTextScale(): number {
-  return useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 0.85 : 1;
+  return useIsNarrowWindow() ? 0.85 : 1;
 }
 
 function ScoreboardTeam({
@@ -31,7 +30,7 @@ function ScoreboardTeam({
     <>
       <Crest team={team} size={60} isOnKit />
       <Text
-        size={15 * textScale}
+        size={14 * textScale}
         weight="semibold"
         color="onKit"
         align="center"
@@ -117,7 +116,7 @@ export function Scoreboard({ match, onTeamPress }: ScoreboardProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  scoreboard: { paddingHorizontal: 8 },
+  scoreboard: { paddingHorizontal: 12 },
   team: { flex: 1, alignItems: 'center', gap: 8, paddingTop: 10 },
   teamName: { alignSelf: 'stretch' },
   centre: { maxWidth: 148 },

@@ -26,7 +26,13 @@ const PeriodRow = memo(function PeriodRow({
   return (
     <Row gap={10} style={styles.periodRow}>
       <View style={styles.rule} />
-      <Text variant="caption" weight="semibold" color="textMuted" align="center">
+      <Text
+        variant="caption"
+        weight="semibold"
+        color="textMuted"
+        align="center"
+        maxFontSizeMultiplier={1.5}
+      >
         {formatPeriodEntry(i18n, entry, timeZone)}
       </Text>
       <View style={styles.rule} />

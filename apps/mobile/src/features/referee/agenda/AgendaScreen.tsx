@@ -38,4 +38,6 @@ export function AgendaScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ filter: { paddingHorizontal: 16, paddingVertical: 4 } });
+const styles = StyleSheet.create({
+  filter: { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 8 },
+});

@@ -51,7 +51,7 @@ export function UpcomingMatches(): ReactNode {
       emptyState={
         <EmptyState icon={CalendarDays} title={t('empty.title')} message={t('empty.message')}>
           <Button
-            variant="subtle"
+            variant="outline"
             label={t('empty.action')}
             isLoading={query.isFetching}
             onPress={() => query.refetch()}
