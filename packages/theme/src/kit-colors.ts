@@ -7,7 +7,7 @@ extend([a11yPlugin]);
 const WHITE = '#FFFFFF';
 const BLACK = '#000000';
 const MIN_HEADER_CONTRAST = 7;
-const MIN_RGB_DISTANCE = 110;
+const MIN_RGB_DISTANCE = 100;
 
 export function getContrastRatio(first: string, second: string): number {
   return colord(first).contrast(second);

@@ -61,6 +61,15 @@ describe('kit colours', () => {
     );
   });
 
+  test('black against green is no clash', () => {
+    const [black, green] = ['#1B1B1B', '#15803D'].map((primaryColor) => ({
+      primaryColor,
+      secondaryColor: '#FFFFFF',
+    }));
+
+    expect(getMatchColors(black, green)).toEqual({ home: '#1B1B1B', away: '#15803D' });
+  });
+
   test('the away team takes its second colour when both play in red', () => {
     const kit = { primaryColor: '#C8202F', secondaryColor: '#1B1B1B' };
 
