@@ -41,6 +41,8 @@ function createAuthClient({ clientEmail, privateKey, tokenUrl }: FcmSettings): J
     scopes: [OAUTH_SCOPE],
     transporterOptions: {
       timeout: PUSH_TIMEOUT_MS,
+      // The job retries. The library's own retries would multiply the timeout.
+      retryConfig: { retry: 0 },
       // The library ignores the service account's token_uri.
       fetchImplementation: (_url, init) => fetch(tokenUrl, init),
     },
