@@ -1,12 +1,9 @@
-import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
-
-// Each worker runs servers, and PostgreSQL allows 100 connections by default.
-const MAX_WORKER_COUNT = 3;
 
 const sharedOptions = {
   setupFiles: ['test/support/seed-property-tests.ts'],
-  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  // Each worker runs servers, and PostgreSQL allows 100 connections by default.
+  maxWorkers: 2,
   testTimeout: 60_000,
   hookTimeout: 60_000,
   expect: { poll: { timeout: 20_000, interval: 20 } },
