@@ -29,6 +29,19 @@ async function checkConnection(pool: pg.Pool, databaseUrl: string): Promise<void
   }
 }
 
+/** One lock covers both schemas: Kysely inspects every table, and fails on one being altered. */
+async function runMigrationsExclusively(pool: pg.Pool, context: Context): Promise<void> {
+  const lockHolder = await pool.connect();
+  try {
+    await lockHolder.query("select pg_advisory_lock(hashtext('migrations'))");
+    await migrateDatabase(context.database);
+    await migrateJobQueue(context);
+  } finally {
+    // Closing the connection releases the lock.
+    lockHolder.release(true);
+  }
+}
+
 async function listen(app: FastifyInstance, host: string, port: number): Promise<string> {
   await app.ready();
   try {
@@ -49,8 +62,7 @@ export async function startServer(dependencies: Dependencies): Promise<RunningSe
     database: createDatabase(pool),
     translators: { en: createI18n('en', namespaces), es: createI18n('es', namespaces) },
   };
-  await migrateDatabase(context.database);
-  await migrateJobQueue(context);
+  await runMigrationsExclusively(pool, context);
 
   const app = await createApp(context);
   const url = await listen(app, settings.host, settings.port);

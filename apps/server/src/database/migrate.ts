@@ -10,7 +10,6 @@ function createMigration(statements: string): Migration {
   };
 }
 
-/** Kysely holds an advisory lock meanwhile, so several processes can start together. */
 export async function migrateDatabase(database: Database): Promise<void> {
   const migrations = Object.fromEntries(
     Object.entries(MIGRATIONS).map(([name, statements]) => [name, createMigration(statements)]),
