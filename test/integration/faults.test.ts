@@ -6,6 +6,7 @@ import {
   updatePlayerEndpoint,
   uploadPlayerPhotoEndpoint,
 } from '@league/api';
+import pg from 'pg';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { findFreePort } from '../support/free-port';
@@ -127,6 +128,34 @@ describe('cut database connections', () => {
     proxy.setMode('forward');
 
     await expect.poll(() => viewer.messages.at(-1).homeScore).toBe(1);
+  });
+
+  test('do not end a process that is completing jobs', async () => {
+    const ownDeployment = await createDeployment();
+    onTestFinished(() => ownDeployment.close());
+    const proxy = await startProxy(ownDeployment.environment.DATABASE_URL);
+    const server = await ownDeployment.startServer({ DATABASE_URL: proxy.url });
+    const client = new pg.Client(ownDeployment.environment.DATABASE_URL);
+    await client.connect();
+    onTestFinished(() => client.end());
+    // Completing a job deletes its row, and this trigger holds that statement until the cut.
+    await client.query(`
+      create function hold_deletion() returns trigger language plpgsql
+        as 'begin perform pg_sleep(3); return old; end';
+      create trigger hold_deletion before delete on graphile_worker._private_jobs
+        for each row execute function hold_deletion();
+      select graphile_worker.add_job('delete_expired_credentials');
+    `);
+    const heldQuery =
+      "select from pg_stat_activity where datname = current_database() and wait_event = 'PgSleep'";
+    await expect.poll(async () => (await client.query(heldQuery)).rowCount).toBe(1);
+
+    proxy.setMode('forward');
+
+    await expect.poll(() => server.output).toContain('database connection lost');
+    await expect
+      .poll(() => createAnonymousClient(server).request(getHealthEndpoint, {}))
+      .toEqual({ status: 'ok' });
   });
 
   test('turn the health check to 503', async () => {

@@ -31,6 +31,13 @@ function createTypeParsers(): pg.CustomTypesConfig {
   return parsers;
 }
 
+/** Without these listeners, a lost connection would end the process. */
+export function logConnectionErrors(pool: pg.Pool, logger: Logger): void {
+  const logError = (error: Error): void => logger.warn({ err: error }, 'database connection lost');
+  pool.on('error', logError);
+  pool.on('connect', (client) => client.on('error', logError));
+}
+
 /** Rows hold instants as ISO 8601 strings, dates as YYYY-MM-DD and bigints as numbers. */
 export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
@@ -40,10 +47,7 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     types: createTypeParsers(),
     onConnect: (client) => client.query(PLANNER_SETTINGS),
   });
-  // Without these listeners, a lost connection would end the process.
-  const logError = (error: Error): void => logger.warn({ err: error }, 'database connection lost');
-  pool.on('error', logError);
-  pool.on('connect', (client) => client.on('error', logError));
+  logConnectionErrors(pool, logger);
   return pool;
 }
 

@@ -11,7 +11,9 @@ import {
   type Task,
   type WorkerEvents,
 } from 'graphile-worker';
+import pg from 'pg';
 import type { Context } from '../context';
+import { logConnectionErrors } from '../database/database';
 import { MODULE_JOBS } from '../modules/jobs';
 import type { Job } from './job';
 import { startHeartbeat } from './worker-heartbeat';
@@ -45,19 +47,19 @@ export function migrateJobQueue(context: Context): Promise<void> {
 function startRunner(
   context: Context,
   jobs: Job<unknown>[],
-  events: WorkerEvents,
+  options: Pick<RunnerOptions, 'concurrency' | 'events' | 'pgPool'>,
 ): Promise<Runner> {
-  const concurrency = jobs[0]?.poolName ? NAMED_POOL_CONCURRENCY : DEFAULT_POOL_CONCURRENCY;
   const crontab = jobs
     .filter((job) => job.schedule)
     .map((job) => `${job.schedule} ${job.name}`)
     .join('\n');
   return run({
     ...getRunnerOptions(context, jobs),
-    concurrency,
-    maxPoolSize: concurrency,
+    ...options,
+    connectionString: undefined,
     crontab,
-    events,
+    // Without batching, a connection lost while a job completes is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
 }
 
@@ -68,20 +70,25 @@ async function runUntilAborted(
   signal: AbortSignal,
 ): Promise<void> {
   const aborted = once(signal, 'abort');
+  const concurrency = jobs[0]?.poolName ? NAMED_POOL_CONCURRENCY : DEFAULT_POOL_CONCURRENCY;
+  // A runner that fails removes the error listeners of a pool of its own while it is still open.
+  const pgPool = new pg.Pool({ connectionString: context.settings.databaseUrl, max: concurrency });
+  logConnectionErrors(pgPool, context.logger);
   while (!signal.aborted) {
     const events = new EventEmitter() as WorkerEvents;
     const stopHeartbeat = startHeartbeat(context, events);
     try {
-      const runner = await startRunner(context, jobs, events);
+      const runner = await startRunner(context, jobs, { concurrency, events, pgPool });
       await Promise.race([runner.promise, aborted]);
-      if (signal.aborted) return await runner.stop();
+      if (signal.aborted) await runner.stop();
     } catch (error) {
       context.logger.warn({ err: error }, 'job runner failed');
     } finally {
       stopHeartbeat();
     }
-    await delay(RESTART_DELAY_MS);
+    if (!signal.aborted) await delay(RESTART_DELAY_MS);
   }
+  await pgPool.end();
 }
 
 /** Runs queued and recurring jobs. Each job runs in one of the processes that share the database. */

@@ -9,6 +9,8 @@ import { isLeagueVisible } from '../access/league-access';
 import { findMatchDetail } from '../matches/match-queries';
 import { encodeFrame, sendFrame, type Viewer } from './viewer';
 
+const RETRY_DELAY_MS = 1000;
+
 /** The viewers of one match in this process. A change is loaded and serialised once for all. */
 export class MatchChannel {
   private readonly viewers = new Set<Viewer>();
@@ -75,6 +77,7 @@ export class MatchChannel {
     } catch (error) {
       this.isStale = true;
       this.context.logger.warn({ err: error, matchId: this.matchId }, 'live match did not load');
+      if (this.viewerCount > 0) setTimeout(() => this.loadWhileStale(), RETRY_DELAY_MS).unref();
     } finally {
       this.isLoading = false;
     }
