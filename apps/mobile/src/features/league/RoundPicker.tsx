@@ -1,13 +1,12 @@
 import type { LeagueRound } from '@league/api';
 import { formatRoundDates, formatRoundName } from '@league/locales';
-import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
-import { Badge, Column, Icon, IconButton, ListRow, Row, Sheet, Text, Touchable } from '../../ui';
+import { Icon, IconButton, RoundGrid, Row, Sheet, Text, Touchable } from '../../ui';
 
 interface RoundPickerProps {
   rounds: LeagueRound[];
@@ -63,29 +62,16 @@ export function RoundPicker({
       </Row>
       {isSheetOpen && (
         <Sheet title={t('matches.chooseRound')} onClose={() => setIsSheetOpen(false)}>
-          <Column style={styles.list}>
-            {rounds.map((round) => (
-              <ListRow
-                key={round.round}
-                title={formatRoundName(i18n, round)}
-                trailing={
-                  <Row gap={12}>
-                    {round === selectedRound && <Icon icon={Check} color="primary" />}
-                    {round.round === currentRoundNumber && (
-                      <Badge tone="success" label={t('matches.currentRound')} />
-                    )}
-                    <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
-                      {formatRoundDates(i18n, round, timeZone)}
-                    </Text>
-                  </Row>
-                }
-                onPress={() => {
-                  setIsSheetOpen(false);
-                  onSelect(round.round);
-                }}
-              />
-            ))}
-          </Column>
+          <RoundGrid
+            rounds={rounds}
+            selectedRoundNumber={selectedRound.round}
+            currentRoundNumber={currentRoundNumber}
+            timeZone={timeZone}
+            onSelect={(roundNumber) => {
+              setIsSheetOpen(false);
+              onSelect(roundNumber);
+            }}
+          />
         </Sheet>
       )}
     </>
@@ -100,5 +86,4 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.colors.border,
   },
   title: { flex: 1, paddingVertical: 6 },
-  list: { marginHorizontal: -16 },
 }));

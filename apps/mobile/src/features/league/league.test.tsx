@@ -42,6 +42,17 @@ test('shows the bye of the selected round', async () => {
   expect(await screen.findByRole('button', { name: /Bye/ })).toHaveTextContent(/Unión Norte/);
 });
 
+test('opens the round that is chosen in the grid', async () => {
+  const match = await createMatchFixture(app);
+  await scheduleRematch(match, 2);
+  await openLeague(match.league);
+  await pressButton(/^Round 1/);
+
+  await pressButton('Round 2', 'radio');
+
+  expect(await screen.findByRole('button', { name: /^Round 2/ })).toBeOnTheScreen();
+});
+
 test('shows a suspended player with the match that they miss', async () => {
   const match = await createMatchFixture(app);
   await playAndConfirmMatch(match, [buildPlayerEvent('red', match.home, 9)]);
