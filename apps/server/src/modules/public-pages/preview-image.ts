@@ -35,13 +35,17 @@ function drawBall(): string {
   </g>`;
 }
 
+function drawGradientStops([firstKit, ...otherKits]: Kit[]): string {
+  const colors = firstKit ? getKitGradient(firstKit, otherKits.at(-1)) : [primary, primary];
+  return colors
+    .map((color, index) => `<stop offset="${index / (colors.length - 1)}" stop-color="${color}"/>`)
+    .join('');
+}
+
 /** It has no text, so the server needs no fonts and no user's text reaches the SVG. */
 function drawPreview(kits: Kit[]): string {
-  const [startColor, endColor] = kits[0]
-    ? getKitGradient(kits[0], kits.slice(1).at(-1))
-    : [primary, primary];
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
-    <linearGradient id="kits"><stop stop-color="${startColor}"/><stop offset="1" stop-color="${endColor}"/></linearGradient>
+    <linearGradient id="kits">${drawGradientStops(kits)}</linearGradient>
     <clipPath id="crest"><path d="${CREST.outline}"/></clipPath>
     <rect width="${width}" height="${height}" fill="url(#kits)"/>
     <g transform="translate(${width / 2} ${height / 2})">
