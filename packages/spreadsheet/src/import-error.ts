@@ -18,6 +18,7 @@ export type ImportErrorCode =
   | 'invalid_date'
   | 'invalid_time'
   | 'invalid_score'
+  | 'missing_walkover_winner'
   | 'invalid_shirt_number';
 
 export interface RowLocation {

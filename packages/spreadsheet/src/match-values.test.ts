@@ -162,6 +162,47 @@ test.each([
 });
 
 test.each([
+  '0-3 W.O.',
+  'WO 0:3',
+  '0–3 (w/o)',
+  '0-3 walkover',
+  '0-3 forfeit',
+  '0-3 por incomparecencia',
+  '0-3 (Incomp.)',
+  '0-3 por default',
+  '0-3 N.P.',
+])('reads the score %s as a walkover', async (value) => {
+  const { rows } = await parseColumn('Result', [value]);
+
+  expect(rows).toMatchObject([{ outcome: 'away_walkover', homeScore: 0, awayScore: 3 }]);
+});
+
+test.each([
+  ['H - W', 'home_walkover'],
+  ['HWO', 'home_walkover'],
+  ['Incomparecencia del visitante', 'home_walkover'],
+  ['Away walkover', 'away_walkover'],
+  ['Incomparecencia local', 'away_walkover'],
+  ['Doble W.O.', 'double_forfeit'],
+  ['Neither team appeared', 'double_forfeit'],
+])('reads the result %s as %s without a score', async (value, outcome) => {
+  const { rows } = await parseColumn('Result', [value]);
+
+  expect(rows).toMatchObject([{ status: 'confirmed', outcome, homeScore: null }]);
+});
+
+test.each([
+  ['3\t0\tIncomparecencia', 'home_walkover'],
+  ['0\t0\tDoble incomparecencia', 'double_forfeit'],
+  ['A\tW\t', 'away_walkover'],
+  ['3\t0\tWon', 'played'],
+])('reads the goals and status %j as %s', async (cells, outcome) => {
+  const { rows } = await parseColumn('GL\tGV\tEstado', [cells]);
+
+  expect(rows).toMatchObject([{ status: 'confirmed', outcome }]);
+});
+
+test.each([
   ['False', null],
   ['No', null],
   ['Pendiente', null],
@@ -198,6 +239,10 @@ test.each([
   ['Score', '-2-1', 'invalid_score'],
   ['Score', '02-Jan', 'invalid_score'],
   ['Score', '1000-0', 'invalid_score'],
+  ['Score', 'W.O.', 'missing_walkover_winner'],
+  ['Score', '0-0 W.O.', 'missing_walkover_winner'],
+  ['Score', '0-3 home walkover', 'missing_walkover_winner'],
+  ['Status', 'Walkover', 'missing_walkover_winner'],
   ['Round', '1000', 'invalid_round'],
   ['Venue', 'a'.repeat(81), 'name_too_long'],
 ])('reports %s %s as %s', async (header, value, code) => {

@@ -1,10 +1,13 @@
 import {
   DEFAULTED_MATCH_FIELDS,
+  getWalkoverOutcome,
   IMPORT_ACTIONS,
   IMPORT_REJECTIONS,
   LIMITS,
+  MATCH_OUTCOMES,
   MATCH_STATUSES,
   ROUND_RULES,
+  type MatchImportRow,
 } from '@league/domain';
 import * as z from 'zod';
 import { defineEndpoint } from '../endpoint';
@@ -18,6 +21,13 @@ import {
   shirtNumberSchema,
   timeSchema,
 } from '../schemas/fields';
+
+function hasConsistentResult({ status, outcome, homeScore, awayScore }: MatchImportRow): boolean {
+  const isConfirmed = status === 'confirmed';
+  if (homeScore === null && awayScore === null) return isConfirmed === (outcome !== 'played');
+  if (homeScore === null || awayScore === null || !isConfirmed) return false;
+  return outcome === 'played' || outcome === getWalkoverOutcome({ homeScore, awayScore });
+}
 
 const matchRowSchema = z
   .object({
@@ -33,14 +43,15 @@ const matchRowSchema = z
     homeTeamName: nameSchema,
     awayTeamName: nameSchema,
     status: z.enum(['scheduled', 'postponed', 'cancelled', 'confirmed']).default('scheduled'),
+    outcome: z.enum(MATCH_OUTCOMES).exclude(['abandoned']).default('played'),
     homeScore: scoreSchema.nullable().default(null),
     awayScore: scoreSchema.nullable().default(null),
   })
-  .refine(
-    ({ status, homeScore, awayScore }) =>
-      [homeScore, awayScore].every((score) => (score !== null) === (status === 'confirmed')),
-    { path: ['status'], message: 'must be confirmed exactly when homeScore and awayScore are set' },
-  );
+  .refine(hasConsistentResult, {
+    path: ['status'],
+    message:
+      'must be confirmed exactly when the row has both scores or a walkover, which must agree',
+  });
 
 const rosterRowSchema = z.object({
   teamName: nameSchema,
@@ -68,6 +79,7 @@ const plannedMatchSchema = z.object({
   kickoffAt: z.string(),
   venue: z.string().nullable(),
   status: z.enum(MATCH_STATUSES),
+  outcome: z.enum(MATCH_OUTCOMES),
   homeScore: z.int(),
   awayScore: z.int(),
 });

@@ -1,4 +1,4 @@
-import type { MatchStatus, Score } from '../match/match-result';
+import type { MatchOutcome, MatchStatus, Score } from '../match/match-result';
 
 /** When a round ends, for rows without one: before a team plays again, or on Sunday night. */
 export const ROUND_RULES = ['team_repeat', 'calendar_week'] as const;
@@ -25,8 +25,10 @@ export interface MatchImportRow {
   venue: string | null;
   homeTeamName: string;
   awayTeamName: string;
-  /** `confirmed` exactly when both scores are set. */
+  /** `confirmed` exactly when the row has a score or a walkover. */
   status: MatchStatus;
+  outcome: MatchOutcome;
+  /** Null in a walkover that takes the league's walkover score. */
   homeScore: number | null;
   awayScore: number | null;
 }
@@ -38,10 +40,20 @@ export interface ImportedMatchFields extends Score {
   homeTeamName: string;
   awayTeamName: string;
   status: MatchStatus;
+  outcome: MatchOutcome;
 }
 
 export interface StoredImportMatch extends ImportedMatchFields {
   id: string;
   isKnockout: boolean;
   hasConflict: boolean;
+}
+
+/** The walkover that `score` awards, or null for a level score. */
+export function getWalkoverOutcome({
+  homeScore,
+  awayScore,
+}: Score): 'home_walkover' | 'away_walkover' | null {
+  if (homeScore === awayScore) return null;
+  return homeScore > awayScore ? 'home_walkover' : 'away_walkover';
 }

@@ -7,7 +7,7 @@ const result = { status: 'confirmed', homeScore: 2, awayScore: 1 };
 /** `teams` holds the initials of the home and the away team. */
 function buildRow([homeTeamName, awayTeamName], fields = {}) {
   const schedule = { round: null, date: null, time: null, utcOffset: null, venue: null };
-  const score = { status: 'scheduled', homeScore: null, awayScore: null };
+  const score = { status: 'scheduled', outcome: 'played', homeScore: null, awayScore: null };
   return { homeTeamName, awayTeamName, ...schedule, ...score, ...fields };
 }
 

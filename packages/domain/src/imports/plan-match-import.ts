@@ -1,6 +1,6 @@
 import { LIMITS } from '../limits';
 import { convertInstantToLocalTime, convertLocalTimeToInstant } from '../local-time';
-import { isMatchUpcoming } from '../match/match-result';
+import { getAwardedScore, isMatchUpcoming, type WalkoverRules } from '../match/match-result';
 import { normalizeText } from '../text';
 import { assignRounds, createRoundDateLookup } from './default-schedule';
 import {
@@ -27,7 +27,7 @@ export type PlannedMatchRow =
   | { action: 'unchanged' | 'keep'; match: StoredImportMatch }
   | RejectedRow;
 
-interface ImportLeague {
+interface ImportLeague extends WalkoverRules {
   timeZone: string;
   teams: readonly ImportTeam[];
   matches: readonly StoredImportMatch[];
@@ -37,6 +37,10 @@ function convertToLeagueTime(row: MatchImportRow, timeZone: string): MatchImport
   const { date, time, utcOffset } = row;
   if (date === null || time === null || utcOffset === null) return { ...row };
   return { ...row, ...convertInstantToLocalTime(`${date}T${time}:00${utcOffset}`, timeZone) };
+}
+
+function fillWalkoverScore(row: MatchImportRow, rules: WalkoverRules): MatchImportRow {
+  return row.homeScore === null ? { ...row, ...getAwardedScore(row.outcome, rules) } : row;
 }
 
 /** Without a round and a date, a repeated pair of teams is their next meeting. */
@@ -71,6 +75,7 @@ function planStoredMatch(
     venue: isSameVenue ? stored.venue : (row.venue ?? stored.venue),
     // A postponed match is scheduled again only by a new kickoff.
     status: row.status === 'scheduled' && !isMoved ? stored.status : row.status,
+    outcome: row.outcome,
     homeScore: row.homeScore ?? stored.homeScore,
     awayScore: row.awayScore ?? stored.awayScore,
   };
@@ -84,11 +89,11 @@ function planNewMatch(
   row: MatchImportRow,
   schedule: { round: number; kickoffAt: string },
 ): PlannedMatchRow {
-  const { venue, homeTeamName, awayTeamName, status } = row;
+  const { venue, homeTeamName, awayTeamName, status, outcome } = row;
   const score = { homeScore: row.homeScore ?? 0, awayScore: row.awayScore ?? 0 };
   return {
     action: 'create',
-    match: { ...schedule, ...score, venue, homeTeamName, awayTeamName, status },
+    match: { ...schedule, ...score, venue, homeTeamName, awayTeamName, status, outcome },
     defaultedFields: DEFAULTED_MATCH_FIELDS.filter((field) => row[field] === null),
   };
 }
@@ -97,9 +102,12 @@ function planNewMatch(
 export function planMatchImport(
   inputRows: readonly MatchImportRow[],
   defaults: MatchImportDefaults,
-  { timeZone, teams, matches }: ImportLeague,
+  league: ImportLeague,
 ): PlannedMatchRow[] {
-  const rows = inputRows.map((row) => convertToLeagueTime(row, timeZone));
+  const { timeZone, teams, matches } = league;
+  const rows = inputRows.map((row) =>
+    convertToLeagueTime(fillWalkoverScore(row, league), timeZone),
+  );
   const duplicateRows = findDuplicateRows(rows, getDuplicateKey);
   const uniqueRows = rows.filter((row) => !duplicateRows.has(row));
   const pairs = pairMatches(

@@ -17,6 +17,8 @@ export const importProblems = defineNamespace({
     invalid_date: '“{{value}}” isn’t a date. Write it like 2027-01-16.',
     invalid_time: '“{{value}}” isn’t a time. Write it like 16:30.',
     invalid_score: '“{{value}}” isn’t a result. Write it like 2-1, in a cell formatted as text.',
+    missing_walkover_winner:
+      '“{{value}}” doesn’t say who wins the walkover. Write it like 3-0 W.O., or “Double walkover” if neither team appeared.',
     invalid_shirt_number: '“{{value}}” isn’t a number from 1 to 99.',
     duplicate_match: '{{value}} is already in an earlier row.',
     too_many_rounds: '{{value}} would come after round 999.',
@@ -43,6 +45,8 @@ export const importProblems = defineNamespace({
     invalid_time: '«{{value}}» no es una hora. Escríbela como 16:30.',
     invalid_score:
       '«{{value}}» no es un resultado. Escríbelo como 2-1, en una celda con formato de texto.',
+    missing_walkover_winner:
+      '«{{value}}» no dice quién gana por incomparecencia. Escríbelo como 3-0 W.O., o «Doble incomparecencia» si no se presentó ninguno.',
     invalid_shirt_number: '«{{value}}» no es un dorsal del 1 al 99.',
     duplicate_match: '{{value}} ya está en una fila anterior.',
     too_many_rounds: '{{value}} quedaría después de la jornada 999.',

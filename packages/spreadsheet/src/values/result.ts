@@ -1,11 +1,14 @@
+import { getWalkoverOutcome } from '@league/domain';
 import { ParseError } from '../import-error';
 import { isAbsent, normalizeValue, readInteger, removeRemarks } from './text';
+import { readWalkover, type WalkoverOutcome } from './walkover';
 
 type UnplayedStatus = 'scheduled' | 'postponed' | 'cancelled';
 
 export interface ParsedResult {
-  /** `confirmed` when the row has a score. */
+  /** `confirmed` when the row has a score or a walkover. */
   status: UnplayedStatus | 'confirmed';
+  outcome: 'played' | WalkoverOutcome;
   homeScore: number | null;
   awayScore: number | null;
 }
@@ -61,11 +64,15 @@ function hasNoScore(cell: string): boolean {
   return isAbsent(removeRemarks(cell)) || readUnplayedStatus(cell) !== null;
 }
 
-function parseScore({ score, homeScore, awayScore }: ResultCells): [number, number] | null {
+function getScoreText({ score, homeScore, awayScore }: ResultCells): string {
   const goalCells = [homeScore, awayScore];
-  const text = goalCells.every(hasNoScore)
+  return goalCells.every(hasNoScore)
     ? score
     : goalCells.map((cell) => readGoalCount(cell) ?? cell).join(' : ');
+}
+
+function parseScore(cells: ResultCells): [number, number] | null {
+  const text = getScoreText(cells);
   if (hasNoScore(text)) return null;
   const goals = readScore(text);
   if (!goals) {
@@ -75,13 +82,37 @@ function parseScore({ score, homeScore, awayScore }: ResultCells): [number, numb
   return goals;
 }
 
+/** Null unless a result cell names a walkover, whose words and score must agree on the winner. */
+function parseWalkover(cells: ResultCells): ParsedResult | null {
+  const text = [cells.score, cells.homeScore, cells.awayScore, cells.status]
+    .filter(Boolean)
+    .join(' ');
+  const statedOutcome = readWalkover(text);
+  if (!statedOutcome) return null;
+
+  const [homeScore, awayScore] = readScore(getScoreText(cells)) ?? [0, 0];
+  const outcome = getWalkoverOutcome({ homeScore, awayScore });
+  if (outcome && (statedOutcome === 'unspecified' || statedOutcome === outcome)) {
+    return { status: 'confirmed', outcome, homeScore, awayScore };
+  }
+  if (!outcome && statedOutcome !== 'unspecified') {
+    return { status: 'confirmed', outcome: statedOutcome, homeScore: null, awayScore: null };
+  }
+  const message = `a walkover must name one winner, as in "3-0 W.O.", received "${text}"`;
+  throw new ParseError('missing_walkover_winner', message, text);
+}
+
 /** The status column outranks the score, because files hold 0-0 for a match not yet played. */
 export function parseResult(cells: ResultCells): ParsedResult {
+  const walkover = parseWalkover(cells);
+  if (walkover) return walkover;
+
   const statedStatus = readStatusCell(cells.status);
   const goals = statedStatus ? null : parseScore(cells);
-  if (goals) return { status: 'confirmed', homeScore: goals[0], awayScore: goals[1] };
+  if (goals)
+    return { status: 'confirmed', outcome: 'played', homeScore: goals[0], awayScore: goals[1] };
 
   const markers = [cells.score, cells.homeScore, cells.date, cells.time].map(readUnplayedStatus);
   const status = [statedStatus, ...markers].find((marker) => marker && marker !== 'scheduled');
-  return { status: status ?? 'scheduled', homeScore: null, awayScore: null };
+  return { status: status ?? 'scheduled', outcome: 'played', homeScore: null, awayScore: null };
 }

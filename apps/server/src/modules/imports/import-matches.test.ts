@@ -5,6 +5,11 @@ import {
   previewMatchImportEndpoint,
   reopenMatchEndpoint,
 } from '@league/api';
+import {
+  createPricedMatchFixture,
+  getTeamAmountDue,
+  MATCH_PRICES,
+} from '@league/test-support/finance-fixtures';
 import { createLeagueFixture } from '@league/test-support/league-fixtures';
 import {
   changeMatch,
@@ -21,6 +26,7 @@ const app = await createTestApp();
 const defaults = { roundRule: 'team_repeat', firstDate: '2026-09-12', time: '10:00' };
 const matchRow = { round: 1, homeTeamName: 'ATLETICO RIBERA', awayTeamName: 'Unión Norte' };
 const resultRow = { ...matchRow, status: 'confirmed', homeScore: 2, awayScore: 1 };
+const walkoverRow = { ...matchRow, status: 'confirmed', outcome: 'away_walkover' };
 
 function sendRows(league, rows, endpoint = importMatchesEndpoint) {
   return league.organizer.api.request(endpoint, {
@@ -94,6 +100,32 @@ test('fills in the result of a scheduled match', async () => {
     status: 'confirmed',
     version: 1,
     events: [{ type: 'score_override', homeScore: 2, awayScore: 1 }],
+  });
+});
+
+test("gives a walkover without a score the league's walkover score", async () => {
+  const league = await createLeagueFixture(app, { walkoverWinnerScore: 5 });
+
+  await sendRows(league, [walkoverRow]);
+
+  expect(await listMatches(league)).toMatchObject([
+    { outcome: 'away_walkover', homeScore: 0, awayScore: 5 },
+  ]);
+});
+
+test('fines the absent team when a scheduled match becomes a walkover', async () => {
+  const { league, home } = await createPricedMatchFixture(app);
+
+  await sendRows(league, [walkoverRow]);
+
+  expect(await getTeamAmountDue(league, home)).toBe(MATCH_PRICES.walkoverFineMinorUnits);
+});
+
+test('refuses a walkover whose score names the other winner', async () => {
+  const league = await createLeagueFixture(app);
+
+  await expect(sendRows(league, [{ ...resultRow, ...walkoverRow }])).rejects.toMatchObject({
+    code: 'invalid_input',
   });
 });
 

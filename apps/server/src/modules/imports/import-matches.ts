@@ -43,6 +43,7 @@ function listStoredMatches(database: Database, leagueId: string): Promise<Stored
       'matches.round',
       'matches.kickoffAt',
       'matches.status',
+      'matches.outcome',
       'matches.homeScore',
       'matches.awayScore',
       'matches.hasConflict',
@@ -73,7 +74,7 @@ async function createPlan(
   leagueId: string,
   input: MatchImportInput,
 ): Promise<MatchImportPlan> {
-  const { timeZone, teams } = await getLeague(database, leagueId);
+  const league = await getLeague(database, leagueId);
   const matches = await listStoredMatches(database, leagueId);
   const venues = await database
     .selectFrom('venues')
@@ -81,13 +82,13 @@ async function createPlan(
     .where('leagueId', '=', leagueId)
     .execute();
 
-  const rows = planMatchImport(input.rows, input.defaults, { timeZone, teams, matches });
+  const rows = planMatchImport(input.rows, input.defaults, { ...league, matches });
   const plannedMatches = rows.flatMap((row) => (row.action === 'reject' ? [] : row.match));
   const teamNames = plannedMatches.flatMap((match) => [match.homeTeamName, match.awayTeamName]);
   const venueNames = plannedMatches.flatMap((match) => match.venue ?? []);
   return {
     rows,
-    newTeamNames: listNewNames(teamNames, teams),
+    newTeamNames: listNewNames(teamNames, league.teams),
     newVenueNames: listNewNames(venueNames, venues),
   };
 }

@@ -44,6 +44,7 @@ async function updateMatches({ transaction }: ImportScope, matches: MatchWrite[]
       kickoff_at = changed."kickoffAt",
       venue_id = changed."venueId",
       status = changed.status,
+      outcome = changed.outcome,
       home_score = changed."homeScore",
       away_score = changed."awayScore",
       has_score_override = (changed.status = 'confirmed'),
@@ -53,7 +54,7 @@ async function updateMatches({ transaction }: ImportScope, matches: MatchWrite[]
         case when matches.status = changed.status then organizer_version else version + 1 end
     from json_to_recordset(${JSON.stringify(matches)}) as changed (
       id uuid, round integer, "kickoffAt" timestamptz, "venueId" uuid,
-      status match_status, "homeScore" integer, "awayScore" integer
+      status match_status, outcome match_outcome, "homeScore" integer, "awayScore" integer
     )
     where matches.id = changed.id
   `.execute(transaction);
