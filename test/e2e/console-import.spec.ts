@@ -6,6 +6,7 @@ import {
   listLeagueMatchesEndpoint,
 } from '@league/api';
 import { expect, test } from '../support/browser/browser-test';
+import { downloadExport, readCsvExport } from '../support/browser/export-menu';
 import { chooseImportFile } from '../support/browser/import-page';
 import { createLeagueFixture, createTeamFixture } from '../support/league-fixtures';
 
@@ -21,11 +22,8 @@ async function applyImport(page) {
   await expect(page.getByText('Import complete')).toBeVisible();
 }
 
-async function downloadWorkbook(page, buttonName) {
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: buttonName }).click();
-  await page.getByRole('menuitem', { name: 'Excel' }).click();
-  return (await download).path();
+function downloadWorkbook(page, buttonName, title) {
+  return downloadExport(page.getByRole('button', { name: buttonName }), title, 'Excel');
 }
 
 function readResource(league, endpoint, id = league.id) {
@@ -118,7 +116,7 @@ test('imports pasted players only once the row with a problem is left out', asyn
 
 test('reads its own template', async ({ app, openWeb }) => {
   const page = await openImportPage(openWeb, await createLeagueFixture(app));
-  const templatePath = await downloadWorkbook(page, 'Template');
+  const templatePath = await downloadWorkbook(page, 'Template', 'Fixtures template');
 
   await page.locator('input[type=file]').setInputFiles(templatePath);
 
@@ -142,13 +140,35 @@ test('finds nothing new in the XLSX export of 800 matches', async ({ app, openWe
     user: league.organizer,
     path: `/console/leagues/${league.id}/fixtures`,
   });
-  const exportPath = await downloadWorkbook(page, 'Export');
+  const exportPath = await downloadWorkbook(page, 'Export', 'Fixtures and results');
 
   await page.getByRole('link', { name: 'Import' }).click();
   await page.locator('input[type=file]').setInputFiles(exportPath);
 
   await expect(page.getByText('800 rows read')).toBeVisible();
   await expect(page.getByText('There is nothing new to import.')).toBeVisible();
+});
+
+test('exports the problems and the preview', async ({ app, openWeb }) => {
+  const page = await openImportPage(openWeb, await createLeagueFixture(app));
+  await chooseImportFile(page, ['Home,Away,Result', 'Ribera,Norte,2-1', 'Norte,Ribera,W.O.']);
+  const buttons = page.getByRole('button', { name: 'Export' });
+
+  const problems = await readCsvExport(buttons.first(), 'Rows with a problem');
+  const preview = await readCsvExport(buttons.last(), 'Preview');
+
+  expect(problems).toContain('3,"“W.O.” doesn’t say who wins');
+  expect(preview).toContain('2,Ribera v Norte,New');
+});
+
+test('shows the step and the row count while it saves', async ({ app, openWeb }) => {
+  const page = await openImportPage(openWeb, await createLeagueFixture(app));
+  await page.route('**/imports/matches', () => undefined);
+  await chooseImportFile(page, ['Home,Away', 'Ribera,Norte', 'Norte,Ribera']);
+
+  await page.getByRole('button', { name: 'Import 2 rows' }).click();
+
+  await expect(page.getByRole('status')).toHaveText(/Saving 2 rows….*Step 3 of 3/);
 });
 
 test('reads a dropped file', async ({ app, openWeb }) => {

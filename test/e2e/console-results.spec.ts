@@ -62,6 +62,38 @@ test('reopens a confirmed match by editing its score', async ({ app, openWeb }) 
   await expect(page.getByRole('listitem')).toContainText(/0–2.*Reported/);
 });
 
+test('reopens a confirmed report', async ({ app, openWeb }) => {
+  const match = await createMatchFixture(app);
+  await playAndConfirmMatch(match);
+  const page = await openWeb(describePage(match, 'results'));
+
+  await chooseRowAction(page, 'Reopen');
+  await submitReason(page, 'A card is missing');
+
+  await expect(page.getByRole('listitem')).not.toContainText('Confirmed');
+});
+
+test('enters a walkover', async ({ app, openWeb }) => {
+  const match = await createMatchFixture(app);
+  const page = await openWeb(describePage(match, 'results'));
+
+  await chooseRowAction(page, 'Enter result');
+  await page.getByRole('combobox').selectOption('Walkover: Unión Norte didn’t appear');
+  await submitReason(page, 'Only five players came');
+
+  expect(await getMatch(match)).toMatchObject({ outcome: 'home_walkover', homeScore: 3 });
+});
+
+test('reminds the referee of a missing report', async ({ app, openWeb }) => {
+  const match = await createMatchFixture(app);
+  await finishMatch(match);
+  const page = await openWeb(describePage(match, 'results'));
+
+  await clickButton(page, 'Remind');
+
+  await expect(page.getByRole('button', { name: 'Reminded' })).toBeDisabled();
+});
+
 test('replaces the referee', async ({ app, openWeb }) => {
   const match = await createMatchFixture(app);
   await addLeagueRole(
@@ -96,6 +128,17 @@ test('enters a paper sheet by keyboard', async ({ app, openWeb }) => {
   ]);
 });
 
+test('keeps unsaved lines of a paper sheet when leaving is cancelled', async ({ app, openWeb }) => {
+  const page = await openWeb(describePage(await createMatchFixture(app)));
+  await page.getByLabel('Minute').focus();
+  await typeLine(page, ['12', 'a', 'g', '9']);
+
+  await page.getByRole('link', { name: 'Teams' }).click();
+  await clickButton(page.getByRole('dialog', { name: 'Leave without saving?' }), 'Cancel');
+
+  await expect(page.getByText('1 unsaved change')).toBeVisible();
+});
+
 test('assigns an unknown number to a player', async ({ app, openWeb }) => {
   const page = await openWeb(describePage(await createFlaggedReportFixture(app)));
 
@@ -126,6 +169,15 @@ test("marks a suspended player on the round's match sheet", async ({ app, openWe
   const page = await openWeb(describePage(match, 'results/sheets?round=2'));
 
   await expect(page.getByRole('row', { name: /Diego Salas/ })).toContainText('Suspended');
+});
+
+test("lists a match's events on its printable report", async ({ app, openWeb }) => {
+  const page = await openWeb(describePage(await createFlaggedReportFixture(app)));
+
+  await clickButton(page, 'Print');
+  await page.getByRole('menuitem', { name: 'Match report' }).click();
+
+  await expect(page.getByRole('row', { name: /61′/ })).toContainText(/Red card.*Raúl Ortega/);
 });
 
 test('prints one page for each match sheet of a round', async ({ demo, openWeb }) => {

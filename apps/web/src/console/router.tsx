@@ -31,6 +31,7 @@ import { TeamPage } from './features/teams/TeamPage';
 import { TeamsPage } from './features/teams/TeamsPage';
 import { SessionGate } from './session/SessionGate';
 import { LeagueLayout } from './shell/LeagueLayout';
+import { CrashScreen } from './ui/CrashScreen';
 import { NotFound } from './ui/QueryView';
 import { roundSearchSchema } from './ui/round-search';
 
@@ -131,6 +132,7 @@ export const router = createRouter({
   routeTree: rootRoute.addChildren(topLevelRoutes),
   basepath: '/console',
   scrollRestoration: true,
+  defaultErrorComponent: CrashScreen,
   defaultNotFoundComponent: NotFound,
 });
 

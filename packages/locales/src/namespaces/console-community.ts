@@ -28,6 +28,9 @@ export const consoleCommunity = defineNamespace({
     unbarred: '{{name}} can post again',
     person: 'Person',
     since: 'Since',
+    date: 'Date',
+    text: 'Text',
+    reports: 'Reports',
   },
   es: {
     subtitle:
@@ -59,5 +62,8 @@ export const consoleCommunity = defineNamespace({
     unbarred: '{{name}} puede volver a publicar',
     person: 'Persona',
     since: 'Desde',
+    date: 'Fecha',
+    text: 'Texto',
+    reports: 'Denuncias',
   },
 });

@@ -15,7 +15,6 @@ export const consoleDiscipline = defineNamespace({
     oneCardAwayHint: 'Their next yellow card brings a suspension.',
     ended: 'Served and lifted',
     cards: 'All cards',
-    exportCards: 'Export cards',
     column: {
       date: 'Date',
       status: 'Status',
@@ -78,7 +77,6 @@ export const consoleDiscipline = defineNamespace({
     oneCardAwayHint: 'Su próxima amarilla conlleva sanción.',
     ended: 'Cumplidas y levantadas',
     cards: 'Todas las tarjetas',
-    exportCards: 'Exportar tarjetas',
     column: {
       date: 'Fecha',
       status: 'Estado',

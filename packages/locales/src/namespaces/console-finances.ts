@@ -26,6 +26,7 @@ export const consoleFinances = defineNamespace({
       empty: 'The chart starts with the first payment or expense.',
     },
     tabs: { teams: 'Teams', referees: 'Referees', ledger: 'Ledger' },
+    exportTitles: { teams: 'Team balances', referees: 'Referee balances', ledger: 'Ledger' },
     columns: {
       team: 'Team',
       referee: 'Referee',
@@ -139,6 +140,11 @@ export const consoleFinances = defineNamespace({
       empty: 'El gráfico empieza con el primer pago o gasto.',
     },
     tabs: { teams: 'Equipos', referees: 'Árbitros', ledger: 'Movimientos' },
+    exportTitles: {
+      teams: 'Saldos de equipos',
+      referees: 'Saldos de árbitros',
+      ledger: 'Movimientos',
+    },
     columns: {
       team: 'Equipo',
       referee: 'Árbitro',

@@ -8,8 +8,6 @@ export const consoleStandings = defineNamespace({
     emptyMessage: 'Add the teams, and the standings fill in as you confirm results.',
     addTeams: 'Add teams',
     group: 'Group',
-    shirtNumber: 'Number',
-    exportScorers: 'Export scorers',
     noScorers: 'Scorers appear here after the first confirmed goal.',
     adjustments: {
       title: 'Point adjustments',
@@ -22,7 +20,6 @@ export const consoleStandings = defineNamespace({
       chooseTeam: 'Choose a team',
       invalidPoints: 'Enter a whole number from 1 to {{max}}',
       added: 'Points adjusted',
-      export: 'Export adjustments',
       removeFor: 'Remove {{points}} for {{team}}',
       removeTitle: 'Remove this adjustment?',
       removed: 'Adjustment removed',
@@ -35,8 +32,6 @@ export const consoleStandings = defineNamespace({
     emptyMessage: 'Añade los equipos y la clasificación se irá llenando al confirmar resultados.',
     addTeams: 'Añadir equipos',
     group: 'Grupo',
-    shirtNumber: 'Dorsal',
-    exportScorers: 'Exportar goleadores',
     noScorers: 'Los goleadores aparecerán aquí tras el primer gol confirmado.',
     adjustments: {
       title: 'Ajustes de puntos',
@@ -49,7 +44,6 @@ export const consoleStandings = defineNamespace({
       chooseTeam: 'Elige un equipo',
       invalidPoints: 'Escribe un número entero del 1 al {{max}}',
       added: 'Puntos ajustados',
-      export: 'Exportar ajustes',
       removeFor: 'Quitar el ajuste de {{points}} a {{team}}',
       removeTitle: '¿Quitar este ajuste?',
       removed: 'Ajuste eliminado',

@@ -29,6 +29,7 @@ export const matchSheet = defineNamespace({
     substitutions: 'Substitutions (minute, number off, number on)',
     halftimeScore: 'Half-time',
     finalScore: 'Final score',
+    score: 'Score',
     captainOf: 'Captain, {{team}}',
     entry: {
       title: 'Add from the paper sheet',
@@ -86,6 +87,7 @@ export const matchSheet = defineNamespace({
     substitutions: 'Cambios (minuto, sale, entra)',
     halftimeScore: 'Descanso',
     finalScore: 'Resultado final',
+    score: 'Marcador',
     captainOf: 'Capitán de {{team}}',
     entry: {
       title: 'Añadir desde el acta en papel',

@@ -9,6 +9,7 @@ export const playoffs = defineNamespace({
     emptyMessage:
       'Seed the playoffs from the standings when the league ends, or draw a cup that is knockout from its first match.',
     tooFewTeams: 'A bracket needs at least two teams.',
+    columns: { round: 'Round', winner: 'Winner', decision: 'Decision' },
     remove: {
       action: 'Remove bracket',
       description: 'Its matches are deleted, with their dates and referees. The standings stay.',
@@ -90,6 +91,7 @@ export const playoffs = defineNamespace({
     emptyMessage:
       'Crea los cruces a partir de la clasificación al acabar la liga, o sortea una copa por eliminatorias desde el primer partido.',
     tooFewTeams: 'Un cuadro necesita al menos dos equipos.',
+    columns: { round: 'Ronda', winner: 'Ganador', decision: 'Desenlace' },
     remove: {
       action: 'Eliminar cuadro',
       description: 'Se borran sus partidos, con sus fechas y árbitros. La clasificación no cambia.',

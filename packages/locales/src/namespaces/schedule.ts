@@ -23,7 +23,6 @@ export const schedule = defineNamespace({
     hasClash: 'Clash',
     awaitingDate: 'This match is postponed, and has no new date yet.',
     timelineTitle: 'Pitches on {{day}}',
-    export: { time: 'Time', homeScore: 'Home goals', awayScore: 'Away goals', status: 'Status' },
     actions: {
       open: 'Open match',
       move: 'Change date or pitch',
@@ -98,12 +97,6 @@ export const schedule = defineNamespace({
     hasClash: 'Coincidencia',
     awaitingDate: 'Este partido está aplazado y aún no tiene nueva fecha.',
     timelineTitle: 'Campos el {{day}}',
-    export: {
-      time: 'Hora',
-      homeScore: 'Goles local',
-      awayScore: 'Goles visitante',
-      status: 'Estado',
-    },
     actions: {
       open: 'Abrir partido',
       move: 'Cambiar fecha o campo',

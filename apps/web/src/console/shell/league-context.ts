@@ -12,6 +12,10 @@ export function useLeague(): League {
   return league;
 }
 
+export function useActiveTeams(): League['teams'] {
+  return useLeague().teams.filter((team) => !team.isWithdrawn);
+}
+
 /** The last parameter of formatDate: the reader's language and the league's time zone. */
 export function useLeagueLocale(): DateLocale {
   return { language: useTranslation().i18n.language, timeZone: useLeague().timeZone };

@@ -4,16 +4,26 @@ import { useMutation } from '@tanstack/react-query';
 import { Download, FileSpreadsheet, FileText } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLeague } from '../shell/league-context';
 import { useToast } from './use-toast';
 
 // Safari reads an object URL some time after the click.
 const OBJECT_URL_LIFETIME_MS = 60_000;
+const FORMATS = [
+  { format: 'xlsx', icon: FileSpreadsheet },
+  { format: 'csv', icon: FileText },
+] as const;
 
-interface ExportMenuProps {
-  /** Without an extension. */
-  fileName: string;
+interface ExportSource {
+  title: string;
   /** Called on each download. A date is best written as YYYY-MM-DD, which imports unasked. */
   loadTable(): ExportTable | Promise<ExportTable>;
+}
+
+interface ExportMenuProps {
+  sources: ExportSource[];
+  /** Precedes the title in a file's name; the league's name by default. */
+  fileNamePrefix?: string;
   /** Replaces "Export". */
   label?: string;
 }
@@ -26,15 +36,18 @@ function downloadBlob(blob: Blob, fileName: string): void {
   setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
 }
 
-export function ExportMenu({ fileName, loadTable, label }: ExportMenuProps): ReactNode {
+/** Offers each table of a page or section as XLSX and as CSV. */
+export function ExportMenu({ sources, fileNamePrefix, label }: ExportMenuProps): ReactNode {
   const { t } = useTranslation('exportMenu');
+  const league = useLeague();
   const download = useMutation({
-    async mutationFn(format: ExportFormat) {
+    async mutationFn({ source, format }: { source: ExportSource; format: ExportFormat }) {
       const [{ exportTable }, table] = await Promise.all([
         import('@league/spreadsheet'),
-        loadTable(),
+        source.loadTable(),
       ]);
-      downloadBlob(await exportTable(table, format), `${fileName}.${format}`);
+      const fileName = `${fileNamePrefix ?? league.name} - ${source.title}.${format}`;
+      downloadBlob(await exportTable(table, format), fileName);
     },
     onError: useToast().showErrorToast,
   });
@@ -45,16 +58,21 @@ export function ExportMenu({ fileName, loadTable, label }: ExportMenuProps): Rea
           {label ?? t('export')}
         </Button>
       </Menu.Target>
-      <Menu.Dropdown>
-        <Menu.Item
-          leftSection={<FileSpreadsheet size={16} />}
-          onClick={() => download.mutate('xlsx')}
-        >
-          {t('xlsx')}
-        </Menu.Item>
-        <Menu.Item leftSection={<FileText size={16} />} onClick={() => download.mutate('csv')}>
-          {t('csv')}
-        </Menu.Item>
+      <Menu.Dropdown miw={180}>
+        {sources.map((source) => (
+          <div key={source.title} role="group" aria-label={source.title}>
+            <Menu.Label>{source.title}</Menu.Label>
+            {FORMATS.map(({ format, icon: Icon }) => (
+              <Menu.Item
+                key={format}
+                leftSection={<Icon size={16} />}
+                onClick={() => download.mutate({ source, format })}
+              >
+                {t(format)}
+              </Menu.Item>
+            ))}
+          </div>
+        ))}
       </Menu.Dropdown>
     </Menu>
   );

@@ -8,6 +8,7 @@ import { Crest } from '../../shared/Crest';
 import { getAppLink, StoreLinks } from '../ui/AppLinks';
 import { EmptyState } from '../ui/EmptyState';
 import { KitHeader } from '../ui/KitHeader';
+import { OfflineNotice } from '../ui/Notice';
 import { PageSkeleton, QueryView } from '../ui/QueryView';
 import classes from './invite.module.css';
 
@@ -41,7 +42,13 @@ function CopyButton({ code }: { code: string }): ReactNode {
   );
 }
 
-function Invite({ code, invite }: { code: string; invite: InvitePreview }): ReactNode {
+interface InviteProps {
+  code: string;
+  invite: InvitePreview;
+  notice: ReactNode;
+}
+
+function Invite({ code, invite, notice }: InviteProps): ReactNode {
   const { t } = useTranslation(['publicPages', 'join']);
   const { team, league } = invite;
   return (
@@ -57,6 +64,7 @@ function Invite({ code, invite }: { code: string; invite: InvitePreview }): Reac
         </div>
       </KitHeader>
       <div className={`container page stack ${classes.actions}`}>
+        {notice}
         <a className="button primary" href={getAppLink()}>
           {t('openInApp')}
         </a>
@@ -85,7 +93,13 @@ export default function InvitePage({ code }: { code: string }): ReactNode {
   }
   return (
     <QueryView query={query} skeleton={<PageSkeleton />}>
-      {(invite) => <Invite code={parseInviteCode(code) ?? code} invite={invite} />}
+      {(invite) => (
+        <Invite
+          code={parseInviteCode(code) ?? code}
+          invite={invite}
+          notice={<OfflineNotice query={query} />}
+        />
+      )}
     </QueryView>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PageHeader } from '../../ui/PageHeader';
 import { BarredUsers } from './BarredUsers';
+import { CommunityExportMenu } from './CommunityExportMenu';
 import { ModeratedPosts } from './ModeratedPosts';
 
 const TABS = [...MODERATION_FILTERS, 'barred'] as const;
@@ -12,7 +13,9 @@ export function CommunityPage(): ReactNode {
   const { t } = useTranslation(['consoleCommunity', 'community']);
   return (
     <>
-      <PageHeader title={t('community:title')} subtitle={t('subtitle')} />
+      <PageHeader title={t('community:title')} subtitle={t('subtitle')}>
+        <CommunityExportMenu />
+      </PageHeader>
       <Tabs defaultValue="reported" keepMounted={false} maw={820}>
         <Tabs.List mb="md" style={{ columnGap: 0 }}>
           {TABS.map((tab) => (

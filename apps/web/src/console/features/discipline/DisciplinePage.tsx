@@ -7,17 +7,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeague } from '../../shell/league-context';
 import { EmptyState } from '../../ui/EmptyState';
-import { ExportMenu } from '../../ui/ExportMenu';
 import { ButtonLink } from '../../ui/links';
 import { PageHeader } from '../../ui/PageHeader';
 import { QueryView } from '../../ui/QueryView';
 import { AddSanctionModal } from './AddSanctionModal';
+import { DisciplineExportMenu } from './DisciplineExportMenu';
 import { DisciplineSections } from './DisciplineSections';
-import { buildSanctionsExport } from './export-tables';
-import { listSanctionRows } from './sanction-rows';
 
 export function DisciplinePage(): ReactNode {
-  const { t, i18n } = useTranslation(['consoleDiscipline', 'consoleShell', 'standings']);
+  const { t } = useTranslation(['consoleDiscipline', 'consoleShell', 'standings']);
   const league = useLeague();
   const [isAdding, addModal] = useDisclosure();
   const query = useApiQuery(getDisciplineEndpoint, { params: { id: league.id } });
@@ -31,10 +29,7 @@ export function DisciplinePage(): ReactNode {
       >
         {players.length > 0 && (
           <>
-            <ExportMenu
-              fileName={`${league.name} - ${t('standings:suspensions')}`}
-              loadTable={() => buildSanctionsExport(i18n, league, listSanctionRows(players))}
-            />
+            <DisciplineExportMenu players={players} />
             <Button leftSection={<Plus size={16} />} onClick={addModal.open}>
               {t('add.title')}
             </Button>

@@ -2,29 +2,20 @@ import type { DisciplinePlayer } from '@league/api';
 import { Handshake } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLeague } from '../../shell/league-context';
 import { EmptySection, EmptyState } from '../../ui/EmptyState';
-import { ExportMenu } from '../../ui/ExportMenu';
 import { SectionHeader } from '../../ui/PageHeader';
+import { listPlayersOneCardAway, listPlayersWithCards } from './card-rows';
 import { CardsTable } from './CardsTable';
-import { buildCardsExport } from './export-tables';
 import { listSanctionRows } from './sanction-rows';
 import { EndedSanctionsTable, UnservedSanctionsTable } from './SanctionsTable';
 
-function countCards(player: DisciplinePlayer): number {
-  return player.yellowCardCount + player.redCardCount;
-}
-
 export function DisciplineSections({ players }: { players: DisciplinePlayer[] }): ReactNode {
-  const { t, i18n } = useTranslation('consoleDiscipline');
-  const league = useLeague();
+  const { t } = useTranslation('consoleDiscipline');
   const sanctionRows = listSanctionRows(players);
   const unservedRows = sanctionRows.filter((row) => row.matchesRemaining > 0);
   const endedRows = sanctionRows.filter((row) => row.matchesRemaining === 0);
-  const playersOneCardAway = players.filter((player) => player.isOneCardAway);
-  const playersWithCards = players
-    .filter((player) => countCards(player) > 0)
-    .sort((first, second) => countCards(second) - countCards(first));
+  const playersOneCardAway = listPlayersOneCardAway(players);
+  const playersWithCards = listPlayersWithCards(players);
 
   return (
     <>
@@ -57,13 +48,7 @@ export function DisciplineSections({ players }: { players: DisciplinePlayer[] })
       )}
       {playersWithCards.length > 0 && (
         <>
-          <SectionHeader title={t('cards')}>
-            <ExportMenu
-              label={t('exportCards')}
-              fileName={`${league.name} - ${t('cards')}`}
-              loadTable={() => buildCardsExport(i18n, playersWithCards)}
-            />
-          </SectionHeader>
+          <SectionHeader title={t('cards')} />
           <CardsTable label={t('cards')} players={playersWithCards} />
         </>
       )}

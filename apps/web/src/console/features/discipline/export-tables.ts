@@ -2,7 +2,7 @@ import type { DisciplinePlayer, League } from '@league/api';
 import { formatSanctionReason, getCalendarDate } from '@league/locales';
 import type { ExportTable } from '@league/spreadsheet';
 import type { i18n } from 'i18next';
-import { buildPlayerCells, buildPlayerHeader } from '../standings/export-tables';
+import { buildPlayerCells, buildPlayerHeader } from '../teams/export-tables';
 import type { SanctionRow } from './sanction-rows';
 
 const SANCTION_COLUMNS = ['date', 'matchCount', 'matchesRemaining', 'notes'] as const;

@@ -75,7 +75,7 @@ export function FinanceTabs({ summary, onPay }: FinanceTabsProps): ReactNode {
             }
           />
         )}
-        <ExportMenu fileName={`${league.name} ${t(`tabs.${tab}`)}`} loadTable={loadExportTable} />
+        <ExportMenu sources={[{ title: t(`exportTitles.${tab}`), loadTable: loadExportTable }]} />
       </Group>
       <Tabs.Panel value={tab}>
         <Stack>

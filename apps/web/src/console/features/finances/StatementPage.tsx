@@ -62,8 +62,13 @@ function Statement({ summary, account }: { summary: FinanceSummary; account: Acc
                 {t('statement.print')}
               </Button>
               <ExportMenu
-                fileName={`${t('statement.title')} ${name}`}
-                loadTable={() => buildStatementTable(kind, entries.toReversed())}
+                fileNamePrefix={name}
+                sources={[
+                  {
+                    title: t('statement.title'),
+                    loadTable: () => buildStatementTable(kind, entries.toReversed()),
+                  },
+                ]}
               />
               <Button leftSection={<HandCoins size={16} />} onClick={paymentModal.open}>
                 {t('recordPayment')}

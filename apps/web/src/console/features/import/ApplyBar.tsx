@@ -1,7 +1,8 @@
-import { Box, Button, Checkbox, Progress, Text } from '@mantine/core';
+import { Box, Button, Checkbox, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StickyBar } from '../../ui/StickyBar';
+import { ImportProgress } from './ImportProgress';
 
 interface ApplyBarProps {
   changeCount: number;
@@ -24,16 +25,7 @@ export function ApplyBar({
   const isSkipping = skippedCount === problemCount;
 
   function renderStatus(): ReactNode {
-    if (mutation.isPending) {
-      return (
-        <>
-          <Text role="status" size="sm" fw={600} mb={4}>
-            {t('apply.progress')}
-          </Text>
-          <Progress aria-hidden value={100} animated />
-        </>
-      );
-    }
+    if (mutation.isPending) return <ImportProgress step="saving" rowCount={changeCount} />;
     if (problemCount > 0 && changeCount > 0) {
       return (
         <Checkbox

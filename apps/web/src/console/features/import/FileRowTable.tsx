@@ -17,6 +17,13 @@ interface FileRowTableProps<Row> {
   rowNumberVisibleFrom?: Column<Row>['visibleFrom'];
 }
 
+export function formatRowLocation(
+  { sheetName, rowNumber }: FileRow,
+  hasSeveralSheets: boolean,
+): string | number | null {
+  return hasSeveralSheets ? `${sheetName} · ${rowNumber}` : rowNumber;
+}
+
 /** A paged table whose first column says where in the file each row is. */
 export function FileRowTable<Row extends FileRow>({
   label,
@@ -34,9 +41,9 @@ export function FileRowTable<Row extends FileRow>({
     header: t('preview.row'),
     width: hasSeveralSheets ? 140 : 56,
     visibleFrom: rowNumberVisibleFrom,
-    renderCell: ({ sheetName, rowNumber }) => (
+    renderCell: (row) => (
       <Text size="sm" c="dimmed">
-        {hasSeveralSheets ? `${sheetName} · ${rowNumber}` : rowNumber}
+        {formatRowLocation(row, hasSeveralSheets)}
       </Text>
     ),
   };

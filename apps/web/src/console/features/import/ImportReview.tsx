@@ -12,6 +12,7 @@ import { QueryView } from '../../ui/QueryView';
 import { ApplyBar } from './ApplyBar';
 import { isRowError } from './error-kinds';
 import type { FileRow } from './FileRowTable';
+import { ImportSkeleton } from './ImportSkeleton';
 import { NameListCard, NewTeamsCard } from './NewNames';
 import { PreviewSection, type AcceptedAction } from './PreviewSection';
 import { ProblemSection } from './ProblemSection';
@@ -35,7 +36,7 @@ interface ImportReviewProps<Row> {
   aliases: TeamAliases;
   columns: Column<Row>[];
   hint?: string;
-  /** Names a rejected row in its message. */
+  /** Names a row in a rejection's message and in the export. */
   describeRow(row: Row): string;
   mutation: { isPending: boolean; error: Error | null };
   onApply(rows: Row[]): void;
@@ -84,6 +85,7 @@ function ReviewSections<Row extends PlannedRow>({
           rows={acceptedRows}
           columns={columns}
           hint={hint}
+          describeRow={describeRow}
           hasSeveralSheets={hasSeveralSheets}
         />
       )}
@@ -100,7 +102,8 @@ function ReviewSections<Row extends PlannedRow>({
 
 /** What the import would do, and the button that does it. */
 export function ImportReview<Row extends PlannedRow>(props: ImportReviewProps<Row>): ReactNode {
-  const { query } = props;
+  const { query, parsed } = props;
+  if (query.isPending) return <ImportSkeleton step="checking" rowCount={parsed.rows.length} />;
   if (query.error && !query.error.isRetryable) return <ErrorBanner error={query.error} />;
   return (
     <QueryView query={query}>

@@ -8,7 +8,6 @@ import {
 } from '@league/domain';
 import {
   MATCH_FIELDS,
-  parseMatchFile,
   type MatchField,
   type MatchFileOptions,
   type MatchFileRow,
@@ -18,11 +17,11 @@ import { useSetState } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeague } from '../../shell/league-context';
-import { SkeletonRows } from '../../ui/QueryView';
 import { DateOrderQuestion, YearQuestion } from './DateQuestions';
 import { isRowError } from './error-kinds';
 import { FileCard } from './FileCard';
 import { ImportReview } from './ImportReview';
+import { ImportSkeleton } from './ImportSkeleton';
 import { MatchDefaultsCard } from './MatchDefaultsCard';
 import { useImportPreview } from './use-import-preview';
 import { useMatchColumns } from './use-match-columns';
@@ -96,8 +95,8 @@ function MatchReview({
 export function MatchImport(props: ImportFlowProps): ReactNode {
   const { t } = useTranslation('imports');
   const [options, setOptions] = useSetState<Omit<MatchFileOptions, 'fileName'>>({});
-  const parsed = useParsedFile(parseMatchFile, props.source, options);
-  if (!parsed) return <SkeletonRows />;
+  const parsed = useParsedFile('matches', props.source, options);
+  if (!parsed) return <ImportSkeleton step="reading" />;
   return (
     <>
       <FileCard

@@ -1,12 +1,14 @@
 import type { ImportAction } from '@league/domain';
+import type { ExportTable } from '@league/spreadsheet';
 import { Badge, Chip, Text } from '@mantine/core';
 import { Info } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../ui/Banner';
 import type { Column } from '../../ui/DataTable';
+import { ExportMenu } from '../../ui/ExportMenu';
 import { SectionHeader } from '../../ui/PageHeader';
-import { FileRowTable, type FileRow } from './FileRowTable';
+import { FileRowTable, formatRowLocation, type FileRow } from './FileRowTable';
 
 export type AcceptedAction = Exclude<ImportAction, 'reject'>;
 
@@ -18,6 +20,7 @@ interface PreviewSectionProps<Row> {
   columns: Column<Row>[];
   hint?: string;
   hasSeveralSheets: boolean;
+  describeRow(row: Row): string;
 }
 
 /** Renders nothing unless the import changes the value. */
@@ -39,6 +42,7 @@ export function PreviewSection<Row extends FileRow & { action: AcceptedAction }>
   columns,
   hint,
   hasSeveralSheets,
+  describeRow,
 }: PreviewSectionProps<Row>): ReactNode {
   const { t } = useTranslation('imports');
   const [selectedName, setSelectedName] = useState('all');
@@ -55,6 +59,14 @@ export function PreviewSection<Row extends FileRow & { action: AcceptedAction }>
       <Badge color={ACTION_COLORS[action]}>{t(`action.${action}`)}</Badge>
     ),
   };
+  const buildExport = (): ExportTable => ({
+    header: [t('preview.row'), t('preview.content'), t('preview.change')],
+    rows: rows.map((row) => [
+      formatRowLocation(row, hasSeveralSheets),
+      describeRow(row),
+      t(`action.${row.action}`),
+    ]),
+  });
 
   return (
     <>
@@ -72,6 +84,7 @@ export function PreviewSection<Row extends FileRow & { action: AcceptedAction }>
               {t(`actionCount.${filter.name}`, { total: filter.rows.length })}
             </Chip>
           ))}
+        <ExportMenu sources={[{ title: t('preview.title'), loadTable: buildExport }]} />
       </SectionHeader>
       {actionFilters.some(({ name }) => name === 'keep') && (
         <Banner color="yellow" icon={Info}>

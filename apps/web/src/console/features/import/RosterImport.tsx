@@ -6,7 +6,6 @@ import {
 import { useApi, useApiMutation } from '@league/api/react';
 import { LIMITS } from '@league/domain';
 import {
-  parseRosterFile,
   ROSTER_FIELDS,
   type ParsedFile,
   type RosterField,
@@ -16,15 +15,15 @@ import { Autocomplete, Box, Text } from '@mantine/core';
 import { useDebouncedState, useSetState } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLeague } from '../../shell/league-context';
+import { useActiveTeams, useLeague } from '../../shell/league-context';
 import type { Column } from '../../ui/DataTable';
-import { SkeletonRows } from '../../ui/QueryView';
 import type { LayoutOptions } from './ColumnMapper';
 import { isRowError } from './error-kinds';
 import { FileCard } from './FileCard';
 import { FormCard } from '../../ui/FormCard';
 import { ImportedTeam } from './ImportedTeam';
 import { ImportReview } from './ImportReview';
+import { ImportSkeleton } from './ImportSkeleton';
 import { PreviousValue } from './PreviewSection';
 import { useImportPreview, type PreviewRow } from './use-import-preview';
 import { useParsedFile, type ImportFlowProps } from './use-parsed-file';
@@ -128,11 +127,11 @@ function RosterReview({
 
 export function RosterImport(props: ImportFlowProps): ReactNode {
   const { t } = useTranslation('imports');
-  const { teams } = useLeague();
+  const teams = useActiveTeams();
   const [options, setOptions] = useSetState<LayoutOptions<RosterField>>({});
   const [defaultTeamName, setDefaultTeamName] = useDebouncedState('', TYPING_DEBOUNCE_MS);
-  const parsed = useParsedFile(parseRosterFile, props.source, options);
-  if (!parsed) return <SkeletonRows />;
+  const parsed = useParsedFile('roster', props.source, options);
+  if (!parsed) return <ImportSkeleton step="reading" />;
 
   const needsTeam = parsed.rows.some((row) => row.teamName === null);
   const isReady = parsed.errors.every(isRowError) && (!needsTeam || defaultTeamName !== '');
@@ -152,7 +151,7 @@ export function RosterImport(props: ImportFlowProps): ReactNode {
             aria-label={t('question.team')}
             maw={320}
             maxLength={LIMITS.nameLength}
-            data={teams.filter((team) => !team.isWithdrawn).map((team) => team.name)}
+            data={teams.map((team) => team.name)}
             defaultValue={defaultTeamName}
             onChange={(name) => setDefaultTeamName(name.trim())}
           />

@@ -49,8 +49,7 @@ export function TemplateSection({ kind }: { kind: ImportKind }): ReactNode {
       <SectionHeader title={t('template.title')} subtitle={t(`template.${kind}Hint`)}>
         <ExportMenu
           label={t('template.download')}
-          fileName={t(`template.${kind}FileName`)}
-          loadTable={() => ({ header, rows })}
+          sources={[{ title: t(`template.${kind}FileName`), loadTable: () => ({ header, rows }) }]}
         />
       </SectionHeader>
       <DataTable<ExportCell[]>

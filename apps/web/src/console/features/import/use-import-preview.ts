@@ -18,7 +18,8 @@ export function useImportPreview<
   requestPreview: (body: Body) => Promise<Response>,
 ): UseQueryResult<JoinedPreview<Body['rows'][number], Response>, ApiError> {
   return useQuery({
-    queryKey: ['import-preview', body],
+    // A key is hashed on each render, and sorting the properties of 10,000 rows is slow.
+    queryKey: ['import-preview', JSON.stringify(body)],
     async queryFn() {
       const preview = await requestPreview(body);
       const rows = body.rows.map((input, index) => {
@@ -28,6 +29,9 @@ export function useImportPreview<
       return { ...preview, rows };
     },
     placeholderData: keepPreviousData,
+    structuralSharing: false,
+    // A completed import invalidates every query, and must not request its preview again.
+    staleTime: 'static',
     gcTime: 0,
   });
 }

@@ -54,6 +54,10 @@ function KickoffCell({ row }: { row: MatchPreviewRow }): ReactNode {
 function TeamsCell({ row }: { row: MatchPreviewRow }): ReactNode {
   const { t } = useTranslation(['imports', 'match']);
   const { input, match } = row;
+  const resultInFile =
+    input.homeScore === null
+      ? t(`match:outcome.${input.outcome}`)
+      : `${input.homeScore}–${input.awayScore}`;
   return (
     <Stack gap={2} maw={300}>
       {TEAM_SIDES.map((side) => (
@@ -66,9 +70,14 @@ function TeamsCell({ row }: { row: MatchPreviewRow }): ReactNode {
           )}
         </Group>
       ))}
+      {match && match.outcome !== 'played' && (
+        <Text size="xs" fw={600} c="yellow">
+          {t(`match:outcome.${match.outcome}`)}
+        </Text>
+      )}
       {row.action === 'keep' && (
         <Text size="xs" c="red">
-          {t('preview.scoreInFile', { homeScore: input.homeScore, awayScore: input.awayScore })}
+          {t('preview.resultInFile', { result: resultInFile })}
         </Text>
       )}
       <Box hiddenFrom="xs">

@@ -6,11 +6,11 @@ import { Button, Group, Input, NativeSelect, Stack } from '@mantine/core';
 import { Shuffle } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLeague } from '../../shell/league-context';
+import { useActiveTeams, useLeague } from '../../shell/league-context';
 import { FormModal } from '../../ui/FormModal';
 import { TeamLabel } from '../../ui/TeamLabel';
 import { useToast } from '../../ui/use-toast';
-import { shuffleTeams, useActiveTeams } from './team-selection';
+import { shuffleTeams } from './team-selection';
 
 const GROUP_NAMES = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 

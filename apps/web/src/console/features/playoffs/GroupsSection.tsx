@@ -10,13 +10,13 @@ import { Badge, Button, Group, NativeSelect, Paper, SimpleGrid, Stack, Title } f
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLeague } from '../../shell/league-context';
+import { useActiveTeams, useLeague } from '../../shell/league-context';
 import { SectionHeader } from '../../ui/PageHeader';
 import { QueryView } from '../../ui/QueryView';
 import { TeamLabel } from '../../ui/TeamLabel';
 import { useToast } from '../../ui/use-toast';
 import { GroupsModal } from './GroupsModal';
-import { listTeamCountOptions, useActiveTeams } from './team-selection';
+import { listTeamCountOptions } from './team-selection';
 
 function GroupCard({ table: { group, rows } }: { table: StandingsTable }): ReactNode {
   const { t, i18n } = useTranslation(['playoffs', 'bracket']);

@@ -8,11 +8,13 @@ import { BracketView } from '../../../shared/bracket/BracketView';
 import type { MatchLinkProps } from '../../../shared/bracket/TieCard';
 import { useLeague } from '../../shell/league-context';
 import { EmptyState } from '../../ui/EmptyState';
+import { ExportMenu } from '../../ui/ExportMenu';
 import { FormModal } from '../../ui/FormModal';
 import { ButtonLink, TextLink } from '../../ui/links';
 import { PageHeader } from '../../ui/PageHeader';
 import { QueryView } from '../../ui/QueryView';
 import { useToast } from '../../ui/use-toast';
+import { buildBracketExport } from './export-tables';
 import { GroupsSection } from './GroupsSection';
 import { NextSeasonModal } from './NextSeasonModal';
 
@@ -51,7 +53,7 @@ function RemoveBracketModal({ onClose }: { onClose(): void }): ReactNode {
 }
 
 export function PlayoffsPage(): ReactNode {
-  const { t } = useTranslation(['playoffs', 'bracket']);
+  const { t, i18n } = useTranslation(['playoffs', 'bracket']);
   const league = useLeague();
   const [dialog, setDialog] = useState<'remove' | 'nextSeason' | null>(null);
   const closeDialog = (): void => setDialog(null);
@@ -66,6 +68,13 @@ export function PlayoffsPage(): ReactNode {
   return (
     <>
       <PageHeader title={t('title')} subtitle={t('subtitle')}>
+        {bracket && (
+          <ExportMenu
+            sources={[
+              { title: t('bracket:title'), loadTable: () => buildBracketExport(i18n, bracket) },
+            ]}
+          />
+        )}
         {bracket && !bracket.hasStarted && (
           <Button variant="default" onClick={() => setDialog('remove')}>
             {t('remove.action')}

@@ -1,10 +1,4 @@
-import type { League } from '@league/api';
 import { LIMITS } from '@league/domain';
-import { useLeague } from '../../shell/league-context';
-
-export function useActiveTeams(): League['teams'] {
-  return useLeague().teams.filter((team) => !team.isWithdrawn);
-}
 
 /** The bracket sizes that `activeTeamCount` teams allow, as the options of a select. */
 export function listTeamCountOptions(activeTeamCount: number): string[] {

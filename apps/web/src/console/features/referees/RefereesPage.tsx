@@ -9,7 +9,7 @@ import { PageHeader } from '../../ui/PageHeader';
 import { QueryView } from '../../ui/QueryView';
 import { AddRefereesModal } from './AddRefereesForm';
 import { AssignRefereesButton } from './AssignRefereesButton';
-import { RefereeExportMenu } from './RefereeExportMenu';
+import { RefereesExportMenu } from './RefereesExportMenu';
 import { RefereeTable } from './RefereeTable';
 import { UpcomingAssignments } from './UpcomingAssignments';
 import { useRefereesQuery } from './use-referees';
@@ -18,7 +18,8 @@ export function RefereesPage(): ReactNode {
   const { t } = useTranslation('referees');
   const { season } = useLeague();
   const query = useRefereesQuery();
-  const refereeCount = query.data?.length ?? 0;
+  const referees = query.data ?? [];
+  const refereeCount = referees.length;
   const [isAdding, addDialog] = useDisclosure();
   const [selectedId, setSelectedId] = useState('');
   return (
@@ -29,7 +30,7 @@ export function RefereesPage(): ReactNode {
       >
         {refereeCount > 0 && (
           <>
-            <RefereeExportMenu />
+            <RefereesExportMenu referees={referees} />
             <AssignRefereesButton />
             <Button leftSection={<Plus size={16} />} onClick={addDialog.open}>
               {t('add')}
@@ -38,7 +39,7 @@ export function RefereesPage(): ReactNode {
         )}
       </PageHeader>
       <QueryView query={query}>
-        {(referees) =>
+        {() =>
           referees.length === 0 ? (
             <EmptyState icon={Flag} title={t('emptyTitle')} message={t('emptyMessage')}>
               <Button onClick={addDialog.open}>{t('add')}</Button>

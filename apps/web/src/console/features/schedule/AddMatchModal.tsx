@@ -5,7 +5,7 @@ import { NativeSelect, SimpleGrid } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLeague } from '../../shell/league-context';
+import { useActiveTeams, useLeague } from '../../shell/league-context';
 import { createValidator } from '../../ui/create-validator';
 import { FormModal } from '../../ui/FormModal';
 import { useToast } from '../../ui/use-toast';
@@ -21,7 +21,8 @@ interface AddMatchModalProps {
 export function AddMatchModal({ round, onAdded, onClose }: AddMatchModalProps): ReactNode {
   const { t } = useTranslation(['schedule', 'common', 'match']);
   const { showToast } = useToast();
-  const { id, teams, timeZone } = useLeague();
+  const { id, timeZone } = useLeague();
+  const teams = useActiveTeams();
   const validateTeam = createValidator(idSchema, t('form.chooseTeam'));
   const form = useForm({
     initialValues: {
@@ -49,9 +50,7 @@ export function AddMatchModal({ round, onAdded, onClose }: AddMatchModalProps): 
   });
   const teamOptions = [
     { value: '', label: t('form.chooseTeam'), disabled: true },
-    ...teams
-      .filter((team) => !team.isWithdrawn)
-      .map((team) => ({ value: team.id, label: team.name })),
+    ...teams.map((team) => ({ value: team.id, label: team.name })),
   ];
   return (
     <FormModal

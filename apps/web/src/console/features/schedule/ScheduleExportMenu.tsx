@@ -1,35 +1,23 @@
-import { listLeagueMatchesEndpoint, requestAllPages, type MatchSummary } from '@league/api';
+import { listLeagueMatchesEndpoint, requestAllPages } from '@league/api';
 import { useApi } from '@league/api/react';
-import { convertInstantToLocalTime, hasMatchEnded } from '@league/domain';
 import type { ExportTable } from '@league/spreadsheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeague } from '../../shell/league-context';
 import { ExportMenu } from '../../ui/ExportMenu';
+import { useRefereesQuery } from '../referees/use-referees';
+import { buildMatchesExport } from './export-tables';
 
-/** Uses the headers and the date format that the Import page reads without a question. */
 export function ScheduleExportMenu(): ReactNode {
-  const { t } = useTranslation(['schedule', 'match']);
+  const { t, i18n } = useTranslation('imports');
   const api = useApi();
-  const { id, name, timeZone } = useLeague();
-  const columns: [string, (match: MatchSummary) => string | number | null][] = [
-    [t('form.round'), (match) => match.round],
-    [t('form.date'), (match) => convertInstantToLocalTime(match.kickoffAt, timeZone).date],
-    [t('export.time'), (match) => convertInstantToLocalTime(match.kickoffAt, timeZone).time],
-    [t('match:venue'), (match) => match.venue?.name ?? null],
-    [t('match:side.home'), (match) => match.homeTeam.name],
-    [t('match:side.away'), (match) => match.awayTeam.name],
-    [t('export.homeScore'), (match) => (hasMatchEnded(match.status) ? match.homeScore : null)],
-    [t('export.awayScore'), (match) => (hasMatchEnded(match.status) ? match.awayScore : null)],
-    [t('export.status'), (match) => t(`match:status.${match.status}`)],
-    [t('match:referee'), (match) => match.referee?.displayName ?? null],
-  ];
+  const { id } = useLeague();
+  const referees = useRefereesQuery().data ?? [];
+
   async function loadTable(): Promise<ExportTable> {
     const matches = await requestAllPages(api, listLeagueMatchesEndpoint, { params: { id } });
-    return {
-      header: columns.map(([header]) => header),
-      rows: matches.map((match) => columns.map(([, getCell]) => getCell(match))),
-    };
+    return buildMatchesExport(i18n, matches, referees);
   }
-  return <ExportMenu fileName={`${name} - ${t('title')}`} loadTable={loadTable} />;
+
+  return <ExportMenu sources={[{ title: t('kind.matches'), loadTable }]} />;
 }

@@ -3,7 +3,7 @@ import { useApiQuery } from '@league/api/react';
 import { Shield } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLeague } from '../../shell/league-context';
+import { useActiveTeams, useLeague } from '../../shell/league-context';
 import { EmptyState } from '../../ui/EmptyState';
 import { ButtonLink } from '../../ui/links';
 import { QueryView } from '../../ui/QueryView';
@@ -12,10 +12,10 @@ import { PlanEditor } from './generator/PlanEditor';
 /** The whole flow from plan to published season, for a page or a step of the first run. */
 export function ScheduleGenerator({ onPublished }: { onPublished(): void }): ReactNode {
   const { t } = useTranslation('scheduleGenerator');
-  const { id, teams } = useLeague();
+  const { id } = useLeague();
   const planQuery = useApiQuery(getSchedulePlanEndpoint, { params: { id } }, { gcTime: 0 });
   const venuesQuery = useApiQuery(listVenuesEndpoint, { params: { id } });
-  const teamCount = teams.filter((team) => !team.isWithdrawn).length;
+  const teamCount = useActiveTeams().length;
 
   if (teamCount < 2) {
     return (

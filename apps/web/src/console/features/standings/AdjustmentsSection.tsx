@@ -7,12 +7,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeague, useLeagueLocale } from '../../shell/league-context';
 import { DataTable } from '../../ui/DataTable';
-import { ExportMenu } from '../../ui/ExportMenu';
 import { SectionHeader } from '../../ui/PageHeader';
 import { ReasonModal } from '../../ui/ReasonModal';
 import { TeamLabel } from '../../ui/TeamLabel';
 import { useToast } from '../../ui/use-toast';
-import { buildAdjustmentsExport } from './export-tables';
 
 type TeamAdjustment = StandingsRow['adjustments'][number] & { team: TeamSummary };
 
@@ -49,8 +47,7 @@ function RemoveAdjustmentModal({ adjustment, onClose }: RemoveAdjustmentModalPro
 }
 
 export function AdjustmentsSection({ rows }: { rows: StandingsRow[] }): ReactNode {
-  const { t, i18n } = useTranslation(['consoleStandings', 'standings', 'common']);
-  const league = useLeague();
+  const { t } = useTranslation(['consoleStandings', 'standings', 'common']);
   const locale = useLeagueLocale();
   const [adjustmentToRemove, setAdjustmentToRemove] = useState<TeamAdjustment | null>(null);
   const adjustments = rows.flatMap((row) =>
@@ -72,13 +69,7 @@ export function AdjustmentsSection({ rows }: { rows: StandingsRow[] }): ReactNod
 
   return (
     <>
-      <SectionHeader title={t('adjustments.title')}>
-        <ExportMenu
-          label={t('adjustments.export')}
-          fileName={`${league.name} - ${t('adjustments.title')}`}
-          loadTable={() => buildAdjustmentsExport(i18n, rows, league.timeZone)}
-        />
-      </SectionHeader>
+      <SectionHeader title={t('adjustments.title')} />
       <DataTable
         label={t('adjustments.title')}
         rows={adjustments}

@@ -7,14 +7,12 @@ import { useLeague } from '../../shell/league-context';
 import type { Column } from '../../ui/DataTable';
 import { EmptySection } from '../../ui/EmptyState';
 import { ExpandableTable } from '../../ui/ExpandableTable';
-import { ExportMenu } from '../../ui/ExportMenu';
 import { SectionHeader } from '../../ui/PageHeader';
 import { PlayerLabel } from '../../ui/PlayerLabel';
 import { QueryView } from '../../ui/QueryView';
-import { buildScorersExport } from './export-tables';
 
 export function ScorersSection(): ReactNode {
-  const { t, i18n } = useTranslation(['standings', 'consoleStandings']);
+  const { t } = useTranslation(['standings', 'consoleStandings']);
   const league = useLeague();
   const query = useApiAllPagesQuery(listScorersEndpoint, { params: { id: league.id } });
   const columns: Column<Scorer>[] = [
@@ -38,15 +36,7 @@ export function ScorersSection(): ReactNode {
   ];
   return (
     <>
-      <SectionHeader title={t('scorers')}>
-        {query.data && query.data.length > 0 && (
-          <ExportMenu
-            label={t('consoleStandings:exportScorers')}
-            fileName={`${league.name} - ${t('scorers')}`}
-            loadTable={() => buildScorersExport(i18n, query.data)}
-          />
-        )}
-      </SectionHeader>
+      <SectionHeader title={t('scorers')} />
       <QueryView query={query}>
         {(scorers) =>
           scorers.length === 0 ? (

@@ -8,18 +8,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeague } from '../../shell/league-context';
 import { EmptyState } from '../../ui/EmptyState';
-import { ExportMenu } from '../../ui/ExportMenu';
 import { ButtonLink } from '../../ui/links';
 import { PageHeader } from '../../ui/PageHeader';
 import { QueryView } from '../../ui/QueryView';
 import { AdjustmentsSection } from './AdjustmentsSection';
 import { AdjustPointsModal } from './AdjustPointsModal';
-import { buildStandingsExport } from './export-tables';
 import { ScorersSection } from './ScorersSection';
+import { StandingsExportMenu } from './StandingsExportMenu';
 import { StandingsTable } from './StandingsTable';
 
 export function StandingsPage(): ReactNode {
-  const { t, i18n } = useTranslation(['consoleStandings', 'standings']);
+  const { t } = useTranslation(['consoleStandings', 'standings']);
   const league = useLeague();
   const [isAdjusting, adjustModal] = useDisclosure();
   const query = useApiQuery(getStandingsEndpoint, { params: { id: league.id } });
@@ -35,16 +34,11 @@ export function StandingsPage(): ReactNode {
           confirmedCount > 0 ? t('confirmedCount', { count: confirmedCount }) : league.season
         }
       >
+        {query.data && league.teams.length > 0 && <StandingsExportMenu tables={tables} />}
         {rows.length > 0 && (
-          <>
-            <ExportMenu
-              fileName={`${league.name} - ${t('standings:title')}`}
-              loadTable={() => buildStandingsExport(i18n, tables)}
-            />
-            <Button leftSection={<Diff size={16} />} onClick={adjustModal.open}>
-              {t('adjustments.add')}
-            </Button>
-          </>
+          <Button leftSection={<Diff size={16} />} onClick={adjustModal.open}>
+            {t('adjustments.add')}
+          </Button>
         )}
       </PageHeader>
       <QueryView query={query}>

@@ -1,16 +1,8 @@
-import type { LeaguePlayer, Scorer, StandingsRow, StandingsTable } from '@league/api';
-import { formatPlayerName, getCalendarDate, STANDINGS_COLUMNS } from '@league/locales';
-import type { ExportCell, ExportTable } from '@league/spreadsheet';
+import type { Scorer, StandingsTable } from '@league/api';
+import { getCalendarDate, STANDINGS_COLUMNS } from '@league/locales';
+import type { ExportTable } from '@league/spreadsheet';
 import type { i18n } from 'i18next';
-
-export function buildPlayerHeader({ t }: i18n): string[] {
-  return [t('standings:team'), t('consoleStandings:shirtNumber'), t('standings:player')];
-}
-
-export function buildPlayerCells(translator: i18n, player: LeaguePlayer): ExportCell[] {
-  const { team, displayName, shirtNumber } = player;
-  return [team.name, shirtNumber, formatPlayerName(translator, displayName, shirtNumber)];
-}
+import { buildPlayerCells, buildPlayerHeader } from '../teams/export-tables';
 
 export function buildStandingsExport({ t }: i18n, tables: StandingsTable[]): ExportTable {
   const hasGroups = tables.some((table) => table.group !== null);
@@ -42,9 +34,10 @@ export function buildScorersExport(translator: i18n, scorers: Scorer[]): ExportT
 
 export function buildAdjustmentsExport(
   { t }: i18n,
-  rows: StandingsRow[],
+  tables: StandingsTable[],
   timeZone: string,
 ): ExportTable {
+  const rows = tables.flatMap((table) => table.rows);
   return {
     header: [
       t('standings:team'),

@@ -17,8 +17,8 @@ import { EditTeamModal } from './EditTeamModal';
 import { InvitesSection } from './invites/InvitesSection';
 import { AddPlayerModal } from './roster/AddPlayerModal';
 import { FormerPlayers } from './roster/FormerPlayers';
-import { RosterExportMenu } from './roster/RosterExportMenu';
 import { RosterTable } from './roster/RosterTable';
+import { TeamExportMenu } from './TeamExportMenu';
 import { TeamMenu } from './TeamMenu';
 
 function TeamContent({ team }: { team: TeamDetail }): ReactNode {
@@ -33,7 +33,7 @@ function TeamContent({ team }: { team: TeamDetail }): ReactNode {
         leading={<Crest team={team} size={56} />}
       >
         <TeamMenu team={team} />
-        <RosterExportMenu name={team.name} teams={[team]} />
+        <TeamExportMenu team={team} />
         <Button variant="default" leftSection={<Pencil size={16} />} onClick={editModal.open}>
           {t('consoleTeams:editTeam')}
         </Button>

@@ -15,7 +15,7 @@ import { PageHeader } from '../../ui/PageHeader';
 import { QueryView } from '../../ui/QueryView';
 import { AddTeamsModal } from './AddTeamsForm';
 import { InviteCaptainsButton } from './invites/InviteCaptainsButton';
-import { RosterExportMenu } from './roster/RosterExportMenu';
+import { TeamsExportMenu } from './TeamsExportMenu';
 import { TeamsTable } from './TeamsTable';
 
 function RosterDeadlineBanner({ deadlineAt }: { deadlineAt: string }): ReactNode {
@@ -75,7 +75,7 @@ export function TeamsPage(): ReactNode {
         {hasTeams && (
           <>
             {importButton}
-            <RosterExportMenu name={league.name} teams={teams} />
+            <TeamsExportMenu teams={teams} />
             <InviteCaptainsButton />
             {addButton}
           </>

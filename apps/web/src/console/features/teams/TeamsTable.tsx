@@ -1,5 +1,4 @@
 import type { TeamRoster } from '@league/api';
-import { formatPlayerName } from '@league/locales';
 import { Badge, Group, Progress, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,16 +7,13 @@ import { DataTable, type Column } from '../../ui/DataTable';
 import { TextLink } from '../../ui/links';
 import { defineMenuColumn } from '../../ui/RowMenu';
 import { TeamLabel } from '../../ui/TeamLabel';
+import { formatCaptainNames } from './team-text';
 import { TeamMenu } from './TeamMenu';
 
 function CaptainCell({ team }: { team: TeamRoster }): ReactNode {
   const { t, i18n } = useTranslation(['consoleTeams', 'standings']);
-  const captains = team.roster.filter((member) => member.isCaptain);
   if (team.isWithdrawn) return <Badge color="gray">{t('standings:withdrawn')}</Badge>;
-  if (captains.length === 0) return <Badge color="yellow">{t('noCaptain')}</Badge>;
-  return captains
-    .map((captain) => formatPlayerName(i18n, captain.displayName, captain.shirtNumber))
-    .join(', ');
+  return formatCaptainNames(i18n, team.roster) || <Badge color="yellow">{t('noCaptain')}</Badge>;
 }
 
 function AccountCell({ team: { roster } }: { team: TeamRoster }): ReactNode {

@@ -1,5 +1,6 @@
 import { listVenuesEndpoint, type Venue } from '@league/api';
 import { useApiQuery } from '@league/api/react';
+import type { ExportTable } from '@league/spreadsheet';
 import { Anchor, Box, Button, Menu, Text } from '@mantine/core';
 import { MapPin, Pencil, Plus, Trash2 } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
@@ -7,11 +8,11 @@ import { useTranslation } from 'react-i18next';
 import { useLeague } from '../../shell/league-context';
 import { DataTable, type Column } from '../../ui/DataTable';
 import { EmptyState } from '../../ui/EmptyState';
+import { ExportMenu } from '../../ui/ExportMenu';
 import { BackLink } from '../../ui/links';
 import { PageHeader } from '../../ui/PageHeader';
 import { QueryView, SkeletonRows } from '../../ui/QueryView';
 import { defineMenuColumn, RowMenu } from '../../ui/RowMenu';
-import { VenueExportMenu } from './VenueExportMenu';
 import { DeleteVenueModal, VenueFormModal } from './VenueModals';
 
 type VenueDialog = { type: 'form'; venue?: Venue } | { type: 'delete'; venue: Venue };
@@ -20,10 +21,15 @@ export function VenuesPage(): ReactNode {
   const { t, i18n } = useTranslation(['venues', 'schedule']);
   const leagueId = useLeague().id;
   const query = useApiQuery(listVenuesEndpoint, { params: { id: leagueId } });
+  const venues = query.data?.venues ?? [];
   const [dialog, setDialog] = useState<VenueDialog | null>(null);
   const openForm = (venue?: Venue): void => setDialog({ type: 'form', venue });
   const closeDialog = (): void => setDialog(null);
 
+  const buildExport = (): ExportTable => ({
+    header: [t('name'), t('address'), t('matches')],
+    rows: venues.map(({ name, address, matchCount }) => [name, address, matchCount]),
+  });
   const columns: Column<Venue>[] = [
     {
       header: t('name'),
@@ -67,15 +73,15 @@ export function VenuesPage(): ReactNode {
         {t('schedule:title')}
       </BackLink>
       <PageHeader title={t('title')} subtitle={t('subtitle')}>
-        {query.data && query.data.venues.length > 0 && (
-          <VenueExportMenu venues={query.data.venues} />
+        {venues.length > 0 && (
+          <ExportMenu sources={[{ title: t('title'), loadTable: buildExport }]} />
         )}
         <Button leftSection={<Plus size={16} />} onClick={() => openForm()}>
           {t('add')}
         </Button>
       </PageHeader>
       <QueryView query={query} skeleton={<SkeletonRows rowCount={3} />}>
-        {({ venues }) =>
+        {() =>
           venues.length === 0 ? (
             <EmptyState icon={MapPin} title={t('emptyTitle')} message={t('emptyMessage')}>
               <Button onClick={() => openForm()}>{t('add')}</Button>

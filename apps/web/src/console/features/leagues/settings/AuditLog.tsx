@@ -1,5 +1,5 @@
-import { listAuditEntriesEndpoint, requestAllPages, type AuditLogEntry } from '@league/api';
-import { useApi, useApiPagedQuery } from '@league/api/react';
+import { listAuditEntriesEndpoint, type AuditLogEntry } from '@league/api';
+import { useApiPagedQuery } from '@league/api/react';
 import { formatDate } from '@league/locales';
 import { Text } from '@mantine/core';
 import { History } from 'lucide-react';
@@ -8,11 +8,10 @@ import { useTranslation } from 'react-i18next';
 import { useLeague, useLeagueLocale } from '../../../shell/league-context';
 import { DataTable, type Column } from '../../../ui/DataTable';
 import { EmptyState } from '../../../ui/EmptyState';
-import { ExportMenu } from '../../../ui/ExportMenu';
 import { SectionHeader } from '../../../ui/PageHeader';
 import { QueryView } from '../../../ui/QueryView';
 import { ShowMoreButton } from '../../../ui/ShowMoreButton';
-import { buildAuditExport, formatAuditSubject } from './audit-text';
+import { formatAuditSubject } from './audit-text';
 
 const COLLAPSED_ROW_COUNT = 6;
 
@@ -61,8 +60,7 @@ function AuditTable({ entries }: { entries: AuditLogEntry[] }): ReactNode {
 }
 
 export function AuditLog(): ReactNode {
-  const { t, i18n } = useTranslation('audit');
-  const api = useApi();
+  const { t } = useTranslation('audit');
   const league = useLeague();
   const [isExpanded, setIsExpanded] = useState(false);
   const request = { params: { id: league.id }, query: {} };
@@ -77,20 +75,7 @@ export function AuditLog(): ReactNode {
 
   return (
     <>
-      <SectionHeader title={t('title')} subtitle={t('hint')}>
-        {entries.length > 0 && (
-          <ExportMenu
-            fileName={`${league.name} - ${t('title')}`}
-            loadTable={async () =>
-              buildAuditExport(
-                i18n,
-                league,
-                await requestAllPages(api, listAuditEntriesEndpoint, request),
-              )
-            }
-          />
-        )}
-      </SectionHeader>
+      <SectionHeader title={t('title')} subtitle={t('hint')} />
       <QueryView query={query}>
         {() =>
           entries.length > 0 ? (

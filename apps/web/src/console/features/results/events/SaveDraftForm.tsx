@@ -3,11 +3,11 @@ import { useApiMutation } from '@league/api/react';
 import { countGoals, getAwardedScore, LIMITS } from '@league/domain';
 import { Button, Group, Paper, Stack, Text, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
-import { useBlocker } from '@tanstack/react-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '../../../ui/Banner';
 import { createValidator } from '../../../ui/create-validator';
+import { NavigationGuard } from '../../../ui/NavigationGuard';
 import { ReopenNotice } from '../actions/ReopenNotice';
 import type { EventDraft } from './use-event-draft';
 
@@ -25,7 +25,6 @@ export function SaveDraftForm({
     initialValues: { reason: t('results:reason.paperSheet') },
     validate: { reason: createValidator(reasonSchema, t('common:required')) },
   });
-  useBlocker({ shouldBlockFn: () => !window.confirm(t('common:discardTitle')) });
 
   const addedEvents = draft.lines.filter((line) => line.state === 'added');
   const deletedEventIds = draft.lines
@@ -79,6 +78,7 @@ export function SaveDraftForm({
           </Button>
         </Group>
       </Stack>
+      <NavigationGuard />
     </Paper>
   );
 }

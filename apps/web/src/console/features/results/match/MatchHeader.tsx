@@ -10,6 +10,7 @@ import { BackLink } from '../../../ui/links';
 import { PageHeader } from '../../../ui/PageHeader';
 import { ActionMenuItem } from '../actions/ActionMenuItem';
 import { useMatchActions } from '../actions/use-match-actions';
+import { MatchExportMenu } from './MatchExportMenu';
 import { Scoreboard } from './Scoreboard';
 
 export function MatchHeader({ review }: { review: MatchReview }): ReactNode {
@@ -27,6 +28,7 @@ export function MatchHeader({ review }: { review: MatchReview }): ReactNode {
         {joinDetails(t('title'), formatRoundName(i18n, review))}
       </BackLink>
       <PageHeader title={formatMatchName(i18n, review)}>
+        {hasMatchStarted(review.status) && <MatchExportMenu review={review} />}
         <Menu>
           <Menu.Target>
             <Button variant="default" leftSection={<Printer size={16} />}>

@@ -1,12 +1,6 @@
 import type { MatchReview } from '@league/api';
+import { getReportFlagKey, TEAM_SIDES } from '@league/domain';
 import {
-  formatMatchMinute,
-  getReportFlagKey,
-  listTimelineEntries,
-  TEAM_SIDES,
-} from '@league/domain';
-import {
-  formatEventPlayers,
   formatPlayerName,
   formatReportFlag,
   formatResultStatus,
@@ -14,36 +8,29 @@ import {
 } from '@league/locales';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { buildEventTable } from '../events/event-table';
 import classes from './print.module.css';
 import { Field, PrintedDocument } from './PrintedDocument';
 
 function EventTable({ review }: { review: MatchReview }): ReactNode {
-  const { t, i18n } = useTranslation(['matchSheet', 'review', 'match']);
-  const { homeTeam, awayTeam } = review;
-  const entries = listTimelineEntries(review.events, homeTeam.id).filter((entry) => entry.side);
-  if (entries.length === 0) return <Field label={t('review:events')}>{t('review:noEvents')}</Field>;
+  const { t, i18n } = useTranslation('review');
+  const { header, rows } = buildEventTable(i18n, review);
+  if (rows.length === 0) return <Field label={t('events')}>{t('noEvents')}</Field>;
   return (
-    <table aria-label={t('review:events')}>
+    <table aria-label={t('events')}>
       <thead>
         <tr>
-          <th>{t('entry.minute')}</th>
-          <th>{t('entry.type')}</th>
-          <th>{t('entry.team')}</th>
-          <th>{t('number')}</th>
-          <th>{t('player')}</th>
+          {header.map((title) => (
+            <th key={title}>{title}</th>
+          ))}
         </tr>
       </thead>
       <tbody>
-        {entries.map(({ event, type, scoreText }) => (
-          <tr key={event.id}>
-            <td>{formatMatchMinute(event)}</td>
-            <td>
-              {t(`match:event.${type}`)}{' '}
-              {(type === 'goal' || type === 'own_goal') && <b>{scoreText}</b>}
-            </td>
-            <td>{event.teamId === homeTeam.id ? homeTeam.name : awayTeam.name}</td>
-            <td>{event.shirtNumberIn ?? event.shirtNumber}</td>
-            <td>{formatEventPlayers(i18n, event)}</td>
+        {rows.map((cells, rowIndex) => (
+          <tr key={rowIndex}>
+            {cells.map((cell, index) => (
+              <td key={index}>{cell}</td>
+            ))}
           </tr>
         ))}
       </tbody>

@@ -11,6 +11,7 @@ import { useLeague, useLeagueLocale } from '../../../shell/league-context';
 import { Banner, ErrorBanner } from '../../../ui/Banner';
 import { SectionHeader } from '../../../ui/PageHeader';
 import { QueryView } from '../../../ui/QueryView';
+import { PreviewExportMenu } from './PreviewExportMenu';
 import { PreviewRounds, PreviewTeams } from './PreviewTables';
 import { PublishBar } from './PublishBar';
 
@@ -56,6 +57,7 @@ function PreviewContent({ preview }: { preview: SchedulePreview }): ReactNode {
           value={view}
           onChange={setView}
         />
+        <PreviewExportMenu preview={preview} />
       </SectionHeader>
       {view === 'rounds' ? <PreviewRounds preview={preview} /> : <PreviewTeams preview={preview} />}
     </>

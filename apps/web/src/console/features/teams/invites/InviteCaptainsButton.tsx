@@ -48,7 +48,7 @@ export function CaptainInviteList({ invites }: { invites: CaptainInvite[] }): Re
   ];
   const table = {
     header: [t('standings:team'), t('inviteCode'), t('link')],
-    rows: invites.map(({ team, code, url }) => [team.name, code, url]),
+    rows: invites.map(({ team, code, url }) => [team.name, formatInviteCode(code), url]),
   };
   return (
     <Stack>
@@ -62,7 +62,7 @@ export function CaptainInviteList({ invites }: { invites: CaptainInvite[] }): Re
         getRowKey={(invite) => invite.id}
       />
       <Group justify="flex-end" gap="xs">
-        <ExportMenu fileName={t('roster:invites')} loadTable={() => table} />
+        <ExportMenu sources={[{ title: t('roster:invites'), loadTable: () => table }]} />
         <CopyTextButton text={invites.map(({ team, url }) => `${team.name}: ${url}`).join('\n')}>
           {t('copyAll')}
         </CopyTextButton>

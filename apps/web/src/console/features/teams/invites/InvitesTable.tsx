@@ -1,7 +1,7 @@
 import { revokeInviteEndpoint, type Invite, type InviteWithUses } from '@league/api';
 import { useApiMutation } from '@league/api/react';
 import { formatInviteCode } from '@league/domain';
-import { formatDate, formatPlayerName } from '@league/locales';
+import { formatDate } from '@league/locales';
 import { Badge, Box, Button, Group, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
@@ -10,9 +10,10 @@ import { useLeagueLocale } from '../../../shell/league-context';
 import { CopyTextButton } from '../../../ui/CopyTextButton';
 import { DataTable, type Column } from '../../../ui/DataTable';
 import { FormModal } from '../../../ui/FormModal';
+import { formatInviteKind, formatInviteUserNames } from '../team-text';
 
 function CodeCell({ invite }: { invite: Invite }): ReactNode {
-  const { t } = useTranslation(['roster', 'consoleTeams']);
+  const { i18n } = useTranslation();
   return (
     <>
       <Text
@@ -26,17 +27,18 @@ function CodeCell({ invite }: { invite: Invite }): ReactNode {
         {formatInviteCode(invite.code)}
       </Text>
       <Text size="xs" c="dimmed">
-        {t(invite.isForCaptain ? 'captainInvite' : 'consoleTeams:playerInvite')}
+        {formatInviteKind(i18n, invite)}
       </Text>
     </>
   );
 }
 
-function UsesCell({ invite: { uses, useCount, maxUses } }: { invite: InviteWithUses }): ReactNode {
+function UsesCell({ invite }: { invite: InviteWithUses }): ReactNode {
   const { t, i18n } = useTranslation('roster');
+  const { useCount, maxUses } = invite;
   return (
     <>
-      {uses.map((use) => formatPlayerName(i18n, use.displayName, null)).join(', ')}
+      {formatInviteUserNames(i18n, invite)}
       <Text size="xs" c="dimmed">
         {t('inviteUses', { useCount, maxUses })}
       </Text>
