@@ -26,6 +26,13 @@ captureWeb(
   }),
 );
 captureWeb(
+  'standings',
+  'export menu',
+  describeDemoPage('standings', {
+    act: (page) => page.getByRole('button', { name: 'Export' }).click(),
+  }),
+);
+captureWeb(
   'discipline',
   'add sanction',
   describeDemoPage('discipline', {

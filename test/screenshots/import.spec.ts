@@ -15,6 +15,8 @@ const MATCH_LINES = [
   '3;26/09/2026;16:30;Campo Municipal 1;Unión Norte;Aplazado;El Faro',
   '3;31/09/2026;16:30;Campo Municipal 1;Atlético Ribera;;El Faro',
   '4;03/10/2026;10:00;Campo Municipal 1;El Faro;02-ene;Unión Norte',
+  '5;10/10/2026;10:00;La Cañada;El Faro;3-0 W.O.;Atlético Ribera',
+  '6;17/10/2026;10:00;La Cañada;El Faro;W.O.;Unión Norte',
 ];
 const ROSTER_LINES = [
   'Equipo,Nombre,Apellidos,Dorsal',
@@ -75,10 +77,26 @@ captureImport('date questions', {
   lines: ['Date,Home,Away', '07/01,Ribera,Norte'],
   act: (page) => page.getByRole('radio', { name: 'Day first' }).check(),
 });
+captureImport('reading', {
+  lines: MATCH_LINES,
+  isLoading: true,
+  beforeOpen: holdRequests('**/parse-worker*'),
+  act: (page) => page.getByText('Reading the file…').waitFor(),
+});
+captureImport('checking', {
+  lines: MATCH_LINES,
+  isLoading: true,
+  beforeOpen: holdRequests('**/imports/matches/preview'),
+  act: (page) => page.getByText('Step 2 of 3').waitFor(),
+});
+captureImport('check failed', {
+  lines: MATCH_LINES,
+  beforeOpen: failRequests('**/imports/matches/preview'),
+});
 captureImport('applying', {
   lines: TEAMS_ONLY_LINES,
   beforeOpen: holdRequests('**/imports/matches'),
-  act: applyUntil('Importing…'),
+  act: applyUntil('Saving 2 rows…'),
 });
 captureImport('failed', {
   lines: TEAMS_ONLY_LINES,

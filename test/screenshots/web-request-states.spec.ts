@@ -1,4 +1,5 @@
 import { expect } from '../support/browser/browser-test';
+import { createInviteFixture } from '../support/invite-fixtures';
 import { createEmail } from '../support/user-fixtures';
 import {
   captureWeb,
@@ -6,7 +7,7 @@ import {
   holdRequests,
   waitUntilRendered,
 } from './support/capture-screen';
-import { describeDemoPage } from './support/console-pages';
+import { describeDemoPage, resolvePath } from './support/console-pages';
 
 const PHONE = { viewport: { width: 390, height: 844 } };
 const LEAGUE = '/console/leagues/:leagueId';
@@ -14,6 +15,9 @@ const LEAGUE = '/console/leagues/:leagueId';
 // Each row: the screen, its path, and the end of the API path that it loads first.
 const CONSOLE_PAGES = [
   ['league-list', '/console', 'organized-leagues'],
+  ['new-league', '/console/new', 'me$'],
+  ['setup', '/console/setup/:leagueId?step=schedule', 'leagues/'],
+  ['setup-import', '/console/setup/:leagueId/import', 'leagues/'],
   ['overview', LEAGUE, 'progress'],
   ['schedule', `${LEAGUE}/fixtures`, 'rounds'],
   ['schedule-generator', `${LEAGUE}/fixtures/generate`, 'schedule'],
@@ -21,6 +25,9 @@ const CONSOLE_PAGES = [
   ['results', `${LEAGUE}/results`, 'round-overview'],
   ['result-match', `${LEAGUE}/matches/:matchId`, 'review'],
   ['result-print', `${LEAGUE}/results/sheets`, 'round-overview'],
+  ['match-sheet', `${LEAGUE}/matches/:matchId/sheet`, 'review'],
+  ['match-report', `${LEAGUE}/matches/:matchId/report`, 'review'],
+  ['import', `${LEAGUE}/import`, 'leagues/'],
   ['standings', `${LEAGUE}/standings`, 'standings'],
   ['playoffs', `${LEAGUE}/playoffs`, 'knockout'],
   ['playoffs-setup', `${LEAGUE}/playoffs/setup`, 'knockout'],
@@ -31,6 +38,7 @@ const CONSOLE_PAGES = [
   ['finances', `${LEAGUE}/finances`, 'finances'],
   ['statement', `${LEAGUE}/finances/:teamId`, 'statement'],
   ['community', `${LEAGUE}/community`, 'moderation'],
+  ['rules', `${LEAGUE}/rules`, 'leagues/'],
   ['league-settings', `${LEAGUE}/settings`, 'audit-entries'],
 ];
 const PUBLIC_PAGES = [
@@ -38,14 +46,8 @@ const PUBLIC_PAGES = [
   ['public-league', '/leagues/:leagueId', 'leagues/'],
   ['public-team', '/teams/:teamId', 'teams/'],
   ['public-match', '/matches/:matchId', 'matches/'],
+  ['public-legal', '/privacy', 'site'],
 ];
-
-function resolveDemoPath(path, { id, teams, featuredMatch }) {
-  return path
-    .replace(':leagueId', id)
-    .replace(':teamId', teams[0].id)
-    .replace(':matchId', featuredMatch.id);
-}
 
 function waitUntilRequested(page, urlPattern) {
   const listUrls = async () => (await page.requests()).map((request) => request.url());
@@ -58,7 +60,9 @@ async function disconnectPage(page) {
   await waitUntilRendered(page);
   await page.route('**/api/**', (route) => route.abort());
   await page.clock.setSystemTime(Date.now() + 60_000);
-  await page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
+  for (const type of ['visibilitychange', 'offline', 'online']) {
+    await page.evaluate((eventType) => window.dispatchEvent(new Event(eventType)), type);
+  }
   await expect(page.getByText(/^Last updated/).filter({ visible: true })).toHaveCount(1);
 }
 
@@ -75,10 +79,10 @@ function captureRequestStates([screen, path, apiPath], getOptions) {
     offline: { act: disconnectPage },
   };
   for (const [state, { beforeOpen, ...options }] of Object.entries(states)) {
-    captureWeb(`${screen}-requests`, state, ({ demo }) => ({
-      ...getOptions(demo),
+    captureWeb(`${screen}-requests`, state, async (fixtures) => ({
+      path: resolvePath(path, fixtures.demo.elevenASide),
       ...options,
-      path: resolveDemoPath(path, demo.elevenASide),
+      ...(await getOptions(fixtures)),
       async beforeOpen(page) {
         // A live socket would deliver the match whose request is intercepted.
         await page.routeWebSocket('**', () => undefined);
@@ -109,9 +113,31 @@ async function submitField(page, label, text) {
 }
 
 for (const row of CONSOLE_PAGES)
-  captureRequestStates(row, (demo) => ({ user: demo.users.organizer }));
+  captureRequestStates(row, ({ demo }) => ({ user: demo.users.organizer }));
 for (const row of PUBLIC_PAGES) captureRequestStates(row, () => PHONE);
+captureRequestStates(['public-invite', '/join', 'invites/'], async ({ app }) => ({
+  ...PHONE,
+  path: `/join/${(await createInviteFixture(app)).invite.code}`,
+}));
 
+captureSavingStates(
+  'sign-in',
+  () => ({ path: '/console' }),
+  '**/api/auth/code',
+  (page) => submitField(page, 'Email', createEmail()),
+);
+captureSavingStates(
+  'setup',
+  describeDemoPage('', { path: '/console/new' }),
+  '**/api/leagues',
+  async (page) => {
+    await page.getByLabel('League name').fill('Liga del Sur');
+    await submitField(page, 'City', 'Cádiz');
+  },
+);
+captureSavingStates('league-settings', describeDemoPage('settings'), '**/api/leagues/*', (page) =>
+  submitField(page, 'City', 'Cádiz'),
+);
 captureSavingStates('rules', describeDemoPage('rules'), '**/api/leagues/**', (page) =>
   submitField(page, 'Points for a win', '2'),
 );

@@ -16,7 +16,9 @@ const VARIANTS = {
   },
   web: {
     dark: { colorScheme: 'dark' },
-    'spanish-360': { language: 'es', viewport: { width: 360, height: 860 } },
+    'spanish-320': { language: 'es', viewport: { width: 320, height: 860 } },
+    // A browser's 200% zoom halves the viewport's width in CSS pixels.
+    'zoom-200': { viewport: { width: 680, height: 860 } },
   },
 };
 

@@ -6,3 +6,11 @@ export function describeDemoPage(path, { leagueKey = 'elevenASide', ...options }
     ...options,
   });
 }
+
+/** Replaces `:leagueId`, `:teamId` and `:matchId` with the ids of a league in the demo's shape. */
+export function resolvePath(path, { id, teams, featuredMatch }) {
+  return path
+    .replace(':leagueId', id)
+    .replace(':teamId', teams[0].id)
+    .replace(':matchId', featuredMatch.id);
+}
