@@ -7,12 +7,15 @@ import {
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { DB } from './generated-types';
+import { parseTimestamp } from './parse-timestamp';
 
 /** A connection pool or an open transaction. Query functions accept either. */
 export type Database = Kysely<DB>;
 export type Transaction = KyselyTransaction<DB>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+// A new connection starts with empty catalog caches, which slows the request that opens it.
+const IDLE_TIMEOUT_MS = 10 * 60_000;
 // Every query reads a few index ranges. With PostgreSQL's defaults, a high row estimate gets a
 // table scan, parallel workers or 100 ms of JIT compilation.
 const PLANNER_SETTINGS = `
@@ -20,12 +23,13 @@ const PLANNER_SETTINGS = `
   set max_parallel_workers_per_gather = 0;
   set random_page_cost = 1.1;
 `;
+// The output format that parseTimestamp reads.
+const TIMESTAMP_SETTINGS = `set timezone = 'UTC'; set datestyle = 'ISO';`;
 
 function createTypeParsers(): pg.CustomTypesConfig {
   const { builtins } = pg.types;
-  const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(builtins.TIMESTAMPTZ);
   const parsers = new pg.TypeOverrides();
-  parsers.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+  parsers.setTypeParser(builtins.TIMESTAMPTZ, parseTimestamp);
   parsers.setTypeParser(builtins.DATE, String);
   parsers.setTypeParser(builtins.INT8, Number);
   return parsers;
@@ -43,9 +47,10 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     keepAlive: true,
     types: createTypeParsers(),
-    onConnect: (client) => client.query(PLANNER_SETTINGS),
+    onConnect: (client) => client.query(PLANNER_SETTINGS + TIMESTAMP_SETTINGS),
   });
   logConnectionErrors(pool, logger);
   return pool;
