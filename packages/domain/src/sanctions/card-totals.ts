@@ -27,10 +27,12 @@ export function computeCardTotals(
   rules: DisciplineRules,
   hasKnockoutStarted: boolean,
 ): CardTotals {
-  const events = history.flatMap((cards) => cards.events);
   const accumulatedCount = countAccumulatedYellows(history, rules, hasKnockoutStarted);
   return {
-    yellowCardCount: events.filter((event) => event.type === 'yellow').length,
+    yellowCardCount: sumBy(
+      history,
+      ({ events }) => events.filter(({ type }) => type === 'yellow').length,
+    ),
     redCardCount: history.filter((cards) => cards.dismissal !== null).length,
     yellowsUntilSuspension:
       rules.yellowsForSuspension - (accumulatedCount % rules.yellowsForSuspension),

@@ -1,35 +1,38 @@
-import type {
-  DisciplinePlayer,
-  LeaguePlayer,
-  Page,
-  PlayerDiscipline,
-  SuspendedPlayer,
-} from '@league/api';
+import type { DisciplinePlayer, Page, SuspendedPlayer } from '@league/api';
 import { anyOfIds } from '../../database/any-of-ids';
 import type { Database } from '../../database/database';
 import { selectLeaguePlayers } from '../players/league-players';
 import { addPlayerDiscipline } from './player-discipline';
 
-async function listLeagueDiscipline(
-  database: Database,
-  leagueId: string,
-): Promise<(LeaguePlayer & PlayerDiscipline)[]> {
-  const players = await selectLeaguePlayers(database)
-    .where('players.leagueId', '=', leagueId)
+function selectSortedPlayers(database: Database): ReturnType<typeof selectLeaguePlayers> {
+  return selectLeaguePlayers(database)
     .orderBy('teams.normalizedName')
-    .orderBy('memberships.shirtNumber')
-    .execute();
-  return addPlayerDiscipline(database, players);
+    .orderBy('memberships.shirtNumber');
 }
 
 export async function listSuspensions(
   database: Database,
   leagueId: string,
 ): Promise<Page<SuspendedPlayer>> {
-  const players = await listLeagueDiscipline(database, leagueId);
-  const items = players.flatMap((player) =>
-    player.suspension && player.isActive ? { ...player, suspension: player.suspension } : [],
+  const members = await database
+    .selectFrom('teams')
+    .innerJoin('memberships', 'memberships.teamId', 'teams.id')
+    .select('playerId')
+    .where('teams.leagueId', '=', leagueId)
+    .where('endedAt', 'is', null)
+    .execute();
+  const suspensionsByPlayerId = new Map(
+    (await addPlayerDiscipline(database, members))
+      .filter((member) => member.suspension)
+      .map((member) => [member.playerId, member.suspension]),
   );
+  const players = await selectSortedPlayers(database)
+    .where('players.id', '=', anyOfIds([...suspensionsByPlayerId.keys()]))
+    .execute();
+  const items = players.flatMap((player) => {
+    const suspension = suspensionsByPlayerId.get(player.playerId);
+    return suspension ? { suspension, ...player } : [];
+  });
   return { items, nextCursor: null };
 }
 
@@ -38,7 +41,10 @@ export async function getDiscipline(
   database: Database,
   leagueId: string,
 ): Promise<{ players: DisciplinePlayer[] }> {
-  const players = await listLeagueDiscipline(database, leagueId);
+  const players = await addPlayerDiscipline(
+    database,
+    await selectSortedPlayers(database).where('players.leagueId', '=', leagueId).execute(),
+  );
   const adjustments = await database
     .selectFrom('sanctionAdjustments')
     .select(['id', 'playerId', 'sanctionKey', 'type', 'matchCount', 'reason'])

@@ -14,19 +14,20 @@ export async function getRoundOverview(
   requestedRound: number | undefined,
 ): Promise<RoundOverview> {
   await requireOrganizer(context.database, userId, leagueId);
-  const [{ rounds, currentRound }, rows] = await Promise.all([
-    listLeagueRounds(context, userId, leagueId),
-    context.database
-      .selectFrom('matches')
-      .innerJoin('leagues', 'leagues.id', 'matches.leagueId')
-      .select(['matches.id', 'round', 'status', 'hasConflict', 'kickoffAt', 'periodStartedAt'])
-      .select('leagues.halfLengthMinutes')
-      .where('leagueId', '=', leagueId)
-      .orderBy('kickoffAt')
-      .orderBy('matches.id')
-      .execute(),
-  ]);
+  const { rounds, currentRound } = await listLeagueRounds(context, userId, leagueId);
   const round = requestedRound ?? currentRound;
+  const rows = await context.database
+    .selectFrom('matches')
+    .innerJoin('leagues', 'leagues.id', 'matches.leagueId')
+    .select(['matches.id', 'round', 'status', 'hasConflict', 'kickoffAt', 'periodStartedAt'])
+    .select('leagues.halfLengthMinutes')
+    .where('leagueId', '=', leagueId)
+    .where((eb) =>
+      eb('round', '=', round).or('status', '<>', 'confirmed').or('hasConflict', '=', true),
+    )
+    .orderBy('kickoffAt')
+    .orderBy('matches.id')
+    .execute();
   const nowMs = context.clock.now().getTime();
   const rowsByReason = groupBy(rows, (row) => getAttentionReason(row, nowMs));
   const attentionRows = ATTENTION_REASONS.flatMap((reason) => rowsByReason.get(reason) ?? []);
