@@ -11,13 +11,13 @@ const RECONNECT_DELAY_MS = 500;
 const PROBE_INTERVAL_MS = 10_000;
 const QUERY_TIMEOUT_MS = 5000;
 
-/** PostgreSQL delivers the id to every server process when the transaction commits. */
+/** PostgreSQL delivers each id to every server process when the transaction commits. */
 export async function notifyChange(
   database: Database,
   channel: ChangeChannel,
-  id: string,
+  ...ids: string[]
 ): Promise<void> {
-  await sql`select pg_notify(${channel}, ${id})`.execute(database);
+  await sql`select pg_notify(${channel}, id) from unnest(${ids}::text[]) as id`.execute(database);
 }
 
 interface ListenOptions {

@@ -1,5 +1,6 @@
 import type { AuditAction } from '@league/domain';
 import type { Database } from '../../database/database';
+import { insertRows } from '../../database/insert-rows';
 import type { AuditDetails } from '../../database/json-types';
 
 export interface AuditEntry {
@@ -13,7 +14,25 @@ export interface AuditEntry {
   details?: AuditDetails;
 }
 
-/** Records who changed a result, sanction or balance, when and why. */
-export async function insertAuditEntry(database: Database, entry: AuditEntry): Promise<void> {
-  await database.insertInto('auditEntries').values(entry).execute();
+/** Records who changed results, sanctions or balances, when and why. */
+export async function insertAuditEntries(
+  database: Database,
+  { leagueId, userId }: Pick<AuditEntry, 'leagueId' | 'userId'>,
+  entries: Omit<AuditEntry, 'leagueId' | 'userId'>[],
+): Promise<void> {
+  const rows = entries.map(({ action, matchId, teamId, playerId, reason, details = {} }) => ({
+    leagueId,
+    userId,
+    action,
+    matchId,
+    teamId,
+    playerId,
+    reason,
+    details,
+  }));
+  await insertRows(database, 'auditEntries', rows);
+}
+
+export function insertAuditEntry(database: Database, entry: AuditEntry): Promise<void> {
+  return insertAuditEntries(database, entry, [entry]);
 }

@@ -134,11 +134,16 @@ export async function reconcileMatchLedger(
   await insertRows(transaction, 'ledgerEntries', [...reversals, ...missingCharges]);
 }
 
-export async function updateLedgerOnMatchChange(
+export async function updateLedgerOnMatchChanges(
   context: Context,
   transaction: Transaction,
-  { previous, current }: MatchChange,
+  changes: MatchChange[],
 ): Promise<void> {
-  if (previous.status !== 'confirmed' && current.status !== 'confirmed') return;
-  await reconcileMatchLedger(context, transaction, current.leagueId, [current.id]);
+  const matches = changes
+    .filter(({ previous, current }) => [previous.status, current.status].includes('confirmed'))
+    .map((change) => change.current);
+  const leagueId = matches[0]?.leagueId;
+  if (!leagueId) return;
+  const matchIds = matches.map((match) => match.id);
+  await reconcileMatchLedger(context, transaction, leagueId, matchIds);
 }

@@ -49,19 +49,21 @@ function buildInviteFields(
   };
 }
 
-/** Draws another code when the first one is taken. */
-async function insertInvite(
+/** Inserts one invite for each of `teamIds`, and draws again the codes that are taken. */
+async function insertInvites(
   transaction: Transaction,
-  teamId: string,
+  teamIds: string[],
   fields: InviteFields,
-): Promise<InviteRow> {
-  const row = await transaction
+): Promise<InviteRow[]> {
+  if (teamIds.length === 0) return [];
+  const rows = await transaction
     .insertInto('invites')
-    .values({ ...fields, teamId, code: generateInviteCode() })
+    .values(teamIds.map((teamId) => ({ ...fields, teamId, code: generateInviteCode() })))
     .onConflict((conflict) => conflict.column('code').doNothing())
     .returningAll()
-    .executeTakeFirst();
-  return row ?? insertInvite(transaction, teamId, fields);
+    .execute();
+  const remainingTeamIds = teamIds.filter((teamId) => !rows.some((row) => row.teamId === teamId));
+  return [...rows, ...(await insertInvites(transaction, remainingTeamIds, fields))];
 }
 
 export async function createInvite(
@@ -75,7 +77,8 @@ export async function createInvite(
   const fields = buildInviteFields(context, userId, leagueId, options);
   return runLeagueTransaction(context.database, leagueId, async (transaction) => {
     await requireTeamNotWithdrawn(transaction, teamId);
-    return describeInvite(context, await insertInvite(transaction, teamId, fields));
+    const [row] = await insertInvites(transaction, [teamId], fields);
+    return describeInvite(context, row as InviteRow);
   });
 }
 
@@ -106,14 +109,18 @@ export async function createCaptainInvites(
   });
   return runLeagueTransaction(context.database, leagueId, async (transaction) => {
     const activeRows = await listActiveCaptainInvites(transaction, leagueId, context.clock.now());
-    const invites = [];
-    for (const team of await listTeamRosters(transaction, leagueId)) {
-      const hasCaptain = team.roster.some((member) => member.isCaptain && member.hasAccount);
-      if (team.isWithdrawn || hasCaptain) continue;
-      const activeRow = activeRows.find((row) => row.teamId === team.id);
-      const row = activeRow ?? (await insertInvite(transaction, team.id, fields));
-      invites.push({ ...describeInvite(context, row), team });
-    }
+    const teams = (await listTeamRosters(transaction, leagueId)).filter(
+      ({ isWithdrawn, roster }) =>
+        !isWithdrawn && !roster.some((member) => member.isCaptain && member.hasAccount),
+    );
+    const uninvitedTeamIds = teams
+      .map((team) => team.id)
+      .filter((teamId) => !activeRows.some((row) => row.teamId === teamId));
+    const rows = [...activeRows, ...(await insertInvites(transaction, uninvitedTeamIds, fields))];
+    const invites = teams.flatMap((team) => {
+      const row = rows.find(({ teamId }) => teamId === team.id);
+      return row ? { ...describeInvite(context, row), team } : [];
+    });
     return { invites };
   });
 }

@@ -87,7 +87,7 @@ export async function updateBracketOnMatchChange(
   saveRelatedMatch: SaveRelatedMatch,
 ): Promise<void> {
   if (!affectsBracket(change)) return;
-  const { previous, current } = change;
+  const { previous, current, actor } = change;
   const ties = await loadBracket(transaction, current.stageId);
   const changedTie = ties.find((tie) => tie.id === current.knockoutTieId);
   if (changedTie) requireValidStatus(current, changedTie);
@@ -97,7 +97,7 @@ export async function updateBracketOnMatchChange(
   for (const tie of ties) {
     for (const { id } of listOutdatedMatches(tie)) {
       const match = await lockMatch(transaction, id);
-      await saveRelatedMatch(match, alignMatchWithTie(match, tie));
+      await saveRelatedMatch({ previous: match, next: alignMatchWithTie(match, tie), actor });
     }
   }
 }

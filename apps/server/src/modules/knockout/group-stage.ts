@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import type { EndpointBody, setGroupsEndpoint } from '@league/api';
 import type { Context } from '../../context';
+import { insertRows } from '../../database/insert-rows';
+import { updateRows } from '../../database/update-rows';
 import { requireOrganizer } from '../access/league-access';
 import { insertAuditEntry } from '../audit/audit-entries';
 import { getRoundRobinStageId } from '../leagues/get-league';
@@ -23,19 +26,20 @@ export async function setGroups(
     await requireTeamsInLeague(transaction, leagueId, Object.fromEntries(teamIdFields));
     const stageId = await getRoundRobinStageId(transaction, leagueId);
     await transaction.deleteFrom('groups').where('stageId', '=', stageId).execute();
-    for (const { name, teamIds } of groups) {
-      const { id: groupId } = await transaction
-        .insertInto('groups')
-        .values({ stageId, name })
-        .returning('id')
-        .executeTakeFirstOrThrow();
-      await transaction.updateTable('teams').set({ groupId }).where('id', 'in', teamIds).execute();
-      await transaction
-        .updateTable('matches')
-        .set({ groupId })
-        .where('homeTeamId', 'in', teamIds)
-        .execute();
-    }
+    const newGroups = groups.map((group) => ({ id: randomUUID(), ...group }));
+    const groupRows = newGroups.map(({ id, name }) => ({ id, stageId, name }));
+    await insertRows(transaction, 'groups', groupRows);
+    const teamRows = newGroups.flatMap((group) =>
+      group.teamIds.map((id) => ({ id, groupId: group.id })),
+    );
+    await updateRows(transaction, 'teams', teamRows);
+    await transaction
+      .updateTable('matches')
+      .from('teams')
+      .set((eb) => ({ groupId: eb.ref('teams.groupId') }))
+      .whereRef('teams.id', '=', 'matches.homeTeamId')
+      .where('matches.leagueId', '=', leagueId)
+      .execute();
     await insertAuditEntry(transaction, {
       leagueId,
       userId,

@@ -12,9 +12,10 @@ import {
 import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
 import { requireOrganizer } from '../access/league-access';
-import { insertAuditEntry } from '../audit/audit-entries';
-import { saveOrganizerChange, type OrganizerChange } from '../match-results/organizer-change';
+import { insertAuditEntries } from '../audit/audit-entries';
+import { saveOrganizerChanges, type OrganizerChange } from '../match-results/organizer-change';
 import { setScoreOverride } from '../match-results/score-changes';
+import { lockMatches } from '../matches/locked-match';
 import { lockScheduleMatches, saveScheduleUpdates } from '../schedule/schedule-matches';
 import { getLeague } from './get-league';
 import { lockLinkedSeasons } from '../seasons/season-queries';
@@ -48,15 +49,13 @@ async function auditChangedSettings(
 ): Promise<void> {
   const previousValues = { ...previous, tieBreakers: previous.tieBreakers.join() };
   const values = { ...current, tieBreakers: current.tieBreakers.join() };
-  for (const setting of LEAGUE_SETTING_NAMES) {
-    if (values[setting] === previousValues[setting]) continue;
-    await insertAuditEntry(transaction, {
-      leagueId: current.id,
-      userId,
-      action: 'league_updated',
-      details: { setting, previousValue: previousValues[setting], value: values[setting] },
-    });
-  }
+  const entries = LEAGUE_SETTING_NAMES.filter(
+    (setting) => values[setting] !== previousValues[setting],
+  ).map((setting) => ({
+    action: 'league_updated' as const,
+    details: { setting, previousValue: previousValues[setting], value: values[setting] },
+  }));
+  await insertAuditEntries(transaction, { leagueId: current.id, userId }, entries);
 }
 
 /**
@@ -73,7 +72,7 @@ async function updateWalkoverScores(
     return;
   const walkovers = await transaction
     .selectFrom('matches')
-    .select('id as matchId')
+    .select('id')
     .where('leagueId', '=', current.id)
     .where('knockoutTieId', 'is', null)
     .where((eb) =>
@@ -82,12 +81,11 @@ async function updateWalkoverScores(
         eb.and({ outcome: 'away_walkover', homeScore: loserScore, awayScore: winnerScore }),
       ]),
     )
-    .orderBy('kickoffAt')
     .forNoKeyUpdate()
     .execute();
-  for (const { matchId } of walkovers) {
-    await saveOrganizerChange(context, transaction, { userId, matchId }, WALKOVER_SCORE_CHANGE);
-  }
+  const matches = await lockMatches(transaction, walkovers);
+  const items = matches.map((match) => ({ match, change: WALKOVER_SCORE_CHANGE }));
+  await saveOrganizerChanges(context, transaction, { userId, leagueId: current.id }, items);
 }
 
 /** Gives each scheduled match the same local date and time in the current time zone. */
@@ -97,14 +95,12 @@ async function moveKickoffsToTimeZone(
   { userId, previous, current }: LeagueChange,
 ): Promise<void> {
   if (current.timeZone === previous.timeZone) return;
-  const matches = await lockScheduleMatches(transaction, current.id);
-  const updates = matches
-    .filter((match) => match.status === 'scheduled')
-    .map((match) => {
-      const localTime = convertInstantToLocalTime(match.kickoffAt, previous.timeZone);
-      const kickoffAt = convertLocalTimeToInstant({ ...localTime, timeZone: current.timeZone });
-      return { match, fields: { kickoffAt } };
-    });
+  const matches = await lockScheduleMatches(transaction, current.id, ['scheduled']);
+  const updates = matches.map((match) => {
+    const localTime = convertInstantToLocalTime(match.kickoffAt, previous.timeZone);
+    const kickoffAt = convertLocalTimeToInstant({ ...localTime, timeZone: current.timeZone });
+    return { match, fields: { kickoffAt } };
+  });
   await saveScheduleUpdates(context, transaction, userId, updates);
 }
 

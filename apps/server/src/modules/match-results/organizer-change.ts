@@ -3,10 +3,10 @@ import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
 import { RequestError } from '../../http/request-error';
 import { requireOrganizedLeagueId } from '../access/league-access';
-import { insertAuditEntry, type AuditEntry } from '../audit/audit-entries';
+import { insertAuditEntries, type AuditEntry } from '../audit/audit-entries';
 import { runLeagueTransaction } from '../leagues/league-transaction';
-import { lockMatch, type LockedMatch } from '../matches/locked-match';
-import { saveMatch } from '../matches/save-match';
+import { lockMatch, type LockedMatch, type MatchUpdate } from '../matches/locked-match';
+import { saveMatches } from '../matches/save-match';
 
 /** One organizer action on a match: what the audit log calls it, and what it does. */
 export interface OrganizerChange {
@@ -34,34 +34,41 @@ export function applyMatchAction(match: LockedMatch, action: MatchAction): Locke
   return { ...match, status };
 }
 
-/** Saves and audits `change`. The caller has checked access and holds the league lock. */
+/**
+ * Saves and audits one change for each of several matches of one league. The caller has checked
+ * access and holds the league lock.
+ */
+export async function saveOrganizerChanges(
+  context: Context,
+  transaction: Transaction,
+  { userId, leagueId }: { userId: string; leagueId: string },
+  items: { match: LockedMatch; change: OrganizerChange }[],
+): Promise<LockedMatch[]> {
+  const scope = { transaction, userId, now: context.clock.now() };
+  const updates: MatchUpdate[] = [];
+  for (const { match, change } of items) {
+    const next = await change.getNextMatch(match, scope);
+    updates.push({ previous: match, next, actor: { userId, role: 'organizer' } });
+  }
+  const savedMatches = await saveMatches(context, transaction, updates);
+  const entries = items.map(({ change: { action, reason, subject } }, index) => {
+    const { id, status, homeScore, awayScore } = savedMatches[index] as LockedMatch;
+    return { matchId: id, action, reason, details: { status, homeScore, awayScore }, ...subject };
+  });
+  await insertAuditEntries(transaction, { leagueId, userId }, entries);
+  return savedMatches;
+}
+
 export async function saveOrganizerChange(
   context: Context,
   transaction: Transaction,
   { userId, matchId }: { userId: string; matchId: string },
   change: OrganizerChange,
 ): Promise<LockedMatch> {
-  const previous = await lockMatch(transaction, matchId);
-  const next = await change.getNextMatch(previous, {
-    transaction,
-    userId,
-    now: context.clock.now(),
-  });
-  const saved = await saveMatch(context, transaction, {
-    previous,
-    next,
-    actor: { userId, role: 'organizer' },
-  });
-  await insertAuditEntry(transaction, {
-    leagueId: saved.leagueId,
-    userId,
-    matchId,
-    action: change.action,
-    reason: change.reason,
-    ...change.subject,
-    details: { status: saved.status, homeScore: saved.homeScore, awayScore: saved.awayScore },
-  });
-  return saved;
+  const match = await lockMatch(transaction, matchId);
+  const organizer = { userId, leagueId: match.leagueId };
+  const [saved] = await saveOrganizerChanges(context, transaction, organizer, [{ match, change }]);
+  return saved as LockedMatch;
 }
 
 export async function changeMatchAsOrganizer(

@@ -4,9 +4,9 @@ import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
 import { requireOrganizedLeagueId } from '../access/league-access';
 import { runLeagueTransaction } from '../leagues/league-transaction';
-import type { LockedMatch } from '../matches/locked-match';
-import { lockScheduleMatches, type ScheduleMatch } from '../schedule/schedule-matches';
-import { saveOrganizerChange } from './organizer-change';
+import { lockMatches, type LockedMatch } from '../matches/locked-match';
+import { lockScheduleMatches } from '../schedule/schedule-matches';
+import { saveOrganizerChange, saveOrganizerChanges } from './organizer-change';
 import { createPostponeChange } from './status-changes';
 
 /** The league's scheduled matches whose date in `timeZone` equals that of `match`. */
@@ -14,13 +14,13 @@ async function lockSameDayMatches(
   transaction: Transaction,
   match: LockedMatch,
   timeZone: string,
-): Promise<ScheduleMatch[]> {
+): Promise<LockedMatch[]> {
   const { date } = convertInstantToLocalTime(match.kickoffAt, timeZone);
-  const matches = await lockScheduleMatches(transaction, match.leagueId);
-  return matches.filter(
-    ({ status, kickoffAt }) =>
-      status === 'scheduled' && convertInstantToLocalTime(kickoffAt, timeZone).date === date,
+  const matches = await lockScheduleMatches(transaction, match.leagueId, ['scheduled']);
+  const sameDayMatches = matches.filter(
+    ({ kickoffAt }) => convertInstantToLocalTime(kickoffAt, timeZone).date === date,
   );
+  return lockMatches(transaction, sameDayMatches);
 }
 
 export async function postponeMatch(
@@ -34,9 +34,9 @@ export async function postponeMatch(
   return runLeagueTransaction(context.database, leagueId, async (transaction, { timeZone }) => {
     const match = await saveOrganizerChange(context, transaction, { userId, matchId }, change);
     if (includesSameDay) {
-      for (const { id } of await lockSameDayMatches(transaction, match, timeZone)) {
-        await saveOrganizerChange(context, transaction, { userId, matchId: id }, change);
-      }
+      const otherMatches = await lockSameDayMatches(transaction, match, timeZone);
+      const items = otherMatches.map((otherMatch) => ({ match: otherMatch, change }));
+      await saveOrganizerChanges(context, transaction, { userId, leagueId }, items);
     }
     return { version: match.version };
   });

@@ -1,5 +1,6 @@
-import type { WalkoverRules } from '@league/domain';
+import { groupBy, type WalkoverRules } from '@league/domain';
 import type { Selectable } from 'kysely';
+import { anyOfIds } from '../../database/any-of-ids';
 import type { Transaction } from '../../database/database';
 import type { Matches, MatchEvents } from '../../database/generated-types';
 import { createNotFoundError } from '../../http/request-error';
@@ -20,25 +21,46 @@ export interface MatchChange {
   actor: { userId: string; role: 'referee' | 'organizer' };
 }
 
-/** Saves another match as a consequence of a change, with the same transaction and actor. */
-export type SaveRelatedMatch = (previous: LockedMatch, next: LockedMatch) => Promise<LockedMatch>;
+export interface MatchUpdate {
+  previous: LockedMatch;
+  /** `previous` with another status, outcome, schedule or list of events. */
+  next: LockedMatch;
+  actor: MatchChange['actor'];
+}
 
-export async function lockMatch(transaction: Transaction, matchId: string): Promise<LockedMatch> {
-  const match = await transaction
+/** Saves another match as a consequence of a change, in the same transaction. */
+export type SaveRelatedMatch = (update: MatchUpdate) => Promise<LockedMatch>;
+
+/** Locks those of `rows` that exist, and returns them by kickoff. */
+export async function lockMatches(
+  transaction: Transaction,
+  rows: readonly { id: string }[],
+): Promise<LockedMatch[]> {
+  if (rows.length === 0) return [];
+  const anyMatchId = anyOfIds(rows.map((row) => row.id));
+  const matches = await transaction
     .selectFrom('matches')
     .innerJoin('leagues', 'leagues.id', 'matches.leagueId')
     .selectAll('matches')
     .select(['leagues.walkoverWinnerScore', 'leagues.walkoverLoserScore'])
-    .where('matches.id', '=', matchId)
+    .where('matches.id', '=', anyMatchId)
+    .orderBy('matches.kickoffAt')
     .forNoKeyUpdate('matches')
-    .executeTakeFirstOrThrow(createNotFoundError);
+    .execute();
   // A second statement, because only a snapshot taken after the lock sees its last holder's events.
   const events = await transaction
     .selectFrom('matchEvents')
     .selectAll()
-    .where('matchId', '=', matchId)
+    .where('matchId', '=', anyMatchId)
     .where('isDeleted', '=', false)
     .orderBy('sequence')
     .execute();
-  return { ...match, events };
+  const eventsByMatchId = groupBy(events, (event) => event.matchId);
+  return matches.map((match) => ({ events: eventsByMatchId.get(match.id) ?? [], ...match }));
+}
+
+export async function lockMatch(transaction: Transaction, id: string): Promise<LockedMatch> {
+  const [match] = await lockMatches(transaction, [{ id }]);
+  if (!match) throw createNotFoundError();
+  return match;
 }

@@ -40,7 +40,7 @@ export async function removeOutdatedShootout(
 export async function updateSecondLegOnMatchChange(
   _context: Context,
   transaction: Transaction,
-  { current }: MatchChange,
+  { current, actor }: MatchChange,
   saveRelatedMatch: SaveRelatedMatch,
 ): Promise<void> {
   const { knockoutTieId, leg, status } = current;
@@ -53,5 +53,5 @@ export async function updateSecondLegOnMatchChange(
   if (!row) return;
   const secondLeg = await lockMatch(transaction, row.id);
   const next = await removeOutdatedShootout(transaction, secondLeg);
-  if (next !== secondLeg) await saveRelatedMatch(secondLeg, next);
+  if (next !== secondLeg) await saveRelatedMatch({ previous: secondLeg, next, actor });
 }

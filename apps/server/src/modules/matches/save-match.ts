@@ -1,18 +1,21 @@
 import { computeMatchState, isPlayerEventType } from '@league/domain';
+import type { Selectable } from 'kysely';
 import type { Context } from '../../context';
+import { anyOfIds } from '../../database/any-of-ids';
 import { notifyChange } from '../../database/change-channel';
 import type { Transaction } from '../../database/database';
+import type { Matches } from '../../database/generated-types';
 import { insertRows } from '../../database/insert-rows';
-import type { LockedMatch, MatchChange, SaveRelatedMatch, StoredEvent } from './locked-match';
+import { updateRows } from '../../database/update-rows';
+import type {
+  LockedMatch,
+  MatchChange,
+  MatchUpdate,
+  SaveRelatedMatch,
+  StoredEvent,
+} from './locked-match';
 import { MATCH_CHANGE_HANDLERS } from './match-change-handlers';
 import { removeOutdatedShootout } from './outdated-shootout';
-
-interface MatchUpdate {
-  previous: LockedMatch;
-  /** `previous` with another status, outcome, schedule or list of events. */
-  next: LockedMatch;
-  actor: MatchChange['actor'];
-}
 
 function subtractEvents(
   events: readonly StoredEvent[],
@@ -38,44 +41,59 @@ function computeMatchChange({ previous, next, actor }: MatchUpdate): MatchChange
   return { previous, current, addedEvents, removedEvents, actor };
 }
 
-async function updateMatchRow(transaction: Transaction, match: LockedMatch): Promise<void> {
+function toMatchRow(match: LockedMatch): Selectable<Matches> {
   const {
-    id,
     events: _events,
     walkoverWinnerScore: _winnerScore,
     walkoverLoserScore: _loserScore,
-    ...columns
+    ...row
   } = match;
-  await transaction.updateTable('matches').set(columns).where('id', '=', id).execute();
+  return row;
+}
+
+async function writeEvents(transaction: Transaction, changes: MatchChange[]): Promise<void> {
+  const addedEvents = changes.flatMap((change) => change.addedEvents);
+  await insertRows(transaction, 'matchEvents', addedEvents);
+  const removedIds = changes.flatMap((change) => change.removedEvents).map((event) => event.id);
+  if (removedIds.length === 0) return;
+  await transaction
+    .updateTable('matchEvents')
+    .set({ isDeleted: true })
+    .where('id', '=', anyOfIds(removedIds))
+    .execute();
 }
 
 /**
- * The one way to change a locked match. Stores added events, marks removed ones as deleted,
- * recomputes the score, increments the version, tells viewers and runs every change handler.
+ * The one way to change locked matches, which are distinct and of one league. Stores added events,
+ * marks removed ones as deleted, recomputes scores, increments versions, tells viewers and runs
+ * every change handler. Returns the saved matches in the order of `updates`.
  */
+export async function saveMatches(
+  context: Context,
+  transaction: Transaction,
+  updates: MatchUpdate[],
+): Promise<LockedMatch[]> {
+  if (updates.length === 0) return [];
+  const changes: MatchChange[] = [];
+  for (const update of updates) {
+    const next = await removeOutdatedShootout(transaction, update.next);
+    changes.push(computeMatchChange({ ...update, next }));
+  }
+  const matches = changes.map((change) => change.current);
+  await writeEvents(transaction, changes);
+  await updateRows(transaction, 'matches', matches.map(toMatchRow));
+  await notifyChange(transaction, 'match_changed', ...matches.map((match) => match.id));
+  const saveRelatedMatch: SaveRelatedMatch = (update) => saveMatch(context, transaction, update);
+  for (const handleChanges of MATCH_CHANGE_HANDLERS)
+    await handleChanges(context, transaction, changes, saveRelatedMatch);
+  return matches;
+}
+
 export async function saveMatch(
   context: Context,
   transaction: Transaction,
   update: MatchUpdate,
 ): Promise<LockedMatch> {
-  const change = computeMatchChange({
-    ...update,
-    next: await removeOutdatedShootout(transaction, update.next),
-  });
-  await insertRows(transaction, 'matchEvents', change.addedEvents);
-  if (change.removedEvents.length > 0) {
-    const removedIds = change.removedEvents.map((event) => event.id);
-    await transaction
-      .updateTable('matchEvents')
-      .set({ isDeleted: true })
-      .where('id', 'in', removedIds)
-      .execute();
-  }
-  await updateMatchRow(transaction, change.current);
-  await notifyChange(transaction, 'match_changed', change.current.id);
-  const saveRelatedMatch: SaveRelatedMatch = (previous, next) =>
-    saveMatch(context, transaction, { previous, next, actor: update.actor });
-  for (const handleChange of MATCH_CHANGE_HANDLERS)
-    await handleChange(context, transaction, change, saveRelatedMatch);
-  return change.current;
+  const [saved] = await saveMatches(context, transaction, [update]);
+  return saved as LockedMatch;
 }

@@ -1,10 +1,16 @@
-import { getMatchInterval, LIMITS, type TimeInterval } from '@league/domain';
+import {
+  getMatchInterval,
+  LIMITS,
+  MATCH_STATUSES,
+  type MatchStatus,
+  type TimeInterval,
+} from '@league/domain';
 import { sql, type Selectable } from 'kysely';
 import type { Context } from '../../context';
 import type { Database, Transaction } from '../../database/database';
 import type { Matches } from '../../database/generated-types';
-import { lockMatch } from '../matches/locked-match';
-import { saveMatch } from '../matches/save-match';
+import { lockMatches, type MatchUpdate } from '../matches/locked-match';
+import { saveMatches } from '../matches/save-match';
 import { enqueueUpdateSummaries } from '../notifications/causes/schedule-causes';
 
 // One round of the largest league.
@@ -37,10 +43,11 @@ export interface ScheduleUpdate {
   fields: Partial<ScheduleFields>;
 }
 
-/** Every match of the league, by round and kickoff. */
+/** The league's matches with one of `statuses`, by round and kickoff. */
 export async function listScheduleMatches(
   database: Database,
   leagueId: string,
+  statuses: readonly MatchStatus[] = MATCH_STATUSES,
 ): Promise<ScheduleMatch[]> {
   const rows = await database
     .selectFrom('matches')
@@ -56,32 +63,41 @@ export async function listScheduleMatches(
       'venues.name as venue',
     ])
     .where('matches.leagueId', '=', leagueId)
+    .where('status', 'in', statuses)
     .orderBy('round')
     .orderBy('kickoffAt')
     .orderBy('matches.id')
     .execute();
-  return rows.map((row) => ({ ...row, ...getMatchInterval(row.kickoffAt, row.halfLengthMinutes) }));
+  return rows.map((row) => {
+    const { startMs, endMs } = getMatchInterval(row.kickoffAt, row.halfLengthMinutes);
+    return { startMs, endMs, ...row };
+  });
 }
 
-/** A referee's kickoff takes no league lock, so the rows are locked before they are read. */
+/**
+ * A referee's kickoff takes no league lock, so the rows are locked before they are read. The league
+ * lock alone holds the schedule of a confirmed match.
+ */
 export async function lockScheduleMatches(
   transaction: Transaction,
   leagueId: string,
+  statuses: readonly MatchStatus[] = MATCH_STATUSES,
 ): Promise<ScheduleMatch[]> {
   await transaction
     .selectFrom('matches')
     .select('id')
     .where('leagueId', '=', leagueId)
+    .where('status', '<>', 'confirmed')
     .forNoKeyUpdate()
     .execute();
-  return listScheduleMatches(transaction, leagueId);
+  return listScheduleMatches(transaction, leagueId, statuses);
 }
 
 function hasChanges({ match, fields }: ScheduleUpdate): boolean {
   return SCHEDULE_COLUMNS.some((column) => column in fields && fields[column] !== match[column]);
 }
 
-/** Sets `version` and `organizer_version` as `saveMatch` does. */
+/** Sets `version` and `organizer_version` as `saveMatches` does. */
 async function updateInBulk(transaction: Transaction, updates: ScheduleUpdate[]): Promise<void> {
   const changes = updates.map(({ match, fields }) => ({
     previous: match,
@@ -114,8 +130,8 @@ async function updateInBulk(transaction: Transaction, updates: ScheduleUpdate[])
 }
 
 /**
- * Saves the updates that change a match from `lockScheduleMatches`. A few go through `saveMatch`
- * and its change handlers; many take one statement, and a summary notice replaces the handlers.
+ * Saves the updates that change a match from `lockScheduleMatches`. A few go through `saveMatches`
+ * and its change handlers; for many, a summary notice replaces the handlers.
  */
 export async function saveScheduleUpdates(
   context: Context,
@@ -125,12 +141,15 @@ export async function saveScheduleUpdates(
 ): Promise<void> {
   const changes = updates.filter(hasChanges);
   if (changes.length > MAX_INDIVIDUAL_UPDATES) return updateInBulk(transaction, changes);
-  for (const { match, fields } of changes) {
-    const previous = await lockMatch(transaction, match.id);
-    await saveMatch(context, transaction, {
-      previous,
-      next: { ...previous, ...fields },
-      actor: { userId, role: 'organizer' },
-    });
-  }
+  const fieldsByMatchId = new Map(changes.map(({ match, fields }) => [match.id, fields]));
+  const matches = await lockMatches(
+    transaction,
+    changes.map((change) => change.match),
+  );
+  const matchUpdates = matches.map((previous): MatchUpdate => ({
+    previous,
+    next: { ...previous, ...fieldsByMatchId.get(previous.id) },
+    actor: { userId, role: 'organizer' },
+  }));
+  await saveMatches(context, transaction, matchUpdates);
 }

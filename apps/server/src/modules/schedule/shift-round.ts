@@ -1,5 +1,5 @@
 import type { EndpointBody, shiftRoundEndpoint } from '@league/api';
-import { groupBy, isMatchUpcoming, shiftRounds } from '@league/domain';
+import { groupBy, shiftRounds, UPCOMING_STATUSES } from '@league/domain';
 import type { Context } from '../../context';
 import { RequestError } from '../../http/request-error';
 import { requireOrganizer } from '../access/league-access';
@@ -16,10 +16,8 @@ export async function shiftRound(
 ): Promise<{ matchCount: number }> {
   await requireOrganizer(context.database, userId, leagueId);
   return runLeagueTransaction(context.database, leagueId, async (transaction, { timeZone }) => {
-    const matches = await lockScheduleMatches(transaction, leagueId);
-    const roundMatches = matches.filter(
-      (match) => match.round === round && isMatchUpcoming(match.status),
-    );
+    const matches = await lockScheduleMatches(transaction, leagueId, UPCOMING_STATUSES);
+    const roundMatches = matches.filter((match) => match.round === round);
     if (roundMatches.length === 0) {
       throw new RequestError('nothing_to_schedule', `round ${round} has no unplayed match`);
     }

@@ -6,10 +6,10 @@ import type { Transaction } from '../../database/database';
 import { RequestError } from '../../http/request-error';
 import { insertAuditEntry } from '../audit/audit-entries';
 import { requireTeamNotSeeded } from '../knockout/seeded-teams';
-import { applyMatchAction, saveOrganizerChange } from '../match-results/organizer-change';
+import { applyMatchAction, saveOrganizerChanges } from '../match-results/organizer-change';
 import { removeScoreOverride } from '../match-results/score-changes';
-import type { LockedMatch } from '../matches/locked-match';
-import { saveMatch } from '../matches/save-match';
+import type { LockedMatch, MatchUpdate } from '../matches/locked-match';
+import { saveMatches } from '../matches/save-match';
 import { createAwardChange, isSettledInAdvance } from './awarded-matches';
 import { insertTeams } from './create-teams';
 import { lockTeamMatches } from './team-matches';
@@ -82,19 +82,17 @@ export function replaceTeam(
     await markTeamWithdrawn(transaction, teamId);
 
     const withdrawnTeamIds = await listWithdrawnTeamIds(transaction, leagueId);
-    for (const match of await lockTeamMatches(transaction, teamId)) {
-      if (!isMatchRemaining(match, team, withdrawnTeamIds, now)) continue;
-      const teamColumn = match.homeTeamId === teamId ? 'homeTeamId' : 'awayTeamId';
-      await saveMatch(context, transaction, {
-        previous: match,
-        next: { ...restoreMatch(match), [teamColumn]: id },
-        actor: { userId, role: 'organizer' },
+    const updates = (await lockTeamMatches(transaction, teamId))
+      .filter((match) => isMatchRemaining(match, team, withdrawnTeamIds, now))
+      .map((match): MatchUpdate => {
+        const teamColumn = match.homeTeamId === teamId ? 'homeTeamId' : 'awayTeamId';
+        const next = { ...restoreMatch(match), [teamColumn]: id };
+        return { previous: match, next, actor: { userId, role: 'organizer' } };
       });
-      if (withdrawnTeamIds.has(getOpponentId(match, teamId))) {
-        const change = createAwardChange(withdrawnTeamIds, reason);
-        await saveOrganizerChange(context, transaction, { userId, matchId: match.id }, change);
-      }
-    }
+    const awards = (await saveMatches(context, transaction, updates))
+      .filter((match) => withdrawnTeamIds.has(getOpponentId(match, id)))
+      .map((match) => ({ match, change: createAwardChange(withdrawnTeamIds, reason) }));
+    await saveOrganizerChanges(context, transaction, { userId, leagueId }, awards);
     await insertAuditEntry(transaction, {
       leagueId,
       userId,

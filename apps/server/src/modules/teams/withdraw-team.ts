@@ -6,7 +6,7 @@ import { insertAuditEntry } from '../audit/audit-entries';
 import { markSeedWithdrawn } from '../knockout/seeded-teams';
 import {
   applyMatchAction,
-  saveOrganizerChange,
+  saveOrganizerChanges,
   type OrganizerChange,
 } from '../match-results/organizer-change';
 import type { LockedMatch } from '../matches/locked-match';
@@ -68,11 +68,11 @@ export function withdrawTeam(
     const now = context.clock.now();
     await markSeedWithdrawn(transaction, teamId, now);
     const withdrawnTeamIds = await listWithdrawnTeamIds(transaction, leagueId);
-    for (const match of await lockTeamMatches(transaction, teamId)) {
+    const items = (await lockTeamMatches(transaction, teamId)).flatMap((match) => {
       const change = selectMatchChange(match, withdrawal, withdrawnTeamIds, now);
-      if (!change) continue;
-      await saveOrganizerChange(context, transaction, { userId, matchId: match.id }, change);
-    }
+      return change ? { match, change } : [];
+    });
+    await saveOrganizerChanges(context, transaction, { userId, leagueId }, items);
     await insertAuditEntry(transaction, {
       leagueId,
       userId,

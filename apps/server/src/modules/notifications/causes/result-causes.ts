@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { getTeamIds, hasMatchEnded } from '@league/domain';
+import { anyOfIds } from '../../../database/any-of-ids';
 import type { Transaction } from '../../../database/database';
 import type { LockedMatch, MatchChange } from '../../matches/locked-match';
 import {
@@ -15,29 +16,43 @@ function getResult(match: LockedMatch): NotificationDetails {
   return { score: { homeScore, awayScore }, outcome, shootout };
 }
 
-/** The latest announced result, unless a cancellation has voided it since. */
-async function findAnnouncedResult(
-  transaction: Transaction,
-  matchId: string,
-): Promise<NotificationDetails | undefined> {
-  const cause = await transaction
-    .selectFrom('notificationCauses')
-    .select(['type', 'details'])
-    .where('matchId', '=', matchId)
-    .where('type', 'in', ['result', 'result_corrected', 'match_cancelled'])
-    .orderBy('id', 'desc')
-    .executeTakeFirst();
-  return cause?.type === 'match_cancelled' ? undefined : cause?.details;
+function hasNewResult({ previous, current }: MatchChange): boolean {
+  if (!hasMatchEnded(current.status)) return false;
+  return (
+    !hasMatchEnded(previous.status) || !isDeepStrictEqual(getResult(previous), getResult(current))
+  );
 }
 
-export async function listResultCauses(
+/**
+ * The latest announced result of each match that has a new one, by match id, unless a cancellation
+ * has voided it since.
+ */
+export async function findAnnouncedResults(
   transaction: Transaction,
-  { previous, current }: MatchChange,
-): Promise<NotificationCause[]> {
-  if (!hasMatchEnded(current.status)) return [];
+  changes: MatchChange[],
+): Promise<Map<string | null, NotificationDetails>> {
+  const matchIds = changes.filter(hasNewResult).map((change) => change.current.id);
+  if (matchIds.length === 0) return new Map();
+  const latestCauses = await transaction
+    .selectFrom('notificationCauses')
+    .distinctOn('matchId')
+    .select(['matchId', 'type', 'details'])
+    .where('matchId', '=', anyOfIds(matchIds))
+    .where('type', 'in', ['result', 'result_corrected', 'match_cancelled'])
+    .orderBy('matchId')
+    .orderBy('id', 'desc')
+    .execute();
+  const resultCauses = latestCauses.filter((cause) => cause.type !== 'match_cancelled');
+  return new Map(resultCauses.map((cause) => [cause.matchId, cause.details]));
+}
+
+export function listResultCauses(
+  change: MatchChange,
+  announced: NotificationDetails | undefined,
+): NotificationCause[] {
+  if (!hasNewResult(change)) return [];
+  const { current } = change;
   const result = getResult(current);
-  if (hasMatchEnded(previous.status) && isDeepStrictEqual(getResult(previous), result)) return [];
-  const announced = await findAnnouncedResult(transaction, current.id);
   if (isDeepStrictEqual(announced, result)) return [];
   // A shoot-out arrives with the report, and completes the announced draw without correcting it.
   const isCorrection = announced && !isDeepStrictEqual(announced, { ...result, shootout: null });
