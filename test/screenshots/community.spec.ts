@@ -157,7 +157,8 @@ capturePhone('post', 'gone', ({ demo }) => ({
 
 capturePhone('privacy', 'blocked users', async ({ app }) => {
   const { league, author, reader } = await createPostFixture(app);
-  await blockUser(reader, await createFollowerFixture(app, league, LONG_NAME));
+  const otherPost = await createPost(await createFollowerFixture(app, league, LONG_NAME), league);
+  await blockUser(reader, otherPost.author);
   await blockUser(reader, author);
   return { user: reader, path: '/settings', act: pressButtons('Blocked users') };
 });

@@ -27,7 +27,7 @@ export async function createLeagueFixture(app, { organizer, referee, ...fields }
 export function addLeagueRole(league, user, role) {
   return league.organizer.api.request(addLeagueRoleEndpoint, {
     params: { id: league.id },
-    body: { email: user.email, role },
+    body: { email: user.email, role, displayName: user.displayName },
   });
 }
 

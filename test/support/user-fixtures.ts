@@ -42,5 +42,5 @@ export async function createUserFixture(
     },
   });
   if (displayName) await api.request(updateProfileEndpoint, { body: { displayName } });
-  return { id: user.id, email, tokens, api };
+  return { id: user.id, email, displayName, tokens, api };
 }

@@ -6,12 +6,13 @@ import { CALLER_NAMES } from '../../support/route-table/audiences';
 import { createScheduledMatch } from '../../support/route-table/match-states';
 import { createRouteFixture, REFEREE_NOTES } from '../../support/route-table/route-fixture';
 import { createTestApp } from '../../support/test-app';
-import { createEmail } from '../../support/user-fixtures';
+import { createEmail, createUserFixture } from '../../support/user-fixtures';
 import { listRoutesContaining, readAllRoutes } from './read-routes';
 
 // Nine digits, so that no id contains one by chance.
 const AMOUNTS = { home: 731_137_901, away: 731_137_902, referee: 731_137_903, league: 731_137_904 };
-const UNNAMED_REFEREE_EMAIL = createEmail();
+const NEW_REFEREE_EMAIL = createEmail();
+const ACCOUNT_NAME = 'Nuria Quintanilla';
 const SANCTION_REASON = 'Threatened an opponent in the car park.';
 
 const app = await createTestApp();
@@ -22,6 +23,16 @@ for (const name of CALLER_NAMES) {
   responsesByCallerName[name] = await readAllRoutes(league, league[name]);
 }
 
+/** Adds an existing account by its email alone, and gives it a match and a ledger entry. */
+async function addNewStaffMember() {
+  const email = NEW_REFEREE_EMAIL;
+  const { id: refereeId } = await createUserFixture(app, { email, displayName: ACCOUNT_NAME });
+  await addLeagueRole(league, { email }, 'organizer');
+  await addLeagueRole(league, { email }, 'referee');
+  await createScheduledMatch(league, { refereeId });
+  await recordEntry(league, 'referee_allowance', 500, { note: 'Travel', refereeId });
+}
+
 async function addConfidentialData() {
   const { organizer, referee, home, away } = league;
   const note = 'Agreed in September';
@@ -29,8 +40,7 @@ async function addConfidentialData() {
   await recordEntry(league, 'manual_charge', AMOUNTS.away, { note, teamId: away.id });
   await recordEntry(league, 'referee_allowance', AMOUNTS.referee, { note, refereeId: referee.id });
   await recordEntry(league, 'expense', AMOUNTS.league, { note });
-  const { userId } = await addLeagueRole(league, { email: UNNAMED_REFEREE_EMAIL }, 'referee');
-  await createScheduledMatch(league, { refereeId: userId });
+  await addNewStaffMember();
   await organizer.api.request(addSanctionEndpoint, {
     params: { id: home.playerIds[9] },
     body: { matchCount: 2, reason: SANCTION_REASON },
@@ -54,7 +64,11 @@ test("shows a referee's email only to them and to organizers", () => {
 });
 
 test('shows the email of a referee without a name only to organizers', () => {
-  expect(listRecipients(UNNAMED_REFEREE_EMAIL)).toEqual(['organizer']);
+  expect(listRecipients(NEW_REFEREE_EMAIL)).toEqual(['organizer']);
+});
+
+test('shows nobody the account name of staff who have not acted in the league', () => {
+  expect(listRecipients(ACCOUNT_NAME)).toEqual([]);
 });
 
 test.each(['follower', 'player', 'captain'])("shows a %s's email only to them", (name) => {

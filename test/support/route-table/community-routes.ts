@@ -29,7 +29,8 @@ async function createFormerAuthor(league) {
   return author;
 }
 
-function buildBlockRequest({ otherLeague }) {
+async function buildBlockRequest({ otherLeague }) {
+  await createPost(otherLeague.referee, otherLeague);
   return { params: { id: otherLeague.referee.id } };
 }
 

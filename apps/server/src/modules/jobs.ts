@@ -3,6 +3,7 @@ import { deleteAccountJob } from './account-deletion/delete-account';
 import { deleteExpiredCredentialsJob } from './auth/delete-expired-credentials';
 import { deleteUnusedPostImagesJob } from './community/post-images';
 import { deleteOldInviteAttemptsJob } from './invites/invite-lookup';
+import { expireLeagueCacheJob } from './leagues/league-participants';
 import { sendRoleMailJob } from './leagues/role-mail';
 import { deleteImagesJob } from './media/stored-images';
 import { enqueueKickoffRemindersJob } from './notifications/causes/kickoff-reminders';
@@ -11,16 +12,16 @@ import { deleteOldNotificationsJob } from './notifications/user-notifications';
 import { writeNotificationsJob } from './notifications/write-notifications';
 
 export const MODULE_JOBS: Job<unknown>[] = [
-  // One line per job.
   deleteAccountJob,
   deleteExpiredCredentialsJob,
   deleteImagesJob,
   deleteOldInviteAttemptsJob,
   deleteOldNotificationsJob,
+  deleteUnusedPostImagesJob,
   enqueueKickoffRemindersJob,
+  expireLeagueCacheJob,
   SEND_PUSH_JOBS.android,
   SEND_PUSH_JOBS.ios,
   sendRoleMailJob,
   writeNotificationsJob,
-  deleteUnusedPostImagesJob,
 ];

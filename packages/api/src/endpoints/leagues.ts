@@ -59,7 +59,7 @@ export const addLeagueRoleEndpoint = defineEndpoint({
   body: z.object({
     email: emailSchema,
     role: z.enum(LEAGUE_ROLES),
-    /** Shown in this league while the account has no name of its own. */
+    /** Shown in this league until the person acts in it with an account that has a name. */
     displayName: nameSchema.optional(),
   }),
   response: z.object({ userId: z.string() }),

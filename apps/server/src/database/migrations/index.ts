@@ -13,6 +13,8 @@ import { calendarFeeds } from './0095-calendar-feeds';
 import { notifications } from './0120-notifications';
 import { workerHeartbeats } from './0121-worker-heartbeats';
 import { community } from './0130-community';
+import { leagueParticipants } from './0140-league-participants';
+import { roleMailCounts } from './0141-role-mail-counts';
 
 /** SQL by migration name. Names sort in execution order, and a released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -31,4 +33,6 @@ export const MIGRATIONS: Record<string, string> = {
   '0120-notifications': notifications,
   '0121-worker-heartbeats': workerHeartbeats,
   '0130-community': community,
+  '0140-league-participants': leagueParticipants,
+  '0141-role-mail-counts': roleMailCounts,
 };

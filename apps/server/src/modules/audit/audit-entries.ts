@@ -2,6 +2,7 @@ import type { AuditAction } from '@league/domain';
 import type { Database } from '../../database/database';
 import { insertRows } from '../../database/insert-rows';
 import type { AuditDetails } from '../../database/json-types';
+import { addLeagueParticipant } from '../leagues/league-participants';
 
 export interface AuditEntry {
   leagueId: string;
@@ -31,6 +32,7 @@ export async function insertAuditEntries(
     details,
   }));
   await insertRows(database, 'auditEntries', rows);
+  await addLeagueParticipant(database, userId, leagueId);
 }
 
 export function insertAuditEntry(database: Database, entry: AuditEntry): Promise<void> {

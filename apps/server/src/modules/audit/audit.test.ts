@@ -4,6 +4,7 @@ import {
   updateLeagueEndpoint,
   updateProfileEndpoint,
 } from '@league/api';
+import { createPost } from '@league/test-support/community-fixtures';
 import { createLeagueFixture } from '@league/test-support/league-fixtures';
 import { createMatchFixture, enterAndConfirmResult } from '@league/test-support/match-fixtures';
 import { createTestApp } from '@league/test-support/test-app';
@@ -47,6 +48,7 @@ test('records both values of changed settings only', async () => {
 
 test('shows the current name of a renamed user', async () => {
   const league = await createLeagueFixture(app);
+  await createPost(league.referee, league);
 
   await league.referee.api.request(updateProfileEndpoint, { body: { displayName: 'Marta Ruiz' } });
 

@@ -4,12 +4,15 @@ import * as z from 'zod';
 import type { Database } from '../../database/database';
 import { createPage, decodeCursor } from '../../http/pagination';
 import { requireOrganizer } from '../access/league-access';
+import { selectLeagueUserName } from '../leagues/league-participants';
 
 const PAGE_SIZE = 50;
 
+const subjectName = selectLeagueUserName(sql.ref('auditEntries.leagueId'), sql.ref('users.id'));
+
 // Organizers may see the email addresses of their staff, and of nobody else.
 const subjectUserNameColumn = sql<string | null>`(
-  select coalesce(display_name, case when action in ('role_added', 'role_removed') then email end)
+  select coalesce(${subjectName}, case when action in ('role_added', 'role_removed') then email end)
   from users where users.id = (details ->> 'subjectUserId')::uuid
 )`;
 

@@ -1,6 +1,7 @@
 import type { BlockedUser, Page } from '@league/api';
 import type { Database } from '../../database/database';
-import { RequestError } from '../../http/request-error';
+import { createNotFoundError, RequestError } from '../../http/request-error';
+import { isLeagueVisible } from '../access/league-access';
 import { fetchSequencePage } from './sequence-page';
 
 export function listBlockedUsers(
@@ -16,7 +17,23 @@ export function listBlockedUsers(
   return fetchSequencePage(users, cursor);
 }
 
-/** An unknown `blockedUserId` violates a foreign key, which the error handler answers with 404. */
+/** Throws 404 unless `authorId` has written in a league that `userId` can see. */
+async function requireVisibleAuthor(
+  database: Database,
+  userId: string,
+  authorId: string,
+): Promise<void> {
+  await database
+    .selectFrom('posts')
+    .innerJoin('leagues', 'leagues.id', 'posts.leagueId')
+    .select('posts.id')
+    .where('authorId', '=', authorId)
+    .where(isLeagueVisible(userId))
+    .limit(1)
+    .executeTakeFirstOrThrow(createNotFoundError);
+}
+
+/** Only an author can be blocked, because the list of blocked users would name any other id. */
 export async function blockUser(
   database: Database,
   userId: string,
@@ -24,6 +41,7 @@ export async function blockUser(
 ): Promise<void> {
   if (blockedUserId === userId)
     throw new RequestError('invalid_input', 'id must not be the caller');
+  await requireVisibleAuthor(database, userId, blockedUserId);
   await database
     .insertInto('userBlocks')
     .values({ userId, blockedUserId })

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   barUserEndpoint,
   listBarredUsersEndpoint,
@@ -18,6 +17,7 @@ import {
   moderatePost,
   reportPost,
 } from '@league/test-support/community-fixtures';
+import { createLeagueFixture } from '@league/test-support/league-fixtures';
 import { createTestApp } from '@league/test-support/test-app';
 import { createUserFixture } from '@league/test-support/user-fixtures';
 import { expect, test } from 'vitest';
@@ -135,11 +135,25 @@ test('lists a reported post whose author the organizer has blocked', async () =>
   expect(await listReported(league)).toHaveLength(1);
 });
 
-test('refuses to block the caller or an unknown user', async () => {
-  const user = await createUserFixture(app);
+test('refuses to block the caller', async () => {
+  const { author } = await createPostFixture(app);
 
-  await expect(blockUser(user, user)).rejects.toMatchObject({ status: 400 });
-  await expect(blockUser(user, { id: randomUUID() })).rejects.toMatchObject({ status: 404 });
+  await expect(blockUser(author, author)).rejects.toMatchObject({ status: 400 });
+});
+
+test('refuses to block a user who has written nothing', async () => {
+  const { author, reader } = await createPostFixture(app);
+
+  await expect(blockUser(author, reader)).rejects.toMatchObject({ status: 404 });
+});
+
+test('refuses to block the author of a post that is private to the caller', async () => {
+  const league = await createLeagueFixture(app, { isPublic: false });
+  const { author } = await createPost(league.referee, league);
+
+  const request = blockUser(await createUserFixture(app), author);
+
+  await expect(request).rejects.toMatchObject({ status: 404 });
 });
 
 test('refuses posts and comments from a barred user', async () => {

@@ -10,6 +10,7 @@ import { LIMITS } from '@league/domain';
 import type { Context } from '../../context';
 import type { Database } from '../../database/database';
 import { RequestError } from '../../http/request-error';
+import { addLeagueParticipant } from '../leagues/league-participants';
 import { requirePostingAccess } from './communities';
 import { attachPostImage, deletePostImages } from './post-images';
 import { getPost } from './post-queries';
@@ -57,6 +58,7 @@ function savePost(
       );
     await updateBody(transaction, id, body, now);
     if (imageId) await attachPostImage(transaction, authorId, id, imageId);
+    await addLeagueParticipant(transaction, authorId, leagueId);
     return getPost(transaction, authorId, id);
   });
 }

@@ -12,6 +12,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../database/database';
 import { requireOrganizer } from '../access/league-access';
+import { selectLeagueUserName } from '../leagues/league-participants';
 import { listTeams } from '../teams/team-queries';
 import { amountSumColumn, findPrices } from './finance-queries';
 
@@ -26,18 +27,10 @@ function listRefereeAccounts(
     select user_id from league_roles where league_id = ${leagueId} and role = 'referee'
     union select referee_id from ledger_entries where league_id = ${leagueId}
   ))`;
+  const displayName = selectLeagueUserName(leagueId, sql.ref('users.id'));
   return database
     .selectFrom('users')
-    .leftJoin('leagueRoles', (join) =>
-      join
-        .onRef('leagueRoles.userId', '=', 'users.id')
-        .on('leagueRoles.leagueId', '=', leagueId)
-        .on('leagueRoles.role', '=', 'referee'),
-    )
-    .select((eb) => [
-      'users.id',
-      eb.fn.coalesce('users.displayName', 'leagueRoles.displayName', 'users.email').as('name'),
-    ])
+    .select((eb) => ['id', eb.fn.coalesce(displayName, 'email').as('name')])
     .where('users.id', '=', anyRefereeId)
     .orderBy('name')
     .execute();

@@ -3,6 +3,7 @@ import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
 import { RequestError } from '../../http/request-error';
 import { requireRosterOpen } from '../access/team-access';
+import { addLeagueParticipant } from '../leagues/league-participants';
 import { runLeagueTransaction } from '../leagues/league-transaction';
 import { enqueueClaimNotification } from '../notifications/causes/player-causes';
 import { followOwnTeam, startMembership, updateActiveMembership } from '../players/memberships';
@@ -96,6 +97,7 @@ export async function acceptInvite(
     }
     await followOwnTeam(transaction, { userId, leagueId, teamId });
     await recordInviteUse(scope, { playerId, isClaim });
+    await addLeagueParticipant(transaction, userId, leagueId);
     return { playerId, teamId };
   });
 }

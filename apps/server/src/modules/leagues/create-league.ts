@@ -17,6 +17,7 @@ export function createLeague(
       .insertInto('leagueRoles')
       .values({ leagueId, userId, role: 'organizer' })
       .execute();
+    await transaction.insertInto('leagueParticipants').values({ leagueId, userId }).execute();
     await transaction.insertInto('stages').values({ leagueId, type: 'round_robin' }).execute();
     return { id: leagueId };
   });

@@ -7,6 +7,7 @@ import { createNotFoundError, RequestError } from '../../http/request-error';
 import { requireOrganizer } from '../access/league-access';
 import { insertAuditEntry } from '../audit/audit-entries';
 import { upsertUser } from '../auth/users';
+import { selectLeagueUserName } from './league-participants';
 import { runLeagueTransaction } from './league-transaction';
 import { enqueueRoleMail } from './role-mail';
 
@@ -32,12 +33,8 @@ export async function addLeagueRole(
         action: 'role_added',
         details: { role, subjectUserId: staffUser.id },
       });
-      await enqueueRoleMail(transaction, {
-        leagueId,
-        userId: staffUser.id,
-        role,
-        organizerId: userId,
-      });
+      const addedRole = { leagueId, userId: staffUser.id, role, organizerId: userId };
+      await enqueueRoleMail(transaction, addedRole, context.clock.now());
     }
     return { userId: staffUser.id };
   });
@@ -49,7 +46,7 @@ export function listStaff(
   leagueId: string,
   role?: LeagueRole,
 ): Promise<StaffMember[]> {
-  const displayName = sql<string | null>`coalesce(users.display_name, league_roles.display_name)`;
+  const displayName = selectLeagueUserName(leagueId, sql.ref('users.id'));
   let query = database
     .selectFrom('leagueRoles')
     .innerJoin('users', 'users.id', 'leagueRoles.userId')

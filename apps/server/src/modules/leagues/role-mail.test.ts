@@ -1,8 +1,9 @@
+import { deleteLeagueEndpoint } from '@league/api';
 import { LIMITS } from '@league/domain';
 import { addLeagueRole, createLeagueFixture } from '@league/test-support/league-fixtures';
 import { createTestApp } from '@league/test-support/test-app';
 import { createEmail, createUserFixture } from '@league/test-support/user-fixtures';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 const app = await createTestApp();
 const POLL_OPTIONS = { timeout: 10_000 };
@@ -35,16 +36,28 @@ test('mails the console address to a new organizer', async () => {
     .toMatchObject([{ text: expect.stringContaining('http://league.test/console') }]);
 });
 
-test("sends no mail past the organizer's daily limit", async () => {
+describe('for an organizer who reached the daily limit in a deleted league', async () => {
   const league = await createLeagueFixture(app);
-  const entry = { leagueId: league.id, userId: league.organizer.id, action: 'role_added' };
-  await app.database
-    .insertInto('auditEntries')
-    .values(Array(LIMITS.roleMailsPerDay).fill(entry))
-    .execute();
-  const email = createEmail();
+  const deletedLeague = await createLeagueFixture(app, { organizer: league.organizer });
+  for (let index = 0; index < LIMITS.roleMailsPerDay; index++) {
+    await addLeagueRole(deletedLeague, { email: createEmail() }, 'referee');
+  }
+  await league.organizer.api.request(deleteLeagueEndpoint, { params: { id: deletedLeague.id } });
 
-  await addLeagueRole(league, { email }, 'referee');
+  test('sends no further mail', async () => {
+    const email = createEmail();
 
-  expect(await listMessages(email)).toEqual([]);
+    await addLeagueRole(league, { email }, 'referee');
+
+    expect(await listMessages(email)).toEqual([]);
+  });
+
+  test('sends mail again on the next day', async () => {
+    const email = createEmail();
+    app.clock.advanceMinutes(24 * 60);
+
+    await addLeagueRole(league, { email }, 'referee');
+
+    await expect.poll(() => listMessages(email), POLL_OPTIONS).toHaveLength(1);
+  });
 });

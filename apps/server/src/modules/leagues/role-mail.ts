@@ -1,5 +1,5 @@
 import { LIMITS, type LeagueRole } from '@league/domain';
-import { sql } from 'kysely';
+import { getCalendarDate } from '@league/locales';
 import type { Transaction } from '../../database/database';
 import { enqueueJob, type Job } from '../../jobs/job';
 
@@ -43,18 +43,23 @@ export const sendRoleMailJob: Job<AddedRole> = {
   },
 };
 
-/** Call it after the role's audit entry is inserted. Past the daily limit it enqueues nothing. */
+/** Past the organizer's daily limit it enqueues nothing. */
 export async function enqueueRoleMail(
   transaction: Transaction,
   addedRole: AddedRole,
+  now: Date,
 ): Promise<void> {
-  const { addedCount } = await transaction
-    .selectFrom('auditEntries')
-    .select((eb) => eb.fn.countAll<number>().as('addedCount'))
-    .where('userId', '=', addedRole.organizerId)
-    .where('action', '=', 'role_added')
-    .where('createdAt', '>', sql<string>`now() - interval '1 day'`)
+  const date = getCalendarDate(now.getTime(), 'UTC');
+  const { mailCount } = await transaction
+    .insertInto('roleMailCounts')
+    .values({ organizerId: addedRole.organizerId, date, mailCount: 1 })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['organizerId', 'date'])
+        .doUpdateSet((eb) => ({ mailCount: eb('roleMailCounts.mailCount', '+', 1) })),
+    )
+    .returning('mailCount')
     .executeTakeFirstOrThrow();
-  if (addedCount > LIMITS.roleMailsPerDay) return;
+  if (mailCount > LIMITS.roleMailsPerDay) return;
   await enqueueJob(transaction, sendRoleMailJob, addedRole, { maxAttempts: MAX_ATTEMPT_COUNT });
 }

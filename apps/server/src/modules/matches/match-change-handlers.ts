@@ -2,6 +2,7 @@ import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
 import { updateLedgerOnMatchChanges } from '../finances/match-ledger';
 import { updateBracketOnMatchChange } from '../knockout/advance-bracket';
+import { addParticipantOnMatchChange } from '../leagues/league-participants';
 import { enqueueMatchNotifications } from '../notifications/match-notifications';
 import type { MatchChange, SaveRelatedMatch } from './locked-match';
 import { updateSecondLegOnMatchChange } from './outdated-shootout';
@@ -30,4 +31,5 @@ export const MATCH_CHANGE_HANDLERS: Handler<MatchChange[]>[] = [
   enqueueMatchNotifications,
   applyToEachChange(updateSecondLegOnMatchChange),
   applyToEachChange(updateBracketOnMatchChange),
+  applyToEachChange(addParticipantOnMatchChange),
 ];

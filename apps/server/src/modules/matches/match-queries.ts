@@ -4,6 +4,7 @@ import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database';
 import type { DB } from '../../database/generated-types';
 import { createNotFoundError } from '../../http/request-error';
+import { selectLeagueUserName } from '../leagues/league-participants';
 import { selectTeamSummary } from '../teams/team-queries';
 
 type MatchQuery<Row> = SelectQueryBuilder<DB, 'matches' | 'leagues', Row>;
@@ -27,14 +28,11 @@ const venueColumn = sql<MatchSummary['venue']>`(
 export function selectRefereeSummary(
   tableName: 'matches' | 'ledgerEntries',
 ): RawBuilder<MatchSummary['referee']> {
-  const table = sql.table(tableName);
-  return sql`(
-    select json_build_object('id', users.id, 'displayName', coalesce(users.display_name, (
-      select display_name from league_roles
-      where league_id = ${table}.league_id and user_id = users.id and role = 'referee'
-    )))
-    from users where users.id = ${table}.referee_id
-  )`;
+  const id = sql.ref<string>(`${tableName}.refereeId`);
+  const displayName = selectLeagueUserName(sql.ref(`${tableName}.leagueId`), id);
+  return sql`case when ${id} is not null
+    then json_build_object('id', ${id}, 'displayName', ${displayName})
+  end`;
 }
 
 const knockoutColumn = sql<MatchSummary['knockout']>`(

@@ -87,6 +87,7 @@ test('answers with the new match right after a write', async () => {
 
 test("shows a referee's new name in a cached match", async () => {
   const match = await createMatchFixture(app);
+  await startMatch(match);
   await getMatch(match);
 
   await match.league.referee.api.request(updateProfileEndpoint, {

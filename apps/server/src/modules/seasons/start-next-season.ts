@@ -38,6 +38,16 @@ async function copyStaff({ transaction, source, leagueId }: SeasonCopy): Promise
   await insertRows(transaction, 'leagueRoles', rows);
 }
 
+async function copyParticipants({ transaction, source, leagueId }: SeasonCopy): Promise<void> {
+  const participants = await transaction
+    .selectFrom('leagueParticipants')
+    .select('userId')
+    .where('leagueId', '=', source.id)
+    .execute();
+  const rows = participants.map(({ userId }) => ({ userId, leagueId }));
+  await insertRows(transaction, 'leagueParticipants', rows);
+}
+
 async function copyBarredUsers({ transaction, source, leagueId }: SeasonCopy): Promise<void> {
   const barredUsers = await transaction
     .selectFrom('barredUsers')
@@ -80,6 +90,7 @@ export async function startNextSeason(
       const leagueId = await copyLeague(transaction, source, season);
       const copy = { transaction, source, leagueId, now: context.clock.now(), copyImage };
       await copyStaff(copy);
+      await copyParticipants(copy);
       await copyBarredUsers(copy);
       await copyVenues(copy);
       await copyPrices(copy);
