@@ -5,7 +5,7 @@ export type CardEvent = Pick<MatchEventCore, 'type' | 'teamId' | 'playerId' | 's
 export type MatchCardEvent = CardEvent & { matchId: string };
 
 /** One player's cards in one match. */
-export interface PlayerCards<Event extends CardEvent = CardEvent> {
+export interface PlayerCards<Event = CardEvent> {
   events: Event[];
   dismissal: 'red' | 'second_yellow' | null;
   /** Yellows that count toward accumulation: the two of a dismissal do not. */
@@ -17,7 +17,10 @@ export function getPlayerKey(event: Omit<CardEvent, 'type'>): string {
   return event.playerId ?? `${event.teamId}#${event.shirtNumber}`;
 }
 
-function summarizeCards<Event extends CardEvent>(events: Event[]): PlayerCards<Event> {
+/** `events` are one player's yellows and reds of one match. */
+export function summarizeCards<Event extends Pick<CardEvent, 'type'>>(
+  events: Event[],
+): PlayerCards<Event> {
   const yellowCount = events.filter((event) => event.type === 'yellow').length;
   if (yellowCount >= 2) return { events, dismissal: 'second_yellow', accumulatedYellowCount: 0 };
   const hasRed = events.some((event) => event.type === 'red');

@@ -1,5 +1,5 @@
 import { groupBy } from '../collections';
-import { computePlayerCards, type MatchCardEvent, type PlayerCards } from '../match/player-cards';
+import { summarizeCards, type MatchCardEvent, type PlayerCards } from '../match/player-cards';
 import type { MembershipPeriod } from './membership-period';
 import type { SanctionAdjustment } from './sanction';
 
@@ -18,6 +18,8 @@ export interface DisciplineRules {
   resetsYellowsForKnockout: boolean;
 }
 
+type DisciplineCard = Pick<MatchCardEvent, 'matchId' | 'playerId' | 'type'>;
+
 /** The facts of one league that sanctions are derived from, for all or some of its players. */
 export interface DisciplineRecord {
   rules: DisciplineRules;
@@ -25,26 +27,28 @@ export interface DisciplineRecord {
   matches: readonly DisciplineMatch[];
   /** The matches that do not count yet, in kickoff order, without postponed and cancelled ones. */
   pendingMatches: readonly DisciplineMatch[];
-  cardEvents: readonly MatchCardEvent[];
+  /** Yellows and reds only. */
+  cardEvents: readonly DisciplineCard[];
   /** Oldest first. */
   memberships: readonly MembershipPeriod[];
   /** Oldest first. */
   adjustments: readonly SanctionAdjustment[];
 }
 
-export interface PlayerMatchCards extends PlayerCards {
+export interface PlayerMatchCards extends PlayerCards<DisciplineCard> {
   playerId: string;
   match: DisciplineMatch;
 }
 
 /** Each player's cards, match by match in kickoff order. Numbers outside the roster are omitted. */
 export function groupCardsByPlayer(record: DisciplineRecord): Map<string, PlayerMatchCards[]> {
-  const identifiedEvents = record.cardEvents.filter((event) => event.playerId !== null);
-  const eventsByMatchId = groupBy(identifiedEvents, (event) => event.matchId);
+  const eventsByMatchId = groupBy(record.cardEvents, (event) => event.matchId);
   const playerMatchCards: PlayerMatchCards[] = [];
   for (const match of record.matches) {
-    for (const [playerId, cards] of computePlayerCards(eventsByMatchId.get(match.id) ?? [])) {
-      const { events, dismissal, accumulatedYellowCount } = cards;
+    const matchEvents = eventsByMatchId.get(match.id) ?? [];
+    for (const [playerId, events] of groupBy(matchEvents, (event) => event.playerId)) {
+      if (playerId === null) continue;
+      const { dismissal, accumulatedYellowCount } = summarizeCards(events);
       playerMatchCards.push({ playerId, match, events, dismissal, accumulatedYellowCount });
     }
   }

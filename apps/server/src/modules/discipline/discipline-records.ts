@@ -1,24 +1,10 @@
-import {
-  AWARDED_OUTCOMES,
-  groupBy,
-  type DisciplineRecord,
-  type MatchCardEvent,
-  type MatchStatus,
-} from '@league/domain';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { AWARDED_OUTCOMES, groupBy, type DisciplineRecord, type MatchStatus } from '@league/domain';
+import { sql } from 'kysely';
 import { anyOfIds } from '../../database/any-of-ids';
 import type { Database } from '../../database/database';
-import type { DB } from '../../database/generated-types';
 
-export function selectCardEvents(
-  database: Database,
-): SelectQueryBuilder<DB, 'matchEvents', MatchCardEvent> {
-  return database
-    .selectFrom('matchEvents')
-    .select(['matchId', 'type', 'teamId', 'playerId', 'shirtNumber'])
-    .where('type', 'in', ['yellow', 'red'])
-    .where('isDeleted', '=', false);
-}
+/** An SQL condition on a `match_events` row. */
+export const isCardEvent = sql<boolean>`(type in ('yellow', 'red') and not is_deleted)`;
 
 /**
  * One record for each league of `playerIds`, limited to those players and their teams, in which
@@ -37,10 +23,15 @@ export async function listDisciplineRecords(
       .where('playerId', '=', anyOfIds(playerIds))
       .orderBy('endedAt', (order) => order.asc().nullsLast())
       .execute(),
-    selectCardEvents(database).where('playerId', '=', anyOfIds(playerIds)).execute(),
+    database
+      .selectFrom('matchEvents')
+      .select(['matchId', 'playerId', 'type'])
+      .where(isCardEvent)
+      .where('playerId', '=', anyOfIds(playerIds))
+      .execute(),
   ]);
-  const rowTeamIds = [...memberships, ...cardEvents].flatMap((row) => row.teamId ?? []);
-  const anyTeamId = anyOfIds([...new Set(rowTeamIds)]);
+  // An event names only a current or former member of its team, so these teams cover every card.
+  const anyTeamId = anyOfIds([...new Set(memberships.map((row) => row.teamId))]);
   const membershipsByLeagueId = groupBy(memberships, (row) => row.leagueId);
   const leagueIds = [...membershipsByLeagueId.keys()];
   const [leagues, matches, adjustments] = await Promise.all([

@@ -40,14 +40,17 @@ function listMembershipHistory(
   database: Database,
   playerIds: RawBuilder<string>,
 ): Promise<RosterMembership[]> {
-  return database
-    .selectFrom('memberships')
-    .innerJoin('players', 'players.id', 'memberships.playerId')
-    .select(['playerId', 'teamId', 'shirtNumber', 'isCaptain', 'startedAt', 'endedAt'])
-    .select(['players.displayName', 'players.photoUrl'])
-    .where('playerId', 'in', playerIds)
-    .orderBy('endedAt', (order) => order.asc().nullsLast())
-    .execute();
+  return (
+    database
+      .selectFrom('memberships')
+      .innerJoin('players', 'players.id', 'memberships.playerId')
+      .select(['playerId', 'teamId', 'shirtNumber', 'isCaptain', 'startedAt', 'endedAt'])
+      .select(['players.displayName', 'players.photoUrl'])
+      // With `in`, the planner overestimates the ids and scans every player.
+      .where('playerId', '=', sql<string>`any(array${playerIds})`)
+      .orderBy('endedAt', (order) => order.asc().nullsLast())
+      .execute()
+  );
 }
 
 /** A confirmed match keeps its rosters; until then new events resolve against the current ones. */

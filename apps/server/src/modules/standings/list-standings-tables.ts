@@ -2,7 +2,7 @@ import type { StandingsRow, StandingsTable } from '@league/api';
 import { computeStandings, type StageRecord, type TeamMatchResult } from '@league/domain';
 import type { Database } from '../../database/database';
 import { createNotFoundError } from '../../http/request-error';
-import { selectCardEvents } from '../discipline/discipline-records';
+import { isCardEvent } from '../discipline/discipline-records';
 import { listQualifyingTeamIds } from '../knockout/seeded-teams';
 import { listTeams } from '../teams/team-queries';
 
@@ -36,7 +36,12 @@ async function loadStageRecord(database: Database, leagueId: string): Promise<St
       .where('status', 'not in', ['confirmed', 'cancelled'])
       .execute(),
     tieBreakers.includes('fair_play')
-      ? selectCardEvents(database).where('matchId', 'in', confirmedMatchIds).execute()
+      ? database
+          .selectFrom('matchEvents')
+          .select(['matchId', 'type', 'teamId', 'playerId', 'shirtNumber'])
+          .where(isCardEvent)
+          .where('matchId', 'in', confirmedMatchIds)
+          .execute()
       : [],
     database
       .selectFrom('pointAdjustments')
