@@ -3,7 +3,6 @@ import {
   createPricedMatchFixture,
   getRefereeAmountDue,
   listLedgerEntries,
-  recordEntry,
 } from '../support/finance-fixtures';
 import { createMatchFixture, enterAndConfirmResult } from '../support/match-fixtures';
 
