@@ -52,6 +52,23 @@ async function listOwnPlayers(database: Database, userId: string): Promise<HomeP
   }));
 }
 
+/** A new season has no results yet, and its followers still expect those that ended the last. */
+async function listPreviousSeasonResults(
+  context: Context,
+  userId: string,
+): Promise<Home['latestResults']> {
+  const follows = selectVisibleFollows(context.database, userId);
+  const rows = await follows
+    .select(['follows.leagueId', 'follows.teamId'])
+    .where('follows.leagueId', 'in', follows.select('previousSeasonId').where(isSeasonCurrent))
+    .execute();
+  if (rows.length === 0) return [];
+  return listLatestResults(context, {
+    teamIds: rows.flatMap((row) => row.teamId ?? []),
+    leagueIds: rows.map((row) => row.leagueId),
+  });
+}
+
 async function getFollowedContent(
   context: Context,
   userId: string,
@@ -64,11 +81,13 @@ async function getFollowedContent(
     teamIds: teams.map((team) => team.id),
     leagueIds: leagues.map((league) => league.id),
   };
-  const [liveMatches, nextMatches, latestResults] = await Promise.all([
+  const [liveMatches, nextMatches, currentResults] = await Promise.all([
     listLiveMatches(context, followed),
     listNextMatches(context, followed),
     listLatestResults(context, followed),
   ]);
+  const latestResults =
+    currentResults.length > 0 ? currentResults : await listPreviousSeasonResults(context, userId);
   return { liveMatches, nextMatches, latestResults, teams, leagues };
 }
 

@@ -96,6 +96,18 @@ test("shows only the new season on a follower's Home", async () => {
   });
 });
 
+test("keeps the old season's results on Home while the new one has none", async () => {
+  const match = await createMatchFixture(app);
+  const fan = await createUserFixture(app);
+  await followTeam(fan, match.home);
+  await playAndConfirmMatch(match);
+
+  await startNextSeason(match.league);
+
+  const { latestResults } = await fan.api.request(getHomeEndpoint, {});
+  expect(latestResults).toMatchObject([{ id: match.id }]);
+});
+
 test('keeps the old season on Home while it has a match to play', async () => {
   const { league } = await createMatchFixture(app);
   await followLeague(league.referee, league);
