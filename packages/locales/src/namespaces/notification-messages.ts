@@ -34,6 +34,7 @@ export const notificationMessages = defineNamespace({
       content_reported: 'A post or comment in {{league}} needs your review.',
     },
     ownGoal: '{{goal}} (own goal)',
+    previousKickoff: 'Was {{kickoff}}',
   },
   es: {
     title: {
@@ -67,5 +68,6 @@ export const notificationMessages = defineNamespace({
       content_reported: 'Tienes una publicación o un comentario por revisar en {{league}}.',
     },
     ownGoal: '{{goal}} (autogol)',
+    previousKickoff: 'Antes: {{kickoff}}',
   },
 });

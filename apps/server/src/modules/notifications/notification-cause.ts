@@ -18,6 +18,7 @@ export interface NotificationDetails {
   outcome?: MatchOutcome;
   shootout?: { home: number; away: number } | null;
   kickoffAt?: string;
+  previousKickoffAt?: string;
   sanction?: { reason: SanctionReason; matchCount: number };
 }
 

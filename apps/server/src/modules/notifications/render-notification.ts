@@ -1,12 +1,6 @@
 import type { UserNotification } from '@league/api';
 import { formatMatchMinute } from '@league/domain';
-import {
-  formatDate,
-  formatPlayerName,
-  formatSanctionReason,
-  joinDetails,
-  type DateStyle,
-} from '@league/locales';
+import { formatDate, formatPlayerName, formatSanctionReason, joinDetails } from '@league/locales';
 import type { i18n } from 'i18next';
 import type { CauseRow } from './cause-queries';
 
@@ -37,9 +31,9 @@ function getLinkPath({ type, leagueId, matchId, teamId, playerId }: CauseRow): s
   }
 }
 
-function formatKickoff({ language }: i18n, cause: CauseRow, style: DateStyle): string {
-  const { details, timeZone } = cause;
-  return details.kickoffAt ? formatDate(details.kickoffAt, style, { language, timeZone }) : '';
+function formatKickoff({ language }: i18n, { timeZone }: CauseRow, kickoffAt: string): string {
+  const locale = { language, timeZone };
+  return `${formatDate(kickoffAt, 'shortDate', locale)} ${formatDate(kickoffAt, 'time', locale)}`;
 }
 
 /** "Atlético Ribera 2–1 Unión Norte", or the pairing when the cause has no score. */
@@ -61,16 +55,18 @@ function formatGoal(translator: i18n, { playerName, details: { goal } }: CauseRo
 
 /** The match on one line, and every other fact that the cause holds on the next. */
 function formatFacts(translator: i18n, cause: CauseRow): string {
-  const { outcome = 'played', shootout, kickoffAt, sanction } = cause.details;
-  const date = formatKickoff(translator, cause, 'shortDate');
-  const time = formatKickoff(translator, cause, 'time');
+  const { outcome = 'played', shootout, kickoffAt, previousKickoffAt, sanction } = cause.details;
   const facts = joinDetails(
     sanction && formatSanctionReason(translator, sanction.reason, cause),
     formatGoal(translator, cause),
     outcome !== 'played' && translator.t(`match:outcome.${outcome}`),
     shootout && translator.t('match:shootout', shootout),
-    kickoffAt && cause.type !== 'kickoff' && `${date} ${time}`,
+    kickoffAt && cause.type !== 'kickoff' && formatKickoff(translator, cause, kickoffAt),
     kickoffAt && cause.match?.venueName,
+    previousKickoffAt &&
+      translator.t('notificationMessages:previousKickoff', {
+        kickoff: formatKickoff(translator, cause, previousKickoffAt),
+      }),
   );
   return [formatMatch(translator, cause), facts].filter(Boolean).join('\n');
 }
@@ -79,13 +75,13 @@ export function renderNotification(
   translator: i18n,
   cause: CauseRow,
 ): Pick<UserNotification, 'title' | 'text' | 'path'> {
-  const { t } = translator;
-  const { type, details } = cause;
+  const { t, language } = translator;
+  const { type, details, timeZone } = cause;
   const values = {
     league: cause.leagueName,
     team: cause.team?.name,
     player: formatPlayerName(translator, cause.playerName, null),
-    time: formatKickoff(translator, cause, 'time'),
+    time: details.kickoffAt && formatDate(details.kickoffAt, 'time', { language, timeZone }),
     matches: details.sanction && t('standings:matchCount', { count: details.sanction.matchCount }),
   };
   const hasFixedText =

@@ -41,13 +41,16 @@ describe('single changes', () => {
     expect(await listNotificationTypes(app, follower)).toEqual([expectedType]);
   });
 
-  test("gives a moved match's kickoff in the league's time zone", async () => {
-    const { match, follower } = await createFollowedMatchFixture(app);
+  test("gives a moved match's new and old kickoff in the league's time zone", async () => {
+    const match = await createMatchFixture(app, {}, { kickoffAt: '2040-01-08T11:00:00Z' });
+    const follower = await createFollowerFixture(app, match.home);
 
     await changeMatch(match, rescheduleMatchEndpoint, { kickoffAt: '2040-01-15T09:30:00Z' });
 
     expect(await listNotifications(app, follower)).toMatchObject([
-      { text: 'Atlético Ribera v Unión Norte\nSun 15 Jan 10:30 · Campo Municipal 1' },
+      {
+        text: 'Atlético Ribera v Unión Norte\nSun 15 Jan 10:30 · Campo Municipal 1 · Was Sun 8 Jan 12:00',
+      },
     ]);
   });
 

@@ -12,6 +12,10 @@ type Schedule = Pick<
   'leagueId' | 'homeTeamId' | 'awayTeamId' | 'kickoffAt' | 'venueId' | 'refereeId' | 'status'
 >;
 
+function hasNewKickoff(previous: Schedule, current: Schedule): boolean {
+  return Date.parse(current.kickoffAt) !== Date.parse(previous.kickoffAt);
+}
+
 function classifyScheduleChange(previous: Schedule, current: Schedule): NotificationType | null {
   if (current.status !== previous.status) {
     if (current.status === 'postponed') return 'match_postponed';
@@ -23,7 +27,7 @@ function classifyScheduleChange(previous: Schedule, current: Schedule): Notifica
   const isMoved =
     previous.status === 'postponed' ||
     previous.status === 'cancelled' ||
-    Date.parse(current.kickoffAt) !== Date.parse(previous.kickoffAt) ||
+    hasNewKickoff(previous, current) ||
     current.venueId !== previous.venueId;
   return isMoved ? 'match_moved' : null;
 }
@@ -54,7 +58,10 @@ export function listScheduleCauses({ previous, current, actor }: MatchChange): N
   // A new referee gets the assignment, which has the same date and venue.
   const userIds = current.refereeId === previous.refereeId ? listRefereeIds(current) : [];
   const audience = { teamIds: getTeamIds(current), userIds, excludedUserId: actor.userId };
-  return [createMatchCause(type, current, audience, { kickoffAt: current.kickoffAt })];
+  const previousKickoffAt = hasNewKickoff(previous, current) ? previous.kickoffAt : undefined;
+  return [
+    createMatchCause(type, current, audience, { kickoffAt: current.kickoffAt, previousKickoffAt }),
+  ];
 }
 
 async function enqueueSummary(
