@@ -1,5 +1,5 @@
 import { expect, test } from '../support/browser/browser-test';
-import { createLeagueWithTeams, listRoundMatches } from '../support/knockout-fixtures';
+import { createLeagueWithNamedTeams, listRoundMatches } from '../support/knockout-fixtures';
 import { enterAndConfirmResult } from '../support/match-fixtures';
 import { publishSchedule } from '../support/schedule-fixtures';
 
@@ -51,7 +51,7 @@ test('takes two groups through the playoffs and into the next season', async ({
   openPhone,
 }) => {
   test.slow();
-  const { league } = await createLeagueWithTeams(app, TEAM_NAMES);
+  const { league } = await createLeagueWithNamedTeams(app, TEAM_NAMES);
   const page = await openWeb({
     user: league.organizer,
     path: `/console/leagues/${league.id}/playoffs`,

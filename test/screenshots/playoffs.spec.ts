@@ -2,7 +2,7 @@ import { setGroupsEndpoint, setQualifierCountEndpoint } from '@league/api';
 import {
   changeLeague,
   createCupFixture,
-  createLeagueWithTeams,
+  createLeagueWithNamedTeams,
   listRoundMatches,
   startNextSeason,
 } from '../support/knockout-fixtures';
@@ -29,7 +29,7 @@ function getDemoLeague({ demo }) {
 }
 
 async function createGroupedLeague({ app }) {
-  const { league, teams } = await createLeagueWithTeams(app, TEAM_NAMES);
+  const { league, teams } = await createLeagueWithNamedTeams(app, TEAM_NAMES);
   const teamIds = teams.map((team) => team.id);
   const groups = [
     { name: 'A', teamIds: teamIds.slice(0, 3) },

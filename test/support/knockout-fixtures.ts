@@ -6,6 +6,7 @@ import {
 } from '@league/api';
 import { listRoundSizes } from '@league/domain';
 import { createLeagueFixture, createTeamFixture } from './league-fixtures';
+import { requestAsOrganizer } from './schedule-fixtures';
 import { readLeagueResource } from './standings-fixtures';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -40,10 +41,10 @@ export function buildKnockoutPlan(
 
 /** Calls one of the `/leagues/:id/...` endpoints as the league's organizer. */
 export function changeLeague(league, endpoint, body) {
-  return league.organizer.api.request(endpoint, { params: { id: league.id }, body });
+  return requestAsOrganizer(league, endpoint, { body });
 }
 
-export async function createLeagueWithTeams(app, teamNames, leagueOptions) {
+export async function createLeagueWithNamedTeams(app, teamNames, leagueOptions) {
   const league = await createLeagueFixture(app, leagueOptions);
   const teams = [];
   for (const name of teamNames) teams.push(await createTeamFixture(league, name));
@@ -52,7 +53,7 @@ export async function createLeagueWithTeams(app, teamNames, leagueOptions) {
 
 /** A knockout-only cup whose seed order is that of `teamNames`. */
 export async function createCupFixture(app, teamNames, planOptions) {
-  const { league, teams } = await createLeagueWithTeams(app, teamNames);
+  const { league, teams } = await createLeagueWithNamedTeams(app, teamNames);
   await changeLeague(league, createKnockoutEndpoint, buildKnockoutPlan(teams, planOptions));
   return { league, teams };
 }

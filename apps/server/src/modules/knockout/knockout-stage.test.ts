@@ -13,7 +13,7 @@ import {
   buildKnockoutPlan,
   changeLeague,
   createCupFixture,
-  createLeagueWithTeams,
+  createLeagueWithNamedTeams,
   getBracket,
   listRoundMatches,
 } from '@league/test-support/knockout-fixtures';
@@ -28,7 +28,7 @@ const app = await createTestApp();
 
 /** A1 has beaten A2 3-0, and B1 has beaten B2 1-0. */
 async function playGroups() {
-  const { league, teams } = await createLeagueWithTeams(app, ['A1', 'A2', 'B1', 'B2']);
+  const { league, teams } = await createLeagueWithNamedTeams(app, ['A1', 'A2', 'B1', 'B2']);
   const [a1, a2, b1, b2] = teams;
   const groups = [
     { name: 'A', teamIds: [a1.id, a2.id] },
@@ -76,8 +76,8 @@ test('reports a league without round-robin matches as knockout only', async () =
 });
 
 test('refuses a team of another league', async () => {
-  const { league, teams } = await createLeagueWithTeams(app, ['A', 'B']);
-  const other = await createLeagueWithTeams(app, ['C']);
+  const { league, teams } = await createLeagueWithNamedTeams(app, ['A', 'B']);
+  const other = await createLeagueWithNamedTeams(app, ['C']);
 
   const request = changeLeague(
     league,
@@ -134,7 +134,7 @@ test.each([
 });
 
 test('returns 404 to an outsider for the bracket of a private league', async () => {
-  const { league } = await createLeagueWithTeams(app, [], { isPublic: false });
+  const { league } = await createLeagueWithNamedTeams(app, [], { isPublic: false });
 
   const request = createAnonymousClient(app).request(getPlayoffsEndpoint, {
     params: { id: league.id },

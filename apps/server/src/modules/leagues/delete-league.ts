@@ -2,8 +2,7 @@ import type { Database } from '../../database/database';
 import { requireOrganizer } from '../access/league-access';
 import { deletePostImages } from '../community/post-images';
 import { enqueueImageDeletion } from '../media/stored-images';
-import { lockLinkedSeasons } from '../seasons/season-queries';
-import { runLeagueTransaction } from './league-transaction';
+import { runLinkedSeasonsTransaction } from '../seasons/season-transaction';
 
 async function listImageUrls(database: Database, leagueId: string): Promise<(string | null)[]> {
   const rows = await database
@@ -24,8 +23,7 @@ export async function deleteLeague(
   leagueId: string,
 ): Promise<void> {
   await requireOrganizer(database, userId, leagueId);
-  await runLeagueTransaction(database, leagueId, async (transaction, league) => {
-    await lockLinkedSeasons(transaction, league);
+  await runLinkedSeasonsTransaction(database, leagueId, async (transaction) => {
     await enqueueImageDeletion(transaction, await listImageUrls(transaction, leagueId));
     const postIds = transaction.selectFrom('posts').select('id').where('leagueId', '=', leagueId);
     await deletePostImages(transaction, (eb) => eb('postId', 'in', postIds));

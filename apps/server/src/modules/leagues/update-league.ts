@@ -17,9 +17,9 @@ import { saveOrganizerChanges, type OrganizerChange } from '../match-results/org
 import { setScoreOverride } from '../match-results/score-changes';
 import { lockMatches } from '../matches/locked-match';
 import { lockScheduleMatches, saveScheduleUpdates } from '../schedule/schedule-matches';
+import { runLinkedSeasonsTransaction } from '../seasons/season-transaction';
 import { getLeague } from './get-league';
-import { lockLinkedSeasons } from '../seasons/season-queries';
-import { runLeagueTransaction, type LeagueRow } from './league-transaction';
+import type { LeagueRow } from './league-transaction';
 
 interface LeagueChange {
   userId: string;
@@ -113,7 +113,7 @@ export async function updateLeague(
 ): Promise<League> {
   await requireOrganizer(context.database, userId, leagueId);
   if (Object.keys(settings).length > 0) {
-    await runLeagueTransaction(context.database, leagueId, async (transaction, previous) => {
+    await runLinkedSeasonsTransaction(context.database, leagueId, async (transaction, previous) => {
       const current = await transaction
         .updateTable('leagues')
         .set(settings)
@@ -121,7 +121,6 @@ export async function updateLeague(
         .returningAll()
         .executeTakeFirstOrThrow();
       const change = { userId, previous, current };
-      await lockLinkedSeasons(transaction, current);
       await auditChangedSettings(transaction, change);
       await updateWalkoverScores(context, transaction, change);
       if (keepsLocalKickoffTimes) await moveKickoffsToTimeZone(context, transaction, change);

@@ -1,7 +1,5 @@
 import type { League } from '@league/api';
 import { sql } from 'kysely';
-import type { Transaction } from '../../database/database';
-import { lockLeague, type LeagueRow } from '../leagues/league-transaction';
 
 // SQL expressions on a joined `leagues` row. A public season never names a private one.
 
@@ -25,16 +23,3 @@ export const isSeasonCurrent = sql<boolean>`(
     where matches.league_id = leagues.id and matches.status in ('scheduled', 'live', 'halftime')
   )
 )`;
-
-/** Expires the cached responses of the seasons before and after `league`, which link to it. */
-export async function lockLinkedSeasons(
-  transaction: Transaction,
-  league: LeagueRow,
-): Promise<void> {
-  const linkedSeasons = await transaction
-    .selectFrom('leagues')
-    .select('id')
-    .where((eb) => eb('id', '=', league.previousSeasonId).or('previousSeasonId', '=', league.id))
-    .execute();
-  for (const { id } of linkedSeasons) await lockLeague(transaction, id);
-}

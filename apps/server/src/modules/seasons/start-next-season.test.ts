@@ -1,19 +1,27 @@
 import { randomUUID } from 'node:crypto';
 import {
+  createVenueEndpoint,
   deleteLeagueEndpoint,
   getHomeEndpoint,
   getLeagueEndpoint,
+  getPricesEndpoint,
+  getStandingsEndpoint,
+  getThumbnailUrl,
+  listTeamRostersEndpoint,
+  listVenuesEndpoint,
   searchLeaguesEndpoint,
   setGroupsEndpoint,
-  getStandingsEndpoint,
+  updateLeagueEndpoint,
+  uploadPlayerPhotoEndpoint,
   uploadTeamCrestEndpoint,
 } from '@league/api';
+import { MATCH_PRICES, setPrices } from '@league/test-support/finance-fixtures';
 import { followLeague, followTeam } from '@league/test-support/follow-fixtures';
 import { createImageFile } from '@league/test-support/image-fixtures';
-import { createMemberFixture } from '@league/test-support/invite-fixtures';
+import { createInviteFixture, createMemberFixture } from '@league/test-support/invite-fixtures';
 import {
   changeLeague,
-  createLeagueWithTeams,
+  createLeagueWithNamedTeams,
   startNextSeason,
 } from '@league/test-support/knockout-fixtures';
 import { createLeagueFixture } from '@league/test-support/league-fixtures';
@@ -48,6 +56,19 @@ test('removes the link to a next season that is deleted', async () => {
   expect((await readLeagueResource(league, getLeagueEndpoint)).nextSeason).toBeNull();
 });
 
+test('saves concurrent changes to two linked seasons', async () => {
+  const league = await createLeagueFixture(app);
+  const seasons = [league, await startNextSeason(league)];
+
+  const results = await Promise.allSettled(
+    [...seasons, ...seasons].map((season) =>
+      changeLeague(season, updateLeagueEndpoint, { city: 'Cádiz' }),
+    ),
+  );
+
+  expect(results.filter(({ status }) => status === 'rejected')).toEqual([]);
+});
+
 test('copies the rules and the staff of a private league', async () => {
   const league = await createLeagueFixture(app, { isPublic: false, pointsWin: 2 });
 
@@ -57,8 +78,27 @@ test('copies the rules and the staff of a private league', async () => {
   expect(next).toMatchObject({ season: '2027/28', isPublic: false, pointsWin: 2 });
 });
 
+test('copies every price but the entry fee', async () => {
+  const league = await createLeagueFixture(app);
+  await setPrices(league, { ...MATCH_PRICES, entryFeeMinorUnits: 12_000 });
+
+  const prices = await readLeagueResource(await startNextSeason(league), getPricesEndpoint);
+
+  expect(prices).toEqual({ ...MATCH_PRICES, entryFeeMinorUnits: 0 });
+});
+
+test('copies the venues with their addresses', async () => {
+  const league = await createLeagueFixture(app);
+  const venue = { name: 'La Estación', address: 'Calle Real 1' };
+  await changeLeague(league, createVenueEndpoint, venue);
+
+  const { venues } = await readLeagueResource(await startNextSeason(league), listVenuesEndpoint);
+
+  expect(venues).toMatchObject([venue]);
+});
+
 test('copies the teams into their groups', async () => {
-  const { league, teams } = await createLeagueWithTeams(app, ['A1', 'A2']);
+  const { league, teams } = await createLeagueWithNamedTeams(app, ['A1', 'A2']);
   const groups = [{ name: 'A', teamIds: teams.map((team) => team.id) }];
   await changeLeague(league, setGroupsEndpoint, { groups });
 
@@ -83,7 +123,7 @@ test("carries an unserved suspension over to the member's new card", async () =>
 });
 
 test("shows only the new season on a follower's Home", async () => {
-  const { league, teams } = await createLeagueWithTeams(app, ['A']);
+  const { league, teams } = await createLeagueWithNamedTeams(app, ['A']);
   const fan = await createUserFixture(app);
   await followLeague(fan, league);
   await followTeam(fan, teams[0]);
@@ -129,7 +169,7 @@ test('finds only the new season in a search', async () => {
 });
 
 test('gives the copy of a team its own crest file', async () => {
-  const { league, teams } = await createLeagueWithTeams(app, ['A']);
+  const { league, teams } = await createLeagueWithNamedTeams(app, ['A']);
   await league.organizer.api.request(uploadTeamCrestEndpoint, {
     params: { id: teams[0].id },
     file: await createImageFile(),
@@ -140,6 +180,23 @@ test('gives the copy of a team its own crest file', async () => {
 
   expect(copy.crestUrl).not.toBe(original.crestUrl);
   expect((await fetch(new URL(copy.crestUrl, app.baseUrl))).status).toBe(200);
+});
+
+test("keeps a copied player's photo when the old season is deleted", async () => {
+  const { league, team } = await createInviteFixture(app);
+  await league.organizer.api.request(uploadPlayerPhotoEndpoint, {
+    params: { id: team.playerIds[9] },
+    file: await createImageFile(),
+  });
+  const next = await startNextSeason(league);
+
+  await changeLeague(league, deleteLeagueEndpoint);
+  await app.runDueJobs();
+
+  const { teams } = await readLeagueResource(next, listTeamRostersEndpoint);
+  const { photoUrl } = teams[0].roster[0];
+  expect((await fetch(app.baseUrl + photoUrl)).status).toBe(200);
+  expect((await fetch(app.baseUrl + getThumbnailUrl(photoUrl))).status).toBe(200);
 });
 
 test('keeps a user barred from the community', async () => {
