@@ -1,76 +1,54 @@
 import { execFileSync, spawnSync } from 'node:child_process';
 import { cp } from 'node:fs/promises';
-import {
-  getPlayerCardEndpoint,
-  updatePricesEndpoint,
-  uploadPlayerPhotoEndpoint,
-} from '@league/api';
-import { expect, onTestFinished, test } from 'vitest';
-import {
-  buildPlayerEvent,
-  createMatchFixture,
-  playAndConfirmMatch,
-} from '../support/match-fixtures';
+import { uploadPlayerPhotoEndpoint } from '@league/api';
+import { expect, test } from 'vitest';
+import { setPrices } from '../support/finance-fixtures';
 import { createImageFile } from '../support/image-fixtures';
-import { createDeployment } from '../support/production-server';
+import { READ_ROUTES } from '../support/route-table/index';
+import { createRouteFixture } from '../support/route-table/route-fixture';
+import { sendRouteRequest } from '../support/route-table/send-route-request';
+import { createTestDeployment, waitUntilJobsFinish } from '../support/test-deployment';
 
 const hasPostgresTools = !spawnSync('pg_dump', ['--version']).error;
 
-function readResponses(server, user, paths) {
-  const headers = { authorization: `Bearer ${user.tokens.accessToken}` };
-  return Promise.all(
-    paths.map(async (path) => {
-      const response = await fetch(server.baseUrl + path, { headers });
-      return { path, isOk: response.ok, body: await response.text() };
-    }),
-  );
+/** Runs the commands of docs/deployment.md. */
+async function copyDeployment({ environment: source }, { environment: target }) {
+  const input = execFileSync('pg_dump', ['--format=custom', source.DATABASE_URL]);
+  execFileSync('pg_restore', ['--no-owner', '--dbname', target.DATABASE_URL], { input });
+  await cp(source.MEDIA_DIRECTORY, target.MEDIA_DIRECTORY, { recursive: true });
+}
+
+/** Returns a function that reads a photo and every GET route of `league` from a server. */
+async function createLeagueReader(league) {
+  const { photoUrl } = await league.organizer.api.request(uploadPlayerPhotoEndpoint, {
+    params: { id: league.player.playerId },
+    file: await createImageFile(),
+  });
+  const routes = [];
+  for (const route of READ_ROUTES) {
+    routes.push({ ...route, request: await route.buildRequest(league) });
+  }
+  return (server) =>
+    Promise.all([
+      fetch(server.baseUrl + photoUrl).then((response) => response.arrayBuffer()),
+      ...routes.map(({ endpoint, request, typicalCallerName }) =>
+        sendRouteRequest(server, endpoint, request, league[typicalCallerName]),
+      ),
+    ]);
 }
 
 test.runIf(hasPostgresTools)(
   'a restored dump and media directory give the same answers',
   async () => {
-    const [original, restored] = await Promise.all([createDeployment(), createDeployment()]);
-    onTestFinished(() => Promise.all([original.close(), restored.close()]));
-    const server = await original.startServer();
-    const match = await createMatchFixture(server);
-    const { organizer, id: leagueId } = match.league;
-    const player = { params: { id: match.home.playerIds[9] } };
-    await organizer.api.request(uploadPlayerPhotoEndpoint, {
-      ...player,
-      file: await createImageFile(),
-    });
-    await organizer.api.request(updatePricesEndpoint, {
-      params: { id: leagueId },
-      body: { redCardFineMinorUnits: 500 },
-    });
-    await playAndConfirmMatch(match, [
-      buildPlayerEvent('goal', match.home, 9),
-      buildPlayerEvent('red', match.home, 9),
-    ]);
-    const { photoUrl } = await organizer.api.request(getPlayerCardEndpoint, player);
-    const paths = [
-      `/api/matches/${match.id}`,
-      `/api/leagues/${leagueId}/standings`,
-      `/api/players/${player.params.id}`,
-      `/api/teams/${match.home.id}/balance`,
-      '/api/leagues',
-      photoUrl,
-    ];
-    const expectedResponses = (await readResponses(server, organizer, paths)).map((response) => ({
-      ...response,
-      isOk: true,
-    }));
+    const [original, restored] = [await createTestDeployment(), await createTestDeployment()];
+    const league = await createRouteFixture(await original.startServer());
+    await setPrices(league, { entryFeeMinorUnits: 12_000 });
+    const readLeague = await createLeagueReader(league);
+    await waitUntilJobsFinish(original);
+    const expectedResponses = await readLeague(league.app);
 
-    const dump = execFileSync('pg_dump', ['--format=custom', original.environment.DATABASE_URL]);
-    execFileSync('pg_restore', ['--no-owner', '--dbname', restored.environment.DATABASE_URL], {
-      input: dump,
-    });
-    await cp(original.environment.MEDIA_DIRECTORY, restored.environment.MEDIA_DIRECTORY, {
-      recursive: true,
-    });
+    await copyDeployment(original, restored);
 
-    expect(await readResponses(await restored.startServer(), organizer, paths)).toEqual(
-      expectedResponses,
-    );
+    expect(await readLeague(await restored.startServer())).toEqual(expectedResponses);
   },
 );

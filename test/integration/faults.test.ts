@@ -10,6 +10,7 @@ import pg from 'pg';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { findFreePort } from '../support/free-port';
+import { addLeagueRole, createLeagueFixture } from '../support/league-fixtures';
 import { connectViewer } from '../support/live-viewer';
 import {
   buildPlayerEvent,
@@ -22,11 +23,18 @@ import { createImageFile } from '../support/image-fixtures';
 import { createDeployment } from '../support/production-server';
 import { startTcpProxy } from '../support/tcp-proxy';
 import {
+  createTestDeployment,
+  queryDatabase,
+  waitUntilJobsFinish,
+} from '../support/test-deployment';
+import {
   createAnonymousClient,
   createEmail,
   createUserFixture,
   requestSignInCode,
 } from '../support/user-fixtures';
+
+const ADD_JOB_STATEMENT = "select graphile_worker.add_job('delete_expired_credentials')";
 
 const deployment = await createDeployment();
 const healthyServer = await deployment.startServer();
@@ -131,8 +139,7 @@ describe('cut database connections', () => {
   });
 
   test('do not end a process that is completing jobs', async () => {
-    const ownDeployment = await createDeployment();
-    onTestFinished(() => ownDeployment.close());
+    const ownDeployment = await createTestDeployment();
     const proxy = await startProxy(ownDeployment.environment.DATABASE_URL);
     const server = await ownDeployment.startServer({ DATABASE_URL: proxy.url });
     const client = new pg.Client(ownDeployment.environment.DATABASE_URL);
@@ -144,7 +151,7 @@ describe('cut database connections', () => {
         as 'begin perform pg_sleep(3); return old; end';
       create trigger hold_deletion before delete on graphile_worker._private_jobs
         for each row execute function hold_deletion();
-      select graphile_worker.add_job('delete_expired_credentials');
+      ${ADD_JOB_STATEMENT};
     `);
     const heldQuery =
       "select from pg_stat_activity where datname = current_database() and wait_event = 'PgSleep'";
@@ -156,6 +163,19 @@ describe('cut database connections', () => {
     await expect
       .poll(() => createAnonymousClient(server).request(getHealthEndpoint, {}))
       .toEqual({ status: 'ok' });
+  });
+
+  test('delay a job only until the database is reachable again', async () => {
+    const ownDeployment = await createTestDeployment();
+    const proxy = await startProxy(ownDeployment.environment.DATABASE_URL);
+    const server = await ownDeployment.startServer({ DATABASE_URL: proxy.url });
+    proxy.setMode('refuse');
+    await expect.poll(() => server.output).toContain('database connection lost');
+    await queryDatabase(ownDeployment, ADD_JOB_STATEMENT);
+
+    proxy.setMode('forward');
+
+    await waitUntilJobsFinish(ownDeployment);
   });
 
   test('turn the health check to 503', async () => {
@@ -178,6 +198,21 @@ test('a stalled SMTP server gives 503 until it answers again', async () => {
 
   proxy.setMode('forward');
   await expect(createUserFixture(server)).resolves.toHaveProperty('id');
+});
+
+test('a stalled SMTP server delays the mail to a new referee until it answers again', async () => {
+  const ownDeployment = await createTestDeployment();
+  const proxy = await startProxy(ownDeployment.environment.SMTP_URL);
+  const server = await ownDeployment.startServer({ SMTP_URL: `${proxy.url}?greetingTimeout=1500` });
+  const league = await createLeagueFixture(server);
+  const email = createEmail();
+  proxy.setMode('stall');
+  await addLeagueRole(league, { email }, 'referee');
+  await expect.poll(() => server.output).toContain('Greeting never received');
+
+  proxy.setMode('forward');
+
+  await expect.poll(() => ownDeployment.inbox.messages.map(({ to }) => to.text)).toContain(email);
 });
 
 test('an unwritable media directory gives 503 until it is writable again', async () => {

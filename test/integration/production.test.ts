@@ -1,15 +1,10 @@
 import pg from 'pg';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { findFreePort } from '../support/free-port';
 import { createMatchFixture, startMatch } from '../support/match-fixtures';
-import { createDeployment, spawnProductionServer } from '../support/production-server';
+import { spawnProductionServer } from '../support/production-server';
+import { createTestDeployment } from '../support/test-deployment';
 import { createUserFixture } from '../support/user-fixtures';
-
-async function createTestDeployment() {
-  const deployment = await createDeployment();
-  onTestFinished(() => deployment.close());
-  return deployment;
-}
 
 describe('start-up', () => {
   async function readStartupFailure(deployment, overrides) {

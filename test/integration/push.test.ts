@@ -1,5 +1,4 @@
 import { postponeMatchEndpoint } from '@league/api';
-import pg from 'pg';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { connectViewer } from '../support/live-viewer';
 import { buildPlayerEvent, changeMatch, sendEvents, startMatch } from '../support/match-fixtures';
@@ -11,6 +10,11 @@ import {
 } from '../support/notification-fixtures';
 import { createDeployment, spawnProductionServer } from '../support/production-server';
 import { startPushGateways } from '../support/push-gateways/start-push-gateways';
+import {
+  createTestDeployment,
+  queryDatabase,
+  waitUntilJobsFinish,
+} from '../support/test-deployment';
 
 const GOAL_TITLE = 'Goal for Atlético Ribera';
 const GOAL_TEXT = 'Atlético Ribera 1–0 Unión Norte\nDiego Salas 10′';
@@ -23,27 +27,9 @@ afterAll(async () => {
   await gateways.close();
 });
 
-async function queryDatabase({ environment }, statement, values) {
-  const client = new pg.Client(environment.DATABASE_URL);
-  await client.connect();
-  const { rows } = await client.query(statement, values).finally(() => client.end());
-  return rows;
-}
-
-async function waitUntilJobsFinish(jobDeployment = deployment) {
-  const statement = 'select from graphile_worker.jobs where run_at <= now()';
-  await expect.poll(() => queryDatabase(jobDeployment, statement)).toEqual([]);
-}
-
 function stallGateway(gateway) {
   Object.assign(gateway, { isStalled: true, stalledCount: 0 });
   onTestFinished(() => void (gateway.isStalled = false));
-}
-
-async function createSeparateDeployment() {
-  const separateDeployment = await createDeployment();
-  onTestFinished(() => separateDeployment.close());
-  return separateDeployment;
 }
 
 describe('check 12: a goal of a followed team is pushed within 10 s', () => {
@@ -87,7 +73,7 @@ describe('gateway errors', () => {
     const { match, follower } = await createFollowedMatchFixture(server, { platform });
     gateways[platform].errors.set(follower.token, error);
     await changeMatch(match, postponeMatchEndpoint);
-    await waitUntilJobsFinish();
+    await waitUntilJobsFinish(deployment);
     gateways[platform].errors.delete(follower.token);
     const [device] = await queryDatabase(
       deployment,
@@ -136,7 +122,7 @@ test('a goal posted to one of two processes reaches a viewer on the other and no
   await scoreOpeningGoal(match);
 
   await expect.poll(() => viewer.messages.at(-1)).toMatchObject({ homeScore: 1 });
-  await waitUntilJobsFinish();
+  await waitUntilJobsFinish(deployment);
   expect(gateways.ios.listPayloads(follower.token)).toHaveLength(1);
   expect(await listNotificationTypes(otherServer, follower)).toEqual(['goal']);
 });
@@ -148,7 +134,7 @@ test.each([
   'a stalled $stalled gateway delays no request, list or $working push',
   async ({ stalled, working }) => {
     const goalCount = 8;
-    const app = await (await createSeparateDeployment()).startServer(gateways.environment);
+    const app = await (await createTestDeployment()).startServer(gateways.environment);
     const { match, follower } = await createFollowedMatchFixture(app, { platform: stalled });
     const { token } = await createFollowerFixture(app, match.away, { platform: working });
     await startMatch(match);
@@ -166,7 +152,7 @@ test.each([
 );
 
 test('a push that timed out is delivered once its gateway answers again', async () => {
-  const ownDeployment = await createSeparateDeployment();
+  const ownDeployment = await createTestDeployment();
   const app = await ownDeployment.startServer(gateways.environment);
   const { match, follower } = await createFollowedMatchFixture(app, { platform: 'ios' });
   const { token } = await createFollowerFixture(app, match.home, { platform: 'android' });
@@ -187,7 +173,7 @@ test('a push that timed out is delivered once its gateway answers again', async 
 });
 
 test('another process sends the push that a killed process held', async () => {
-  const ownDeployment = await createSeparateDeployment();
+  const ownDeployment = await createTestDeployment();
   const killedServer = await ownDeployment.startServer(gateways.environment);
   const { match, follower } = await createFollowedMatchFixture(killedServer);
   stallGateway(gateways.ios);
@@ -209,7 +195,7 @@ test('another process sends the push that a killed process held', async () => {
 
 describe('start and stop', () => {
   test('without credentials the server says so, and the list works', async () => {
-    const app = await (await createSeparateDeployment()).startServer();
+    const app = await (await createTestDeployment()).startServer();
     const { match, follower } = await createFollowedMatchFixture(app);
 
     await scoreOpeningGoal(match);
@@ -228,7 +214,7 @@ describe('start and stop', () => {
   });
 
   test('an open APNs connection does not outlast SIGTERM', async () => {
-    const app = await (await createSeparateDeployment()).startServer(gateways.environment);
+    const app = await (await createTestDeployment()).startServer(gateways.environment);
     const { match, follower } = await createFollowedMatchFixture(app);
     await scoreOpeningGoal(match);
     await expect.poll(() => gateways.ios.listPayloads(follower.token)).toHaveLength(1);

@@ -1,9 +1,14 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import http from 'node:http';
+import { pipeline } from 'node:stream';
+import { json } from 'node:stream/consumers';
 import * as api from '@league/api';
 import { LIMITS } from '@league/domain';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, afterEach, describe, expect, test } from 'vitest';
 import { createComment, createPost } from '../../support/community-fixtures';
 import { buildImage, createImageFile } from '../../support/image-fixtures';
+import { createInvite } from '../../support/invite-fixtures';
 import { createLeagueFixture } from '../../support/league-fixtures';
 import {
   buildPlayerEvent,
@@ -12,6 +17,7 @@ import {
   startMatch,
   submitReport,
 } from '../../support/match-fixtures';
+import { getPeakMemoryMegabytes, PROBE_ARGUMENTS } from '../../support/process-usage';
 import { createDeployment } from '../../support/production-server';
 import { requestAsOrganizer } from '../../support/schedule-fixtures';
 import {
@@ -21,15 +27,21 @@ import {
   requestSignInCode,
 } from '../../support/user-fixtures';
 
-// A refusal that first builds the oversized value ends the process, and every later test fails.
+const MAX_MEMORY_MEGABYTES = 500;
+// Without a heap limit, V8 keeps more garbage on a machine with more memory.
 const HEAP_LIMIT_ARGUMENT = '--max-old-space-size=192';
 const IMPORT_DEFAULTS = { roundRule: 'team_repeat', firstDate: '2047-03-03', time: '10:00' };
 
 const deployment = await createDeployment();
 afterAll(() => deployment.close());
-const server = await deployment.startServer({}, [HEAP_LIMIT_ARGUMENT]);
+const server = await deployment.startServer({}, [HEAP_LIMIT_ARGUMENT, ...PROBE_ARGUMENTS]);
 const match = await createMatchFixture(server);
 const { league, home } = match;
+
+// The peak never falls, so the first test that fails here is the cause.
+afterEach(async () => {
+  expect(await getPeakMemoryMegabytes(server.child)).toBeLessThan(MAX_MEMORY_MEGABYTES);
+});
 
 function buildList(length, buildItem) {
   return Array.from({ length }, (_, index) => buildItem(index));
@@ -48,9 +60,74 @@ function uploadPhoto(file) {
   return league.organizer.api.request(api.uploadPlayerPhotoEndpoint, { params, file });
 }
 
+/** A progressive image is decoded whole, at 3 bytes a pixel or more, however small its file is. */
+function createProgressiveImage(size) {
+  const image = buildImage({ width: size, height: size }).removeAlpha();
+  return createImageFile(image.png({ progressive: true, compressionLevel: 1 }));
+}
+
+/** Sends as many bytes as the memory limit between `prefix` and `suffix`, in chunks. */
+async function streamOversizedBody(method, path, contentType, [prefix, suffix]) {
+  const chunks = [prefix, ...Array(MAX_MEMORY_MEGABYTES).fill(Buffer.alloc(1024 * 1024)), suffix];
+  const authorization = `Bearer ${league.organizer.tokens.accessToken}`;
+  const request = http.request(`${server.baseUrl}/api${path}`, {
+    method,
+    headers: { authorization, 'content-type': contentType },
+  });
+  // The server may close the connection before the whole body is sent.
+  pipeline(chunks, request, () => undefined);
+  const [response] = await once(request, 'response');
+  return json(response);
+}
+
 function matchInvalidField(fieldName) {
   return { code: 'invalid_input', message: expect.stringContaining(fieldName) };
 }
+
+describe('an image', () => {
+  test('is refused above 5 MB', async () => {
+    const file = new Blob([await createImageFile(), new Uint8Array(LIMITS.imageBytes)]);
+
+    await expect(uploadPhoto(file)).rejects.toMatchObject({ code: 'image_too_large' });
+  });
+
+  test('is refused above 5 MB without a Content-Length', async () => {
+    const response = await streamOversizedBody(
+      'PUT',
+      `/players/${home.playerIds[9]}/photo`,
+      'multipart/form-data; boundary=file-boundary',
+      [
+        '--file-boundary\r\nContent-Disposition: form-data; name="file"; filename="a.png"\r\n\r\n',
+        '\r\n--file-boundary--\r\n',
+      ],
+    );
+
+    expect(response).toMatchObject({ code: 'image_too_large' });
+  });
+
+  test('is refused above 50 megapixels in a small file', async () => {
+    const file = await createProgressiveImage(7100);
+
+    await expect(uploadPhoto(file)).rejects.toMatchObject({
+      code: 'image_too_large',
+      message: expect.stringContaining('7100x7100'),
+    });
+  });
+
+  test('of 49 megapixels is accepted from four requests at once', async () => {
+    const file = await createProgressiveImage(7000);
+
+    const responses = await Promise.all(buildList(4, () => uploadPhoto(file)));
+
+    expect(responses).toEqual(buildList(4, () => ({ photoUrl: expect.any(String) })));
+  });
+
+  test('is refused in another format than JPEG or PNG', async () => {
+    const file = await createImageFile(buildImage().webp());
+
+    await expect(uploadPhoto(file)).rejects.toMatchObject({ code: 'image_invalid' });
+  });
+});
 
 describe('a JSON body', () => {
   test('is refused above 1 MB', async () => {
@@ -59,6 +136,12 @@ describe('a JSON body', () => {
     const request = requestAsOrganizer(league, api.createTeamEndpoint, { body });
 
     await expect(request).rejects.toMatchObject({ code: 'payload_too_large' });
+  });
+
+  test('is refused above 1 MB without a Content-Length', async () => {
+    const response = await streamOversizedBody('POST', '/leagues', 'application/json', ['{', '}']);
+
+    expect(response).toMatchObject({ code: 'payload_too_large' });
   });
 
   test('of an import is refused above 5 MB', async () => {
@@ -94,29 +177,6 @@ describe('a JSON body', () => {
   });
 });
 
-describe('an image', () => {
-  test('is refused above 5 MB', async () => {
-    const file = new Blob([await createImageFile(), new Uint8Array(LIMITS.imageBytes)]);
-
-    await expect(uploadPhoto(file)).rejects.toMatchObject({ code: 'image_too_large' });
-  });
-
-  test('is refused above 50 megapixels in a small file', async () => {
-    const file = await createImageFile(buildImage({ width: 7100, height: 7100 }).jpeg());
-
-    await expect(uploadPhoto(file)).rejects.toMatchObject({
-      code: 'image_too_large',
-      message: expect.stringContaining('7100x7100'),
-    });
-  });
-
-  test('is refused in another format than JPEG or PNG', async () => {
-    const file = await createImageFile(buildImage().webp());
-
-    await expect(uploadPhoto(file)).rejects.toMatchObject({ code: 'image_invalid' });
-  });
-});
-
 describe('a match', () => {
   test('refuses a batch of 201 events', async () => {
     const request = sendEvents(match, buildGoals(LIMITS.eventsPerBatch + 1));
@@ -131,6 +191,15 @@ describe('a match', () => {
     const results = await sendEvents(match, buildGoals(1));
 
     expect(results).toMatchObject([{ status: 'rejected', code: 'too_many_events' }]);
+  });
+
+  test.each([
+    ['minute', LIMITS.minute + 1],
+    ['shirtNumber', LIMITS.shirtNumber + 1],
+  ])('rejects an event with %s %i', async (fieldName, value) => {
+    const goal = buildPlayerEvent('goal', home, 9, { [fieldName]: value });
+
+    expect(await sendEvents(match, [goal])).toMatchObject([matchInvalidField(fieldName)]);
   });
 
   test('refuses report notes above 2,000 characters', async () => {
@@ -159,6 +228,12 @@ describe('a league', () => {
     const request = requestAsOrganizer(league, api.importRosterEndpoint, { body });
 
     await expect(request).rejects.toMatchObject({ code: 'import_row_rejected' });
+  });
+
+  test('refuses an invite with 31 uses', async () => {
+    const request = createInvite(league, home, { maxUses: LIMITS.inviteUses + 1 });
+
+    await expect(request).rejects.toMatchObject(matchInvalidField('maxUses'));
   });
 
   test('refuses an import of 10,001 rows', async () => {
@@ -227,8 +302,29 @@ describe('guessing', () => {
   });
 });
 
-test('signs in 100 people from one address at once', async () => {
-  const users = await Promise.all(buildList(100, () => createUserFixture(server)));
+describe('one address', () => {
+  test('signs in 100 people at once', async () => {
+    const users = await Promise.all(buildList(100, () => createUserFixture(server)));
 
-  expect(users).toHaveLength(100);
+    expect(users).toHaveLength(100);
+  });
+
+  test('is refused its 2,001st request in a minute to a sign-in route', async () => {
+    const signOut = () => createAnonymousClient(server).request(api.signOutEndpoint, { body: {} });
+    for (let batchIndex = 0; batchIndex < 40; batchIndex++) {
+      await Promise.allSettled(buildList(50, signOut));
+    }
+
+    await expect(signOut()).rejects.toMatchObject({ code: 'rate_limited' });
+  });
+
+  test('leaves each signed-in user their own request limit', async () => {
+    const { tokens } = await createUserFixture(server);
+
+    const { headers } = await fetch(`${server.baseUrl}/api/me`, {
+      headers: { authorization: `Bearer ${tokens.accessToken}` },
+    });
+
+    expect(headers.get('x-ratelimit-remaining')).toBe('59999');
+  });
 });

@@ -87,3 +87,17 @@ test.each([
     expect({ status: response.status, text: await response.text() }, segment).toSatisfy(isRefusal);
   }
 });
+
+test.each([
+  ['accept-language', 'GET', '/'],
+  ['authorization', 'GET', '/api/me'],
+  ['content-type', 'POST', '/api/auth/code'],
+  ['cookie', 'POST', '/api/auth/cookie/refresh'],
+  ['if-none-match', 'GET', `/api/leagues/${sharedLeague.id}`],
+])('a malformed %s header fails no request', async (name, method, path) => {
+  for (const segment of MALFORMED_SEGMENTS) {
+    const headers = { [name]: `refresh_token=${segment}` };
+
+    expect((await fetch(app.baseUrl + path, { method, headers })).status).toBeLessThan(500);
+  }
+});

@@ -137,6 +137,15 @@ test('never shares a number under 50 concurrent joins', async () => {
   expect(outcomes).toEqual({ ok: 5, shirt_number_taken: 45 });
 });
 
+test("refuses a claim of another league's player", async () => {
+  const { invite } = await createInviteFixture(app);
+  const { team: otherTeam } = await createInviteFixture(app);
+
+  const request = acceptInvite(user, invite, { playerId: otherTeam.playerIds[9] });
+
+  await expect(request).rejects.toMatchObject({ code: 'player_not_claimable' });
+});
+
 test('accepts one of two concurrent claims of a player', async () => {
   const { team, invite } = await createInviteFixture(app);
   const claim = (joiner) => acceptInvite(joiner, invite, { playerId: team.playerIds[9] });

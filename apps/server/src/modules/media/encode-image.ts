@@ -1,4 +1,5 @@
 import { LIMITS } from '@league/domain';
+import fastq from 'fastq';
 import sharp from 'sharp';
 import { RequestError } from '../../http/request-error';
 
@@ -13,6 +14,11 @@ export type ImageKind = keyof typeof IMAGE_FORMATS;
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 const PNG_SIGNATURE = Buffer.from([0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a]);
 const JPEG_QUALITY = 82;
+
+interface Upload {
+  bytes: Buffer;
+  kind: ImageKind;
+}
 
 export interface EncodedImage {
   extension: 'jpg' | 'png';
@@ -51,10 +57,17 @@ function resizeImage(bytes: Buffer, size: number, extension: 'jpg' | 'png'): Pro
   return resized.flatten({ background: 'white' }).jpeg({ quality: JPEG_QUALITY }).toBuffer();
 }
 
-/** Validates an upload by its content, and re-encodes it upright and without metadata. */
-export async function encodeImage(bytes: Buffer, kind: ImageKind): Promise<EncodedImage> {
-  await requireSupportedImage(bytes);
+async function encodeUpload({ bytes, kind }: Upload): Promise<EncodedImage> {
   const { extension, size, thumbnailSize } = IMAGE_FORMATS[kind];
   const image = await resizeImage(bytes, size, extension).catch(throwInvalidImage);
   return { extension, image, thumbnail: await resizeImage(image, thumbnailSize, extension) };
+}
+
+// One at a time: a progressive image is decoded whole, and a small file can hold 50 megapixels.
+const encodingQueue = fastq.promise(encodeUpload, 1);
+
+/** Validates an upload by its content, and re-encodes it upright and without metadata. */
+export async function encodeImage(bytes: Buffer, kind: ImageKind): Promise<EncodedImage> {
+  await requireSupportedImage(bytes);
+  return encodingQueue.push({ bytes, kind });
 }

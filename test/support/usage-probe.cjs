@@ -1,4 +1,4 @@
-// Preloaded into a measured server. It answers its parent with its CPU time or its memory.
+// Preloaded into a measured process. It answers its parent with its CPU time or its memory.
 process.on('message', (request) => {
   if (request === 'memory') {
     globalThis.gc();
