@@ -1,11 +1,12 @@
 import { getPlayerCardEndpoint, getStandingsEndpoint } from '@league/api';
 import { scheduleMatch } from './match-fixtures';
+import { requestAsOrganizer } from './schedule-fixtures';
 
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
 /** Reads one of the `/leagues/:id/...` endpoints as the league's organizer. */
 export function readLeagueResource(league, endpoint) {
-  return league.organizer.api.request(endpoint, { params: { id: league.id } });
+  return requestAsOrganizer(league, endpoint);
 }
 
 export async function getStandingsRows(league) {

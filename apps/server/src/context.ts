@@ -1,3 +1,4 @@
+import type { Language } from '@league/domain';
 import type { i18n } from 'i18next';
 import type { Logger } from 'pino';
 import type { Mailer } from './adapters/mailer';
@@ -23,7 +24,7 @@ export interface Dependencies {
 /** The first parameter of every use case and job. */
 export interface Context extends Dependencies {
   database: Database;
-  translators: Record<'en' | 'es', i18n>;
+  translators: Record<Language, i18n>;
 }
 
 export const systemClock: Clock = { now: () => new Date() };

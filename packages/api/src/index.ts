@@ -31,6 +31,7 @@ export * from './endpoints/players';
 export * from './endpoints/playoffs';
 export * from './endpoints/profile';
 export * from './endpoints/schedule';
+export * from './endpoints/seasons';
 export * from './endpoints/site';
 export * from './endpoints/staff';
 export * from './endpoints/standings';

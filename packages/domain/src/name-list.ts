@@ -21,7 +21,7 @@ export function selectNewNames(
 ): string[] {
   const seenNames = new Set(existingNames.map(normalizeText));
   const newNames = [];
-  for (const name of names) {
+  for (const name of new Set(names)) {
     if (!seenNames.has(normalizeText(name))) newNames.push(name);
     seenNames.add(normalizeText(name));
   }

@@ -1,6 +1,7 @@
 import { LIMITS } from './limits';
 
+export const SHIRT_NUMBERS = Array.from({ length: LIMITS.shirtNumber }, (_, index) => index + 1);
+
 export function listFreeShirtNumbers(takenShirtNumbers: readonly number[]): number[] {
-  const shirtNumbers = Array.from({ length: LIMITS.shirtNumber }, (_, index) => index + 1);
-  return shirtNumbers.filter((shirtNumber) => !takenShirtNumbers.includes(shirtNumber));
+  return SHIRT_NUMBERS.filter((shirtNumber) => !takenShirtNumbers.includes(shirtNumber));
 }

@@ -3,6 +3,7 @@ import {
   computeMatchClock,
   formatMatchMinute,
   hasMatchEnded,
+  isGoalEvent,
   type TimelineEntry,
 } from '@league/domain';
 import type { i18n } from 'i18next';
@@ -43,8 +44,7 @@ export function formatPlayerEntry(
     return { title, detail: translator.t('match:substitutionFor', { name }) };
   }
   const label = translator.t(`match:event.${type}`);
-  const isGoal = type === 'goal' || type === 'own_goal';
-  return { title: name, detail: isGoal ? `${label} · ${scoreText}` : label };
+  return { title: name, detail: isGoalEvent(event) ? `${label} · ${scoreText}` : label };
 }
 
 /** The line of an event without a team: "Kick-off 10:02" or "Half-time 1–1". */

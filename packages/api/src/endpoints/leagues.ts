@@ -1,7 +1,7 @@
-import { LEAGUE_ROLES, STAGE_TYPES } from '@league/domain';
+import { STAGE_TYPES } from '@league/domain';
 import * as z from 'zod';
 import { defineEndpoint } from '../endpoint';
-import { emailSchema, idParamsSchema, idResponseSchema, nameSchema } from '../schemas/fields';
+import { idParamsSchema, idResponseSchema } from '../schemas/fields';
 import {
   currencySchema,
   leagueDetailsSchema,
@@ -48,19 +48,4 @@ export const getLeagueEndpoint = defineEndpoint({
   authentication: 'optional',
   params: idParamsSchema,
   response: leagueSchema,
-});
-
-export const addLeagueRoleEndpoint = defineEndpoint({
-  method: 'POST',
-  path: '/leagues/:id/roles',
-  summary: 'Add a referee or organizer by email, whether or not they have signed in before',
-  authentication: 'required',
-  params: idParamsSchema,
-  body: z.object({
-    email: emailSchema,
-    role: z.enum(LEAGUE_ROLES),
-    /** Shown in this league until the person acts in it with an account that has a name. */
-    displayName: nameSchema.optional(),
-  }),
-  response: z.object({ userId: z.string() }),
 });

@@ -1,9 +1,12 @@
-import { LIMITS, MATCH_OUTCOMES, PLAYER_EVENT_TYPES } from '@league/domain';
+import { isGoalEvent, LIMITS, MATCH_OUTCOMES, PLAYER_EVENT_TYPES } from '@league/domain';
 import * as z from 'zod';
 import { defineEndpoint } from '../endpoint';
 import {
+  addedMinuteSchema,
   idParamsSchema,
   idSchema,
+  minuteSchema,
+  periodSchema,
   reasonSchema,
   scoreSchema,
   shirtNumberSchema,
@@ -29,16 +32,16 @@ export const organizerEventSchema = z
   .object({
     type: z.enum(PLAYER_EVENT_TYPES),
     teamId: idSchema,
-    period: z.int().min(1).max(2),
-    minute: z.int().min(0).max(LIMITS.minute),
-    addedMinute: z.int().min(0).max(LIMITS.addedMinute).default(0),
+    period: periodSchema,
+    minute: minuteSchema,
+    addedMinute: addedMinuteSchema.default(0),
     shirtNumber: shirtNumberSchema.nullable().default(null),
     shirtNumberIn: shirtNumberSchema.nullable().default(null),
     /** Left out, the event is tied to whoever holds the number now. */
     playerId: idSchema.nullable().default(null),
     incomingPlayerId: idSchema.nullable().default(null),
   })
-  .refine((event) => ['goal', 'own_goal'].includes(event.type) || event.shirtNumber, {
+  .refine((event) => isGoalEvent(event) || event.shirtNumber, {
     path: ['shirtNumber'],
     message: 'is required for a card or a substitution',
   })

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { defineEndpoint } from '../endpoint';
-import { idParamsSchema, roundSchema } from '../schemas/fields';
+import { idParamsSchema, roundParameterSchema } from '../schemas/fields';
 import { matchReviewSchema, organizerMatchSchema } from '../schemas/match-review';
 import { listLeagueRoundsEndpoint } from './matches';
 
@@ -22,7 +22,7 @@ export const getRoundOverviewEndpoint = defineEndpoint({
   summary: 'Read one round, by default the current one, and the matches that need an organizer',
   authentication: 'required',
   params: idParamsSchema,
-  query: z.object({ round: z.coerce.number<number>().pipe(roundSchema).optional() }),
+  query: z.object({ round: roundParameterSchema.optional() }),
   response: roundOverviewSchema,
 });
 

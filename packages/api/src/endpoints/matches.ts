@@ -6,6 +6,7 @@ import {
   idSchema,
   instantSchema,
   nameSchema,
+  roundParameterSchema,
   roundSchema,
 } from '../schemas/fields';
 import { matchDetailSchema, matchSummarySchema } from '../schemas/match';
@@ -55,7 +56,7 @@ export const listLeagueMatchesEndpoint = defineEndpoint({
   authentication: 'optional',
   params: idParamsSchema,
   query: pageQuerySchema.extend({
-    round: z.coerce.number<number>().pipe(roundSchema).optional(),
+    round: roundParameterSchema.optional(),
     teamId: idSchema.optional(),
   }),
   response: createPageSchema(matchSummarySchema),

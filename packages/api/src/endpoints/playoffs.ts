@@ -10,7 +10,6 @@ import { bracketSchema } from '../schemas/bracket';
 import {
   emptyResponseSchema,
   idParamsSchema,
-  idResponseSchema,
   idSchema,
   instantSchema,
   nameSchema,
@@ -154,14 +153,4 @@ export const removeKnockoutEndpoint = defineEndpoint({
   authentication: 'required',
   params: idParamsSchema,
   response: emptyResponseSchema,
-});
-
-export const startNextSeasonEndpoint = defineEndpoint({
-  method: 'POST',
-  path: '/leagues/:id/next-season',
-  summary: 'Create the next season as a league with the same teams, squads, staff and rules',
-  authentication: 'required',
-  params: idParamsSchema,
-  body: z.object({ season: nameSchema }),
-  response: idResponseSchema,
 });

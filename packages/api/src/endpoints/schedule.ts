@@ -8,13 +8,12 @@ import {
   instantSchema,
   nameSchema,
   reasonSchema,
+  roundParameterSchema,
   roundSchema,
   timeSchema,
 } from '../schemas/fields';
 import { matchSummarySchema } from '../schemas/match';
 import { matchActionDefinition } from './match-results';
-
-const roundParameterSchema = z.coerce.number<number>().pipe(roundSchema);
 
 function areSlotsDistinct(slots: WeeklySlot[]): boolean {
   const keys = slots.map((slot) => `${slot.weekday} ${slot.time} ${normalizeText(slot.venue)}`);

@@ -1,7 +1,13 @@
 import { LEAGUE_ROLES } from '@league/domain';
 import * as z from 'zod';
 import { defineEndpoint } from '../endpoint';
-import { emptyResponseSchema, idParamsSchema, idSchema } from '../schemas/fields';
+import {
+  emailSchema,
+  emptyResponseSchema,
+  idParamsSchema,
+  idSchema,
+  nameSchema,
+} from '../schemas/fields';
 import { matchActionDefinition } from './match-results';
 
 const staffMemberSchema = z.object({
@@ -28,6 +34,21 @@ export const listStaffEndpoint = defineEndpoint({
   authentication: 'required',
   params: idParamsSchema,
   response: z.object({ staff: z.array(staffMemberSchema) }),
+});
+
+export const addLeagueRoleEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/leagues/:id/roles',
+  summary: 'Add a referee or organizer by email, whether or not they have signed in before',
+  authentication: 'required',
+  params: idParamsSchema,
+  body: z.object({
+    email: emailSchema,
+    role: z.enum(LEAGUE_ROLES),
+    /** Shown in this league until the person acts in it with an account that has a name. */
+    displayName: nameSchema.optional(),
+  }),
+  response: z.object({ userId: z.string() }),
 });
 
 export const removeLeagueRoleEndpoint = defineEndpoint({

@@ -27,6 +27,11 @@ export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.emai
 export const shirtNumberSchema = z.int().min(1).max(LIMITS.shirtNumber);
 export const scoreSchema = z.int().min(0).max(LIMITS.score);
 export const roundSchema = z.int().min(1).max(LIMITS.round);
+/** A round in a path or a query string. */
+export const roundParameterSchema = z.coerce.number<number>().pipe(roundSchema);
+export const periodSchema = z.int().min(1).max(2);
+export const minuteSchema = z.int().min(0).max(LIMITS.minute);
+export const addedMinuteSchema = z.int().min(0).max(LIMITS.addedMinute);
 export const versionSchema = z.int32().min(0);
 
 const isoInstantSchema = z.union([

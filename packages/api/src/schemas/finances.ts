@@ -8,6 +8,7 @@ import {
 import * as z from 'zod';
 import { idSchema, reasonSchema } from './fields';
 import { leagueSummarySchema } from './league';
+import { refereeSchema } from './match';
 import { teamSummarySchema } from './team';
 
 const priceSchema = z.int().min(0).max(MAX_AMOUNT_MINOR_UNITS);
@@ -47,8 +48,6 @@ export const ledgerEntryInputSchema = z
     path: ['note'],
     message: 'is required for this type',
   });
-
-const refereeSchema = z.object({ id: z.string(), displayName: z.string().nullable() });
 
 export const ledgerEntrySchema = z.object({
   id: z.string(),

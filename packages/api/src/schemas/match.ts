@@ -1,6 +1,5 @@
 import {
   LEVEL_TIE_RULES,
-  LIMITS,
   MATCH_EVENT_TYPES,
   MATCH_OUTCOMES,
   MATCH_STATUSES,
@@ -9,23 +8,33 @@ import {
   isPlayerEventType,
 } from '@league/domain';
 import * as z from 'zod';
-import { idSchema, instantSchema, shirtNumberSchema, versionSchema } from './fields';
+import {
+  addedMinuteSchema,
+  idSchema,
+  instantSchema,
+  minuteSchema,
+  periodSchema,
+  shirtNumberSchema,
+  versionSchema,
+} from './fields';
 import { rosterPlayerSchema, teamSummarySchema } from './team';
+
+const eventSourceSchema = z.enum(['tap', 'voice', 'organizer']);
 
 /** An event as a referee's phone sends it. A tombstone is the same event with `deleted: true`. */
 export const eventInputSchema = z
   .object({
     id: idSchema,
     type: z.enum([...PERIOD_EVENT_TYPES, ...PLAYER_EVENT_TYPES]),
-    period: z.int().min(1).max(2),
-    minute: z.int().min(0).max(LIMITS.minute),
-    addedMinute: z.int().min(0).max(LIMITS.addedMinute).nullish(),
+    period: periodSchema,
+    minute: minuteSchema,
+    addedMinute: addedMinuteSchema.nullish(),
     teamId: idSchema.nullish(),
     shirtNumber: shirtNumberSchema.nullish(),
     shirtNumberIn: shirtNumberSchema.nullish(),
     playerId: idSchema.nullish(),
     incomingPlayerId: idSchema.nullish(),
-    source: z.enum(['tap', 'voice', 'organizer']),
+    source: eventSourceSchema,
     /** By the phone's clock. */
     createdAt: instantSchema,
     deleted: z.boolean().optional(),
@@ -69,13 +78,15 @@ export const matchEventSchema = z.object({
   homeScore: z.int().nullable(),
   awayScore: z.int().nullable(),
   reason: z.string().nullable(),
-  source: z.enum(['tap', 'voice', 'organizer']),
+  source: eventSourceSchema,
   /** By the recording phone's clock. */
   createdAt: z.string(),
   /** `createdAt` corrected to the server's clock. */
   occurredAt: z.string(),
 });
 export type MatchEvent = z.infer<typeof matchEventSchema>;
+
+export const refereeSchema = z.object({ id: z.string(), displayName: z.string().nullable() });
 
 export const matchSummarySchema = z.object({
   id: z.string(),
@@ -105,7 +116,7 @@ export const matchSummarySchema = z.object({
   awayTeam: teamSummarySchema,
   kickoffAt: z.string(),
   venue: z.object({ id: z.string(), name: z.string(), address: z.string().nullable() }).nullable(),
-  referee: z.object({ id: z.string(), displayName: z.string().nullable() }).nullable(),
+  referee: refereeSchema.nullable(),
   status: z.enum(MATCH_STATUSES),
   outcome: z.enum(MATCH_OUTCOMES),
   homeScore: z.int(),

@@ -1,3 +1,4 @@
+import { selectNewNames } from '../name-list';
 import { normalizeText } from '../text';
 
 /** `keep`: the row differs from a stored record that an import never changes. */
@@ -42,13 +43,8 @@ export function listNewNames(
   names: readonly string[],
   storedRecords: readonly { name: string }[],
 ): string[] {
-  const knownNames = new Set(storedRecords.map((record) => normalizeText(record.name)));
-  const newNames: string[] = [];
-  for (const name of new Set(names)) {
-    if (!knownNames.has(normalizeText(name))) newNames.push(name);
-    knownNames.add(normalizeText(name));
-  }
-  return newNames;
+  const storedNames = storedRecords.map((record) => record.name);
+  return selectNewNames(names, storedNames);
 }
 
 /** The rows whose key an earlier row has. A row with a null key is never a duplicate. */

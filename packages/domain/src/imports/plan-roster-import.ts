@@ -1,5 +1,5 @@
 import { groupBy } from '../collections';
-import { LIMITS } from '../limits';
+import { SHIRT_NUMBERS } from '../shirt-numbers';
 import { normalizeText } from '../text';
 import {
   createWithdrawalCheck,
@@ -31,8 +31,6 @@ export type PlannedPlayerRow =
   | { action: 'update'; player: StoredImportPlayer; previous: StoredImportPlayer }
   | { action: 'unchanged'; player: StoredImportPlayer }
   | RejectedRow;
-
-const SHIRT_NUMBERS = Array.from({ length: LIMITS.shirtNumber }, (_, index) => index + 1);
 
 function getTeamKey(player: RosterImportRow): string {
   return normalizeText(player.teamName);

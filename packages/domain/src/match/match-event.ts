@@ -45,6 +45,14 @@ export function isPlayerEventType(type: MatchEventType): type is PlayerEventType
   return PLAYER_EVENT_TYPES.some((playerEventType) => playerEventType === type);
 }
 
+export function isGoalEvent({ type }: Pick<MatchEventCore, 'type'>): boolean {
+  return type === 'goal' || type === 'own_goal';
+}
+
+export function isCardEvent({ type }: Pick<MatchEventCore, 'type'>): boolean {
+  return type === 'yellow' || type === 'red';
+}
+
 export function getOpponentSide(side: TeamSide): TeamSide {
   return side === 'home' ? 'away' : 'home';
 }

@@ -1,5 +1,5 @@
 import { groupBy } from '../collections';
-import type { MatchEventCore } from './match-event';
+import { isCardEvent, type MatchEventCore } from './match-event';
 
 export type CardEvent = Pick<MatchEventCore, 'type' | 'teamId' | 'playerId' | 'shirtNumber'>;
 export type MatchCardEvent = CardEvent & { matchId: string };
@@ -31,7 +31,7 @@ export function summarizeCards<Event extends Pick<CardEvent, 'type'>>(
 export function computePlayerCards<Event extends CardEvent>(
   events: readonly Event[],
 ): Map<string, PlayerCards<Event>> {
-  const cardEvents = events.filter((event) => event.type === 'yellow' || event.type === 'red');
+  const cardEvents = events.filter(isCardEvent);
   const groups = [...groupBy(cardEvents, getPlayerKey)];
   return new Map(groups.map(([playerKey, group]) => [playerKey, summarizeCards(group)]));
 }

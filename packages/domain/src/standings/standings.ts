@@ -2,12 +2,12 @@ import { groupBy, sumBy } from '../collections';
 import type { TieBreaker } from '../league-rules';
 import type { TeamResult } from '../match/match-result';
 import { computePlayerCards, type MatchCardEvent } from '../match/player-cards';
+import type { Pairing } from '../scheduling/round-robin';
 import { sumResults, type TeamMatchResult, type TeamTotals } from './team-totals';
 import {
   findDecidingCriterion,
   rankEntries,
   type DecidingCriterion,
-  type MatchTeamIds,
   type RankingEntry,
 } from './tie-breakers';
 
@@ -20,7 +20,7 @@ export interface StageRecord {
   /** In kickoff order. */
   results: readonly TeamMatchResult[];
   /** Neither confirmed nor cancelled. */
-  unconfirmedMatches: readonly MatchTeamIds[];
+  unconfirmedMatches: readonly Pairing[];
   /** Of the confirmed matches. Only `fair_play` reads them. */
   cardEvents: readonly MatchCardEvent[];
   pointAdjustments: readonly { teamId: string; points: number }[];

@@ -1,15 +1,11 @@
 import { groupBy } from '../collections';
 import { TIE_BREAKERS, type TieBreaker } from '../league-rules';
+import type { Pairing } from '../scheduling/round-robin';
 import { sumResults, type TeamMatchResult, type TeamTotals } from './team-totals';
 
 /** What can order two teams that are level on points. */
 export const DECIDING_CRITERIA = [...TIE_BREAKERS, 'name'] as const;
 export type DecidingCriterion = (typeof DECIDING_CRITERIA)[number];
-
-export interface MatchTeamIds {
-  homeTeamId: string;
-  awayTeamId: string;
-}
 
 export interface RankingEntry {
   team: { id: string; name: string };
@@ -47,7 +43,7 @@ function groupLevelEntries<Entry extends RankingEntry>(
 
 function addHeadToHead<Entry extends RankingEntry>(
   levelEntries: Entry[],
-  unconfirmedMatches: readonly MatchTeamIds[],
+  unconfirmedMatches: readonly Pairing[],
 ): Entry[] {
   const teamIds = new Set(levelEntries.map((entry) => entry.team.id));
   const hasUnconfirmedMatch = unconfirmedMatches.some(
@@ -87,7 +83,7 @@ function compareEntries(
 export function rankEntries<Entry extends RankingEntry>(
   entries: readonly Entry[],
   tieBreakers: readonly TieBreaker[],
-  unconfirmedMatches: readonly MatchTeamIds[],
+  unconfirmedMatches: readonly Pairing[],
 ): Entry[] {
   return groupLevelEntries(entries, tieBreakers)
     .flatMap((levelEntries) => addHeadToHead(levelEntries, unconfirmedMatches))

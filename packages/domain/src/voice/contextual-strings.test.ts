@@ -1,15 +1,15 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { LANGUAGES } from '../language';
 import { listVoiceContextualStrings } from './contextual-strings';
 
 const TEAMS = { homeTeamName: 'Ribera', awayTeamName: 'Unión Norte' };
 
-it('lists the team names and the phrases of the language', () => {
+test('lists the team names and the phrases of the language', () => {
   expect(listVoiceContextualStrings({ ...TEAMS, language: 'es' })).toEqual(
     expect.arrayContaining(['Ribera', 'Unión Norte', 'autogol', 'gol visitante']),
   );
 });
 
-it.each(LANGUAGES)('lists at most 100 strings in %s', (language) => {
+test.each(LANGUAGES)('lists at most 100 strings in %s', (language) => {
   expect(listVoiceContextualStrings({ ...TEAMS, language }).length).toBeLessThanOrEqual(100);
 });

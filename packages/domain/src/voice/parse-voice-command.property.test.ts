@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { parseVoiceCommand } from './parse-voice-command';
 
 const PARAMETERS = { seed: 1, numRuns: 500 };
@@ -59,7 +59,7 @@ describe.each([
       return fc.tuple(fc.shuffledSubarray(parts, { minLength: 3 }), fc.constant(expected));
     });
 
-  it('parses every shirt number as words and as digits', () => {
+  test('parses every shirt number as words and as digits', () => {
     for (let shirtNumber = 1; shirtNumber <= 99; shirtNumber++) {
       for (const spelling of [numberWords[shirtNumber - 1], shirtNumber]) {
         expect(parseVoiceCommand(`${events.goal} ${spelling}`, context)).toEqual({
@@ -70,14 +70,14 @@ describe.each([
     }
   });
 
-  it('parses the event, number and team in any order', () => {
+  test('parses the event, number and team in any order', () => {
     const property = fc.property(commands, ([parts, expected]) => {
       expect(parseVoiceCommand(parts.join(' '), context)).toEqual(expected);
     });
     fc.assert(property, PARAMETERS);
   });
 
-  it('rejects a command with a chatter word at any index', () => {
+  test('rejects a command with a chatter word at any index', () => {
     const property = fc.property(
       commands,
       fc.constantFrom(...chatter),

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { parseVoiceAlternatives, parseVoiceCommand } from './parse-voice-command';
 
 const TEAMS = { homeTeamName: 'Atlético Ribera', awayTeamName: 'Atlético Norte' };
@@ -14,7 +14,7 @@ function createSub(shirtNumber, shirtNumberIn, teamSide?) {
 }
 
 describe('Spanish', () => {
-  it.each([
+  test.each([
     ['gol del 9 local', createCommand('goal', 9, 'home')],
     ['gol del nueve local', createCommand('goal', 9, 'home')],
     ['amarilla al veintitrés visitante', createCommand('yellow', 23, 'away')],
@@ -37,7 +37,7 @@ describe('Spanish', () => {
     expect(parseVoiceCommand(transcript, SPANISH)).toStrictEqual(expected);
   });
 
-  it.each([
+  test.each([
     '',
     'gol local',
     'gol del 0',
@@ -62,7 +62,7 @@ describe('Spanish', () => {
 });
 
 describe('English', () => {
-  it.each([
+  test.each([
     ['red card away number twenty one', createCommand('red', 21, 'away')],
     ['home goal number for', createCommand('goal', 4, 'home')],
     ['gold number 9 home', createCommand('goal', 9, 'home')],
@@ -85,7 +85,7 @@ describe('English', () => {
     expect(parseVoiceCommand(transcript, ENGLISH)).toStrictEqual(expected);
   });
 
-  it.each([
+  test.each([
     'goal kick number 1',
     'almost a goal by 9',
     'no goal 9',
@@ -114,7 +114,7 @@ describe('English', () => {
 });
 
 describe('team names', () => {
-  it.each([
+  test.each([
     ['Once Caldas', 'gol del once de Once Caldas', SPANISH, createCommand('goal', 11, 'away')],
     ['Once Caldas', 'gol del 9 de 11 Caldas', SPANISH, createCommand('goal', 9, 'away')],
     ['Once Caldas', 'gol del once', SPANISH, createCommand('goal', 11)],
@@ -137,21 +137,21 @@ describe('team names', () => {
 });
 
 describe('parseVoiceAlternatives', () => {
-  it('returns the first alternative that parses', () => {
+  test('returns the first alternative that parses', () => {
     const result = parseVoiceAlternatives(['goal mine', 'goal nine', 'goal five'], ENGLISH);
     expect(result).toEqual({ transcript: 'goal nine', command: createCommand('goal', 9) });
   });
 
-  it('returns null when a likelier alternative is a negation', () => {
+  test('returns null when a likelier alternative is a negation', () => {
     expect(parseVoiceAlternatives(['no goal nine', 'goal nine'], ENGLISH)).toBeNull();
   });
 
-  it('accepts a whole phrase in the other language', () => {
+  test('accepts a whole phrase in the other language', () => {
     const result = parseVoiceAlternatives(['gol del 9 local'], ENGLISH);
     expect(result.command).toEqual(createCommand('goal', 9, 'home'));
   });
 
-  it('returns null when no alternative parses', () => {
+  test('returns null when no alternative parses', () => {
     expect(parseVoiceAlternatives(['goal mine', 'gold mine'], ENGLISH)).toBeNull();
   });
 });

@@ -14,6 +14,7 @@ import {
   getMatch,
   playAndConfirmMatch,
 } from '@league/test-support/match-fixtures';
+import { readLeagueResource } from '@league/test-support/standings-fixtures';
 import { createTestApp } from '@league/test-support/test-app';
 import { createUserFixture } from '@league/test-support/user-fixtures';
 import { expect, test } from 'vitest';
@@ -22,8 +23,6 @@ const app = await createTestApp();
 
 const requestDeletion = ({ api }) => api.request(deleteAccountEndpoint, {});
 const getProfile = ({ api }) => api.request(getProfileEndpoint, {});
-const readLeague = ({ id, organizer }, endpoint) =>
-  organizer.api.request(endpoint, { params: { id } });
 
 /** A confirmed 1–0 whose scorer, number 9, has an account. */
 async function createScorerFixture() {
@@ -86,13 +85,13 @@ test('shows "Player #9" in a match that was cached before the job ran', async ()
 
 test('leaves the standings unchanged', async () => {
   const { league, scorer } = await createScorerFixture();
-  const expectedStandings = await readLeague(league, getStandingsEndpoint);
+  const expectedStandings = await readLeagueResource(league, getStandingsEndpoint);
 
   await requestDeletion(scorer);
   await requestDeletion(league.referee);
   await app.runDueJobs();
 
-  expect(await readLeague(league, getStandingsEndpoint)).toEqual(expectedStandings);
+  expect(await readLeagueResource(league, getStandingsEndpoint)).toEqual(expectedStandings);
 });
 
 test('keeps the goal in the top scorers without a name', async () => {
@@ -101,6 +100,6 @@ test('keeps the goal in the top scorers without a name', async () => {
   await requestDeletion(scorer);
   await app.runDueJobs();
 
-  const { items } = await readLeague(league, listScorersEndpoint);
+  const { items } = await readLeagueResource(league, listScorersEndpoint);
   expect(items).toMatchObject([{ displayName: 'Player #9', shirtNumber: 9, goalCount: 1 }]);
 });

@@ -15,6 +15,7 @@ import {
   reportPost,
   uploadPostImage,
 } from '@league/test-support/community-fixtures';
+import { listTablesContaining } from '@league/test-support/database-search';
 import { createPricedMatchFixture, recordEntry } from '@league/test-support/finance-fixtures';
 import { followTeam } from '@league/test-support/follow-fixtures';
 import { createImageFile } from '@league/test-support/image-fixtures';
@@ -23,7 +24,6 @@ import { addLeagueRole } from '@league/test-support/league-fixtures';
 import { buildPlayerEvent, playAndConfirmMatch } from '@league/test-support/match-fixtures';
 import { createTestApp } from '@league/test-support/test-app';
 import { createUserFixture } from '@league/test-support/user-fixtures';
-import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
 const DISPLAY_NAME = 'Zacarías Quintanilla';
@@ -32,29 +32,13 @@ const POST_BODY = 'Lost a pair of orange boots';
 // This file has one test, so that every file in the media directory belongs to its user.
 const app = await createTestApp();
 
-/** The tables of every schema, the job queue's included, that have `text` in some row. */
-async function listTablesContaining(text) {
-  const { rows: tables } = await sql`
-    select schemaname, tablename from pg_tables
-    where schemaname not in ('pg_catalog', 'information_schema')
-  `.execute(app.database);
-  const searches = tables.map(
-    ({ schemaname, tablename }) => sql`
-      select ${tablename}::text as name from ${sql.id(schemaname, tablename)} as stored_row
-      where stored_row::text ilike ${`%${text}%`}
-    `,
-  );
-  const { rows } = await sql.join(searches, sql` union `).execute(app.database);
-  return rows.map(({ name }) => name);
-}
-
 async function findTraces(user) {
   return {
-    id: await listTablesContaining(user.id),
-    email: await listTablesContaining(user.email),
-    name: await listTablesContaining('Quintanilla'),
-    postBody: await listTablesContaining(POST_BODY),
-    imageUrls: await listTablesContaining('/media/'),
+    id: await listTablesContaining(app, user.id),
+    email: await listTablesContaining(app, user.email),
+    name: await listTablesContaining(app, 'Quintanilla'),
+    postBody: await listTablesContaining(app, POST_BODY),
+    imageUrls: await listTablesContaining(app, '/media/'),
     files: await readdir(app.mediaDirectory),
   };
 }

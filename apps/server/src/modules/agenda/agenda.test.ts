@@ -15,7 +15,7 @@ import {
   submitReport,
 } from '@league/test-support/match-fixtures';
 import { createTestApp } from '@league/test-support/test-app';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 const app = await createTestApp();
 
@@ -36,7 +36,7 @@ function listIds(matches) {
 }
 
 describe('GET /me/agenda', () => {
-  it("lists the caller's matches of every league by kickoff", async () => {
+  test("lists the caller's matches of every league by kickoff", async () => {
     const later = await createMatchFixture(app, {}, getKickoffInDays(2));
     const { referee } = later.league;
     const earlier = await createMatchFixture(app, { referee }, getKickoffInDays(1));
@@ -44,7 +44,7 @@ describe('GET /me/agenda', () => {
     expect(listIds((await getAgenda(later)).matches)).toEqual([earlier.id, later.id]);
   });
 
-  it('marks a player as suspended by a match that is not confirmed yet', async () => {
+  test('marks a player as suspended by a match that is not confirmed yet', async () => {
     const match = await createMatchFixture(app);
     await scheduleRematch(match, 1);
     await finishMatch(match, [buildPlayerEvent('red', match.home, 4)]);
@@ -54,7 +54,7 @@ describe('GET /me/agenda', () => {
     expect(matches[1].rosters.home[0]).toMatchObject({ shirtNumber: 4, isSuspended: true });
   });
 
-  it('lists a reopened match with the reason and the earlier notes', async () => {
+  test('lists a reopened match with the reason and the earlier notes', async () => {
     const match = await createMatchFixture(app, {}, getKickoffInDays(-30));
     await finishMatch(match);
     await submitReport(match, { notes: 'No incidents' });
@@ -65,7 +65,7 @@ describe('GET /me/agenda', () => {
     ]);
   });
 
-  it('lists a postponed match only until the day after its kickoff', async () => {
+  test('lists a postponed match only until the day after its kickoff', async () => {
     const pastMatch = await createMatchFixture(app, {}, getKickoffInDays(-2));
     const futureMatch = await scheduleRematch(pastMatch, 2);
     await changeMatch(pastMatch, postponeMatchEndpoint);
@@ -74,7 +74,7 @@ describe('GET /me/agenda', () => {
     expect(listIds((await getAgenda(pastMatch)).matches)).toEqual([futureMatch.id]);
   });
 
-  it('returns matches beyond the nearest 20 as summaries', async () => {
+  test('returns matches beyond the nearest 20 as summaries', async () => {
     const distantMatch = await createMatchFixture(app, {}, getKickoffInDays(100));
     for (let day = 1; day <= 20; day++) await scheduleRematch(distantMatch, day);
 
@@ -83,7 +83,7 @@ describe('GET /me/agenda', () => {
 });
 
 describe('GET /me/refereed-matches', () => {
-  it('pages through reported matches, latest first', async () => {
+  test('pages through reported matches, latest first', async () => {
     const upcomingMatch = await createMatchFixture(app);
     const pastMatches = [];
     for (let day = 1; day <= 31; day++) {
@@ -101,7 +101,7 @@ describe('GET /me/refereed-matches', () => {
 });
 
 describe('GET /matches/:id/referee-view', () => {
-  it('answers a former referee', async () => {
+  test('answers a former referee', async () => {
     const match = await createMatchFixture(app);
     await changeMatch(match, setMatchRefereeEndpoint, { refereeId: null });
 
@@ -110,7 +110,7 @@ describe('GET /matches/:id/referee-view', () => {
     await expect(request).resolves.toMatchObject({ id: match.id, referee: null });
   });
 
-  it('returns 403 when the caller never was the referee', async () => {
+  test('returns 403 when the caller never was the referee', async () => {
     const match = await createMatchFixture(app);
 
     const request = match.league.organizer.api.request(getRefereeMatchEndpoint, { params: match });

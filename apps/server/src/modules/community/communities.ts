@@ -5,9 +5,10 @@ import type { Database } from '../../database/database';
 import type { DB } from '../../database/generated-types';
 import { createNotFoundError, RequestError } from '../../http/request-error';
 import { isLeagueVisible, requireLeagueVisible } from '../access/league-access';
+import { LEAGUE_SUMMARY_COLUMNS } from '../leagues/league-columns';
 
 /** The posts and comments of a joined `leagues` row that have an open report. */
-export const REPORTED_POST_COUNT = sql<number>`(
+export const reportedPostCountColumn = sql<number>`(
   select count(distinct post_id) from content_reports
   where league_id = leagues.id and resolved_at is null
 )`;
@@ -29,10 +30,10 @@ function selectCommunities(
   const isBarred = sql<boolean>`exists (
     select from barred_users where league_id = leagues.id and user_id = ${userId}
   )`;
-  const reportedCount = sql<number>`case when ${isOrganizer} then ${REPORTED_POST_COUNT} else 0 end`;
+  const reportedCount = sql<number>`case when ${isOrganizer} then ${reportedPostCountColumn} else 0 end`;
   return database
     .selectFrom('leagues')
-    .select(['id', 'name', 'city', 'season', 'timeZone', 'isPublic'])
+    .select(LEAGUE_SUMMARY_COLUMNS)
     .select([
       isOrganizer.as('isOrganizer'),
       isBarred.as('isBarred'),

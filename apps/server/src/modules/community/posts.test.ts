@@ -133,14 +133,14 @@ describe('writing', () => {
     await expect(deletePost(league.organizer, post)).rejects.toMatchObject({ status: 403 });
   });
 
-  test('applies the word filter to posts, comments and edits', async () => {
-    const { league, author, post } = await createPostFixture(app);
-    const body = 'Árbitro gilipollas';
-    const expected = { code: 'text_not_allowed' };
+  test.each([
+    ['a post', ({ author, league }, body) => createPost(author, league, { body })],
+    ['a comment', ({ author, post }, body) => createComment(author, post, { body })],
+    ['an edit', ({ author, post }, body) => editPost(author, post, body)],
+  ])('applies the word filter to %s', async (_, sendText) => {
+    const request = sendText(await createPostFixture(app), 'Árbitro gilipollas');
 
-    await expect(createPost(author, league, { body })).rejects.toMatchObject(expected);
-    await expect(createComment(author, post, { body })).rejects.toMatchObject(expected);
-    await expect(editPost(author, post, body)).rejects.toMatchObject(expected);
+    await expect(request).rejects.toMatchObject({ code: 'text_not_allowed' });
   });
 
   test('refuses an edit that takes a comment past 500 characters', async () => {

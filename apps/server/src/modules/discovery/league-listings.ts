@@ -11,15 +11,12 @@ import * as z from 'zod';
 import type { Database } from '../../database/database';
 import type { DB } from '../../database/generated-types';
 import { createPage, decodeCursor } from '../../http/pagination';
+import { LEAGUE_SUMMARY_COLUMNS, teamCountColumn } from '../leagues/league-columns';
 import { isSeasonCurrent } from '../seasons/season-queries';
 import { selectTeamSummary } from '../teams/team-queries';
 
 const PAGE_SIZE = 20;
 const cursorSchema = z.tuple([instantSchema, idSchema]);
-
-const teamCountColumn = sql<number>`(
-  select count(*) from teams where league_id = leagues.id and not is_withdrawn
-)`;
 
 const sampleTeamsColumn = sql<LeagueListing['sampleTeams']>`to_json(array(
   select ${selectTeamSummary('teams')} from teams
@@ -27,12 +24,7 @@ const sampleTeamsColumn = sql<LeagueListing['sampleTeams']>`to_json(array(
 ))`;
 
 const LISTING_COLUMNS = [
-  'id',
-  'name',
-  'city',
-  'season',
-  'timeZone',
-  'isPublic',
+  ...LEAGUE_SUMMARY_COLUMNS,
   teamCountColumn.as('teamCount'),
   sampleTeamsColumn.as('sampleTeams'),
 ] as const;

@@ -3,6 +3,7 @@ import { DEFAULT_PRICES, type Prices } from '@league/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database';
 import type { DB } from '../../database/generated-types';
+import { LEAGUE_SUMMARY_COLUMNS } from '../leagues/league-columns';
 
 // The sum of bigints is a numeric, which the driver would return as a string.
 export const amountSumColumn = sql<number>`sum(amount_minor_units)::bigint`.as('amountMinorUnits');
@@ -26,7 +27,5 @@ export async function findPrices(database: Database, leagueId: string): Promise<
 export function selectAccountLeagues(
   database: Database,
 ): SelectQueryBuilder<DB, 'leagues', AccountBalance['league']> {
-  return database
-    .selectFrom('leagues')
-    .select(['id', 'name', 'city', 'season', 'timeZone', 'isPublic', 'currency']);
+  return database.selectFrom('leagues').select([...LEAGUE_SUMMARY_COLUMNS, 'currency']);
 }

@@ -41,7 +41,11 @@ async function requireSameEntry(
   }
 }
 
-function auditEntry(transaction: Transaction, userId: string, entry: StoredEntry): Promise<void> {
+function auditLedgerEntry(
+  transaction: Transaction,
+  userId: string,
+  entry: StoredEntry,
+): Promise<void> {
   const isReversal = entry.reversedEntryId !== null;
   // A note about a referee stays in the ledger alone, where their deletion clears it.
   const reason = isReversal || entry.refereeId === null ? entry.note : null;
@@ -78,7 +82,7 @@ export async function createLedgerEntry(
       .onConflict((conflict) => conflict.column('id').doNothing())
       .returningAll()
       .executeTakeFirst();
-    if (entry) await auditEntry(transaction, userId, entry);
+    if (entry) await auditLedgerEntry(transaction, userId, entry);
     else await requireSameEntry(transaction, leagueId, input);
   });
   return { id: input.id };
@@ -106,7 +110,7 @@ export async function reverseLedgerEntry(
       .values(buildReversal(entry, context.clock.now(), reason))
       .returningAll()
       .executeTakeFirstOrThrow();
-    await auditEntry(transaction, userId, reversal);
+    await auditLedgerEntry(transaction, userId, reversal);
     return { id: reversal.id };
   });
 }

@@ -7,7 +7,7 @@ import { selectVisibleFollows } from '../follows/follows';
 import { countUnreadNotifications } from '../notifications/user-notifications';
 import { selectLeaguePlayers } from '../players/league-players';
 import { isSeasonCurrent } from '../seasons/season-queries';
-import { countGoalsByPlayerId } from '../teams/get-team';
+import { countGoalsByPlayerId } from '../standings/goal-counts';
 import { selectTeamSummary } from '../teams/team-queries';
 import { listLatestResults, listLiveMatches, listNextMatches } from './home-matches';
 

@@ -1,7 +1,6 @@
 import {
   getLeagueEndpoint,
   importMatchesEndpoint,
-  listLeagueMatchesEndpoint,
   previewMatchImportEndpoint,
   reopenMatchEndpoint,
 } from '@league/api';
@@ -18,6 +17,8 @@ import {
   getMatch,
   startMatch,
 } from '@league/test-support/match-fixtures';
+import { listMatches } from '@league/test-support/schedule-fixtures';
+import { readLeagueResource } from '@league/test-support/standings-fixtures';
 import { createTestApp } from '@league/test-support/test-app';
 import { expect, test } from 'vitest';
 
@@ -33,14 +34,6 @@ function sendRows(league, rows, endpoint = importMatchesEndpoint) {
     params: { id: league.id },
     body: { rows, defaults, reason: 'Imported from matches.csv' },
   });
-}
-
-function readLeague(league, endpoint) {
-  return league.organizer.api.request(endpoint, { params: { id: league.id } });
-}
-
-async function listMatches(league) {
-  return (await readLeague(league, listLeagueMatchesEndpoint)).items;
 }
 
 test('previews only the teams and venues that are new', async () => {
@@ -60,7 +53,7 @@ test('stores nothing in a preview', async () => {
 
   await sendRows(league, [resultRow], previewMatchImportEndpoint);
 
-  expect((await readLeague(league, getLeagueEndpoint)).teams).toEqual([]);
+  expect((await readLeagueResource(league, getLeagueEndpoint)).teams).toEqual([]);
 });
 
 test("creates a confirmed match at the league's local time", async () => {
@@ -151,7 +144,7 @@ test('stores nothing when one row is rejected', async () => {
   await expect(sendRows(league, [matchRow, matchRow])).rejects.toMatchObject({
     code: 'import_row_rejected',
   });
-  expect((await readLeague(league, getLeagueEndpoint)).teams).toEqual([]);
+  expect((await readLeagueResource(league, getLeagueEndpoint)).teams).toEqual([]);
 });
 
 test('refuses a file that would make more than 128 teams', async () => {

@@ -12,11 +12,12 @@ import {
 } from '@league/domain';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
-import type { Database, Transaction } from '../../database/database';
+import type { Database } from '../../database/database';
 import { requireOrganizer } from '../access/league-access';
 import { insertAuditEntry } from '../audit/audit-entries';
 import { getLeague } from '../leagues/get-league';
 import { runLeagueTransaction } from '../leagues/league-transaction';
+import { lockUnconfirmedMatches } from '../schedule/schedule-matches';
 import {
   countImportChanges,
   insertImportedTeams,
@@ -55,17 +56,6 @@ function listStoredMatches(database: Database, leagueId: string): Promise<Stored
     .where('matches.leagueId', '=', leagueId)
     .orderBy('matches.kickoffAt')
     .orderBy('matches.id')
-    .execute();
-}
-
-/** A referee takes no league lock, so only row locks keep a match from starting mid-import. */
-async function lockUnconfirmedMatches(transaction: Transaction, leagueId: string): Promise<void> {
-  await transaction
-    .selectFrom('matches')
-    .select('id')
-    .where('leagueId', '=', leagueId)
-    .where('status', '<>', 'confirmed')
-    .forNoKeyUpdate()
     .execute();
 }
 

@@ -6,6 +6,7 @@ import {
   uploadTeamCrestEndpoint,
 } from '@league/api';
 import { createPost, listFeed, uploadPostImage } from '@league/test-support/community-fixtures';
+import { listTablesContaining } from '@league/test-support/database-search';
 import {
   createPricedMatchFixture,
   recordEntry,
@@ -24,30 +25,12 @@ import {
   startMatch,
 } from '@league/test-support/match-fixtures';
 import { createTestApp } from '@league/test-support/test-app';
-import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
 const app = await createTestApp();
 
 function deleteLeague(league, user = league.organizer) {
   return user.api.request(deleteLeagueEndpoint, { params: { id: league.id } });
-}
-
-/** The tables with a row that contains one of `ids` in any column. */
-async function listTablesContaining(ids) {
-  const { database } = app.context;
-  const tables = await sql`select tablename from pg_tables where schemaname = 'public'`.execute(
-    database,
-  );
-  const tableNames = [];
-  for (const { tablename } of tables.rows) {
-    const { rows } =
-      await sql`select 1 from ${sql.table(tablename)} as item where item::text ~ ${ids.join('|')}`.execute(
-        database,
-      );
-    if (rows.length > 0) tableNames.push(tablename);
-  }
-  return tableNames;
 }
 
 test('leaves no row of a league with members, results, a conflict and a ledger', async () => {
@@ -62,11 +45,12 @@ test('leaves no row of a league with members, results, a conflict and a ledger',
     body: { teamId: home.id, points: -1, reason: 'Late start' },
   });
   const ids = [league.id, match.id, home.id, home.playerIds[9]];
-  expect(await listTablesContaining(ids)).toContain('pending_sync_items');
+  expect(await listTablesContaining(app, ...ids)).toContain('pending_sync_items');
 
   await deleteLeague(league);
+  await app.runDueJobs();
 
-  expect(await listTablesContaining(ids)).toEqual([]);
+  expect(await listTablesContaining(app, ...ids)).toEqual([]);
 });
 
 test('deletes the image files', async () => {
@@ -106,8 +90,9 @@ test('leaves no row of a cup with a bracket', async () => {
   const { league } = await createCupFixture(app, ['Alameda', 'Bahía', 'Cantera', 'Dehesa']);
 
   await deleteLeague(league);
+  await app.runDueJobs();
 
-  expect(await listTablesContaining([league.id])).toEqual([]);
+  expect(await listTablesContaining(app, league.id)).toEqual([]);
 });
 
 test('keeps the following season', async () => {

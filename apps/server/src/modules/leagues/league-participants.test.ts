@@ -54,10 +54,10 @@ test.each([
     'joins a team',
     async ({ league, home }) => acceptInvite(league.referee, await createInvite(league, home)),
   ],
-])('shows the account name of a referee who %s', async (_, act) => {
+])('shows the account name of a referee who %s', async (_, sendAction) => {
   const match = await createMatchWithNewReferee();
 
-  await act(match);
+  await sendAction(match);
 
   expect(await getRefereeName(match.league)).toBe(ACCOUNT_NAME);
 });

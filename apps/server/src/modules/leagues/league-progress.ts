@@ -3,12 +3,11 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 import { createNotFoundError } from '../../http/request-error';
 import { requireOrganizer } from '../access/league-access';
-import { REPORTED_POST_COUNT } from '../community/communities';
+import { reportedPostCountColumn } from '../community/communities';
+import { LEAGUE_SUMMARY_COLUMNS, teamCountColumn } from './league-columns';
 
 const SEASON_COUNTS = [
-  sql<number>`(
-    select count(*) from teams where league_id = leagues.id and not is_withdrawn
-  )`.as('teamCount'),
+  teamCountColumn.as('teamCount'),
   sql<number>`(
     select count(*) from matches where league_id = leagues.id and status <> 'cancelled'
   )`.as('matchCount'),
@@ -56,7 +55,7 @@ export async function getLeagueProgress(
     .select(SEASON_COUNTS)
     .select(SETUP_COLUMNS)
     .select(POSTPONED_COLUMNS)
-    .select(REPORTED_POST_COUNT.as('reportedPostCount'))
+    .select(reportedPostCountColumn.as('reportedPostCount'))
     .where('id', '=', leagueId)
     .executeTakeFirstOrThrow(createNotFoundError);
 }
@@ -68,7 +67,7 @@ export function listOrganizedLeagues(
   return database
     .selectFrom('leagueRoles')
     .innerJoin('leagues', 'leagues.id', 'leagueRoles.leagueId')
-    .select(['id', 'name', 'city', 'season', 'timeZone', 'isPublic'])
+    .select(LEAGUE_SUMMARY_COLUMNS)
     .select(SEASON_COUNTS)
     .where('userId', '=', userId)
     .where('role', '=', 'organizer')

@@ -5,18 +5,20 @@ import {
   getLeagueEndpoint,
   getLeagueProgressEndpoint,
   listOrganizedLeaguesEndpoint,
+  listStaffEndpoint,
+  removeLeagueRoleEndpoint,
   updateLeagueEndpoint,
 } from '@league/api';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../../context';
 import { registerCachedRoute } from '../../http/register-cached-route';
 import { registerRoute } from '../../http/register-route';
-import { requireLeagueVisible } from '../access/league-access';
+import { requireLeagueVisible, requireOrganizer } from '../access/league-access';
 import { createLeague } from './create-league';
 import { deleteLeague } from './delete-league';
 import { getLeague } from './get-league';
 import { getLeagueProgress, listOrganizedLeagues } from './league-progress';
-import { addLeagueRole } from './league-roles';
+import { addLeagueRole, listStaff, removeLeagueRole } from './league-roles';
 import { updateLeague } from './update-league';
 
 export function registerLeagueRoutes(app: FastifyInstance, context: Context): void {
@@ -41,5 +43,12 @@ export function registerLeagueRoutes(app: FastifyInstance, context: Context): vo
   }));
   registerRoute(app, addLeagueRoleEndpoint, ({ userId, params, body }) =>
     addLeagueRole(context, userId, params.id, body),
+  );
+  registerRoute(app, listStaffEndpoint, async ({ userId, params }) => {
+    await requireOrganizer(context.database, userId, params.id);
+    return { staff: await listStaff(context.database, params.id) };
+  });
+  registerRoute(app, removeLeagueRoleEndpoint, ({ userId, params: { id, ...staffRole } }) =>
+    removeLeagueRole(context, userId, id, staffRole),
   );
 }

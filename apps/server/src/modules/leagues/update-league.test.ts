@@ -17,6 +17,7 @@ import {
   playAndConfirmMatch,
   submitReport,
 } from '@league/test-support/match-fixtures';
+import { readLeagueResource } from '@league/test-support/standings-fixtures';
 import { createTestApp } from '@league/test-support/test-app';
 import { expect, test } from 'vitest';
 
@@ -27,17 +28,16 @@ function updateLeague(league, body, user = league.organizer) {
   return user.api.request(updateLeagueEndpoint, { params: { id: league.id }, body });
 }
 
-function readLeague(league, endpoint = getLeagueEndpoint) {
-  return league.organizer.api.request(endpoint, { params: { id: league.id } });
-}
-
 test('changes only the given settings', async () => {
   const league = await createLeagueFixture(app, { currency: 'MXN' });
-  const previous = await readLeague(league);
+  const previous = await readLeagueResource(league, getLeagueEndpoint);
 
   await updateLeague(league, { name: 'Liga Norte' });
 
-  expect(await readLeague(league)).toEqual({ ...previous, name: 'Liga Norte' });
+  expect(await readLeagueResource(league, getLeagueEndpoint)).toEqual({
+    ...previous,
+    name: 'Liga Norte',
+  });
 });
 
 test('accepts an empty body', async () => {
@@ -76,11 +76,11 @@ test('refuses another currency once the ledger has entries', async () => {
 test('recomputes cached standings with the new points', async () => {
   const match = await createMatchFixture(app);
   await enterAndConfirmResult(match, 1, 0);
-  await readLeague(match.league, getStandingsEndpoint);
+  await readLeagueResource(match.league, getStandingsEndpoint);
 
   await updateLeague(match.league, { pointsWin: 2 });
 
-  const { tables } = await readLeague(match.league, getStandingsEndpoint);
+  const { tables } = await readLeagueResource(match.league, getStandingsEndpoint);
   expect(tables[0].rows[0].points).toBe(2);
 });
 

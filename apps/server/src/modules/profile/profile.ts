@@ -1,6 +1,7 @@
 import type { EndpointBody, Profile, updateProfileEndpoint } from '@league/api';
 import type { Context } from '../../context';
 import { createNotFoundError } from '../../http/request-error';
+import { LEAGUE_SUMMARY_COLUMNS } from '../leagues/league-columns';
 import { lockUserLeagues } from '../leagues/lock-user-leagues';
 
 export async function getProfile({ database }: Context, userId: string): Promise<Profile> {
@@ -13,7 +14,7 @@ export async function getProfile({ database }: Context, userId: string): Promise
     database
       .selectFrom('leagueRoles')
       .innerJoin('leagues', 'leagues.id', 'leagueRoles.leagueId')
-      .select(['role', 'id', 'name', 'city', 'season', 'timeZone', 'isPublic'])
+      .select(['role', ...LEAGUE_SUMMARY_COLUMNS])
       .where('userId', '=', userId)
       .orderBy('leagues.createdAt', 'desc')
       .execute(),

@@ -78,11 +78,10 @@ export async function listScheduleMatches(
  * A referee's kickoff takes no league lock, so the rows are locked before they are read. The league
  * lock alone holds the schedule of a confirmed match.
  */
-export async function lockScheduleMatches(
+export async function lockUnconfirmedMatches(
   transaction: Transaction,
   leagueId: string,
-  statuses: readonly MatchStatus[] = MATCH_STATUSES,
-): Promise<ScheduleMatch[]> {
+): Promise<void> {
   await transaction
     .selectFrom('matches')
     .select('id')
@@ -90,6 +89,14 @@ export async function lockScheduleMatches(
     .where('status', '<>', 'confirmed')
     .forNoKeyUpdate()
     .execute();
+}
+
+export async function lockScheduleMatches(
+  transaction: Transaction,
+  leagueId: string,
+  statuses: readonly MatchStatus[] = MATCH_STATUSES,
+): Promise<ScheduleMatch[]> {
+  await lockUnconfirmedMatches(transaction, leagueId);
   return listScheduleMatches(transaction, leagueId, statuses);
 }
 

@@ -1,10 +1,10 @@
 import type { TeamDetail } from '@league/api';
 import { FORM_LENGTH, type TeamResult } from '@league/domain';
 import type { Context } from '../../context';
-import { anyOfIds } from '../../database/any-of-ids';
 import type { Database } from '../../database/database';
 import { hasLeagueRole, requireVisibleLeagueId } from '../access/league-access';
 import { addPlayerDiscipline } from '../discipline/player-discipline';
+import { countGoalsByPlayerId } from '../standings/goal-counts';
 import { selectTeamMembers } from './roster-queries';
 import { getTeamWithLeague } from './team-queries';
 
@@ -21,21 +21,6 @@ async function listForm(
     .limit(FORM_LENGTH)
     .execute();
   return rows.flatMap((row) => row.result ?? []).reverse();
-}
-
-export async function countGoalsByPlayerId(
-  database: Database,
-  playerIds: string[],
-): Promise<Map<string | null, number>> {
-  const rows = await database
-    .selectFrom('matchEvents')
-    .innerJoin('matches', 'matches.id', 'matchEvents.matchId')
-    .select((eb) => ['playerId', eb.fn.countAll<number>().as('goalCount')])
-    .where('playerId', '=', anyOfIds(playerIds))
-    .where((eb) => eb.and({ type: 'goal', isDeleted: false, status: 'confirmed' }))
-    .groupBy('playerId')
-    .execute();
-  return new Map(rows.map((row) => [row.playerId, row.goalCount]));
 }
 
 export async function getTeam(

@@ -3,6 +3,7 @@ import { hasRosterDeadlinePassed } from '@league/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/database';
 import { createNotFoundError, RequestError } from '../../http/request-error';
+import { LEAGUE_SUMMARY_COLUMNS } from '../leagues/league-columns';
 
 /** Selects the `teams` row that is joined under `alias` as one TeamSummary column. */
 export function selectTeamSummary(alias: string): RawBuilder<TeamSummary> {
@@ -97,7 +98,7 @@ export async function getTeamWithLeague(
     .selectFrom('teams')
     .innerJoin('leagues', 'leagues.id', 'teams.leagueId')
     .select([selectTeamSummary('teams').as('summary'), 'isWithdrawn', 'rosterDeadlineAt'])
-    .select(['leagues.id', 'leagues.name', 'city', 'season', 'timeZone', 'isPublic'])
+    .select(LEAGUE_SUMMARY_COLUMNS)
     .where('teams.id', '=', teamId)
     .executeTakeFirstOrThrow(createNotFoundError);
   const isRosterClosed = hasRosterDeadlinePassed(rosterDeadlineAt, now);

@@ -1,4 +1,4 @@
-import { countGoals, getScoringSide, getTeamIds, hasMatchEnded } from '@league/domain';
+import { countGoals, getScoringSide, getTeamIds, hasMatchEnded, isGoalEvent } from '@league/domain';
 import dayjs from 'dayjs';
 import type { Transaction } from '../../../database/database';
 import type { LockedMatch, MatchChange, StoredEvent } from '../../matches/locked-match';
@@ -7,10 +7,6 @@ import { createMatchCause, type NotificationCause } from '../notification-cause'
 const GOAL_PUSH_MINUTES = 5;
 /** Of a longer backlog, only the latest goals are announced. */
 const MAX_GOALS_PER_CHANGE = 25;
-
-function isGoal({ type }: StoredEvent): boolean {
-  return type === 'goal' || type === 'own_goal';
-}
 
 function getScoringTeamId(match: LockedMatch, goal: StoredEvent): string {
   return getScoringSide(goal, match.homeTeamId) === 'home' ? match.homeTeamId : match.awayTeamId;
@@ -82,9 +78,12 @@ export async function reconcileGoalCauses(
   transaction: Transaction,
   { previous, current, addedEvents, removedEvents }: MatchChange,
 ): Promise<NotificationCause[]> {
-  const newGoals = new Set(addedEvents.filter(isGoal));
+  const newGoals = new Set(addedEvents.filter(isGoalEvent));
   const corrections: NotificationCause[] = [];
-  for (const removed of await filterAnnouncedGoals(transaction, removedEvents.filter(isGoal))) {
+  for (const removed of await filterAnnouncedGoals(
+    transaction,
+    removedEvents.filter(isGoalEvent),
+  )) {
     const replacement = [...newGoals].find(
       (goal) => getScoringTeamId(current, goal) === getScoringTeamId(current, removed),
     );

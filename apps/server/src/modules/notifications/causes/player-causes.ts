@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   computeSanctions,
   countMatchesRemaining,
+  isCardEvent,
   type NotificationType,
   type SanctionAdjustment,
 } from '@league/domain';
@@ -28,7 +29,7 @@ export async function listSanctionCauses(
 ): Promise<NotificationCause[]> {
   if (current.status !== 'confirmed' || previous.status === 'confirmed') return [];
   const bookedPlayerIds = current.events
-    .filter(({ type }) => type === 'yellow' || type === 'red')
+    .filter(isCardEvent)
     .flatMap((event) => event.playerId ?? []);
   if (bookedPlayerIds.length === 0) return [];
   const playersWithAccount = await transaction
