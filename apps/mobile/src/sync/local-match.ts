@@ -1,5 +1,13 @@
 import type { MatchPlayer, RefereeMatch } from '@league/api';
-import { computeMatchState, computePlayerCards, MINUTE_MS, type TeamSide } from '@league/domain';
+import {
+  computeMatchState,
+  computePlayerCards,
+  hasMatchEnded,
+  MINUTE_MS,
+  sumBy,
+  type PlayerCards,
+  type TeamSide,
+} from '@league/domain';
 import { computeLocalRecord } from './local-record';
 import {
   listUnsettledItems,
@@ -16,21 +24,46 @@ export interface LocalMatch extends RefereeMatch {
   isRetroactive: boolean;
 }
 
-/** Players dismissed in the team's previous match, where the stored rosters may predate it. */
+function computeLocalCards(stored: StoredMatch): Map<string, PlayerCards> {
+  return computePlayerCards(computeLocalRecord(stored).events);
+}
+
+/** The players whose cards in `stored` give a sanction. */
+function listSanctionedIds(stored: StoredMatch, earlierMatches: StoredMatch[]): string[] {
+  const cardsByPlayerId = computeLocalCards(stored);
+  // `yellowsUntilSuspension` counts only the matches that the server knew had ended.
+  const uncountedCards = earlierMatches
+    .filter(({ match }) => !hasMatchEnded(match.status))
+    .map(computeLocalCards);
+
+  function isSanctioned({ playerId, yellowsUntilSuspension }: MatchPlayer): boolean {
+    const cards = cardsByPlayerId.get(playerId);
+    if (!cards) return false;
+    const yellowCount = sumBy(
+      [...uncountedCards, cardsByPlayerId],
+      (matchCards) => matchCards.get(playerId)?.accumulatedYellowCount ?? 0,
+    );
+    return cards.dismissal !== null || yellowCount === yellowsUntilSuspension;
+  }
+
+  const { home, away } = stored.match.rosters;
+  return [...home, ...away].filter(isSanctioned).map((player) => player.playerId);
+}
+
+/** Players sanctioned in the team's previous match, where the stored rosters may predate it. */
 function listLocallySuspendedIds(
   matches: StoredMatches,
   { kickoffAt }: RefereeMatch,
   teamId: string,
 ): string[] {
-  const [previous] = Object.values(matches)
+  const [previous, ...earlierMatches] = Object.values(matches)
     .filter(({ match }) => [match.homeTeam.id, match.awayTeam.id].includes(teamId))
     .filter(({ match }) => match.kickoffAt < kickoffAt)
     .sort((first, second) => second.match.kickoffAt.localeCompare(first.match.kickoffAt));
   if (!previous) return [];
   const intervalMs = Date.parse(kickoffAt) - Date.parse(previous.match.kickoffAt);
   if (previous.items.length === 0 && intervalMs > BACK_TO_BACK_INTERVAL_MS) return [];
-  const cardsByPlayerKey = computePlayerCards(computeLocalRecord(previous).events);
-  return [...cardsByPlayerKey].flatMap(([playerKey, cards]) => (cards.dismissal ? playerKey : []));
+  return listSanctionedIds(previous, earlierMatches);
 }
 
 export function computeLocalMatch(stored: StoredMatch, matches: StoredMatches): LocalMatch {

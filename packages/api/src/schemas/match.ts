@@ -141,6 +141,8 @@ const matchPlayerSchema = rosterPlayerSchema.extend({
   isPresent: z.boolean(),
   /** From every finished, reported or confirmed match before this one. */
   isSuspended: z.boolean(),
+  /** From the same matches. 1 means that a yellow in this match gives a sanction. */
+  yellowsUntilSuspension: z.int(),
   /** Below the knockout stage's minimum of appearances. */
   isIneligible: z.boolean(),
 });

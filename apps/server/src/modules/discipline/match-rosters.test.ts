@@ -48,6 +48,15 @@ test('an unconfirmed match serves a sanction', async () => {
   expect(listFlaggedNumbers(home, 'isSuspended')).toEqual([]);
 });
 
+test('yellowsUntilSuspension counts only the matches before this one', async () => {
+  const match = await createMatchFixture(app, { yellowsForSuspension: 3 });
+  await finishMatch(match, [buildPlayerEvent('yellow', match.home, 4)]);
+
+  const rosters = await Promise.all([match, await scheduleRematch(match, 2)].map(getRosters));
+
+  expect(rosters.map(({ home }) => home[0].yellowsUntilSuspension)).toEqual([3, 2]);
+});
+
 test('marks the players that the report ticks as present', async () => {
   const match = await createMatchFixture(app);
   await playAndConfirmMatch(match, [], { presentPlayerIds: [match.home.playerIds[7]] });

@@ -1,9 +1,11 @@
 import type { MatchPlayer, MatchRosters, MatchSummary, RosterPlayer } from '@league/api';
 import {
+  computeCardTotals,
   computeSanctions,
   ENDED_STATUSES,
   findMembershipAt,
   groupBy,
+  groupCardsByPlayer,
   isSanctionActiveAt,
   type MembershipPeriod,
 } from '@league/domain';
@@ -82,6 +84,19 @@ export async function listMatchRosters<Match extends MatchSummary>(
   ]);
   const sanctionsByPlayerId = groupBy(records.flatMap(computeSanctions), (row) => row.playerId);
   const appearancesByMatchId = groupBy(appearances, (row) => row.matchId);
+  const cardsByPlayerId = new Map(records.flatMap((record) => [...groupCardsByPlayer(record)]));
+  const rulesByPlayerId = new Map(
+    records.flatMap((record) => record.memberships.map((row) => [row.playerId, record.rules])),
+  );
+
+  function countYellowsUntilSuspension(match: Match, playerId: string): number {
+    const rules = rulesByPlayerId.get(playerId);
+    // The player's team was deleted between two of the queries.
+    if (!rules) throw createNotFoundError();
+    const history = cardsByPlayerId.get(playerId) ?? [];
+    const earlierCards = history.filter((cards) => cards.match.kickoffAt < match.kickoffAt);
+    return computeCardTotals(earlierCards, rules, match.knockout !== null).yellowsUntilSuspension;
+  }
 
   function toMatchPlayer(match: Match, membership: RosterMembership): MatchPlayer {
     const { playerId, displayName, shirtNumber, photoUrl, isCaptain } = membership;
@@ -95,6 +110,7 @@ export async function listMatchRosters<Match extends MatchSummary>(
       isCaptain,
       isPresent: matchAppearances.some((row) => row.playerId === playerId),
       isSuspended: sanctions.some((sanction) => isSanctionActiveAt(sanction, match.kickoffAt)),
+      yellowsUntilSuspension: countYellowsUntilSuspension(match, playerId),
       isIneligible: match.knockout !== null && ineligiblePlayerIds.has(playerId),
     };
   }
