@@ -12,6 +12,7 @@ import { NumberGrid } from './NumberGrid';
 import { getCurrentMatchTime, hasTypedMinutes } from './player-entry';
 import { useIsCompact } from './use-is-compact';
 import { useMinuteFields } from './use-minute-fields';
+import { useStableHandler } from './use-stable-handler';
 
 function FooterButton(props: ButtonProps): ReactNode {
   return <Button grow variant="outline" style={styles.footerButton} {...props} />;
@@ -57,11 +58,11 @@ export const NewEventSheet = memo(function NewEventSheet({
     if (await recorder.recordEntry(eventId, entry, 'tap')) onClose();
   }
 
-  function selectNumber(shirtNumber: number): void {
+  const selectNumber = useStableHandler((shirtNumber: number) => {
     if (step === 'sub') setOutgoingNumber(shirtNumber);
     else if (step === 'incoming') void saveEntry(outgoingNumber, shirtNumber);
     else void saveEntry(shirtNumber, null);
-  }
+  });
 
   // The second half of a double tap on an event button hits the backdrop.
   function dismissSheet(): void {
@@ -73,7 +74,12 @@ export const NewEventSheet = memo(function NewEventSheet({
       <Row gap={8}>
         <Crest team={team} size={isCompact ? 28 : 38} />
         <Column grow>
-          <Text role="heading" variant="title" size={isCompact ? 20 : 26}>
+          <Text
+            role="heading"
+            variant="title"
+            size={isCompact ? 20 : 24}
+            maxFontSizeMultiplier={1.2}
+          >
             {t(`question.${step}`)}
           </Text>
           <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.3}>

@@ -20,6 +20,7 @@ export interface PlayerEntry {
 }
 
 export interface NumberStatus {
+  shirtNumber: number;
   player: MatchPlayer | undefined;
   restriction: 'dismissed' | 'suspended' | 'ineligible' | null;
   isBooked: boolean;
@@ -58,26 +59,32 @@ export function findPlayer(
   return match.rosters[side].find((player) => player.shirtNumber === shirtNumber);
 }
 
-export function getNumberStatus(
+function getRosterRestriction(player: MatchPlayer | undefined): NumberStatus['restriction'] {
+  if (player?.isSuspended) return 'suspended';
+  return player?.isIneligible ? 'ineligible' : null;
+}
+
+export function listNumberStatuses(
   match: LocalMatch,
   side: TeamSide,
-  shirtNumber: number,
-): NumberStatus {
-  const player = findPlayer(match, side, shirtNumber);
+  shirtNumbers: number[],
+): NumberStatus[] {
   const teamId = match[`${side}Team`].id;
-  const playerKey = getPlayerKey({ teamId, playerId: player?.playerId ?? null, shirtNumber });
-  const cards = computePlayerCards(match.events).get(playerKey);
-  if (cards?.dismissal) return { player, restriction: 'dismissed', isBooked: false };
-  const isBooked = cards !== undefined;
-  if (player?.isSuspended) return { player, restriction: 'suspended', isBooked };
-  return { player, restriction: player?.isIneligible ? 'ineligible' : null, isBooked };
+  const cardsByPlayerKey = computePlayerCards(match.events);
+  return shirtNumbers.map((shirtNumber) => {
+    const player = findPlayer(match, side, shirtNumber);
+    const playerKey = getPlayerKey({ teamId, playerId: player?.playerId ?? null, shirtNumber });
+    const cards = cardsByPlayerKey.get(playerKey);
+    const restriction = cards?.dismissal ? 'dismissed' : getRosterRestriction(player);
+    return { shirtNumber, player, restriction, isBooked: cards?.dismissal === null };
+  });
 }
 
 /** What the referee should know about `entry`, which `match` does not hold yet. It never blocks. */
 export function findEntryWarning(match: LocalMatch, entry: PlayerEntry): EntryWarning | null {
-  for (const shirtNumber of [entry.shirtNumberIn, entry.shirtNumber]) {
-    if (shirtNumber === null) continue;
-    const { player, restriction, isBooked } = getNumberStatus(match, entry.side, shirtNumber);
+  const shirtNumbers = [entry.shirtNumberIn, entry.shirtNumber].filter((number) => number !== null);
+  const statuses = listNumberStatuses(match, entry.side, shirtNumbers);
+  for (const { shirtNumber, player, restriction, isBooked } of statuses) {
     if (isBooked && entry.type === 'yellow') return { type: 'second_yellow', shirtNumber };
     if (restriction) return { type: restriction, shirtNumber };
     if (!player) return { type: 'unknown_number', shirtNumber };
