@@ -37,8 +37,15 @@ export function countGoals(
   };
 }
 
+/** The `score_override` that stands. `timeline` must be in match order. */
+export function findScoreOverride<Event extends MatchEventCore>(
+  timeline: readonly Event[],
+): Event | undefined {
+  return timeline.filter((event) => event.type === 'score_override').at(-1);
+}
+
 function findOverrideScore(events: readonly MatchEventCore[]): Score | null {
-  const override = events.filter((event) => event.type === 'score_override').at(-1);
+  const override = findScoreOverride(events);
   if (!override) return null;
   return { homeScore: override.homeScore ?? 0, awayScore: override.awayScore ?? 0 };
 }

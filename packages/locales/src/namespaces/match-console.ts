@@ -10,10 +10,11 @@ export const matchConsole = defineNamespace({
       fulltime: 'End',
     },
     undoPeriod: {
-      kickoff: 'The match goes back to before the start.',
-      halftime: 'The first half goes on, and its clock never stopped.',
-      second_half: 'The match goes back to half-time.',
-      fulltime: 'The match goes on, and its clock never stopped.',
+      kickoff: 'Tapped by mistake? Undo it and the match goes back to before the start.',
+      halftime:
+        'Tapped by mistake? Undo it and the first half goes on, as if the clock never stopped.',
+      second_half: 'Tapped by mistake? Undo it and the match goes back to half-time.',
+      fulltime: 'Tapped by mistake? Undo it and the match goes on, as if the clock never stopped.',
     },
     firstHalf: 'First half',
     typedMinutes: 'Typed minutes',
@@ -90,10 +91,12 @@ export const matchConsole = defineNamespace({
       fulltime: 'Finalizar',
     },
     undoPeriod: {
-      kickoff: 'El partido vuelve a estar sin empezar.',
-      halftime: 'La primera parte continúa, como si el reloj no se hubiera parado.',
-      second_half: 'El partido vuelve al descanso.',
-      fulltime: 'El partido continúa, como si el reloj no se hubiera parado.',
+      kickoff: '¿Fue un error? Si lo deshaces, el partido vuelve a estar sin empezar.',
+      halftime:
+        '¿Fue un error? Si lo deshaces, la primera parte continúa como si el reloj no se hubiera parado.',
+      second_half: '¿Fue un error? Si lo deshaces, el partido vuelve al descanso.',
+      fulltime:
+        '¿Fue un error? Si lo deshaces, el partido continúa como si el reloj no se hubiera parado.',
     },
     firstHalf: 'Primera parte',
     typedMinutes: 'Minutos a mano',

@@ -1,16 +1,15 @@
-import PencilLine from 'lucide-react-native/icons/pencil-line';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LocalMatch } from '../../sync/local-match';
 import { Banner } from '../../ui';
+import { OverrideBanner } from '../round/review/OverrideBanner';
 
 /** What an organizer has done to the match, or has to decide. */
 export function OrganizerBanners({ match }: { match: LocalMatch }): ReactNode {
   const { t } = useTranslation(['match', 'matchReport', 'outbox']);
   const { reopenReason } = match.report;
-  const override = match.events.filter((event) => event.type === 'score_override').at(-1);
   return (
     <>
       {reopenReason !== null && match.status === 'finished' && (
@@ -29,14 +28,7 @@ export function OrganizerBanners({ match }: { match: LocalMatch }): ReactNode {
           message={t('outbox:explanation.pending_review')}
         />
       )}
-      {override && (
-        <Banner
-          tone="neutral"
-          icon={PencilLine}
-          title={t('event.score_override')}
-          message={override.reason ?? undefined}
-        />
-      )}
+      <OverrideBanner events={match.events} />
     </>
   );
 }

@@ -4,6 +4,7 @@ import {
   changeMatch,
   createMatchFixture,
   finishMatch,
+  scheduleMatch,
   submitReport,
 } from '@league/test-support/match-fixtures';
 import {
@@ -20,7 +21,7 @@ import {
   renderApp,
   restartApp,
 } from '@league/test-support/phone/render-app';
-import { startMatchEarlier } from '@league/test-support/referee-fixtures';
+import { getInstantInMinutes, startMatchEarlier } from '@league/test-support/referee-fixtures';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Text } from '../../ui/content/Text';
 
@@ -219,6 +220,17 @@ describe('render counts', () => {
     expect(texts).toEqual([expect.stringMatching(/^11:\d\d$/), 'First half']);
   });
 
+  test('changing the minute renders no number of the grid', async () => {
+    await openIdleConsole();
+    await pressButton(HOME_GOAL);
+    const minusButton = screen.getByLabelText('Decrease Minute');
+
+    const texts = await listRenderedTexts(() => fireEvent.press(minusButton));
+
+    expect(texts).toContain('11′');
+    expect(texts).not.toContain('Nieto');
+  });
+
   test('a new event renders the score, then only the pending counter and its row', async () => {
     await openIdleConsole();
     await pressButton(HOME_GOAL);
@@ -227,6 +239,28 @@ describe('render counts', () => {
     const texts = await listRenderedTexts(() => fireEvent.press(numberButton));
 
     expect(texts).toEqual([2, '1 saved on this phone', '12′ · 7 Hugo Nieto', 'Undo']);
+  });
+});
+
+describe('Agenda', () => {
+  test('opens at launch on the day of a stored match', async () => {
+    const device = await openConsole(await createMatchFixture(app));
+
+    await restartApp(device);
+
+    expect(await screen.findByRole('heading', { name: 'Agenda' })).toBeOnTheScreen();
+  });
+
+  test("lists a missing report above a later day's match", async () => {
+    const match = await createMatchFixture(app);
+    await finishMatch(match);
+    const nextRound = { round: 2, kickoffAt: getInstantInMinutes(3 * 24 * 60) };
+    await scheduleMatch(match.league, match.away, match.home, nextRound);
+
+    await renderApp({ user: match.league.referee, path: '/agenda' });
+
+    await screen.findByText('Open match');
+    expect(screen.getAllByText(/^(Needs you|Open match)$/)[0]).toHaveTextContent('Needs you');
   });
 });
 
@@ -245,6 +279,21 @@ describe('Match Report', () => {
     const { api } = match.league.organizer;
     const rosters = await act(() => api.request(getMatchRostersEndpoint, { params: match }));
     expect(rosters.home.filter((player) => player.isPresent)).toMatchObject([{ shirtNumber: 4 }]);
+  });
+
+  test('skips the closed console on Back after submitting', async () => {
+    const match = await createMatchFixture(app);
+    await startMatchEarlier(match, 10);
+    const device = await renderApp({ user: match.league.referee, path: '/agenda' });
+    await pressButton('Back to the match');
+    await pressButton('Abandon the match');
+    await pressButton('Submit report');
+    await screen.findByText('Report sent');
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('heading', { name: 'Agenda' })).toBeOnTheScreen();
+    expect(device.calls.dialogs).toMatchObject([{ title: 'Submit the report?' }]);
   });
 
   test('keeps the notes as a draft after a restart', async () => {

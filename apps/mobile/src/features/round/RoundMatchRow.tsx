@@ -16,18 +16,23 @@ function useOpenReview(matchId: string): () => void {
   return () => navigation.navigate('MatchReview', { matchId });
 }
 
-function useKickoffTime(match: OrganizerMatch): string {
-  const { language } = useTranslation().i18n;
-  return formatDate(match.kickoffAt, 'time', { language, timeZone: match.league.timeZone });
+interface RoundMatchRowProps {
+  match: OrganizerMatch;
+  /** Replaces the kickoff time, for a match of another round. */
+  hasRoundName?: boolean;
 }
 
-/** A match that needs nothing from the organizer. */
-export function RoundMatchRow({ match }: { match: OrganizerMatch }): ReactNode {
+export function RoundMatchRow({ match, hasRoundName }: RoundMatchRowProps): ReactNode {
   const { i18n } = useTranslation();
   const openReview = useOpenReview(match.id);
-  const kickoffTime = useKickoffTime(match);
-  const isScheduled = match.status === 'scheduled';
-  const hasBadge = !isScheduled && !isMatchInPlay(match.status);
+  const locale = { language: i18n.language, timeZone: match.league.timeZone };
+  const needsAttention = match.attentionReason !== null;
+  const hasKickoffAsStatus = match.status === 'scheduled' && !needsAttention;
+  const hasBadge = needsAttention || !(hasKickoffAsStatus || isMatchInPlay(match.status));
+  const timeText = hasRoundName
+    ? formatRoundName(i18n, match)
+    : formatDate(match.kickoffAt, 'time', locale);
+  const slotText = joinDetails(!hasKickoffAsStatus && timeText, match.venue?.name);
   return (
     <Column>
       <MatchRow
@@ -35,24 +40,25 @@ export function RoundMatchRow({ match }: { match: OrganizerMatch }): ReactNode {
         status={hasBadge ? <StatusBadge match={match} /> : undefined}
         onPress={openReview}
       />
-      <Row gap={8} style={styles.details}>
-        <Text variant="caption" color="textMuted">
-          {joinDetails(
-            !isScheduled && kickoffTime,
-            match.venue?.name,
-            formatRefereeName(i18n, match),
-          )}
-        </Text>
-        <ReportMarkers match={match} />
+      <Row wrap justify="space-between" style={styles.details}>
+        {slotText !== '' && (
+          <Text variant="caption" color="textMuted">
+            {slotText}
+          </Text>
+        )}
+        <Row gap={8} style={styles.referee}>
+          <Text variant="caption" color="textMuted">
+            {formatRefereeName(i18n, match)}
+          </Text>
+          <ReportMarkers match={match} />
+        </Row>
       </Row>
     </Column>
   );
 }
 
-interface AttentionCardProps {
-  match: OrganizerMatch;
+interface AttentionCardProps extends RoundMatchRowProps {
   actions: MatchActions;
-  hasRoundName?: boolean;
 }
 
 function RowActionButton({
@@ -66,6 +72,7 @@ function RowActionButton({
   const isReminded = useIsRefereeReminded(match) && action === 'remind_referee';
   return (
     <Button
+      grow
       size="small"
       variant={isPrimary ? 'primary' : 'subtle'}
       label={t(isReminded ? 'reminded' : `rowAction.${action}`)}
@@ -76,49 +83,22 @@ function RowActionButton({
   );
 }
 
+/** A match that needs the organizer, with the buttons that settle it. */
 export function AttentionCard({ match, actions, hasRoundName }: AttentionCardProps): ReactNode {
-  const { i18n } = useTranslation();
-  const openReview = useOpenReview(match.id);
-  const kickoffTime = useKickoffTime(match);
   return (
     <RowCard>
-      <MatchRow match={match} status={<StatusBadge match={match} />} onPress={openReview} />
-      <Row wrap gap={8} justify="flex-end" style={styles.footer}>
-        <Column style={styles.footerDetails}>
-          <Row wrap style={styles.detailLine}>
-            <Text variant="caption" weight="semibold" color="textMuted">
-              {hasRoundName ? formatRoundName(i18n, match) : kickoffTime}
-            </Text>
-            <Text variant="caption" color="textMuted">
-              {match.venue?.name}
-            </Text>
-          </Row>
-          <Row wrap style={styles.detailLine}>
-            <Text variant="caption" color="textMuted">
-              {formatRefereeName(i18n, match)}
-            </Text>
-            <ReportMarkers match={match} />
-          </Row>
-        </Column>
-        <Row wrap gap={8} justify="flex-end" style={styles.buttons}>
-          {listRowActions(match).map((rowAction) => (
-            <RowActionButton
-              key={rowAction.action}
-              match={match}
-              actions={actions}
-              {...rowAction}
-            />
-          ))}
-        </Row>
+      <RoundMatchRow match={match} hasRoundName={hasRoundName} />
+      <Row gap={8} align="stretch" style={styles.buttons}>
+        {listRowActions(match).map((rowAction) => (
+          <RowActionButton key={rowAction.action} match={match} actions={actions} {...rowAction} />
+        ))}
       </Row>
     </RowCard>
   );
 }
 
 const styles = StyleSheet.create({
-  details: { marginTop: -6, paddingHorizontal: 16, paddingBottom: 10 },
-  footer: { paddingHorizontal: 16, paddingVertical: 10 },
-  footerDetails: { flexGrow: 1, flexBasis: 104 },
-  detailLine: { columnGap: 6 },
-  buttons: { maxWidth: '100%' },
+  details: { columnGap: 12, marginTop: -6, paddingHorizontal: 16, paddingBottom: 10 },
+  referee: { maxWidth: '100%' },
+  buttons: { paddingHorizontal: 12, paddingVertical: 8 },
 });

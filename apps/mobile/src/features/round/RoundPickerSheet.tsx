@@ -1,20 +1,13 @@
-import type { LeagueRound, LeagueSummary } from '@league/api';
-import { formatRoundName } from '@league/locales';
+import type { LeagueSummary } from '@league/api';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native-unistyles';
-import { Button, LeagueOptions, Row, Section, Sheet, type ButtonProps } from '../../ui';
+import { LeagueOptions, RoundGrid, Section, Sheet } from '../../ui';
 import type { RoundSelectionProps } from './RoundHeader';
 
 interface RoundPickerSheetProps extends RoundSelectionProps {
   leagues: LeagueSummary[];
   onSelectLeague(leagueId: string): void;
   onClose(): void;
-}
-
-function getRoundVariant(item: LeagueRound, selectedRound: number | null): ButtonProps['variant'] {
-  if (item.round === selectedRound) return 'primary';
-  return item.confirmedCount === item.matchCount ? 'subtle' : 'outline';
 }
 
 export function RoundPickerSheet({
@@ -26,7 +19,7 @@ export function RoundPickerSheet({
   onSelectRound,
   onClose,
 }: RoundPickerSheetProps): ReactNode {
-  const { t, i18n } = useTranslation('results');
+  const { t } = useTranslation('results');
   return (
     <Sheet title={t('switchTitle')} onClose={onClose}>
       <LeagueOptions
@@ -39,25 +32,17 @@ export function RoundPickerSheet({
       />
       {rounds.length > 0 && (
         <Section title={t('round')}>
-          <Row wrap gap={8}>
-            {rounds.map((item) => (
-              <Button
-                key={item.round}
-                label={item.knockout ? formatRoundName(i18n, item) : String(item.round)}
-                aria-label={formatRoundName(i18n, item)}
-                variant={getRoundVariant(item, round)}
-                style={styles.roundButton}
-                onPress={() => {
-                  onSelectRound(item.round);
-                  onClose();
-                }}
-              />
-            ))}
-          </Row>
+          <RoundGrid
+            rounds={rounds}
+            selectedRoundNumber={round}
+            timeZone={league.timeZone}
+            onSelect={(roundNumber) => {
+              onSelectRound(roundNumber);
+              onClose();
+            }}
+          />
         </Section>
       )}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ roundButton: { minWidth: 64 } });

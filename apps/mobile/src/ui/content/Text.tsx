@@ -12,7 +12,7 @@ const VARIANTS = {
   display: { size: 34, weight: 'condensed', maxScale: 1.3 },
   title: { size: 26, weight: 'condensed', maxScale: 1.3 },
   numeral: { size: 20, weight: 'condensed', maxScale: 1.3 },
-  heading: { size: 17, weight: 'semibold', maxScale: 2 },
+  heading: { size: 17, weight: 'semibold', maxScale: 1.8 },
   body: { size: 15, weight: 'regular', maxScale: 2 },
   caption: { size: 13, weight: 'regular', maxScale: 2 },
   micro: { size: 11, weight: 'medium', maxScale: 1.2 },

@@ -78,7 +78,7 @@ export function Sheet({
                 <View style={styles.handle} />
                 {header ?? (
                   <Row justify="space-between" gap={8}>
-                    <Text role="heading" variant="title">
+                    <Text role="heading" variant="title" maxFontSizeMultiplier={1.6}>
                       {title}
                     </Text>
                     <IconButton

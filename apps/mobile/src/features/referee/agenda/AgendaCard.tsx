@@ -15,12 +15,12 @@ import {
   MatchRow,
   Row,
   RowCard,
+  ScoreboardCard,
   Text,
   Touchable,
   VenueRow,
 } from '../../../ui';
 import { SyncBadge } from '../outbox/SyncBadge';
-import { ScoreboardCard } from '../ScoreboardCard';
 import { isReportMissing, isStoredMatch, type AgendaMatch } from './agenda-sections';
 
 interface AgendaCardProps {

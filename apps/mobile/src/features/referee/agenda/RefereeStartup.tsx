@@ -3,16 +3,27 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useDevice, useOutbox } from '../../../services/services-context';
 import { useIsReferee } from '../../../services/use-profile';
-import { listStoredAgendaMatches } from './agenda-sections';
+import { isMatchToday, listStoredAgendaMatches } from './agenda-sections';
 import { useAgendaQuery } from './use-agenda-query';
 
-/** Loads a referee's agenda on launch, and reopens the match in play unless a link started the app. */
+/**
+ * Loads a referee's agenda on launch. Unless a link started the app, it opens the Agenda on the day
+ * of a stored match, and reopens the match in play.
+ */
 export function RefereeStartup(): ReactNode {
   const { links } = useDevice();
   const outbox = useOutbox();
   const navigation = useNavigation();
   const { isFetchedAfterMount } = useAgendaQuery({ enabled: useIsReferee() });
   const hasReopened = useRef(false);
+
+  useEffect(() => {
+    const matches = listStoredAgendaMatches(outbox.matches.getState());
+    if (!matches.some((match) => isMatchToday(match, Date.now()))) return;
+    void links.getInitialUrl().then((initialUrl) => {
+      if (!initialUrl && navigation.isFocused()) navigation.navigate('Tabs', { screen: 'Agenda' });
+    });
+  }, [links, navigation, outbox]);
 
   // Runs with the stored matches, and again with the first response, which a new phone needs.
   useEffect(() => {

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useOutbox } from '../../../services/services-context';
 import type { LocalMatch } from '../../../sync/local-match';
 import { Button, EmptyState, OfflineNotice, QueryView, Skeleton, SkeletonRows } from '../../../ui';
-import { computeAgendaSections, listStoredAgendaMatches } from './agenda-sections';
+import { computeAgendaSections, isMatchToday, listStoredAgendaMatches } from './agenda-sections';
 import { AgendaList, formatMatchDay, type AgendaRow } from './AgendaList';
 import { useAgendaQuery } from './use-agenda-query';
 
@@ -40,7 +40,9 @@ export function UpcomingMatches(): ReactNode {
   if (sections.featuredMatch) {
     const match = sections.featuredMatch;
     const heading = isMatchInPlay(match.status) ? t('inPlay') : formatMatchDay(i18n, match, nowMs);
-    rows.unshift({ match, heading, isFeatured: true });
+    const isUrgent = isMatchInPlay(match.status) || isMatchToday(match, nowMs);
+    const rowIndex = isUrgent ? 0 : sections.attentionMatches.length;
+    rows.splice(rowIndex, 0, { match, heading, isFeatured: true });
   }
 
   const list = (

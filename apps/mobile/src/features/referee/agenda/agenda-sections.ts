@@ -1,5 +1,6 @@
 import type { MatchSummary } from '@league/api';
 import { getAttentionReason, hasMatchEnded, isMatchInPlay } from '@league/domain';
+import { getCalendarDate } from '@league/locales';
 import { computeLocalMatch, type LocalMatch } from '../../../sync/local-match';
 import { listUnsettledItems, type StoredMatches } from '../../../sync/stored-match';
 
@@ -28,6 +29,10 @@ export function listStoredAgendaMatches(matches: StoredMatches): LocalMatch[] {
     .filter((stored) => stored.isInAgenda || listUnsettledItems(stored).length > 0)
     .map((stored) => computeLocalMatch(stored, matches))
     .sort(compareKickoffs);
+}
+
+export function isMatchToday({ kickoffAt, league }: MatchSummary, nowMs: number): boolean {
+  return getCalendarDate(kickoffAt, league.timeZone) === getCalendarDate(nowMs, league.timeZone);
 }
 
 export function isReportMissing(match: MatchSummary, nowMs: number): boolean {

@@ -80,8 +80,15 @@ function MatchClock({ match }: { match: LocalMatch }): ReactNode {
   );
 }
 
-const TeamScore = memo(function TeamScore(props: { teamName: string; score: number }): ReactNode {
-  const isCompact = useIsCompact();
+interface TeamScoreProps {
+  teamName: string;
+  score: number;
+  /** Keeps two digits apart from the clock. */
+  isScaledDown: boolean;
+}
+
+const TeamScore = memo(function TeamScore(props: TeamScoreProps): ReactNode {
+  const fullSize = useIsCompact() ? 58 : 84;
   return (
     <Column
       grow
@@ -91,7 +98,11 @@ const TeamScore = memo(function TeamScore(props: { teamName: string; score: numb
       aria-label={`${props.teamName}: ${props.score}`}
     >
       <Appear key={props.score} offsetY={-12}>
-        <Text variant="numeral" size={isCompact ? 58 : 84} maxFontSizeMultiplier={1}>
+        <Text
+          variant="numeral"
+          size={props.isScaledDown ? 0.8 * fullSize : fullSize}
+          maxFontSizeMultiplier={1}
+        >
           {props.score}
         </Text>
       </Appear>
@@ -100,11 +111,20 @@ const TeamScore = memo(function TeamScore(props: { teamName: string; score: numb
 });
 
 export function ConsoleScore({ match }: { match: LocalMatch }): ReactNode {
+  const hasTwoDigits = Math.max(match.homeScore, match.awayScore) >= 10;
   return (
     <Row style={styles.score}>
-      <TeamScore teamName={match.homeTeam.name} score={match.homeScore} />
+      <TeamScore
+        teamName={match.homeTeam.name}
+        score={match.homeScore}
+        isScaledDown={hasTwoDigits}
+      />
       <MatchClock match={match} />
-      <TeamScore teamName={match.awayTeam.name} score={match.awayScore} />
+      <TeamScore
+        teamName={match.awayTeam.name}
+        score={match.awayScore}
+        isScaledDown={hasTwoDigits}
+      />
     </Row>
   );
 }

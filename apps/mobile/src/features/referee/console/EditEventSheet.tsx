@@ -4,9 +4,8 @@ import { formatPlayerName } from '@league/locales';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native-unistyles';
 import type { LocalMatch } from '../../../sync/local-match';
-import { Button, ListRow, Row, RowCard, SegmentedControl, Sheet, Shirt } from '../../../ui';
+import { Button, ListRow, Row, SegmentedControl, Sheet, SheetRowCard, Shirt } from '../../../ui';
 import type { MatchRecorder } from './match-recorder';
 import { NumberGrid } from './NumberGrid';
 import { findPlayer, type PlayerEntry } from './player-entry';
@@ -112,15 +111,11 @@ export function EditEventSheet(props: EditEventSheetProps): ReactNode {
         side={entry.side}
         onChange={(side) => setEntry({ ...entry, side })}
       />
-      <RowCard style={styles.players}>
+      <SheetRowCard>
         {renderPlayerRow('shirtNumber', t(isSubstitution ? 'form.outgoing' : 'form.player'))}
         {isSubstitution && renderPlayerRow('shirtNumberIn', t('form.incoming'))}
-      </RowCard>
+      </SheetRowCard>
       {minuteFields.fields}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  players: { backgroundColor: theme.colors.surfaceMuted },
-}));

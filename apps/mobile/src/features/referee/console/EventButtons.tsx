@@ -14,9 +14,12 @@ import {
   Row,
   Text,
   Touchable,
+  useIsNarrowWindow,
   type TouchableProps,
 } from '../../../ui';
 import { useIsCompact } from './use-is-compact';
+
+const SHORT_NAME_LENGTH = 16;
 
 export interface EventButtonChoice {
   type: Exclude<PlayerEventType, 'own_goal'>;
@@ -66,6 +69,7 @@ function CardButton({
   const { colors, isHighContrast } = useUnistyles().theme;
   const cardColor = colors[`${type}Card`];
   const textColor = isHighContrast && type === 'red' ? 'onDanger' : 'text';
+  const isNarrow = useIsNarrowWindow();
   const labelSize = (isCompact ? 14 : 16) + (isHighContrast ? 2 : 0);
   return (
     <Touchable
@@ -81,8 +85,8 @@ function CardButton({
         style={[styles.cardShape, styles.fill(cardColor), { borderColor: colors[textColor] }]}
       />
       <Text
-        weight={isHighContrast ? 'condensed' : 'semibold'}
-        size={labelSize}
+        weight={isHighContrast || isNarrow ? 'condensed' : 'semibold'}
+        size={isNarrow ? 15 : labelSize}
         color={textColor}
         numberOfLines={1}
         maxFontSizeMultiplier={1}
@@ -90,6 +94,25 @@ function CardButton({
         {t(`button.${type}`)}
       </Text>
     </Touchable>
+  );
+}
+
+function TeamName({ team, isCompact }: { team: TeamSummary; isCompact: boolean }): ReactNode {
+  const isLong = team.name.length > SHORT_NAME_LENGTH;
+  const shortNameSize = isCompact ? 14 : 15;
+  return (
+    <Row gap={6} justify="center" style={isCompact ? styles.compactTeam : styles.team}>
+      <Crest team={team} size={24} />
+      <Text
+        weight="semibold"
+        size={isLong ? 13 : shortNameSize}
+        numberOfLines={isLong && !isCompact ? 2 : 1}
+        maxFontSizeMultiplier={isLong ? 1 : 1.2}
+        style={isLong && styles.longName}
+      >
+        {team.name}
+      </Text>
+    </Row>
   );
 }
 
@@ -109,17 +132,7 @@ function TeamColumn({ side, team, color, onPress }: TeamColumnProps): ReactNode 
   });
   return (
     <Column grow gap={8}>
-      <Row gap={6} justify="center" style={isCompact ? styles.compactTeam : styles.team}>
-        <Crest team={team} size={24} />
-        <Text
-          weight="semibold"
-          size={isCompact ? 14 : 15}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.2}
-        >
-          {team.name}
-        </Text>
-      </Row>
+      <TeamName team={team} isCompact={isCompact} />
       <GoalButton {...getButtonProps('goal')} side={side} color={color} isCompact={isCompact} />
       <Row gap={8}>
         <CardButton {...getButtonProps('yellow')} type="yellow" isCompact={isCompact} />
@@ -170,6 +183,7 @@ const styles = StyleSheet.create((theme) => ({
   },
   team: { height: 36 },
   compactTeam: { height: 26 },
+  longName: { lineHeight: 17 },
   button: {
     alignItems: 'center',
     justifyContent: 'center',

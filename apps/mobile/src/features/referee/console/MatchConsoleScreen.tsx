@@ -13,12 +13,12 @@ import {
   EmptyState,
   QueryView,
   Row,
+  ScoreboardCard,
   Screen,
   ScrollContent,
   Skeleton,
   SkeletonRows,
 } from '../../../ui';
-import { ScoreboardCard } from '../ScoreboardCard';
 import { useLocalMatch } from '../use-local-match';
 import { ConsoleHeader } from './ConsoleHeader';
 import { createMatchRecorder } from './match-recorder';

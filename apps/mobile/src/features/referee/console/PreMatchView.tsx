@@ -5,8 +5,16 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LocalMatch } from '../../../sync/local-match';
-import { Button, ListRow, Row, RowCard, ScreenFooter, ScrollContent, Sheet } from '../../../ui';
-import { ScoreboardCard } from '../ScoreboardCard';
+import {
+  Button,
+  ListRow,
+  Row,
+  ScoreboardCard,
+  ScreenFooter,
+  ScrollContent,
+  Sheet,
+  SheetRowCard,
+} from '../../../ui';
 import type { MatchRecorder } from './match-recorder';
 import { SquadsSection } from './SquadsSection';
 
@@ -50,7 +58,7 @@ export function PreMatchView({ match, recorder }: PreMatchViewProps): ReactNode 
       </ScreenFooter>
       {isSheetOpen && (
         <Sheet title={t('squads.otherCases')} onClose={() => setIsSheetOpen(false)}>
-          <RowCard>
+          <SheetRowCard>
             <ListRow
               icon={UserX}
               title={t('squads.noShow')}
@@ -63,7 +71,7 @@ export function PreMatchView({ match, recorder }: PreMatchViewProps): ReactNode 
               subtitle={t('squads.retroactiveHint')}
               onPress={recorder.startRetroactiveEntry}
             />
-          </RowCard>
+          </SheetRowCard>
         </Sheet>
       )}
     </>

@@ -1,11 +1,12 @@
 import { formatMatchMinute } from '@league/domain';
 import Trash from 'lucide-react-native/icons/trash';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
 import type { LocalMatch } from '../../../sync/local-match';
 import { buildLocalEvent } from '../../../sync/local-record';
-import { Appear, Button, Column, Icon, Row, Text, useAnnouncement } from '../../../ui';
+import { Appear, Column, Icon, Row, Text, Touchable, useAnnouncement } from '../../../ui';
 import { formatEventSubject } from '../event-text';
 import { EntryIcon } from './EventRow';
 import type { MatchRecorder, RecordedChange } from './match-recorder';
@@ -40,14 +41,14 @@ export function UndoBar({ match, change, recorder }: UndoBarProps): ReactNode {
   if (!event) return null;
   return (
     <Appear key={event.id}>
-      <Row gap={10} style={[styles.bar, warning && styles.warningBar]}>
+      <Row gap={8} style={[styles.bar, warning && styles.warningBar]}>
         {isDeletion ? (
           <Icon icon={Trash} />
         ) : (
           <EntryIcon type={warning?.type === 'second_yellow' ? warning.type : event.type} />
         )}
         <Column grow>
-          <Text weight="semibold" numberOfLines={warning ? 1 : 2} maxFontSizeMultiplier={1.3}>
+          <Text weight="semibold" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {title}
           </Text>
           {warningText && (
@@ -56,13 +57,12 @@ export function UndoBar({ match, change, recorder }: UndoBarProps): ReactNode {
             </Text>
           )}
         </Column>
-        <Button
-          variant="outline"
-          size="small"
-          hitSlop={12}
-          label={t('common:undo')}
-          onPress={recorder.undoLastChange}
-        />
+        <Touchable hitSlop={8} style={styles.button} onPress={recorder.undoLastChange}>
+          <Icon icon={Undo2} />
+          <Text variant="caption" weight="semibold" maxFontSizeMultiplier={1.3}>
+            {t('common:undo')}
+          </Text>
+        </Touchable>
       </Row>
     </Appear>
   );
@@ -70,14 +70,24 @@ export function UndoBar({ match, change, recorder }: UndoBarProps): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
   bar: {
-    minHeight: 56,
-    paddingLeft: 16,
-    paddingRight: 8,
-    paddingVertical: 4,
+    padding: 4,
+    paddingLeft: 12,
     borderRadius: theme.radii.card,
     borderWidth: theme.outlineWidth,
     borderColor: theme.colors.border,
     backgroundColor: theme.colors.primarySubtle,
+  },
+  button: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: theme.consoleTouchTarget,
+    minHeight: 50,
+    paddingHorizontal: 8,
+    borderRadius: theme.radii.control,
+    borderWidth: theme.outlineWidth,
+    borderColor: theme.colors.border,
+    backgroundColor: theme.colors.surface,
   },
   warningBar: { borderColor: theme.colors.danger, backgroundColor: theme.colors.dangerSubtle },
 }));

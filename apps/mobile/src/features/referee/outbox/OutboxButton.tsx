@@ -32,7 +32,7 @@ function OutboxSheet({ match, onClose }: { match: LocalMatch; onClose(): void })
         <EmptyState icon={CloudCheck} title={t('allSent')} message={t('allSentMessage')} />
       )}
       {UNSETTLED_STATUSES.map((status) => (
-        <OutboxItemGroup key={status} match={match} status={status} />
+        <OutboxItemGroup key={status} match={match} status={status} isInSheet />
       ))}
     </Sheet>
   );

@@ -5,7 +5,16 @@ import type { LocalMatch } from '../../../sync/local-match';
 import { buildLocalEvent } from '../../../sync/local-record';
 import { discardFailedItems, retryFailedItems } from '../../../sync/outbox-changes';
 import type { OutboxItem } from '../../../sync/stored-match';
-import { Banner, Button, Column, ListRow, Row, RowCard, useConfirm } from '../../../ui';
+import {
+  Banner,
+  Button,
+  Column,
+  ListRow,
+  Row,
+  RowCard,
+  SheetRowCard,
+  useConfirm,
+} from '../../../ui';
 import { formatEventSummary } from '../event-text';
 import { runWrite } from '../run-write';
 import { STATUS_APPEARANCES, type UnsettledStatus } from './item-statuses';
@@ -43,13 +52,15 @@ function FailedItemActions({ matchId }: { matchId: string }): ReactNode {
 interface OutboxItemGroupProps {
   match: LocalMatch;
   status: UnsettledStatus;
+  isInSheet?: boolean;
 }
 
 /** The match's items with `status`, and what that status means. Renders nothing without any. */
-export function OutboxItemGroup({ match, status }: OutboxItemGroupProps): ReactNode {
+export function OutboxItemGroup({ match, status, isInSheet }: OutboxItemGroupProps): ReactNode {
   const { t, i18n } = useTranslation(['outbox', 'errors', 'matchReport']);
   const items = match.unsettledItems.filter((item) => item.status === status);
   if (items.length === 0) return null;
+  const ItemCard = isInSheet ? SheetRowCard : RowCard;
 
   function formatItem(item: OutboxItem): string {
     if (item.kind === 'report') return t('matchReport:title');
@@ -64,7 +75,7 @@ export function OutboxItemGroup({ match, status }: OutboxItemGroupProps): ReactN
         title={t(`count.${status}`, { count: items.length })}
         message={t(`explanation.${status}`)}
       />
-      <RowCard>
+      <ItemCard>
         {items.map((item) => (
           <ListRow
             key={item.sequence}
@@ -72,7 +83,7 @@ export function OutboxItemGroup({ match, status }: OutboxItemGroupProps): ReactN
             subtitle={item.errorCode ? t(`errors:${item.errorCode}`) : undefined}
           />
         ))}
-      </RowCard>
+      </ItemCard>
       {status === 'failed' && <FailedItemActions matchId={match.id} />}
     </Column>
   );

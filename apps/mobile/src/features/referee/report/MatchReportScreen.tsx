@@ -25,6 +25,7 @@ import { useLocalMatch } from '../use-local-match';
 import { OpenReport } from './OpenReport';
 import { ReportFlags } from './ReportFlags';
 import { ReportLayout } from './ReportLayout';
+import { useRemoveConsoleRoute } from './use-remove-console-route';
 
 function DeliveryBanner({ match }: { match: LocalMatch }): ReactNode {
   const { t } = useTranslation('matchReport');
@@ -58,6 +59,7 @@ interface ClosedReportProps {
 function ClosedReport({ match, onRefresh }: ClosedReportProps): ReactNode {
   const { t } = useTranslation(['matchReport', 'common']);
   const navigation = useNavigation();
+  useRemoveConsoleRoute(match.id);
   return (
     <>
       <ReportLayout match={match} onRefresh={onRefresh}>

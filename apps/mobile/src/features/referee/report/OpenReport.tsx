@@ -11,18 +11,16 @@ import {
   AlertText,
   Button,
   Card,
-  Column,
-  Crest,
   KeyboardAvoidingContent,
   ListRow,
-  OptionRow,
   RowCard,
   ScreenFooter,
   Section,
   Sheet,
-  Stepper,
   TextField,
 } from '../../../ui';
+import { OutcomeOptions } from '../../round/actions/OutcomeOptions';
+import { ScoreStepper } from '../../round/actions/ScoreStepper';
 import { ReportEvents } from '../../round/review/ReportDetails';
 import { SquadsSection } from '../console/SquadsSection';
 import { ReportFlags } from './ReportFlags';
@@ -34,20 +32,14 @@ interface FieldProps {
   form: ReportForm;
 }
 
-function OutcomeOptions({ match, form }: FieldProps): ReactNode {
-  const { t, i18n } = useTranslation('results');
+function OutcomeField({ match, form }: FieldProps): ReactNode {
   return (
-    <Column role="radiogroup" aria-label={t('form.outcome')}>
-      {form.allowedOutcomes.map((outcome) => (
-        <OptionRow
-          key={outcome}
-          role="radio"
-          title={formatOutcome(i18n, outcome, match)}
-          isChecked={form.outcome === outcome}
-          onPress={() => form.setOutcome(outcome)}
-        />
-      ))}
-    </Column>
+    <OutcomeOptions
+      match={match}
+      outcomes={form.allowedOutcomes}
+      value={form.outcome}
+      onChange={form.setOutcome}
+    />
   );
 }
 
@@ -55,23 +47,17 @@ function ShootoutSection({ match, form }: FieldProps): ReactNode {
   const { t } = useTranslation('results');
   return (
     <Section title={t('form.shootout')}>
-      <RowCard>
+      <Card>
         {TEAM_SIDES.map((side) => (
-          <ListRow
+          <ScoreStepper
             key={side}
-            leading={<Crest team={match[`${side}Team`]} size={26} />}
-            title={match[`${side}Team`].name}
-            trailing={
-              <Stepper
-                label={t('form.shootoutGoals', { team: match[`${side}Team`].name })}
-                value={form.fields[`${side}ShootoutScore`]}
-                max={LIMITS.score}
-                onChange={(score) => form.changeFields({ [`${side}ShootoutScore`]: score })}
-              />
-            }
+            isShootout
+            team={match[`${side}Team`]}
+            value={form.fields[`${side}ShootoutScore`]}
+            onChange={(score) => form.changeFields({ [`${side}ShootoutScore`]: score })}
           />
         ))}
-      </RowCard>
+      </Card>
     </Section>
   );
 }
@@ -100,7 +86,7 @@ function CorrectionRows({ match, form }: FieldProps): ReactNode {
       </RowCard>
       {openSheet === 'outcome' && (
         <Sheet title={t('results:form.outcome')} onClose={() => setOpenSheet(null)}>
-          <OutcomeOptions match={match} form={form} />
+          <OutcomeField match={match} form={form} />
         </Sheet>
       )}
       {openSheet === 'squads' && (
@@ -123,7 +109,7 @@ export function OpenReport({ match }: { match: LocalMatch }): ReactNode {
         {match.status !== 'finished' && (
           <Section title={t('results:form.outcome')}>
             <Card>
-              <OutcomeOptions match={match} form={form} />
+              <OutcomeField match={match} form={form} />
             </Card>
           </Section>
         )}

@@ -1,16 +1,15 @@
 import { computeReportFlags, getReportFlagKey } from '@league/domain';
-import { formatReportFlag } from '@league/locales';
-import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LocalMatch } from '../../../sync/local-match';
-import { Icon, ListRow, RowCard, Section } from '../../../ui';
+import { RowCard, Section } from '../../../ui';
+import { FlagRow } from '../../round/review/FlagRow';
 import { OrganizerBanners } from '../OrganizerBanners';
 import { OutboxItemGroup } from '../outbox/OutboxItemGroup';
 
 /** Everything unusual about a report: the organizer's changes, refused items and player flags. */
 export function ReportFlags({ match }: { match: LocalMatch }): ReactNode {
-  const { t, i18n } = useTranslation('matchReport');
+  const { t } = useTranslation('matchReport');
   const flags = computeReportFlags(match, match.rosters).filter(({ type }) => type !== 'conflict');
   return (
     <>
@@ -20,11 +19,7 @@ export function ReportFlags({ match }: { match: LocalMatch }): ReactNode {
         <Section title={t('flags')}>
           <RowCard>
             {flags.map((flag) => (
-              <ListRow
-                key={getReportFlagKey(flag)}
-                leading={<Icon icon={Flag} color="danger" />}
-                title={formatReportFlag(i18n, flag, match)}
-              />
+              <FlagRow key={getReportFlagKey(flag)} match={match} flag={flag} />
             ))}
           </RowCard>
         </Section>

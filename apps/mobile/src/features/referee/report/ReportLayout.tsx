@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../../services/services-context';
 import type { LocalMatch } from '../../../sync/local-match';
-import { BackHeader, IconButton, ScrollContent } from '../../../ui';
+import { BackHeader, IconButton, ScoreboardCard, ScrollContent } from '../../../ui';
 import { OutboxButton } from '../outbox/OutboxButton';
-import { ScoreboardCard } from '../ScoreboardCard';
 import { formatReportText } from './report-text';
 
 interface ReportLayoutProps {

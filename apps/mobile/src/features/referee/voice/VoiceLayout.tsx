@@ -21,7 +21,7 @@ export function VoiceMessage({ icon, tone, title, message }: VoiceMessageProps):
       <View style={[styles.disc, styles.tone(tone)]}>
         <Icon icon={icon} size={40} color={TONES[tone].text} />
       </View>
-      <Text role="heading" variant="title" align="center">
+      <Text role="heading" variant="title" align="center" maxFontSizeMultiplier={1.6}>
         {title}
       </Text>
       {message && (

@@ -10,25 +10,16 @@ import {
   type ResultFormValues,
 } from '@league/api';
 import { useResultSubmission, type OrganizerForm } from '@league/api/react';
-import { LIMITS, MATCH_OUTCOMES, TEAM_SIDES } from '@league/domain';
-import { formatOutcome } from '@league/locales';
+import { MATCH_OUTCOMES, TEAM_SIDES } from '@league/domain';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { Controller, useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  AlertText,
-  Banner,
-  Column,
-  Crest,
-  Divider,
-  OptionRow,
-  Row,
-  Stepper,
-  Text,
-} from '../../../ui';
+import { AlertText, Banner, Column, Divider, Text } from '../../../ui';
 import { FormSheet } from './FormSheet';
+import { OutcomeOptions } from './OutcomeOptions';
 import { ReasonField } from './ReasonField';
+import { ScoreStepper } from './ScoreStepper';
 
 interface ScoreSteppersProps {
   control: Control<ResultFormValues>;
@@ -37,40 +28,26 @@ interface ScoreSteppersProps {
 }
 
 function ScoreSteppers({ control, match, fieldSuffix }: ScoreSteppersProps): ReactNode {
-  const { t } = useTranslation('results');
-  return TEAM_SIDES.map((side) => {
-    const team = match[`${side}Team`];
-    const label = t(fieldSuffix === 'Score' ? 'form.goals' : 'form.shootoutGoals', {
-      team: team.name,
-    });
-    return (
-      <Row key={side} gap={10}>
-        <Crest team={team} size={26} />
-        <Column grow>
-          <Text weight="semibold" numberOfLines={2}>
-            {team.name}
-          </Text>
-        </Column>
-        <Controller
-          control={control}
-          name={`${side}${fieldSuffix}`}
-          render={({ field }) => (
-            <Stepper
-              label={label}
-              value={field.value}
-              max={LIMITS.score}
-              onChange={field.onChange}
-            />
-          )}
+  return TEAM_SIDES.map((side) => (
+    <Controller
+      key={side}
+      control={control}
+      name={`${side}${fieldSuffix}`}
+      render={({ field }) => (
+        <ScoreStepper
+          team={match[`${side}Team`]}
+          isShootout={fieldSuffix === 'ShootoutScore'}
+          value={field.value}
+          onChange={field.onChange}
         />
-      </Row>
-    );
-  });
+      )}
+    />
+  ));
 }
 
 export function ResultSheet(props: OrganizerForm<ResultAction>): ReactNode {
   const { match, action, onClose } = props;
-  const { t, i18n } = useTranslation('results');
+  const { t } = useTranslation('results');
   const submission = useResultSubmission(props);
   const defaultValues = getResultFormDefaults(match);
   const { control, formState, handleSubmit, setValue } = useForm({
@@ -90,16 +67,13 @@ export function ResultSheet(props: OrganizerForm<ResultAction>): ReactNode {
       onClose={onClose}
     >
       {action === 'enter_result' && (
-        <Column role="radiogroup" aria-label={t('form.outcome')}>
-          {MATCH_OUTCOMES.map((outcome) => (
-            <OptionRow
-              key={outcome}
-              role="radio"
-              title={formatOutcome(i18n, outcome, match)}
-              isChecked={values.outcome === outcome}
-              onPress={() => setValue('outcome', outcome)}
-            />
-          ))}
+        <Column>
+          <OutcomeOptions
+            match={match}
+            outcomes={MATCH_OUTCOMES}
+            value={values.outcome}
+            onChange={(outcome) => setValue('outcome', outcome)}
+          />
           <Divider />
         </Column>
       )}

@@ -17,7 +17,7 @@ export function ConflictVersionCard({ option }: { option: ConflictVersionOption 
       style={[styles.card, isSelected && styles.selected]}
       onPress={option.select}
     >
-      <Row justify="space-between" gap={4}>
+      <Row justify="space-between" gap={4} style={styles.title}>
         <Text variant="caption" weight="semibold" maxFontSizeMultiplier={1.3}>
           {t(`conflict.version.${version}`)}
         </Text>
@@ -62,6 +62,8 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.isHighContrast ? theme.colors.border : theme.colors.surface,
     backgroundColor: theme.colors.surface,
   },
+  // It has room for two lines, so both scores stay level when only one title wraps.
+  title: { minHeight: theme.touchTarget, marginVertical: -6 },
   selected: {
     borderColor: theme.colors.primary,
     backgroundColor: theme.isHighContrast ? theme.colors.primarySubtle : theme.colors.surface,

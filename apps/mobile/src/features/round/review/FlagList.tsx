@@ -1,26 +1,23 @@
 import type { MatchReview } from '@league/api';
 import { getReportFlagKey, type PlayerFlag } from '@league/domain';
-import { formatReportFlag } from '@league/locales';
-import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Icon, ListRow, RowCard, Section } from '../../../ui';
+import { Button, RowCard, Section } from '../../../ui';
 import { AssignNumberSheet } from './AssignNumberSheet';
+import { FlagRow } from './FlagRow';
 
 export function FlagList({ review }: { review: MatchReview }): ReactNode {
-  const { t, i18n } = useTranslation('review');
+  const { t } = useTranslation('review');
   const [flagToAssign, setFlagToAssign] = useState<PlayerFlag | null>(null);
   if (review.flags.length === 0) return null;
   return (
     <Section title={t('flags')}>
       <RowCard>
         {review.flags.map((flag) => (
-          <ListRow
+          <FlagRow
             key={getReportFlagKey(flag)}
-            leading={
-              <Icon icon={Flag} color={flag.type === 'unknown_number' ? 'warning' : 'danger'} />
-            }
-            title={formatReportFlag(i18n, flag, review)}
+            match={review}
+            flag={flag}
             trailing={
               flag.type === 'unknown_number' && (
                 <Button

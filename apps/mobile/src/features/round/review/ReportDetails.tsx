@@ -1,27 +1,30 @@
 import type { MatchDetail, MatchReview } from '@league/api';
 import { hasMatchStarted } from '@league/domain';
 import { formatDateAndTime, formatRefereeName, joinDetails } from '@league/locales';
-import PencilLine from 'lucide-react-native/icons/pencil-line';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Card, Column, ListRow, RowCard, Section, Text, Timeline } from '../../../ui';
+import { Banner, Card, Column, Row, RowCard, Section, Text, Timeline } from '../../../ui';
 import { StatusBadge } from '../StatusBadge';
+import { OverrideBanner } from './OverrideBanner';
 
 /** When, where and who, the referee's notes, and what an organizer has changed. */
 export function ReportDetails({ review }: { review: MatchReview }): ReactNode {
-  const { t, i18n } = useTranslation(['review', 'match']);
+  const { t, i18n } = useTranslation('review');
   const { notes, submittedAt, reopenReason } = review.report;
   const locale = { language: i18n.language, timeZone: review.league.timeZone };
-  const override = review.events.find((event) => event.type === 'score_override');
   return (
     <>
       <RowCard>
-        <ListRow
-          title={formatDateAndTime(review.kickoffAt, locale)}
-          subtitle={joinDetails(review.venue?.name, formatRefereeName(i18n, review))}
-          trailing={<StatusBadge match={review} />}
-        />
+        <Column gap={2} padding={16}>
+          <Row wrap gap={4} justify="space-between">
+            <Text weight="semibold">{formatDateAndTime(review.kickoffAt, locale)}</Text>
+            <StatusBadge match={review} />
+          </Row>
+          <Text variant="caption" color="textMuted">
+            {joinDetails(review.venue?.name, formatRefereeName(i18n, review))}
+          </Text>
+        </Column>
         {submittedAt !== null && (
           <Column gap={4} padding={16}>
             {notes !== '' && (
@@ -39,14 +42,7 @@ export function ReportDetails({ review }: { review: MatchReview }): ReactNode {
       {reopenReason !== null && (
         <Banner tone="warning" icon={RotateCcw} title={t('reopened')} message={reopenReason} />
       )}
-      {override && (
-        <Banner
-          tone="neutral"
-          icon={PencilLine}
-          title={t('match:event.score_override')}
-          message={override.reason ?? undefined}
-        />
-      )}
+      <OverrideBanner events={review.events} />
     </>
   );
 }

@@ -3,7 +3,10 @@ import { formatMatchContext } from '@league/locales';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
-import { Column, KitGradient, Scoreboard, Text } from '../../ui';
+import { Text } from '../content/Text';
+import { Column } from '../layout/Flex';
+import { KitGradient } from './KitGradient';
+import { Scoreboard } from './Scoreboard';
 
 export function ScoreboardCard({ match }: { match: MatchSummary }): ReactNode {
   const { i18n } = useTranslation();
