@@ -1,4 +1,5 @@
 export * from './bracket-text';
+export * from './clash-text';
 export * from './create-i18n';
 export * from './day-heading';
 export * from './format-date';

@@ -56,7 +56,7 @@ export const results = defineNamespace({
       remove_override: 'The score set by hand is removed, and the recorded goals count again.',
       reopen:
         'The referee sees your reason and can correct the report. The result stays out of the standings until you confirm it.',
-      postpone: 'The match waits until you give it a new date in Fixtures.',
+      postpone: 'The match waits until you give it a new date.',
       cancel: 'The match won’t be played and counts for neither team.',
       resolve_conflict: 'Only what you ticked counts. The rest stays on record.',
     },
@@ -85,6 +85,14 @@ export const results = defineNamespace({
       sameDayHint: 'For a rained-off day.',
       reasonHint: 'Kept in the league’s audit log.',
       publicReasonHint: 'Kept with the result, where everyone in the league can read it.',
+    },
+    reschedule: {
+      previousMonth: 'Previous month',
+      nextMonth: 'Next month',
+      hour: 'Hour',
+      minutes: 'Minutes',
+      venue: 'Pitch',
+      submit: 'Set for {{kickoff}}',
     },
     reason: {
       paperSheet: 'Paper match sheet',
@@ -158,7 +166,7 @@ export const results = defineNamespace({
       remove_override: 'Se quita el marcador fijado a mano y vuelven a contar los goles anotados.',
       reopen:
         'El árbitro verá el motivo y podrá corregir el acta. El resultado no cuenta en la clasificación hasta que lo confirmes.',
-      postpone: 'El partido queda a la espera de que le des nueva fecha en el calendario.',
+      postpone: 'El partido queda a la espera de que le des nueva fecha.',
       cancel: 'El partido no se jugará y no cuenta para ningún equipo.',
       resolve_conflict: 'Solo cuenta lo que has marcado. El resto queda archivado.',
     },
@@ -188,6 +196,14 @@ export const results = defineNamespace({
       sameDayHint: 'Para un día de lluvia.',
       reasonHint: 'Queda en el historial de cambios de la liga.',
       publicReasonHint: 'Queda junto al resultado, donde toda la liga puede leerlo.',
+    },
+    reschedule: {
+      previousMonth: 'Mes anterior',
+      nextMonth: 'Mes siguiente',
+      hour: 'Hora',
+      minutes: 'Minutos',
+      venue: 'Campo',
+      submit: 'Fijar el {{kickoff}}',
     },
     reason: {
       paperSheet: 'Acta en papel',

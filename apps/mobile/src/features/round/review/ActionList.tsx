@@ -2,6 +2,7 @@ import type { MatchReview } from '@league/api';
 import { listOrganizerActions } from '@league/domain';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
@@ -12,6 +13,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowCard, Section } from '../../../ui';
 import type { MatchActions } from '../actions/use-match-actions';
+import { formatRescheduleAction } from '../reschedule/RescheduleSheet';
 
 const ACTION_ICONS = {
   edit_score: PencilLine,
@@ -24,19 +26,26 @@ const ACTION_ICONS = {
   cancel: CalendarX,
 };
 
-/** Every action but Confirm, which is the screen's main button. */
-export function ActionList({
-  review,
-  actions,
-}: {
+interface ActionListProps {
   review: MatchReview;
   actions: MatchActions;
-}): ReactNode {
-  const { t } = useTranslation(['review', 'results']);
+  onReschedule(): void;
+}
+
+/** Every action but the screen's main button: Confirm, or the new date of a postponed match. */
+export function ActionList({ review, actions, onReschedule }: ActionListProps): ReactNode {
+  const { t, i18n } = useTranslation(['review', 'results']);
   const listedActions = listOrganizerActions(review).filter((action) => action !== 'confirm');
   return (
     <Section title={t('actions')}>
       <RowCard>
+        {(review.status === 'scheduled' || review.status === 'cancelled') && (
+          <ListRow
+            icon={CalendarDays}
+            title={formatRescheduleAction(i18n, review)}
+            onPress={onReschedule}
+          />
+        )}
         {listedActions.map((action) => (
           <ListRow
             key={action}

@@ -2,7 +2,7 @@ import type { MatchReview } from '@league/api';
 import { useMatchReview } from '@league/api/react';
 import { listOrganizerActions } from '@league/domain';
 import { formatMatchContext, formatMatchName } from '@league/locales';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -21,6 +21,8 @@ import {
   SkeletonRows,
 } from '../../../ui';
 import { useMatchActions } from '../actions/use-match-actions';
+import { ClashBanner } from '../reschedule/ClashBanner';
+import { formatRescheduleAction, RescheduleSheet } from '../reschedule/RescheduleSheet';
 import { ActionList } from './ActionList';
 import { ConflictResolution } from './ConflictResolution';
 import { FlagList } from './FlagList';
@@ -33,16 +35,22 @@ interface ReportReviewProps {
 }
 
 function ReportReview({ review, onRefresh }: ReportReviewProps): ReactNode {
-  const { t } = useTranslation('results');
+  const { t, i18n } = useTranslation('results');
   const actions = useMatchActions();
+  const [isRescheduling, setIsRescheduling] = useState(false);
   return (
     <>
       <ScrollContent onRefresh={onRefresh}>
         <ReportDetails review={review} />
+        {review.status === 'scheduled' && <ClashBanner match={review} />}
         <FlagList review={review} />
         <ReportEvents review={review} />
         <PresentPlayers review={review} />
-        <ActionList review={review} actions={actions} />
+        <ActionList
+          review={review}
+          actions={actions}
+          onReschedule={() => setIsRescheduling(true)}
+        />
       </ScrollContent>
       {listOrganizerActions(review).includes('confirm') && (
         <ScreenFooter>
@@ -53,7 +61,18 @@ function ReportReview({ review, onRefresh }: ReportReviewProps): ReactNode {
           />
         </ScreenFooter>
       )}
+      {review.status === 'postponed' && (
+        <ScreenFooter>
+          <Button
+            label={formatRescheduleAction(i18n, review)}
+            onPress={() => setIsRescheduling(true)}
+          />
+        </ScreenFooter>
+      )}
       {actions.sheet}
+      {isRescheduling && (
+        <RescheduleSheet match={review} onClose={() => setIsRescheduling(false)} />
+      )}
     </>
   );
 }

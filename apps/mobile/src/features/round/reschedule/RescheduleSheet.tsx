@@ -1,0 +1,68 @@
+import { rescheduleMatchEndpoint, type MatchSummary } from '@league/api';
+import { useApiMutation, useNow } from '@league/api/react';
+import { convertInstantToLocalTime, convertLocalTimeToInstant, MINUTE_MS } from '@league/domain';
+import { formatDateAndTime, getCalendarDate } from '@league/locales';
+import type { i18n } from 'i18next';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../../services/services-context';
+import { Column, Text, useToast } from '../../../ui';
+import { FormSheet } from '../actions/FormSheet';
+import { MonthCalendar } from './MonthCalendar';
+import { TimeSteppers } from './TimeSteppers';
+import { VenueOptions } from './VenueOptions';
+
+export function formatRescheduleAction({ t }: i18n, { status }: MatchSummary): string {
+  return t(status === 'scheduled' ? 'schedule:actions.move' : 'schedule:actions.reschedule');
+}
+
+interface RescheduleSheetProps {
+  match: MatchSummary;
+  onClose(): void;
+}
+
+/** Sets the date, time and venue of an unplayed match, in the league's time zone. */
+export function RescheduleSheet({ match, onClose }: RescheduleSheetProps): ReactNode {
+  const { t, i18n } = useTranslation(['results', 'schedule']);
+  const device = useDevice();
+  const { showToast } = useToast();
+  const { timeZone } = match.league;
+  const today = getCalendarDate(useNow(MINUTE_MS), timeZone);
+  const current = convertInstantToLocalTime(match.kickoffAt, timeZone);
+  const [date, setDate] = useState(current.date < today ? today : current.date);
+  const [time, setTime] = useState(current.time);
+  const [venue, setVenue] = useState(match.venue?.name);
+  const mutation = useApiMutation(rescheduleMatchEndpoint, {
+    onSuccess() {
+      onClose();
+      device.playHaptic('success');
+      showToast(t('schedule:done.moved'));
+    },
+  });
+
+  const kickoffAt = convertLocalTimeToInstant({ date, time, timeZone });
+  const isChanged = date !== current.date || time !== current.time || venue !== match.venue?.name;
+  // An unchanged slot is valid for a postponed or cancelled match, which it schedules again.
+  const canSubmit = isChanged || match.status !== 'scheduled';
+  const request = { params: { id: match.id }, body: { kickoffAt, venue } };
+  return (
+    <FormSheet
+      title={formatRescheduleAction(i18n, match)}
+      submitLabel={t('reschedule.submit', {
+        kickoff: formatDateAndTime(kickoffAt, { language: i18n.language, timeZone }),
+      })}
+      submission={mutation}
+      onSubmit={canSubmit ? () => mutation.mutate(request) : undefined}
+      onClose={onClose}
+    >
+      <MonthCalendar today={today} value={date} onChange={setDate} />
+      <Column gap={6}>
+        <Text variant="caption" weight="semibold">
+          {t('schedule:kickoff')}
+        </Text>
+        <TimeSteppers value={time} onChange={setTime} />
+      </Column>
+      <VenueOptions match={match} value={venue} onChange={setVenue} />
+    </FormSheet>
+  );
+}
