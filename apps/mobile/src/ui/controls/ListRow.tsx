@@ -4,13 +4,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '../content/Icon';
-import { Text } from '../content/Text';
-import { Column } from '../layout/Flex';
+import { RowText, type RowTextProps } from './RowText';
 import { Touchable } from './Touchable';
 
-export interface ListRowProps {
-  title: string;
-  subtitle?: string;
+export interface ListRowProps extends RowTextProps {
   icon?: LucideIcon;
   leading?: ReactNode;
   /** Replaces the chevron of a row with `onPress`; null removes it. */
@@ -21,29 +18,19 @@ export interface ListRowProps {
 
 /** One row of a Card or a Sheet. */
 export function ListRow({
-  title,
-  subtitle,
   icon,
   leading,
   trailing,
   isDestructive,
   onPress,
+  ...text
 }: ListRowProps): ReactNode {
   const hasChevron = onPress && trailing === undefined && !isDestructive;
   const content = (
     <>
       {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'textMuted'} />}
       {leading}
-      <Column grow>
-        <Text weight="medium" color={isDestructive ? 'danger' : 'text'}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="textMuted">
-            {subtitle}
-          </Text>
-        ) : null}
-      </Column>
+      <RowText {...text} titleColor={isDestructive ? 'danger' : 'text'} />
       {hasChevron ? <Icon icon={ChevronRight} size={18} color="textMuted" /> : trailing}
     </>
   );

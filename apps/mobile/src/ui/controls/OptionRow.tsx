@@ -5,8 +5,7 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '../content/Icon';
-import { Text } from '../content/Text';
-import { Column } from '../layout/Flex';
+import { RowText, type RowTextProps } from './RowText';
 import { Touchable } from './Touchable';
 
 const MARK_ICONS = {
@@ -30,9 +29,7 @@ export function OptionMark({ role, isChecked }: OptionMarkProps): ReactNode {
   );
 }
 
-interface OptionRowProps extends OptionMarkProps {
-  title: string;
-  subtitle?: string;
+interface OptionRowProps extends OptionMarkProps, RowTextProps {
   trailing?: ReactNode;
   onPress(): void;
 }
@@ -40,22 +37,14 @@ interface OptionRowProps extends OptionMarkProps {
 export function OptionRow({
   role,
   isChecked,
-  title,
-  subtitle,
   trailing,
   onPress,
+  ...text
 }: OptionRowProps): ReactNode {
   return (
     <Touchable role={role} aria-checked={isChecked} style={styles.row} onPress={onPress}>
       <OptionMark role={role} isChecked={isChecked} />
-      <Column grow>
-        <Text weight="medium">{title}</Text>
-        {subtitle ? (
-          <Text variant="caption" color="textMuted">
-            {subtitle}
-          </Text>
-        ) : null}
-      </Column>
+      <RowText {...text} />
       {trailing}
     </Touchable>
   );

@@ -1,10 +1,12 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { TextInput, useWindowDimensions, type TextInputProps } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { Text } from '../content/Text';
 import { AlertText } from '../feedback/AlertText';
 import { Column } from '../layout/Flex';
 import { FONT_FAMILIES } from '../theme/themes';
+
+const MAX_FONT_SCALE = 2;
 
 export interface TextFieldProps extends Omit<TextInputProps, 'onFocus'> {
   label: string;
@@ -25,6 +27,7 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactNode {
   const { theme } = useUnistyles();
+  const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Column gap={6}>
@@ -36,7 +39,7 @@ export function TextField({
         placeholderTextColor={theme.colors.textMuted}
         cursorColor={theme.colors.primary}
         keyboardAppearance={theme.isDark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={isCode ? 1.3 : 2}
+        maxFontSizeMultiplier={isCode ? 1.3 : MAX_FONT_SCALE}
         {...props}
         onFocus={() => setIsFocused(true)}
         onBlur={(event) => {
@@ -47,7 +50,7 @@ export function TextField({
           styles.input,
           isFocused && styles.focused,
           Boolean(error) && styles.invalid,
-          props.multiline && styles.multiline,
+          props.multiline && styles.multiline(Math.min(fontScale, MAX_FONT_SCALE)),
           isCode && styles.code,
           style,
         ]}
@@ -82,7 +85,7 @@ const styles = StyleSheet.create((theme) => ({
     outlineWidth: 1,
   },
   invalid: { borderColor: theme.colors.danger, outlineColor: theme.colors.danger },
-  multiline: { minHeight: 108, textAlignVertical: 'top' },
+  multiline: (fontScale: number) => ({ minHeight: 108 * fontScale, textAlignVertical: 'top' }),
   code: {
     fontFamily: FONT_FAMILIES.condensed,
     fontSize: 34,

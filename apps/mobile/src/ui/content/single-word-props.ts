@@ -1,0 +1,9 @@
+import type { TextProps } from 'react-native';
+
+/**
+ * A text without a space, such as an email address, can wrap only inside the word. These props
+ * shrink it to fit one line instead.
+ */
+export function getSingleWordProps(text: string): TextProps {
+  return /\s/.test(text) ? {} : { numberOfLines: 1, adjustsFontSizeToFit: true };
+}
