@@ -6,6 +6,7 @@ import {
   formatScorers,
   formatStaleRefereeNotice,
   namespaces,
+  summarizeScorers,
 } from './index';
 
 const translator = createI18n('en', namespaces);
@@ -40,6 +41,22 @@ test('lists an own goal under the opponent', () => {
   const events = [buildGoal('Pablo Rey', 45, { type: 'own_goal', addedMinute: 2 })];
 
   expect(formatScorers(translator, buildMatch({ events }), 'away')).toEqual(['Rey (OG) 45+2′']);
+});
+
+test('summarizes a hat-trick as a count', () => {
+  const events = [12, 30, 64].map((minute) => buildGoal('Diego Salas', minute));
+
+  expect(summarizeScorers(translator, buildMatch({ events }), 'home')).toEqual([
+    { name: 'Salas', goals: '×3' },
+  ]);
+});
+
+test('summarizes the last two of five scorers in a fourth line', () => {
+  const events = ['Salas', 'Rey', 'Cano', 'Gil', 'Paz', 'Paz'].map((name) => buildGoal(name, 12));
+
+  expect(summarizeScorers(translator, buildMatch({ events }), 'home').slice(3)).toEqual([
+    { name: 'Others', goals: '×3' },
+  ]);
 });
 
 const override = { type: 'score_override', reason: 'Paper sheet' };

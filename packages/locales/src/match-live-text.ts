@@ -6,12 +6,16 @@ import {
   hasMatchStarted,
   isMatchInPlay,
   isRefereeContactStale,
+  sumBy,
   type Score,
   type TeamSide,
 } from '@league/domain';
 import type { i18n } from 'i18next';
 import { formatDate } from './format-date';
-import { formatPlayerName, formatScore, getShortName } from './match-text';
+import { formatMatchScore, formatPlayerName, formatScore, getShortName } from './match-text';
+
+const MAX_SCORER_LINE_COUNT = 4;
+const MAX_LISTED_MINUTE_COUNT = 2;
 
 /** "Atlético Ribera v Unión Norte", and from kickoff "Atlético Ribera 2–1 Unión Norte". */
 export function formatMatchTitle(translator: i18n, match: MatchSummary): string {
@@ -26,14 +30,24 @@ export function formatKickoff({ language }: i18n, { kickoffAt, league }: MatchSu
   return `${formatDate(kickoffAt, 'longDate', locale)} · ${formatDate(kickoffAt, 'time', locale)}`;
 }
 
+/** "10:30" for a scheduled match, "2–1" from kickoff, and "–" for one that is called off. */
+export function formatScoreOrKickoff({ language }: i18n, match: MatchSummary): string {
+  if (match.status !== 'scheduled') return formatMatchScore(match);
+  return formatDate(match.kickoffAt, 'time', { language, timeZone: match.league.timeZone });
+}
+
 function formatScorerName(translator: i18n, goal: MatchEvent): string {
   const shortName = goal.playerName && getShortName(goal.playerName);
   const name = formatPlayerName(translator, shortName, goal.shirtNumber);
   return goal.type === 'own_goal' ? `${name} ${translator.t('matchLive:shortOwnGoal')}` : name;
 }
 
-/** One line per scorer of the goals that count for `side`, such as "Salas 12′, 64′". */
-export function formatScorers(translator: i18n, match: MatchDetail, side: TeamSide): string[] {
+/** The scorers of the goals that count for `side`, in the order of their first goal. */
+function listScorers(
+  translator: i18n,
+  match: MatchDetail,
+  side: TeamSide,
+): { name: string; minutes: string[] }[] {
   const goals = match.events.filter((event) => getScoringSide(event, match.homeTeam.id) === side);
   const goalsByScorer = groupBy(
     goals,
@@ -41,8 +55,41 @@ export function formatScorers(translator: i18n, match: MatchDetail, side: TeamSi
   );
   return [...goalsByScorer.values()].map((scorerGoals) => {
     const [firstGoal] = scorerGoals as [MatchEvent];
-    return `${formatScorerName(translator, firstGoal)} ${scorerGoals.map(formatMatchMinute).join(', ')}`;
+    return {
+      name: formatScorerName(translator, firstGoal),
+      minutes: scorerGoals.map(formatMatchMinute),
+    };
   });
+}
+
+/** One line per scorer of the goals that count for `side`, such as "Salas 12′, 64′". */
+export function formatScorers(translator: i18n, match: MatchDetail, side: TeamSide): string[] {
+  return listScorers(translator, match, side).map(
+    ({ name, minutes }) => `${name} ${minutes.join(', ')}`,
+  );
+}
+
+/**
+ * The scorers of `side` in at most MAX_SCORER_LINE_COUNT short lines. `goals` is "12′, 64′", or "×3"
+ * from a hat-trick up. Scorers who do not fit share the last line.
+ */
+export function summarizeScorers(
+  translator: i18n,
+  match: MatchDetail,
+  side: TeamSide,
+): { name: string; goals: string }[] {
+  const scorers = listScorers(translator, match, side);
+  const lines = scorers.map(({ name, minutes }) => ({
+    name,
+    goals: minutes.length > MAX_LISTED_MINUTE_COUNT ? `×${minutes.length}` : minutes.join(', '),
+  }));
+  if (lines.length <= MAX_SCORER_LINE_COUNT) return lines;
+  const namedCount = MAX_SCORER_LINE_COUNT - 1;
+  const otherGoalCount = sumBy(scorers.slice(namedCount), ({ minutes }) => minutes.length);
+  return [
+    ...lines.slice(0, namedCount),
+    { name: translator.t('matchLive:otherScorers'), goals: `×${otherGoalCount}` },
+  ];
 }
 
 function formatOutcomeNotice({ t }: i18n, match: MatchDetail): string | null {

@@ -6,8 +6,19 @@ extend([a11yPlugin]);
 
 const WHITE = '#FFFFFF';
 const BLACK = '#000000';
+const SLATE = '#232A3B';
 const MIN_HEADER_CONTRAST = 7;
 const MIN_RGB_DISTANCE = 100;
+const MAX_GREY_SATURATION = 20;
+
+interface HueRange {
+  min: number;
+  max: number;
+}
+
+const YELLOW_HUES: HueRange = { min: 38, max: 70 };
+/** A dark colour in this range is brown or olive. */
+const BROWN_HUES: HueRange = { min: 10, max: 110 };
 
 export function getContrastRatio(first: string, second: string): number {
   return colord(first).contrast(second);
@@ -53,12 +64,42 @@ function getHeaderColor(color: string): string {
   return result.toHex();
 }
 
-/** Two gradient stops behind white text: both teams' colours, or two shades of one team's. */
-export function getKitGradient(kit: Kit, awayKit?: Kit): [string, string] {
+function hasHueIn(color: string, { min, max }: HueRange): boolean {
+  const hue = colord(color).hue();
+  return hue >= min && hue <= max;
+}
+
+/** Yellow darkens to olive, so a header shows the trim of a yellow shirt. */
+function getHeaderKit(kit: Kit): Kit {
+  if (!hasHueIn(kit.primaryColor, YELLOW_HUES)) return kit;
+  return { ...kit, primaryColor: kit.secondaryColor, secondaryColor: kit.primaryColor };
+}
+
+/** Mixes in sRGB, as a gradient does. `weight` is the share of `second`, from 0 to 1. */
+function mixColors(first: string, second: string, weight: number): string {
+  const [from, to] = [colord(first).toRgb(), colord(second).toRgb()];
+  const mixChannel = (name: 'r' | 'g' | 'b'): number =>
+    from[name] + (to[name] - from[name]) * weight;
+  return colord({ r: mixChannel('r'), g: mixChannel('g'), b: mixChannel('b') }).toHex();
+}
+
+/** Evenly spaced colour stops. */
+export type Gradient = [string, string, ...string[]];
+
+/** Colours that would mix to brown or grey ease through slate instead. */
+function createGradient(start: string, end: string): Gradient {
+  const middle = mixColors(start, end, 0.5);
+  const isGrey = colord(middle).toHsl().s < MAX_GREY_SATURATION;
+  if (!isGrey && !hasHueIn(middle, BROWN_HUES)) return [start, end];
+  return [start, mixColors(start, SLATE, 0.68), SLATE, mixColors(end, SLATE, 0.68), end];
+}
+
+/** A gradient behind white text: from one team's colour to the other's, or two shades of one. */
+export function getKitGradient(kit: Kit, awayKit?: Kit): Gradient {
   if (awayKit) {
-    const { home, away } = getMatchColors(kit, awayKit);
-    return [getHeaderColor(home), getHeaderColor(away)];
+    const { home, away } = getMatchColors(getHeaderKit(kit), getHeaderKit(awayKit));
+    return createGradient(getHeaderColor(home), getHeaderColor(away));
   }
-  const color = getHeaderColor(getKitColor(kit));
+  const color = getHeaderColor(getKitColor(getHeaderKit(kit)));
   return [color, colord(color).darken(0.12).toHex()];
 }

@@ -16,6 +16,7 @@ const TEXT_PAIRS = [
   ...['win', 'draw', 'loss'].map((background) => ({ text: 'onKit', background })),
   { text: 'textMuted', background: 'primarySubtle' },
   { text: 'onPrimary', background: 'primary' },
+  { text: 'onWhite', background: 'onKit' },
   { text: 'onDanger', background: 'danger' },
 ];
 
@@ -42,6 +43,10 @@ test.each([
 );
 
 describe('kit colours', () => {
+  function buildKit(primaryColor, secondaryColor = '#FFFFFF') {
+    return { primaryColor, secondaryColor };
+  }
+
   test('text on any kit colour has a contrast of at least 4.5', () => {
     fc.assert(
       fc.property(
@@ -61,17 +66,28 @@ describe('kit colours', () => {
     );
   });
 
+  test('red against green passes through slate instead of brown', () => {
+    expect(getKitGradient(buildKit('#C8202F'), buildKit('#15803D'))).toContain('#232A3B');
+  });
+
+  test('red against blue blends directly', () => {
+    expect(getKitGradient(buildKit('#C8202F'), buildKit('#14408F'))).toHaveLength(2);
+  });
+
+  test('a yellow shirt gives a header in its trim colour', () => {
+    const [start] = getKitGradient(buildKit('#FBC02D', '#14408F'));
+
+    expect(start).toBe('#14408f');
+  });
+
   test('black against green is no clash', () => {
-    const [black, green] = ['#1B1B1B', '#15803D'].map((primaryColor) => ({
-      primaryColor,
-      secondaryColor: '#FFFFFF',
-    }));
+    const [black, green] = [buildKit('#1B1B1B'), buildKit('#15803D')];
 
     expect(getMatchColors(black, green)).toEqual({ home: '#1B1B1B', away: '#15803D' });
   });
 
   test('the away team takes its second colour when both play in red', () => {
-    const kit = { primaryColor: '#C8202F', secondaryColor: '#1B1B1B' };
+    const kit = buildKit('#C8202F', '#1B1B1B');
 
     expect(getMatchColors(kit, kit)).toEqual({ home: '#C8202F', away: '#1B1B1B' });
   });

@@ -8,6 +8,8 @@ const light = {
   border: '#E4E8E3',
   /** The outline of an input. */
   borderStrong: '#859089',
+  /** An icon that cannot be pressed. */
+  disabled: '#B2BAB4',
   primary: '#0B6B3A',
   onPrimary: '#FFFFFF',
   primarySubtle: '#E6F3EB',
@@ -23,6 +25,8 @@ const light = {
   loss: '#C62F2A',
   /** Text on a kit gradient, or on `win`, `draw` and `loss`. */
   onKit: '#FFFFFF',
+  /** Text on a white control that lies on a kit gradient. */
+  onWhite: '#101613',
   scrim: '#000000A6',
 };
 
@@ -38,6 +42,7 @@ const dark: Colors = {
   textMuted: '#9CA8A1',
   border: '#29322D',
   borderStrong: '#66736B',
+  disabled: '#4D5851',
   primary: '#4FD68A',
   onPrimary: '#06210F',
   primarySubtle: '#14301F',
@@ -56,6 +61,7 @@ const highContrast: Colors = {
   textMuted: '#000000',
   border: '#000000',
   borderStrong: '#000000',
+  disabled: '#949494',
   primary: '#000000',
   onPrimary: '#FFFFFF',
   primarySubtle: '#FFD600',
@@ -70,6 +76,7 @@ const highContrast: Colors = {
   draw: '#000000',
   loss: '#A80000',
   onKit: '#FFFFFF',
+  onWhite: '#000000',
   scrim: '#000000',
 };
 

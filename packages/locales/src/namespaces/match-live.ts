@@ -17,6 +17,7 @@ export const matchLive = defineNamespace({
     staleReferee: 'No update from the referee since {{time}}',
     reconnecting: 'Reconnecting · last updated {{time}}',
     scorers: 'Scorers for {{team}}: {{scorers}}',
+    otherScorers: 'Others',
     shortOwnGoal: '(OG)',
     goalAnnouncement: 'Goal for {{team}}. {{score}}',
     scoreAnnouncement: 'Score corrected. {{score}}',
@@ -27,6 +28,8 @@ export const matchLive = defineNamespace({
     noMeetings: 'This is their first meeting of the season.',
     notPresent: 'Rest of the squad',
     ineligible: 'Not eligible',
+    substitutedIn: 'On at {{minute}}',
+    substitutedOut: 'Off at {{minute}}',
   },
   es: {
     tab: { preview: 'Previa', timeline: 'Jugadas', rosters: 'Plantillas', standings: 'Tabla' },
@@ -43,6 +46,7 @@ export const matchLive = defineNamespace({
     staleReferee: 'Sin noticias del árbitro desde las {{time}}',
     reconnecting: 'Reconectando · actualizado a las {{time}}',
     scorers: 'Goles de {{team}}: {{scorers}}',
+    otherScorers: 'Otros',
     shortOwnGoal: '(p. p.)',
     goalAnnouncement: 'Gol de {{team}}. {{score}}',
     scoreAnnouncement: 'Resultado corregido. {{score}}',
@@ -53,5 +57,7 @@ export const matchLive = defineNamespace({
     noMeetings: 'Es su primer enfrentamiento de la temporada.',
     notPresent: 'Resto de la plantilla',
     ineligible: 'No alineable',
+    substitutedIn: 'Entra en el {{minute}}',
+    substitutedOut: 'Sale en el {{minute}}',
   },
 });

@@ -6,6 +6,7 @@ import {
 } from '@league/api';
 import { getQueryKey, useApi, useApiQuery } from '@league/api/react';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { useServices, useSession } from '../../services/services-context';
 import { useToast } from '../../ui';
 
@@ -13,7 +14,7 @@ import { useToast } from '../../ui';
 export function useFollowedIds(): string[] {
   const { user } = useSession();
   const { data } = useApiQuery(listFollowsEndpoint, {}, { enabled: user !== null });
-  return data?.items.map((follow) => follow.targetId) ?? [];
+  return useMemo(() => data?.items.map((follow) => follow.targetId) ?? [], [data]);
 }
 
 interface FollowState {

@@ -25,6 +25,7 @@ export function FollowsSection({ home: { teams, leagues } }: { home: Home }): Re
               </Column>
             }
             title={team.name}
+            isTruncated
             subtitle={`${team.leagueName} · ${team.season}`}
             onPress={() => navigation.navigate('Team', { teamId: team.id })}
           />
@@ -34,6 +35,7 @@ export function FollowsSection({ home: { teams, leagues } }: { home: Home }): Re
             key={league.id}
             leading={<LeagueEmblem league={league} />}
             title={league.name}
+            isTruncated
             subtitle={`${league.city} · ${league.season}`}
             onPress={() => navigation.navigate('League', { leagueId: league.id })}
           />

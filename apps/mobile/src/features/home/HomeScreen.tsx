@@ -2,24 +2,24 @@ import { getHomeEndpoint, type Home } from '@league/api';
 import { getQueryKey, useApiQuery } from '@league/api/react';
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback, type ReactNode } from 'react';
+import { memo, useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../services/services-context';
 import {
-  MATCH_ROW_HEIGHT,
+  MatchRowsSkeleton,
   QueryView,
   Screen,
   ScrollContent,
-  Skeleton,
-  SkeletonRows,
+  SkeletonSection,
   TitleHeader,
 } from '../../ui';
 import { NotificationBell } from '../notifications/NotificationBell';
+import { SuspensionBanner } from '../player/PlayerDiscipline';
 import { FollowsSection } from './FollowsSection';
 import { HomeEmptyState } from './HomeEmptyState';
 import { LiveMatches } from './LiveMatches';
 import { LatestResultsSection, NextMatchesSection } from './MatchSections';
-import { OwnCardsSection, SuspensionBanners } from './OwnCards';
+import { OwnCardsSection } from './OwnCards';
 import { RoleLinks } from './RoleLinks';
 
 /** Finds kickoffs and results. A match in play updates through its own socket. */
@@ -32,13 +32,49 @@ function isHomeEmpty({ teams, leagues, players }: Home): boolean {
 function HomeSkeleton(): ReactNode {
   return (
     <>
-      <Skeleton width={110} height={18} />
-      <SkeletonRows rowCount={1} rowHeight={MATCH_ROW_HEIGHT + 49} />
-      <Skeleton width={130} height={18} />
-      <SkeletonRows rowCount={4} rowHeight={MATCH_ROW_HEIGHT} />
+      <SkeletonSection>
+        <MatchRowsSkeleton rowCount={1} />
+      </SkeletonSection>
+      <SkeletonSection>
+        <MatchRowsSkeleton rowCount={5} />
+      </SkeletonSection>
     </>
   );
 }
+
+interface HomeContentProps {
+  home: Home;
+  updatedAt: number;
+  onRefresh(): Promise<unknown>;
+}
+
+/** Memoized because its parent renders again whenever another screen opens over it. */
+const HomeContent = memo(function HomeContent({
+  home,
+  updatedAt,
+  onRefresh,
+}: HomeContentProps): ReactNode {
+  if (isHomeEmpty(home)) {
+    return (
+      <ScrollContent onRefresh={onRefresh}>
+        <RoleLinks />
+        <HomeEmptyState />
+      </ScrollContent>
+    );
+  }
+  return (
+    <ScrollContent onRefresh={onRefresh}>
+      <LiveMatches home={home} updatedAt={updatedAt} />
+      {home.players.map((player) => (
+        <SuspensionBanner key={player.playerId} player={player} />
+      ))}
+      <NextMatchesSection home={home} />
+      <OwnCardsSection players={home.players} />
+      <LatestResultsSection home={home} />
+      <FollowsSection home={home} />
+    </ScrollContent>
+  );
+});
 
 function SignedInHome(): ReactNode {
   const queryClient = useQueryClient();
@@ -58,23 +94,7 @@ function SignedInHome(): ReactNode {
   return (
     <QueryView query={query} skeleton={<HomeSkeleton />}>
       {(home) => (
-        <ScrollContent onRefresh={query.refetch}>
-          {isHomeEmpty(home) ? (
-            <>
-              <RoleLinks />
-              <HomeEmptyState />
-            </>
-          ) : (
-            <>
-              <LiveMatches home={home} updatedAt={query.dataUpdatedAt} />
-              <SuspensionBanners players={home.players} />
-              <NextMatchesSection home={home} />
-              <OwnCardsSection players={home.players} />
-              <LatestResultsSection home={home} />
-              <FollowsSection home={home} />
-            </>
-          )}
-        </ScrollContent>
+        <HomeContent home={home} updatedAt={query.dataUpdatedAt} onRefresh={query.refetch} />
       )}
     </QueryView>
   );

@@ -1,7 +1,7 @@
 import type { Home, MatchDetail } from '@league/api';
 import { useLiveMatch, type LoadedMatch } from '@league/api/react';
 import { formatMatchMinute, getScoringSide } from '@league/domain';
-import { formatMatchContext, formatPlayerName, formatStaleRefereeNotice } from '@league/locales';
+import { formatPlayerName, formatStaleRefereeNotice } from '@league/locales';
 import { useNavigation } from '@react-navigation/native';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
@@ -9,13 +9,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
 import {
   BallIcon,
-  Column,
   Icon,
-  KitGradient,
   MatchRow,
   Row,
   RowCard,
-  Scoreboard,
+  ScoreboardCard,
   Section,
   Text,
   Touchable,
@@ -59,28 +57,12 @@ function CardFooter({ match, updatedAt }: LoadedMatch): ReactNode {
 }
 
 function LiveMatchCard(loaded: LoadedMatch): ReactNode {
-  const { i18n } = useTranslation();
   const navigation = useNavigation();
   const { match, updatedAt } = useCurrentMatch(loaded);
   useScoreAnnouncements(match);
   return (
     <Touchable onPress={() => navigation.navigate('Match', { matchId: match.id })}>
-      <KitGradient variant="card" kit={match.homeTeam.kit} awayKit={match.awayTeam.kit}>
-        <Column style={styles.card}>
-          <Text
-            variant="caption"
-            color="onKit"
-            align="center"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
-            style={styles.context}
-          >
-            {formatMatchContext(i18n, match)}
-          </Text>
-          <Scoreboard match={match} />
-          <CardFooter match={match} updatedAt={updatedAt} />
-        </Column>
-      </KitGradient>
+      <ScoreboardCard match={match} footer={<CardFooter match={match} updatedAt={updatedAt} />} />
     </Touchable>
   );
 }
@@ -115,12 +97,10 @@ export function LiveMatches({ home, updatedAt }: { home: Home; updatedAt: number
 }
 
 const styles = StyleSheet.create((theme) => ({
-  card: { paddingVertical: 12 },
-  context: { paddingHorizontal: 16 },
   footer: {
     marginTop: 12,
     marginHorizontal: 12,
-    paddingTop: 11,
+    paddingTop: 12,
     borderTopWidth: theme.dividerWidth,
     borderColor: theme.isHighContrast ? theme.colors.onKit : `${theme.colors.onKit}33`,
   },

@@ -1,36 +1,10 @@
 import type { HomePlayer } from '@league/api';
-import { formatPlayerName, formatSuspension } from '@league/locales';
+import { formatPlayerName } from '@league/locales';
 import { useNavigation } from '@react-navigation/native';
-import Ban from 'lucide-react-native/icons/ban';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
-import {
-  Banner,
-  Column,
-  EventIcon,
-  PlayerPortrait,
-  RowCard,
-  Section,
-  Text,
-  Touchable,
-} from '../../ui';
-
-export function SuspensionBanners({ players }: { players: HomePlayer[] }): ReactNode {
-  const { t, i18n } = useTranslation('player');
-  return players.map(
-    ({ playerId, suspension, league }) =>
-      suspension && (
-        <Banner
-          key={playerId}
-          tone="danger"
-          icon={Ban}
-          title={t('suspendedFor', { count: suspension.matchesRemaining })}
-          message={formatSuspension(i18n, suspension, league)}
-        />
-      ),
-  );
-}
+import { Column, EventIcon, PlayerPortrait, RowCard, Section, Text, Touchable } from '../../ui';
 
 function EventCount({
   type,

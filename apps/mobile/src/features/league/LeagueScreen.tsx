@@ -7,6 +7,7 @@ import { BackHeader, QueryView, Screen, TopTabs } from '../../ui';
 import { BracketTab } from './bracket/BracketTab';
 import { LeagueHeader, LeagueHeaderSkeleton } from './LeagueHeader';
 import { MatchesSkeleton, MatchesTab } from './MatchesTab';
+import { RoundPickerSkeleton } from './RoundPicker';
 import { ScorersTab } from './ScorersTab';
 import { StandingsTab } from './StandingsTab';
 
@@ -45,6 +46,7 @@ export function LeagueScreen({ route }: ScreenProps<'League'>): ReactNode {
     <>
       <LeagueHeaderSkeleton />
       {tabs}
+      <RoundPickerSkeleton />
     </>
   );
 

@@ -4,24 +4,12 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  EmptyState,
-  MATCH_ROW_HEIGHT,
-  QueryView,
-  ScrollContent,
-  Skeleton,
-  SkeletonRows,
-} from '../../ui';
+import { EmptyState, MatchRowsSkeleton, QueryView, ScrollContent } from '../../ui';
 import { RoundMatches } from './RoundMatches';
-import { RoundPicker } from './RoundPicker';
+import { RoundPicker, RoundPickerSkeleton } from './RoundPicker';
 
 export function MatchesSkeleton(): ReactNode {
-  return (
-    <>
-      <Skeleton height={38} radius={16} />
-      <SkeletonRows rowCount={5} rowHeight={MATCH_ROW_HEIGHT} />
-    </>
-  );
+  return <MatchRowsSkeleton rowCount={5} />;
 }
 
 export function MatchesTab({ league }: { league: League }): ReactNode {
@@ -29,8 +17,12 @@ export function MatchesTab({ league }: { league: League }): ReactNode {
   const [selectedNumber, setSelectedNumber] = useState<number | null>(null);
   const query = useApiQuery(listLeagueRoundsEndpoint, { params: { id: league.id } });
   return (
-    // An empty fallbackHeader leaves the offline notice to RoundMatches, so that it shows once.
-    <QueryView query={query} skeleton={<MatchesSkeleton />} fallbackHeader={<View />}>
+    // A fallbackHeader leaves the offline notice to RoundMatches, so that it shows once.
+    <QueryView
+      query={query}
+      skeleton={<MatchesSkeleton />}
+      fallbackHeader={query.error ? <View /> : <RoundPickerSkeleton />}
+    >
       {({ rounds, currentRound }) => {
         const selectedRound =
           rounds.find(({ round }) => round === (selectedNumber ?? currentRound)) ?? rounds[0];

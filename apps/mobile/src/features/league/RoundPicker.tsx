@@ -6,7 +6,17 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
-import { Icon, IconButton, RoundGrid, Row, Sheet, Text, Touchable } from '../../ui';
+import {
+  Column,
+  Icon,
+  IconButton,
+  RoundGrid,
+  Row,
+  Sheet,
+  Skeleton,
+  Text,
+  Touchable,
+} from '../../ui';
 
 interface RoundPickerProps {
   rounds: LeagueRound[];
@@ -44,12 +54,12 @@ export function RoundPicker({
           onPress={() => setIsSheetOpen(true)}
         >
           <Row gap={4} justify="center">
-            <Text variant="heading" align="center">
+            <Text variant="heading" align="center" maxFontSizeMultiplier={1.3}>
               {formatRoundName(i18n, selectedRound)}
             </Text>
             <Icon icon={ChevronDown} size={16} color="textMuted" />
           </Row>
-          <Text variant="caption" color="textMuted" align="center">
+          <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.3}>
             {formatRoundDates(i18n, selectedRound, timeZone)}
           </Text>
         </Touchable>
@@ -75,6 +85,15 @@ export function RoundPicker({
         </Sheet>
       )}
     </>
+  );
+}
+
+export function RoundPickerSkeleton(): ReactNode {
+  return (
+    <Column align="center" gap={7} padding={10} style={styles.bar}>
+      <Skeleton width={96} height={16} />
+      <Skeleton width={56} height={10} />
+    </Column>
   );
 }
 

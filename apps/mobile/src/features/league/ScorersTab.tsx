@@ -27,6 +27,7 @@ function ScorerRow({ scorer }: { scorer: Scorer }): ReactNode {
     <ListRow
       title={formatPlayerName(i18n, displayName, shirtNumber)}
       subtitle={team.name}
+      isTruncated
       leading={
         <Row gap={8}>
           <Text

@@ -6,7 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Column, Crest, ResultBadge, Row, Text, Touchable, type TextProps } from '../../ui';
-import { MAX_CELL_FONT_SCALE, type StandingsLayout } from './use-standings-layout';
+import {
+  MAX_CELL_FONT_SCALE,
+  MAX_NAME_FONT_SCALE,
+  type StandingsLayout,
+} from './use-standings-layout';
 
 function Cell({ width, ...props }: TextProps & { width: number }): ReactNode {
   return (
@@ -75,13 +79,18 @@ export function StandingsTeamRow({ row, layout, isHighlighted }: StandingsTeamRo
       {row.isQualifying && <View style={styles.qualifyingMarker} />}
       <Row gap={6} grow={!isStacked}>
         <Row>
-          <Cell width={24} variant={textVariant}>
+          <Cell width={24} variant="caption" weight="medium">
             {row.position}
           </Cell>
           <Crest team={row.team} />
         </Row>
         <Column grow>
-          <Text variant={textVariant} weight="medium" numberOfLines={2}>
+          <Text
+            variant={textVariant}
+            weight="medium"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
+          >
             {row.adjustments.length > 0 ? `${row.teamName}*` : row.teamName}
           </Text>
           {row.isWithdrawn && (

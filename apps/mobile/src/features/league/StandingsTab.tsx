@@ -3,16 +3,9 @@ import { useApiQuery } from '@league/api/react';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  EmptyState,
-  QueryView,
-  ScrollContent,
-  SegmentedControl,
-  Skeleton,
-  SkeletonRows,
-} from '../../ui';
+import { EmptyState, QueryView, ScrollContent, SegmentedControl, Skeleton } from '../../ui';
 import { useFollowedIds } from '../follows/use-follows';
-import { ConfirmedResultsNote, StandingsTable } from './StandingsTable';
+import { ConfirmedResultsNote, StandingsTable, StandingsTableSkeleton } from './StandingsTable';
 import { STANDINGS_VIEWS, type StandingsView } from './use-standings-layout';
 import { usePollingInterval } from './use-polling-interval';
 
@@ -29,7 +22,7 @@ export function StandingsTab({ leagueId }: { leagueId: string }): ReactNode {
   const skeleton = (
     <>
       <Skeleton height={50} radius={16} />
-      <SkeletonRows rowCount={10} rowHeight={48} />
+      <StandingsTableSkeleton />
     </>
   );
   return (

@@ -1,12 +1,14 @@
 import type { StandingsTable as Table } from '@league/api';
 import { formatAdjustmentNotes, formatGroupName, formatTieBreakNotes } from '@league/locales';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Column, Row, RowCard, Section, Text } from '../../ui';
+import { Column, Row, RowCard, Section, SkeletonRow, Text } from '../../ui';
 import { StandingsHeaderRow, StandingsTeamRow } from './StandingsRows';
 import { useStandingsLayout, type StandingsView } from './use-standings-layout';
+
+const SKELETON_ROW_COUNT = 10;
 
 interface StandingsTableProps {
   table: Table;
@@ -15,13 +17,16 @@ interface StandingsTableProps {
 }
 
 /** One group's table, with the reasons for its point adjustments and tie-breaks under it. */
-export function StandingsTable({
+export const StandingsTable = memo(function StandingsTable({
   table,
   highlightedTeamIds,
   view = 'summary',
 }: StandingsTableProps): ReactNode {
   const { t, i18n } = useTranslation('bracket');
-  const layout = useStandingsLayout(view);
+  const layout = useStandingsLayout(
+    view,
+    table.rows.some((row) => row.form.length > 0),
+  );
   const notes = [
     ...formatAdjustmentNotes(i18n, table.rows).map((note) => `* ${note}`),
     ...formatTieBreakNotes(i18n, table.rows),
@@ -54,6 +59,17 @@ export function StandingsTable({
         </Text>
       ))}
     </Column>
+  );
+});
+
+export function StandingsTableSkeleton(): ReactNode {
+  return (
+    <RowCard>
+      <StandingsHeaderRow layout={useStandingsLayout('summary', true)} />
+      {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+        <SkeletonRow key={index} index={index} height={48} />
+      ))}
+    </RowCard>
   );
 }
 

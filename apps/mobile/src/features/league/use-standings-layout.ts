@@ -8,6 +8,7 @@ export type StandingsView = (typeof STANDINGS_VIEWS)[number];
 
 /** The largest system text size that the numeric cells follow. */
 export const MAX_CELL_FONT_SCALE = 1.2;
+export const MAX_NAME_FONT_SCALE = 1.5;
 
 const VIEW_CONTENTS = {
   summary: { columnNames: ['matchCount', 'goalDifference', 'points'], formLength: 3 },
@@ -39,8 +40,8 @@ export interface StandingsLayout {
   isStacked: boolean;
 }
 
-/** Fits `view` to the screen's width and text size. */
-export function useStandingsLayout(view: StandingsView): StandingsLayout {
+/** Fits `view` to the screen's width and text size. `hasForm` is false before the first result. */
+export function useStandingsLayout(view: StandingsView, hasForm: boolean): StandingsLayout {
   const { width, fontScale } = useWindowDimensions();
   const { textScale } = useUnistyles().theme;
   const content = VIEW_CONTENTS[view];
@@ -49,9 +50,10 @@ export function useStandingsLayout(view: StandingsView): StandingsLayout {
     name,
     width: COLUMN_WIDTHS[name] * cellScale,
   }));
-  const nameWidth = MIN_NAME_WIDTH * textScale * fontScale;
+  const nameWidth = MIN_NAME_WIDTH * textScale * Math.min(fontScale, MAX_NAME_FONT_SCALE);
   const freeWidth = width - RESERVED_WIDTH - nameWidth - sumBy(columns, (column) => column.width);
-  const isFormOmitted = view === 'summary' && freeWidth < content.formLength * FORM_RESULT_WIDTH;
+  const isFormOmitted =
+    view === 'summary' && (!hasForm || freeWidth < content.formLength * FORM_RESULT_WIDTH);
   const formLength = isFormOmitted ? 0 : content.formLength;
   const formWidth = formLength * FORM_RESULT_WIDTH;
   return {

@@ -1,7 +1,8 @@
 import { getPlayoffsEndpoint, type MatchSummary } from '@league/api';
 import { useApiQuery } from '@league/api/react';
 import type { ReactNode } from 'react';
-import { QuerySection, SkeletonRows } from '../../ui';
+import { QuerySection } from '../../ui';
+import { BracketSkeleton } from '../league/bracket/BracketColumns';
 import { BracketRounds } from '../league/bracket/BracketTab';
 import { usePollingInterval } from '../league/use-polling-interval';
 
@@ -12,7 +13,7 @@ export function KnockoutTab({ match: { league } }: { match: MatchSummary }): Rea
     { refetchInterval: usePollingInterval() },
   );
   return (
-    <QuerySection query={query} skeleton={<SkeletonRows rowCount={4} rowHeight={56} />}>
+    <QuerySection query={query} skeleton={<BracketSkeleton />}>
       {({ bracket }) => bracket && <BracketRounds bracket={bracket} timeZone={league.timeZone} />}
     </QuerySection>
   );

@@ -1,22 +1,24 @@
 import type { MatchDetail } from '@league/api';
 import { useLiveMatch, type LiveMatch } from '@league/api/react';
 import { hasMatchStarted } from '@league/domain';
+import { formatMatchTitle } from '@league/locales';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
 import {
   BackHeader,
-  KitBackdrop,
+  HeroLayout,
   QueryView,
   Screen,
-  ScrollContent,
-  SkeletonRows,
-  TopTabs,
+  ShareButton,
+  TimelineSkeleton,
+  type TopTab,
 } from '../../ui';
 import { ConnectionNotice } from './ConnectionNotice';
 import { KnockoutTab } from './KnockoutTab';
-import { MatchHeader, MatchHeaderSkeleton, MatchTitleBar } from './MatchHeader';
+import { MatchHero, MatchHeroSkeleton } from './MatchHero';
+import { CompactScore, LeagueLink } from './MatchTitles';
 import { OverviewTab } from './OverviewTab';
 import { RostersTab } from './RostersTab';
 import { TableTab } from './TableTab';
@@ -24,51 +26,43 @@ import { useScoreAnnouncements } from './use-score-announcements';
 
 type MatchTab = 'overview' | 'rosters' | 'standings' | 'bracket';
 
-/** The scroll offset at which the score has moved under the title bar. */
-const SCORE_HIDDEN_OFFSET = 70;
-
 function MatchContent({ match, live }: { match: MatchDetail; live: LiveMatch }): ReactNode {
-  const { t } = useTranslation(['matchLive', 'bracket']);
+  const { t, i18n } = useTranslation(['matchLive', 'bracket']);
   const queryClient = useQueryClient();
   const [tab, setTab] = useState<MatchTab>('overview');
-  const [isScoreHidden, setIsScoreHidden] = useState(false);
   useScoreAnnouncements(match);
 
-  const overviewLabel = t(hasMatchStarted(match.status) ? 'tab.timeline' : 'tab.preview');
-  const header = (
-    <>
-      <MatchHeader match={match} />
-      <TopTabs<MatchTab>
-        tabs={[
-          { value: 'overview', label: overviewLabel },
-          { value: 'rosters', label: t('tab.rosters') },
-          match.knockout
-            ? { value: 'bracket', label: t('bracket:title') }
-            : { value: 'standings', label: t('tab.standings') },
-        ]}
-        value={tab}
-        onChange={setTab}
-      />
-      <ConnectionNotice match={match} live={live} />
-    </>
+  const tabs: TopTab<MatchTab>[] = [
+    { value: 'overview', label: t(hasMatchStarted(match.status) ? 'tab.timeline' : 'tab.preview') },
+    { value: 'rosters', label: t('tab.rosters') },
+    match.knockout
+      ? { value: 'bracket', label: t('bracket:title') }
+      : { value: 'standings', label: t('tab.standings') },
+  ];
+  const shareButton = (
+    <ShareButton
+      title={formatMatchTitle(i18n, match)}
+      path={`/matches/${match.id}`}
+      color="onKit"
+    />
   );
   return (
-    <>
-      <MatchTitleBar match={match} hasScore={isScoreHidden && hasMatchStarted(match.status)} />
-      <ScrollContent
-        header={header}
-        backdrop={<KitBackdrop kit={match.homeTeam.kit} awayKit={match.awayTeam.kit} />}
-        onRefresh={() => queryClient.invalidateQueries()}
-        onScroll={(event) =>
-          setIsScoreHidden(event.nativeEvent.contentOffset.y > SCORE_HIDDEN_OFFSET)
-        }
-      >
-        {tab === 'overview' && <OverviewTab match={match} />}
-        {tab === 'rosters' && <RostersTab match={match} />}
-        {tab === 'standings' && <TableTab match={match} />}
-        {tab === 'bracket' && <KnockoutTab match={match} />}
-      </ScrollContent>
-    </>
+    <HeroLayout
+      kit={match.homeTeam.kit}
+      awayKit={match.awayTeam.kit}
+      title={<LeagueLink match={match} />}
+      compactTitle={<CompactScore match={match} />}
+      actions={match.league.isPublic && shareButton}
+      notice={<ConnectionNotice match={match} live={live} />}
+      hero={<MatchHero match={match} />}
+      tabBar={{ tabs, value: tab, onChange: setTab }}
+      onRefresh={() => queryClient.invalidateQueries()}
+    >
+      {tab === 'overview' && <OverviewTab match={match} />}
+      {tab === 'rosters' && <RostersTab match={match} />}
+      {tab === 'standings' && <TableTab match={match} />}
+      {tab === 'bracket' && <KnockoutTab match={match} />}
+    </HeroLayout>
   );
 }
 
@@ -78,8 +72,8 @@ export function MatchLiveScreen({ route }: ScreenProps<'Match'>): ReactNode {
     <Screen>
       <QueryView
         query={live.query}
-        skeleton={<SkeletonRows rowCount={5} />}
-        fallbackHeader={live.query.error ? <BackHeader /> : <MatchHeaderSkeleton />}
+        skeleton={<TimelineSkeleton />}
+        fallbackHeader={live.query.error ? <BackHeader /> : <MatchHeroSkeleton />}
       >
         {(match) => <MatchContent key={match.id} match={match} live={live} />}
       </QueryView>

@@ -21,6 +21,7 @@ import {
   RowCard,
   Section,
   SkeletonRows,
+  SkeletonSection,
   Text,
 } from '../../ui';
 
@@ -38,6 +39,7 @@ function FormRow({ team, matches }: { team: TeamSummary; matches: MatchSummary[]
     <ListRow
       leading={<Crest team={team} />}
       title={team.name}
+      isTruncated
       subtitle={matches.length === 0 ? t('noForm') : undefined}
       trailing={form}
       onPress={() => navigation.navigate('Team', { teamId: team.id })}
@@ -80,7 +82,14 @@ function PreviewSections({ match, form, meetings }: Preview & { match: MatchSumm
 export function MatchPreview({ match }: { match: MatchSummary }): ReactNode {
   const query = useApiQuery(getMatchPreviewEndpoint, { params: { id: match.id } });
   return (
-    <QuerySection query={query} skeleton={<SkeletonRows rowCount={4} />}>
+    <QuerySection
+      query={query}
+      skeleton={
+        <SkeletonSection>
+          <SkeletonRows rowCount={2} rowHeight={52} />
+        </SkeletonSection>
+      }
+    >
       {(preview) => <PreviewSections match={match} {...preview} />}
     </QuerySection>
   );

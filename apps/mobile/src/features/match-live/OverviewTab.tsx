@@ -5,7 +5,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Info from 'lucide-react-native/icons/info';
 import UserRound from 'lucide-react-native/icons/user-round';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
 import { Banner, Card, Icon, Row, RowCard, Text, Timeline, VenueRow } from '../../ui';
@@ -38,7 +38,7 @@ function MatchEvents({ match }: { match: MatchDetail }): ReactNode {
 }
 
 /** The timeline from kickoff, and form and earlier meetings before it. */
-export function OverviewTab({ match }: { match: MatchDetail }): ReactNode {
+export const OverviewTab = memo(function OverviewTab({ match }: { match: MatchDetail }): ReactNode {
   const { t, i18n } = useTranslation('match');
   const hasStarted = hasMatchStarted(match.status);
   const refereeName = match.referee?.displayName;
@@ -58,7 +58,7 @@ export function OverviewTab({ match }: { match: MatchDetail }): ReactNode {
       {!hasStarted && <MatchPreview match={match} />}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create((theme) => ({
   detailRow: { minHeight: theme.touchTarget, paddingHorizontal: 16, paddingVertical: 8 },

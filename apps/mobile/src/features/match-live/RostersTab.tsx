@@ -6,17 +6,16 @@ import {
   type TeamSummary,
 } from '@league/api';
 import { useApiQuery } from '@league/api/react';
-import { listTimelineEntries, type PlayerEventType, type TimelineEntry } from '@league/domain';
+import { listTimelineEntries, type TeamSide, type TimelineEntry } from '@league/domain';
 import { formatPlayerName } from '@league/locales';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import {
   Column,
   Crest,
-  EventIcon,
   PlayerPortrait,
   QuerySection,
   Row,
@@ -25,6 +24,7 @@ import {
   Text,
   Touchable,
 } from '../../ui';
+import { EventMark } from './EventMark';
 
 /** With larger text the two rosters no longer fit side by side. */
 const MAX_TWO_COLUMN_FONT_SCALE = 1.2;
@@ -35,7 +35,7 @@ interface TeamProps {
 }
 
 function PlayerRow({ player, team, entries }: TeamProps & { player: MatchPlayer }): ReactNode {
-  const { t, i18n } = useTranslation(['matchLive', 'match', 'roster']);
+  const { t, i18n } = useTranslation(['matchLive', 'roster']);
   const navigation = useNavigation();
   const { playerId, shirtNumber, photoUrl } = player;
   const playerEntries = entries.filter(
@@ -64,10 +64,8 @@ function PlayerRow({ player, team, entries }: TeamProps & { player: MatchPlayer 
               {t(player.isSuspended ? 'roster:suspended' : 'ineligible')}
             </Text>
           )}
-          {playerEntries.map(({ event, type }) => (
-            <View key={event.id} role="img" aria-label={t(`match:event.${type}`)}>
-              <EventIcon type={type as PlayerEventType | 'second_yellow'} size={14} />
-            </View>
+          {playerEntries.map((entry) => (
+            <EventMark key={entry.event.id} entry={entry} playerId={playerId} />
           ))}
         </Row>
       </Column>
@@ -106,26 +104,31 @@ function RosterCard({ players, ...props }: TeamProps & { players: MatchPlayer[] 
   );
 }
 
-export function RostersTab({ match }: { match: MatchDetail }): ReactNode {
-  const { fontScale } = useWindowDimensions();
+function TeamColumns({ home, away }: Record<TeamSide, ReactNode>): ReactNode {
+  const hasTwoColumns = useWindowDimensions().fontScale <= MAX_TWO_COLUMN_FONT_SCALE;
+  return (
+    <Column gap={8} style={hasTwoColumns && styles.twoColumns}>
+      <Column grow={hasTwoColumns}>{home}</Column>
+      <Column grow={hasTwoColumns}>{away}</Column>
+    </Column>
+  );
+}
+
+export const RostersTab = memo(function RostersTab({ match }: { match: MatchDetail }): ReactNode {
   const query = useApiQuery(getMatchRostersEndpoint, { params: { id: match.id } });
   const entries = listTimelineEntries(match.events, match.homeTeam.id);
-  const hasTwoColumns = fontScale <= MAX_TWO_COLUMN_FONT_SCALE;
+  const skeleton = <SkeletonRows rowCount={10} rowHeight={52} />;
   return (
-    <QuerySection query={query} skeleton={<SkeletonRows rowCount={8} />}>
+    <QuerySection query={query} skeleton={<TeamColumns home={skeleton} away={skeleton} />}>
       {(rosters) => (
-        <Column gap={8} style={hasTwoColumns && styles.twoColumns}>
-          <Column grow={hasTwoColumns}>
-            <RosterCard team={match.homeTeam} players={rosters.home} entries={entries} />
-          </Column>
-          <Column grow={hasTwoColumns}>
-            <RosterCard team={match.awayTeam} players={rosters.away} entries={entries} />
-          </Column>
-        </Column>
+        <TeamColumns
+          home={<RosterCard team={match.homeTeam} players={rosters.home} entries={entries} />}
+          away={<RosterCard team={match.awayTeam} players={rosters.away} entries={entries} />}
+        />
       )}
     </QuerySection>
   );
-}
+});
 
 const styles = StyleSheet.create((theme) => ({
   row: {

@@ -1,8 +1,12 @@
 import { getStandingsEndpoint, type MatchSummary } from '@league/api';
 import { useApiQuery } from '@league/api/react';
-import type { ReactNode } from 'react';
-import { QuerySection, SkeletonRows } from '../../ui';
-import { ConfirmedResultsNote, StandingsTable } from '../league/StandingsTable';
+import { useMemo, type ReactNode } from 'react';
+import { QuerySection } from '../../ui';
+import {
+  ConfirmedResultsNote,
+  StandingsTable,
+  StandingsTableSkeleton,
+} from '../league/StandingsTable';
 import { usePollingInterval } from '../league/use-polling-interval';
 
 export function TableTab({ match }: { match: MatchSummary }): ReactNode {
@@ -11,9 +15,9 @@ export function TableTab({ match }: { match: MatchSummary }): ReactNode {
     { params: { id: match.league.id } },
     { refetchInterval: usePollingInterval() },
   );
-  const teamIds = [match.homeTeam.id, match.awayTeam.id];
+  const teamIds = useMemo(() => [match.homeTeam.id, match.awayTeam.id], [match]);
   return (
-    <QuerySection query={query} skeleton={<SkeletonRows rowCount={8} rowHeight={48} />}>
+    <QuerySection query={query} skeleton={<StandingsTableSkeleton />}>
       {({ tables }) => (
         <>
           {tables

@@ -9,7 +9,7 @@ import {
 } from '@league/test-support/match-fixtures';
 import { app, pressButton, renderApp } from '@league/test-support/phone/render-app';
 import { focusManager, QueryClientProvider } from '@tanstack/react-query';
-import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen, waitFor, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 async function renderLiveMatch() {
@@ -47,7 +47,7 @@ test('shows a goal from the offline period after reconnecting', async () => {
 
   act(() => device.setAirplaneMode(false));
 
-  expect(await screen.findByText('Salas 10′')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Scorers for Atlético Ribera: Salas 10′')).toBeOnTheScreen();
 });
 
 test("shares the score with the match's public link", async () => {
@@ -58,6 +58,31 @@ test("shares the score with the match's public link", async () => {
   expect(device.calls.sharedTexts).toEqual([
     `Atlético Ribera 0–0 Unión Norte\n${app.baseUrl}/matches/${match.id}`,
   ]);
+});
+
+test('shows the score in the title after a scroll', async () => {
+  await renderLiveMatch();
+
+  fireEvent.scroll(screen.getByText('0–0'), { nativeEvent: { contentOffset: { y: 400 } } });
+
+  expect(
+    screen.getByRole('heading', { name: 'Atlético Ribera 0–0 Unión Norte' }),
+  ).toBeOnTheScreen();
+});
+
+test.each([
+  ['Diego Salas', 'Off at 10′'],
+  ['Hugo Nieto', 'On at 10′'],
+])('marks %s of a substitution as "%s" in the squad', async (name, expectedLabel) => {
+  const { match } = await renderLiveMatch();
+  await act(() =>
+    sendEvents(match, [buildPlayerEvent('sub', match.home, 9, { shirtNumberIn: 7 })]),
+  );
+
+  await pressButton('Squads', 'tab');
+
+  const row = await screen.findByRole('button', { name });
+  expect(await within(row).findByLabelText(expectedLabel)).toBeOnTheScreen();
 });
 
 describe('useLiveMatch', () => {

@@ -1,4 +1,4 @@
-import type { PlayerCard } from '@league/api';
+import type { HomePlayer, PlayerCard } from '@league/api';
 import { formatSuspension } from '@league/locales';
 import Ban from 'lucide-react-native/icons/ban';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -36,11 +36,14 @@ function YellowCardProgress({ player }: { player: PlayerCard }): ReactNode {
   );
 }
 
-/** The active suspension, or else how far the player is from the next one. */
-export function PlayerDiscipline({ player }: { player: PlayerCard }): ReactNode {
+/** Renders nothing unless the player is suspended. */
+export function SuspensionBanner({
+  player: { suspension, league },
+}: {
+  player: HomePlayer | PlayerCard;
+}): ReactNode {
   const { t, i18n } = useTranslation('player');
-  const { suspension, league } = player;
-  if (!suspension) return <YellowCardProgress player={player} />;
+  if (!suspension) return null;
   return (
     <Banner
       tone="danger"
@@ -48,6 +51,15 @@ export function PlayerDiscipline({ player }: { player: PlayerCard }): ReactNode 
       title={t('suspendedFor', { count: suspension.matchesRemaining })}
       message={formatSuspension(i18n, suspension, league)}
     />
+  );
+}
+
+/** The active suspension, or else how far the player is from the next one. */
+export function PlayerDiscipline({ player }: { player: PlayerCard }): ReactNode {
+  return player.suspension ? (
+    <SuspensionBanner player={player} />
+  ) : (
+    <YellowCardProgress player={player} />
   );
 }
 

@@ -7,13 +7,14 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import {
+  BackHeader,
   Column,
   Crest,
   Icon,
-  KitGradient,
   Row,
   ServerImage,
   Shirt,
+  Skeleton,
   Text,
   Touchable,
 } from '../../ui';
@@ -30,6 +31,10 @@ function getNameSize(name: string, columnWidth: number): number {
   const wordLengths = name.split(/[\s-]+/).map((word) => word.length);
   const lineLength = Math.max(...wordLengths, name.length / MAX_NAME_LINE_COUNT);
   return Math.min(MAX_NAME_SIZE, columnWidth / (lineLength * CHARACTER_WIDTH_EM));
+}
+
+function getPortraitSize(windowWidth: number): number {
+  return Math.min(MAX_PORTRAIT_SIZE, windowWidth * 0.4);
 }
 
 function Portrait({ player, size }: { player: PlayerCard; size: number }): ReactNode {
@@ -61,51 +66,66 @@ export function PlayerHero({ player, onEditPhoto }: PlayerHeroProps): ReactNode 
   const name = formatPlayerName(i18n, player.displayName, shirtNumber);
   const addPhotoLabel = t(player.isOwner ? 'addOwnPhoto' : 'addPhoto');
   return (
-    <KitGradient kit={team.kit} variant="header">
-      <Row gap={12} style={styles.hero}>
-        <Column grow>
-          {player.isCaptain && player.isActive && (
-            <Text variant="caption" weight="semibold" color="onKit" maxFontSizeMultiplier={1.3}>
-              {t('roster:captain')}
-            </Text>
-          )}
-          <Text
-            role="heading"
-            variant="display"
-            size={getNameSize(name, width * 0.44)}
-            color="onKit"
-            allowFontScaling={false}
-          >
-            {name}
+    <Row gap={12} style={styles.hero}>
+      <Column grow>
+        {player.isCaptain && player.isActive && (
+          <Text variant="caption" weight="semibold" color="onKit" maxFontSizeMultiplier={1.3}>
+            {t('roster:captain')}
           </Text>
-          <Touchable
-            style={styles.link}
-            onPress={() => navigation.navigate('Team', { teamId: team.id })}
-          >
-            <Crest team={team} isOnKit />
-            <Text weight="semibold" color="onKit" numberOfLines={3} maxFontSizeMultiplier={1.3}>
-              {team.name}
+        )}
+        <Text
+          role="heading"
+          variant="display"
+          size={getNameSize(name, width * 0.44)}
+          color="onKit"
+          allowFontScaling={false}
+        >
+          {name}
+        </Text>
+        <Touchable
+          style={styles.link}
+          onPress={() => navigation.navigate('Team', { teamId: team.id })}
+        >
+          <Crest team={team} isOnKit />
+          <Text weight="semibold" color="onKit" numberOfLines={3} maxFontSizeMultiplier={1.3}>
+            {team.name}
+          </Text>
+        </Touchable>
+        {player.canEditIdentity && (
+          <Touchable style={styles.link} onPress={onEditPhoto}>
+            <Icon icon={Camera} size={22} color="onKit" />
+            <Text variant="caption" weight="medium" color="onKit" maxFontSizeMultiplier={1.3}>
+              {player.photoUrl === null ? addPhotoLabel : t('changePhoto')}
             </Text>
           </Touchable>
-          {player.canEditIdentity && (
-            <Touchable style={styles.link} onPress={onEditPhoto}>
-              <Icon icon={Camera} size={22} color="onKit" />
-              <Text variant="caption" weight="medium" color="onKit" maxFontSizeMultiplier={1.3}>
-                {player.photoUrl === null ? addPhotoLabel : t('changePhoto')}
-              </Text>
-            </Touchable>
-          )}
+        )}
+      </Column>
+      <View accessible role="img" aria-label={t('selectNumber', { shirtNumber })}>
+        <Portrait player={player} size={getPortraitSize(width)} />
+      </View>
+    </Row>
+  );
+}
+
+export function PlayerHeroSkeleton(): ReactNode {
+  const portraitSize = getPortraitSize(useWindowDimensions().width);
+  return (
+    <>
+      <BackHeader />
+      <Row gap={12} style={[styles.hero, styles.skeleton]}>
+        <Column grow gap={16}>
+          <Skeleton width="80%" height={36} />
+          <Skeleton width="60%" height={14} />
         </Column>
-        <View accessible role="img" aria-label={t('selectNumber', { shirtNumber })}>
-          <Portrait player={player} size={Math.min(MAX_PORTRAIT_SIZE, width * 0.4)} />
-        </View>
+        <Skeleton width={portraitSize} height={portraitSize} radius={24} />
       </Row>
-    </KitGradient>
+    </>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
   hero: { paddingHorizontal: 20, paddingTop: 4, paddingBottom: HERO_OVERLAP + 12 },
+  skeleton: { paddingBottom: 0 },
   link: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: 44, paddingVertical: 6 },
   photoFrame: {
     overflow: 'hidden',

@@ -1,7 +1,7 @@
 import type { PlayerMatch } from '@league/api';
 import { formatDate } from '@league/locales';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
 import { Crest, EventIcon, ListRow, ResultBadge, Row, Text } from '../../ui';
@@ -23,7 +23,11 @@ function MatchEvents({ match }: { match: PlayerMatch }): ReactNode {
   const isGoalCountWritten = goalCount > MAX_DRAWN_GOAL_COUNT;
   return (
     <Row gap={2} role="img" aria-label={labels.join(', ')}>
-      {isGoalCountWritten && <Text weight="semibold">{goalCount}</Text>}
+      {isGoalCountWritten && (
+        <Text weight="semibold" maxFontSizeMultiplier={1.3}>
+          {goalCount}
+        </Text>
+      )}
       {Array.from({ length: isGoalCountWritten ? 1 : goalCount }, (_, index) => (
         <EventIcon key={index} type="goal" size={18} />
       ))}
@@ -39,7 +43,10 @@ interface PlayerMatchRowProps {
   timeZone: string;
 }
 
-export function PlayerMatchRow({ match, timeZone }: PlayerMatchRowProps): ReactNode {
+export const PlayerMatchRow = memo(function PlayerMatchRow({
+  match,
+  timeZone,
+}: PlayerMatchRowProps): ReactNode {
   const { t, i18n } = useTranslation('roster');
   const navigation = useNavigation();
   const date = formatDate(match.kickoffAt, 'dayMonth', { language: i18n.language, timeZone });
@@ -60,6 +67,6 @@ export function PlayerMatchRow({ match, timeZone }: PlayerMatchRowProps): ReactN
       onPress={() => navigation.navigate('Match', { matchId: match.id })}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ score: { minWidth: 32, flexShrink: 0 } });

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Card, Column, Row, Skeleton, SkeletonRows, Text } from '../../ui';
+import { Card, Column, Row, Skeleton, SkeletonRows, SkeletonSection, Text } from '../../ui';
 
 function getPaidPercentage({ accruedMinorUnits, paidMinorUnits }: Balance): number {
   if (paidMinorUnits >= accruedMinorUnits) return 100;
@@ -59,12 +59,23 @@ export function BalanceCard({ kind, balance, currency, children }: BalanceCardPr
   );
 }
 
-/** A BalanceCard above a list. */
-export function BalanceSkeleton(): ReactNode {
+/** A BalanceCard above a list. `hasTitle` leaves room for the card's `children`. */
+export function BalanceSkeleton({ hasTitle }: { hasTitle?: boolean }): ReactNode {
   return (
     <>
-      <Skeleton height={200} radius={16} />
-      <SkeletonRows rowCount={5} rowHeight={72} />
+      <Card>
+        {hasTitle && <Skeleton width="55%" height={38} />}
+        <Skeleton width={88} height={16} />
+        <Skeleton width={140} height={45} />
+        <View style={styles.track} />
+        <Row justify="space-between">
+          <Skeleton width={64} height={38} />
+          <Skeleton width={64} height={38} />
+        </Row>
+      </Card>
+      <SkeletonSection>
+        <SkeletonRows rowCount={4} rowHeight={58} />
+      </SkeletonSection>
     </>
   );
 }

@@ -76,7 +76,7 @@ export function StatementView({ kind, balanceQuery, entriesQuery }: StatementVie
   return (
     <Screen>
       <BackHeader title={t(`${kind}Statement.title`)} />
-      <QueryView query={query} skeleton={<BalanceSkeleton />}>
+      <QueryView query={query} skeleton={<BalanceSkeleton hasTitle />}>
         {({ balance: { league, ...balance }, entries }) => (
           <PagedList
             query={entriesQuery}
@@ -105,7 +105,6 @@ export function StatementView({ kind, balanceQuery, entriesQuery }: StatementVie
                 message={t(`${kind}Statement.empty`)}
               />
             }
-
             onRefresh={query.refetch}
           />
         )}

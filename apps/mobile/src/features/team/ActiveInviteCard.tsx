@@ -10,7 +10,18 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import QRCode from 'react-qr-code';
 import { useDevice } from '../../services/services-context';
-import { Badge, Button, Column, Row, RowCard, Text, useConfirm, useToast } from '../../ui';
+import {
+  Badge,
+  Button,
+  Card,
+  Column,
+  Row,
+  RowCard,
+  Skeleton,
+  Text,
+  useConfirm,
+  useToast,
+} from '../../ui';
 import { InviteUseRow } from './InviteUseRow';
 
 interface ActiveInviteCardProps {
@@ -80,6 +91,19 @@ export function ActiveInviteCard({ teamName, invite }: ActiveInviteCardProps): R
         <InviteUseRow key={index} use={use} />
       ))}
     </RowCard>
+  );
+}
+
+export function ActiveInviteCardSkeleton(): ReactNode {
+  return (
+    <Card>
+      <Column align="center" gap={16} padding={8}>
+        <Skeleton width={140} height={140} radius={12} />
+        <Skeleton width={180} height={40} />
+      </Column>
+      <Skeleton height={52} radius={16} />
+      <Skeleton height={40} radius={20} />
+    </Card>
   );
 }
 

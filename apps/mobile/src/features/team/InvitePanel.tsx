@@ -5,17 +5,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Badge,
-  Button,
-  EmptyState,
-  ListRow,
-  QuerySection,
-  RowCard,
-  Section,
-  Skeleton,
-} from '../../ui';
-import { ActiveInviteCard } from './ActiveInviteCard';
+import { Badge, Button, EmptyState, ListRow, QuerySection, RowCard, Section } from '../../ui';
+import { ActiveInviteCard, ActiveInviteCardSkeleton } from './ActiveInviteCard';
 import { InviteUseRow } from './InviteUseRow';
 import { NewInviteSheet } from './NewInviteSheet';
 
@@ -81,7 +72,7 @@ export function InvitePanel({ team }: { team: TeamDetail }): ReactNode {
   const query = useApiPagedQuery(listInvitesEndpoint, { params: { id: team.id } });
   return (
     <>
-      <QuerySection query={query} skeleton={<Skeleton height={380} radius={16} />}>
+      <QuerySection query={query} skeleton={<ActiveInviteCardSkeleton />}>
         {(invites) => (
           <InviteList teamName={team.name} invites={invites} onCreate={() => setIsCreating(true)} />
         )}

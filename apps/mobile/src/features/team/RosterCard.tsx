@@ -2,25 +2,31 @@ import type { TeamPlayer } from '@league/api';
 import type { Kit } from '@league/domain';
 import { formatPlayerName } from '@league/locales';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { EventIcon, PlayerPortrait, Row, Text, Touchable } from '../../ui';
+import { EventIcon, PlayerPortrait, Row, Skeleton, Text, Touchable } from '../../ui';
 
-function EventCount({
-  type,
-  count,
-}: {
-  type: 'goal' | 'yellow' | 'red';
-  count: number;
-}): ReactNode {
+/** Leaves out each count of 0, so that scorers and booked players stand out in the grid. */
+function EventCounts({ player }: { player: TeamPlayer }): ReactNode {
+  const counts = [
+    { type: 'goal', count: player.goalCount },
+    { type: 'yellow', count: player.yellowCardCount },
+    { type: 'red', count: player.redCardCount },
+  ] as const;
   return (
-    <Row gap={2}>
-      <EventIcon type={type} size={14} />
-      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
-        {count}
-      </Text>
+    <Row gap={6}>
+      {counts
+        .filter(({ count }) => count > 0)
+        .map(({ type, count }) => (
+          <Row key={type} gap={2}>
+            <EventIcon type={type} size={14} />
+            <Text variant="caption" weight="medium" maxFontSizeMultiplier={1.3}>
+              {count}
+            </Text>
+          </Row>
+        ))}
     </Row>
   );
 }
@@ -32,10 +38,15 @@ interface RosterCardProps {
   isViewer: boolean;
 }
 
-export function RosterCard({ player, kit, width, isViewer }: RosterCardProps): ReactNode {
+export const RosterCard = memo(function RosterCard({
+  player,
+  kit,
+  width,
+  isViewer,
+}: RosterCardProps): ReactNode {
   const { t, i18n } = useTranslation(['team', 'roster', 'player']);
   const navigation = useNavigation();
-  const { playerId, shirtNumber, photoUrl, goalCount, yellowCardCount, redCardCount } = player;
+  const { playerId, shirtNumber, photoUrl, goalCount } = player;
   const name = formatPlayerName(i18n, player.displayName, shirtNumber);
   const labels = [
     name,
@@ -47,7 +58,7 @@ export function RosterCard({ player, kit, width, isViewer }: RosterCardProps): R
   return (
     <Touchable
       aria-label={labels.filter(Boolean).join(', ')}
-      style={[styles.card(isViewer), { width }]}
+      style={[styles.card, isViewer && styles.viewerCard, { width }]}
       onPress={() => navigation.navigate('Player', { playerId })}
     >
       <PlayerPortrait kit={kit} shirtNumber={shirtNumber} photoUrl={photoUrl} size={60} />
@@ -56,6 +67,7 @@ export function RosterCard({ player, kit, width, isViewer }: RosterCardProps): R
         weight="semibold"
         align="center"
         numberOfLines={2}
+        maxFontSizeMultiplier={1.5}
         style={styles.name}
       >
         {name}
@@ -65,11 +77,7 @@ export function RosterCard({ player, kit, width, isViewer }: RosterCardProps): R
           {t('roster:suspended')}
         </Text>
       ) : (
-        <Row gap={6}>
-          <EventCount type="goal" count={goalCount} />
-          {yellowCardCount > 0 && <EventCount type="yellow" count={yellowCardCount} />}
-          {redCardCount > 0 && <EventCount type="red" count={redCardCount} />}
-        </Row>
+        <EventCounts player={player} />
       )}
       {photoUrl !== null && (
         <Text variant="numeral" style={styles.number}>
@@ -85,10 +93,20 @@ export function RosterCard({ player, kit, width, isViewer }: RosterCardProps): R
       )}
     </Touchable>
   );
+});
+
+export function RosterCardSkeleton({ width }: { width: number }): ReactNode {
+  return (
+    <View style={[styles.card, styles.skeleton, { width }]}>
+      <Skeleton width={56} height={60} radius={16} />
+      <Skeleton width="70%" height={12} />
+      <Skeleton width="30%" height={12} />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  card: (isViewer: boolean) => ({
+  card: {
     alignItems: 'center',
     gap: 4,
     paddingHorizontal: 4,
@@ -96,9 +114,11 @@ const styles = StyleSheet.create((theme) => ({
     paddingBottom: 10,
     borderRadius: theme.radii.card,
     borderWidth: Math.max(2, theme.outlineWidth),
-    borderColor: isViewer || theme.isHighContrast ? theme.colors.primary : theme.colors.surface,
+    borderColor: theme.isHighContrast ? theme.colors.border : theme.colors.surface,
     backgroundColor: theme.colors.surface,
-  }),
+  },
+  viewerCard: { borderColor: theme.colors.primary, backgroundColor: theme.colors.primarySubtle },
+  skeleton: { gap: 12 },
   name: { marginTop: 4, marginBottom: 'auto', maxWidth: '100%' },
   number: { position: 'absolute', top: 4, left: 8 },
   captainBadge: {

@@ -8,18 +8,18 @@ import { useApiAllPagesQuery, useApiQuery } from '@league/api/react';
 import { hasMatchEnded } from '@league/domain';
 import { formatStandingsCell } from '@league/locales';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   EmptyState,
-  MATCH_ROW_HEIGHT,
   MatchRow,
+  MatchRowsSkeleton,
   QuerySection,
   RowCard,
   Section,
-  Skeleton,
-  SkeletonRows,
+  SkeletonSection,
   StatisticsCard,
+  StatisticsCardSkeleton,
 } from '../../ui';
 import { usePollingInterval } from '../league/use-polling-interval';
 
@@ -28,7 +28,7 @@ const COLLAPSED_MATCH_COUNT = 3;
 function TeamStanding({ team }: { team: TeamDetail }): ReactNode {
   const { t } = useTranslation('standings');
   const query = useApiQuery(getStandingsEndpoint, { params: { id: team.league.id } });
-  if (query.isPending) return <Skeleton height={88} radius={16} />;
+  if (query.isPending) return <StatisticsCardSkeleton />;
   const row = query.data?.tables
     .flatMap((table) => table.rows)
     .find(({ teamId }) => teamId === team.id);
@@ -61,7 +61,11 @@ function MatchSection({ title, matches }: { title: string; matches: MatchSummary
   );
 }
 
-function MatchSections({ matches }: { matches: MatchSummary[] }): ReactNode {
+const MatchSections = memo(function MatchSections({
+  matches,
+}: {
+  matches: MatchSummary[];
+}): ReactNode {
   const { t } = useTranslation('team');
   if (matches.length === 0) {
     return (
@@ -76,7 +80,7 @@ function MatchSections({ matches }: { matches: MatchSummary[] }): ReactNode {
       <MatchSection title={t('results')} matches={matches.filter(isSettled).reverse()} />
     </>
   );
-}
+});
 
 export function TeamMatches({ team }: { team: TeamDetail }): ReactNode {
   const query = useApiAllPagesQuery(
@@ -92,7 +96,11 @@ export function TeamMatches({ team }: { team: TeamDetail }): ReactNode {
       <TeamStanding team={team} />
       <QuerySection
         query={query}
-        skeleton={<SkeletonRows rowCount={4} rowHeight={MATCH_ROW_HEIGHT} />}
+        skeleton={
+          <SkeletonSection>
+            <MatchRowsSkeleton rowCount={COLLAPSED_MATCH_COUNT} />
+          </SkeletonSection>
+        }
       >
         {(matches) => <MatchSections matches={matches} />}
       </QuerySection>

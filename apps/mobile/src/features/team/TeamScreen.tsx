@@ -8,56 +8,23 @@ import type { ScreenProps } from '../../navigation/routes';
 import {
   BackHeader,
   Banner,
-  KitBackdrop,
-  KitBackHeader,
+  CrestTitle,
+  HeroLayout,
   OfflineNotice,
   QueryView,
   Screen,
-  ScrollContent,
   ShareButton,
-  Skeleton,
-  TopTabs,
+  SkeletonSection,
+  type TopTab,
 } from '../../ui';
 import { CalendarButton } from '../calendar/CalendarButton';
 import { InvitePanel } from './InvitePanel';
 import { RosterGridSkeleton } from './RosterGrid';
-import { TeamHero } from './TeamHero';
+import { TeamHero, TeamHeroSkeleton } from './TeamHero';
 import { TeamMatches } from './TeamMatches';
 import { TeamRoster } from './TeamRoster';
 
-type TabName = 'roster' | 'matches' | 'invites';
-
-function TeamContent({ team }: { team: TeamDetail }): ReactNode {
-  const { t } = useTranslation(['team', 'roster']);
-  const queryClient = useQueryClient();
-  const [selectedTab, setSelectedTab] = useState<TabName>('roster');
-  const canInvite = team.viewer.canManage && !team.isWithdrawn;
-  const tab = selectedTab === 'invites' && !canInvite ? 'roster' : selectedTab;
-  const tabs: { value: TabName; label: string }[] = [
-    { value: 'roster', label: t('roster:title') },
-    { value: 'matches', label: t('matches') },
-  ];
-  if (canInvite) tabs.push({ value: 'invites', label: t('roster:invites') });
-
-  const header = (
-    <>
-      <TeamHero team={team} />
-      <TopTabs<TabName> tabs={tabs} value={tab} onChange={setSelectedTab} />
-    </>
-  );
-  return (
-    <ScrollContent
-      header={header}
-      backdrop={<KitBackdrop kit={team.kit} />}
-      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
-    >
-      {team.isWithdrawn && <Banner tone="warning" icon={Info} message={t('withdrawn')} />}
-      {tab === 'roster' && <TeamRoster team={team} onInvite={() => setSelectedTab('invites')} />}
-      {tab === 'matches' && <TeamMatches team={team} />}
-      {tab === 'invites' && <InvitePanel team={team} />}
-    </ScrollContent>
-  );
-}
+type TeamTab = 'roster' | 'matches' | 'invites';
 
 function TeamActions({ team }: { team: TeamDetail }): ReactNode {
   return (
@@ -70,25 +37,51 @@ function TeamActions({ team }: { team: TeamDetail }): ReactNode {
   );
 }
 
-export function TeamScreen({ route }: ScreenProps<'Team'>): ReactNode {
-  const { teamId } = route.params;
-  const query = useApiQuery(getTeamEndpoint, { params: { id: teamId } });
-  const skeleton = (
-    <>
-      <Skeleton height={180} radius={16} />
-      <Skeleton height={20} width={110} />
-      <RosterGridSkeleton />
-    </>
+function TeamContent({ team, notice }: { team: TeamDetail; notice: ReactNode }): ReactNode {
+  const { t } = useTranslation(['team', 'roster']);
+  const queryClient = useQueryClient();
+  const [selectedTab, setSelectedTab] = useState<TeamTab>('roster');
+  const canInvite = team.viewer.canManage && !team.isWithdrawn;
+  const tab = selectedTab === 'invites' && !canInvite ? 'roster' : selectedTab;
+  const tabs: TopTab<TeamTab>[] = [
+    { value: 'roster', label: t('roster:title') },
+    { value: 'matches', label: t('matches') },
+  ];
+  if (canInvite) tabs.push({ value: 'invites', label: t('roster:invites') });
+
+  return (
+    <HeroLayout
+      kit={team.kit}
+      compactTitle={<CrestTitle team={team} title={team.name} />}
+      actions={<TeamActions team={team} />}
+      notice={notice}
+      hero={<TeamHero team={team} />}
+      tabBar={{ tabs, value: tab, onChange: setSelectedTab }}
+      onRefresh={() => queryClient.invalidateQueries()}
+    >
+      {team.isWithdrawn && <Banner tone="warning" icon={Info} message={t('withdrawn')} />}
+      {tab === 'roster' && <TeamRoster team={team} onInvite={() => setSelectedTab('invites')} />}
+      {tab === 'matches' && <TeamMatches team={team} />}
+      {tab === 'invites' && <InvitePanel team={team} />}
+    </HeroLayout>
   );
+}
+
+export function TeamScreen({ route }: ScreenProps<'Team'>): ReactNode {
+  const query = useApiQuery(getTeamEndpoint, { params: { id: route.params.teamId } });
   return (
     <Screen>
-      <QueryView query={query} skeleton={skeleton} fallbackHeader={<BackHeader />}>
+      <QueryView
+        query={query}
+        skeleton={
+          <SkeletonSection>
+            <RosterGridSkeleton />
+          </SkeletonSection>
+        }
+        fallbackHeader={query.error ? <BackHeader /> : <TeamHeroSkeleton />}
+      >
         {(team) => (
-          <>
-            <KitBackHeader kit={team.kit} actions={<TeamActions team={team} />} />
-            <OfflineNotice query={query} />
-            <TeamContent key={team.id} team={team} />
-          </>
+          <TeamContent key={team.id} team={team} notice={<OfflineNotice query={query} />} />
         )}
       </QueryView>
     </Screen>

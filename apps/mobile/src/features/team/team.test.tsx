@@ -3,8 +3,6 @@ import { PICKED_IMAGE } from '@league/test-support/phone/fake-device';
 import { app, fillField, pressButton, renderApp } from '@league/test-support/phone/render-app';
 import { screen } from '@testing-library/react-native';
 
-// A PNG of one pixel.
-
 /** A team with a listed player (9), a captain (5) and an open invite. */
 async function createCaptainFixture() {
   const { league, team, invite } = await createInviteFixture(app);

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { Skeleton } from '../feedback/Skeleton';
 import { Card } from '../layout/Card';
 import { Row } from '../layout/Flex';
 import { Text } from './Text';
@@ -37,8 +38,22 @@ export function StatisticsCard({ statistics, style }: StatisticsCardProps): Reac
   );
 }
 
+export function StatisticsCardSkeleton(): ReactNode {
+  return (
+    <Card style={styles.card}>
+      {[0, 1, 2].map((index) => (
+        <View key={index} style={[styles.statistic, styles.skeleton, index > 0 && styles.divided]}>
+          <Skeleton width={32} height={32} />
+          <Skeleton width={56} height={12} />
+        </View>
+      ))}
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create((theme) => ({
   card: { flexDirection: 'row', gap: 0, paddingHorizontal: 0, paddingVertical: 12 },
   statistic: { flex: 1, alignItems: 'center', paddingHorizontal: 4 },
+  skeleton: { gap: 10, paddingVertical: 5 },
   divided: { borderLeftWidth: theme.dividerWidth, borderColor: theme.colors.border },
 }));

@@ -9,20 +9,28 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 interface Appearance {
   text: ColorName;
-  background: ColorName | null;
-  borderWidth?: number;
+  background?: ColorName;
+  border?: ColorName;
 }
 
 const APPEARANCES = {
   primary: { text: 'onPrimary', background: 'primary' },
   subtle: { text: 'primary', background: 'primarySubtle' },
-  outline: { text: 'text', background: 'surface', borderWidth: 1 },
+  outline: { text: 'text', background: 'surface', border: 'border' },
   danger: { text: 'danger', background: 'dangerSubtle' },
-  link: { text: 'primary', background: null },
+  link: { text: 'primary' },
+  primaryOnKit: { text: 'onWhite', background: 'onKit', border: 'onKit' },
+  outlineOnKit: { text: 'onKit', border: 'onKit' },
 } satisfies Record<string, Appearance>;
 
 /** `small` is a pill inside a row or card, and `large` is for the Match Console. */
 type ButtonSize = 'small' | 'medium' | 'large';
+
+const ICON_SIZES: Record<ButtonSize, number> = { small: 16, medium: 18, large: 22 };
+
+function Spinner({ color }: { color: ColorName }): ReactNode {
+  return <ActivityIndicator aria-hidden color={useUnistyles().theme.colors[color]} />;
+}
 
 export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
@@ -45,11 +53,10 @@ export function Button({
   style,
   ...props
 }: ButtonProps): ReactNode {
-  const { theme } = useUnistyles();
   const disabledAppearance: Appearance =
     variant === 'link'
-      ? { text: 'textMuted', background: null }
-      : { text: 'textMuted', background: 'surfaceMuted', borderWidth: 1 };
+      ? { text: 'textMuted' }
+      : { text: 'textMuted', background: 'surfaceMuted', border: 'border' };
   const appearance: Appearance = disabled ? disabledAppearance : APPEARANCES[variant];
   return (
     <Touchable
@@ -58,12 +65,16 @@ export function Button({
       disabled={disabled || isLoading}
       hitSlop={size === 'small' ? 4 : undefined}
       {...props}
-      style={[styles.button, styles.appearance(appearance, size), grow && styles.grow, style]}
+      style={[
+        styles.button,
+        styles.appearance(appearance, size),
+        size === 'small' && styles.small,
+        grow && styles.grow,
+        style,
+      ]}
     >
-      {isLoading && <ActivityIndicator aria-hidden color={theme.colors[appearance.text]} />}
-      {!isLoading && icon && (
-        <Icon icon={icon} size={size === 'large' ? 22 : 18} color={appearance.text} />
-      )}
+      {isLoading && <Spinner color={appearance.text} />}
+      {!isLoading && icon && <Icon icon={icon} size={ICON_SIZES[size]} color={appearance.text} />}
       <Text
         variant={size === 'large' ? 'heading' : 'body'}
         weight="semibold"
@@ -86,18 +97,19 @@ const styles = StyleSheet.create((theme) => ({
     gap: 8,
     maxWidth: '100%',
     paddingVertical: 6,
-    borderColor: theme.colors.border,
+    borderRadius: theme.radii.card,
   },
-  appearance: ({ background, borderWidth = 0 }: Appearance, size: ButtonSize) => ({
+  appearance: ({ background, border }: Appearance, size: ButtonSize) => ({
     minHeight: {
       small: theme.touchTarget - 8,
       medium: theme.touchTarget + 4,
       large: theme.consoleTouchTarget,
     }[size],
-    paddingHorizontal: background ? 16 : 4,
-    borderRadius: size === 'small' ? theme.radii.sheet : theme.radii.card,
+    paddingHorizontal: background || border ? 16 : 4,
     backgroundColor: background ? theme.colors[background] : 'transparent',
-    borderWidth: background ? Math.max(borderWidth, theme.outlineWidth) : 0,
+    borderWidth: background || border ? Math.max(border ? 1 : 0, theme.outlineWidth) : 0,
+    borderColor: theme.colors[border ?? 'border'],
   }),
+  small: { gap: 4, borderRadius: theme.radii.sheet },
   grow: { flex: 1 },
 }));

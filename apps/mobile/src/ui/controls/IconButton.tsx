@@ -15,7 +15,7 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
 export function IconButton({ icon, label, color, style, ...props }: IconButtonProps): ReactNode {
   return (
     <Touchable aria-label={label} {...props} style={[styles.button, style]}>
-      <Icon icon={icon} size={24} color={props.disabled ? 'borderStrong' : color} />
+      <Icon icon={icon} size={24} color={props.disabled ? 'disabled' : color} />
     </Touchable>
   );
 }

@@ -36,7 +36,7 @@ export function SegmentedControl<Value>({
           >
             <Text
               weight="semibold"
-              color={isSelected ? 'onPrimary' : 'textMuted'}
+              color={isSelected ? 'primary' : 'textMuted'}
               align="center"
               maxFontSizeMultiplier={1.3}
               numberOfLines={hasEqualWidths ? 1 : undefined}
@@ -66,8 +66,10 @@ const styles = StyleSheet.create((theme) => ({
     flexShrink: 1,
     justifyContent: 'center',
     minHeight: theme.touchTarget - 8,
-    paddingHorizontal: 8,
+    paddingHorizontal: 6,
     borderRadius: theme.radii.control,
-    backgroundColor: isSelected ? theme.colors.primary : theme.colors.surface,
+    borderWidth: theme.dividerWidth,
+    borderColor: isSelected ? theme.colors.primary : theme.colors.surface,
+    backgroundColor: isSelected ? theme.colors.primarySubtle : theme.colors.surface,
   }),
 }));

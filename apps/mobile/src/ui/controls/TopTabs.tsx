@@ -1,21 +1,31 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Text } from '../content/Text';
+import { Skeleton } from '../feedback/Skeleton';
+import { Row } from '../layout/Flex';
 import { useIsNarrowWindow } from '../layout/use-is-narrow-window';
 import { TAB_LIST_PROPS } from './tab-list-props';
 import { Touchable } from './Touchable';
 
-interface TopTabsProps<Value extends string> {
-  tabs: { value: Value; label: string }[];
+export interface TopTab<Value extends string> {
   value: Value;
-  onChange(value: Value): void;
+  label: string;
+}
+
+export interface TopTabsProps<Value extends string> {
+  tabs: TopTab<Value>[];
+  value: Value;
+  /** A pinned copy has taken over, so screen readers and keyboards skip this one. */
+  isCovered?: boolean;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** Tabs under a screen's header. They share the width, and scroll when they do not fit. */
 export function TopTabs<Value extends string>({
   tabs,
   value,
+  isCovered,
   onChange,
 }: TopTabsProps<Value>): ReactNode {
   const isNarrowWindow = useIsNarrowWindow();
@@ -23,6 +33,7 @@ export function TopTabs<Value extends string>({
     <ScrollView
       style={styles.bar}
       {...TAB_LIST_PROPS}
+      aria-hidden={isCovered}
       horizontal
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.tabs(isNarrowWindow)}
@@ -34,6 +45,7 @@ export function TopTabs<Value extends string>({
             key={tab.value}
             role="tab"
             aria-selected={isSelected}
+            disabled={isCovered}
             style={[styles.tab, isSelected && styles.selectedTab]}
             onPress={() => onChange(tab.value)}
           >
@@ -48,6 +60,19 @@ export function TopTabs<Value extends string>({
         );
       })}
     </ScrollView>
+  );
+}
+
+export function TopTabsSkeleton({ tabCount }: { tabCount: number }): ReactNode {
+  const isNarrowWindow = useIsNarrowWindow();
+  return (
+    <Row style={[styles.tabs(isNarrowWindow), styles.bar]}>
+      {Array.from({ length: tabCount }, (_, index) => (
+        <View key={index} style={styles.tab}>
+          <Skeleton width={60} height={12} />
+        </View>
+      ))}
+    </Row>
   );
 }
 

@@ -7,7 +7,7 @@ import { Text } from '../content/Text';
 import { Row } from '../layout/Flex';
 import { useAnnouncement } from './use-announcement';
 
-/** One edge-to-edge line that warns that the content under it may be out of date. */
+/** One line that warns that the content under it may be out of date. */
 export function NoticeBar({ icon, message }: { icon: LucideIcon; message: string }): ReactNode {
   useAnnouncement(useIsFocused() ? message : null);
   return (

@@ -15,6 +15,19 @@ export function Skeleton({ width = '100%', height, radius = 6 }: SkeletonProps):
   return <View style={[styles.block, { width, height, borderRadius: radius }]} />;
 }
 
+/** `index` varies the length of the title from row to row. */
+export function SkeletonRow({ index, height }: { index: number; height: number }): ReactNode {
+  return (
+    <Row gap={12} style={{ height, paddingHorizontal: 16 }}>
+      <Skeleton width={24} height={24} radius={12} />
+      <Column grow gap={10}>
+        <Skeleton width={index % 2 === 0 ? '62%' : '48%'} height={12} />
+        {height > 56 && <Skeleton width="36%" height={12} />}
+      </Column>
+    </Row>
+  );
+}
+
 interface SkeletonRowsProps {
   rowCount: number;
   rowHeight?: number;
@@ -25,20 +38,24 @@ export function SkeletonRows({ rowCount, rowHeight = 56 }: SkeletonRowsProps): R
   return (
     <RowCard>
       {Array.from({ length: rowCount }, (_, index) => (
-        <Row key={index} gap={12} style={{ height: rowHeight, paddingHorizontal: 16 }}>
-          <Skeleton width={24} height={24} radius={12} />
-          <Column grow gap={10}>
-            <Skeleton width={index % 2 === 0 ? '62%' : '48%'} height={12} />
-            {rowHeight > 56 && <Skeleton width="36%" height={12} />}
-          </Column>
-          <Skeleton width={36} height={12} />
-        </Row>
+        <SkeletonRow key={index} index={index} height={rowHeight} />
       ))}
     </RowCard>
   );
 }
 
+/** A Section whose title is a placeholder. */
+export function SkeletonSection({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Column gap={12} style={styles.section}>
+      <Skeleton width={120} height={16} />
+      {children}
+    </Column>
+  );
+}
+
 const styles = StyleSheet.create((theme) => ({
+  section: { paddingTop: 7 },
   block: {
     backgroundColor: theme.isHighContrast ? theme.colors.surface : theme.colors.border,
     borderWidth: theme.isHighContrast ? 1 : 0,

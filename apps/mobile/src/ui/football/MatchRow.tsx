@@ -14,11 +14,15 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
+import { Skeleton } from '../feedback/Skeleton';
+import { RowCard } from '../layout/Card';
 import { Column, Row } from '../layout/Flex';
 import { Crest } from './Crest';
 import { LiveMinute } from './LiveMinute';
 
 export const MATCH_ROW_HEIGHT = 78;
+/** Beyond this a team's name breaks inside a word. */
+const MAX_FONT_SCALE = 1.5;
 
 function TeamLine({ match, side }: { match: MatchSummary; side: TeamSide }): ReactNode {
   const team = match[`${side}Team`];
@@ -27,7 +31,13 @@ function TeamLine({ match, side }: { match: MatchSummary; side: TeamSide }): Rea
   return (
     <Row gap={8} style={styles.teamLine}>
       <Crest team={team} />
-      <Text weight="medium" color={color} numberOfLines={2} style={styles.teamName}>
+      <Text
+        weight="medium"
+        color={color}
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.teamName}
+      >
         {team.name}
       </Text>
       {shootoutScore !== null && (
@@ -39,6 +49,7 @@ function TeamLine({ match, side }: { match: MatchSummary; side: TeamSide }): Rea
         <Text
           variant="numeral"
           color={isMatchInPlay(match.status) ? 'danger' : color}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.score}
         >
           {match[`${side}Score`]}
@@ -101,6 +112,30 @@ export const MatchRow = memo(function MatchRow({
     </Touchable>
   );
 });
+
+/** A RowCard of placeholders for MatchRows. */
+export function MatchRowsSkeleton({ rowCount }: { rowCount: number }): ReactNode {
+  const teamLines = (['62%', '48%'] as const).map((nameWidth) => (
+    <Row key={nameWidth} gap={8} style={styles.teamLine}>
+      <Skeleton width={22} height={22} radius={11} />
+      <Skeleton width={nameWidth} height={12} />
+    </Row>
+  ));
+  return (
+    <RowCard>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <View key={index} style={styles.row}>
+          <Column grow gap={4}>
+            {teamLines}
+          </Column>
+          <View style={styles.status}>
+            <Skeleton width={44} height={12} />
+          </View>
+        </View>
+      ))}
+    </RowCard>
+  );
+}
 
 const styles = StyleSheet.create((theme) => ({
   row: { flexDirection: 'row', gap: 14, paddingLeft: 16, paddingVertical: 11 },

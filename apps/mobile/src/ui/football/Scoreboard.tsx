@@ -1,36 +1,34 @@
 import type { MatchSummary, TeamSummary } from '@league/api';
-import { hasMatchStarted, isMatchInPlay } from '@league/domain';
-import { formatDate, formatMatchStatus } from '@league/locales';
-import type { ReactNode } from 'react';
+import { isMatchInPlay } from '@league/domain';
+import { formatMatchStatus, formatScoreOrKickoff } from '@league/locales';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
 import { Appear } from '../feedback/Appear';
+import { Skeleton } from '../feedback/Skeleton';
 import { Column, Row } from '../layout/Flex';
 import { useIsNarrowWindow } from '../layout/use-is-narrow-window';
 import { Crest } from './Crest';
 import { LiveMinute } from './LiveMinute';
 
-/** Shrinks the text on a narrow phone, where a team's name would break inside a word. */
-function useTextScale(): number {
-  return useIsNarrowWindow() ? 0.85 : 1;
+/** At the default size a word of 11 characters can break, and a name of 28 can be cut short. */
+const LONG_NAME_PATTERN = /\S{11}|.{28}/;
+
+interface ScoreboardTeamProps {
+  team: TeamSummary;
+  nameSize: number;
+  onPress?(teamId: string): void;
 }
 
-function ScoreboardTeam({
-  team,
-  onPress,
-}: {
-  team: TeamSummary;
-  onPress?(teamId: string): void;
-}): ReactNode {
-  const textScale = useTextScale();
+function ScoreboardTeam({ team, nameSize, onPress }: ScoreboardTeamProps): ReactNode {
   const content = (
     <>
       <Crest team={team} size={60} isOnKit />
       <Text
-        size={14 * textScale}
+        size={nameSize}
         weight="semibold"
         color="onKit"
         align="center"
@@ -52,31 +50,25 @@ function ScoreboardTeam({
 
 function ScoreOrKickoff({ match }: { match: MatchSummary }): ReactNode {
   const { i18n } = useTranslation();
-  const textScale = useTextScale();
-  if (!hasMatchStarted(match.status)) {
-    const time = formatDate(match.kickoffAt, 'time', {
-      language: i18n.language,
-      timeZone: match.league.timeZone,
-    });
-    return (
-      <Text variant="numeral" size={44 * textScale} color="onKit">
-        {match.status === 'scheduled' ? time : '–'}
-      </Text>
-    );
-  }
-  const score = `${match.homeScore}–${match.awayScore}`;
-  const isLongScore = score.length > 3;
+  const textScale = useIsNarrowWindow() ? 0.85 : 1;
+  const text = formatScoreOrKickoff(i18n, match);
+  const [initialText] = useState(text);
+  const isLong = text.length > 3;
+  const numerals = (
+    <Text
+      variant="numeral"
+      size={(isLong ? 46 : 64) * textScale}
+      color="onKit"
+      maxFontSizeMultiplier={1}
+      style={!isLong && styles.score}
+    >
+      {text}
+    </Text>
+  );
+  if (text === initialText) return numerals;
   return (
-    <Appear key={score} offsetY={-12}>
-      <Text
-        variant="numeral"
-        size={(isLongScore ? 46 : 64) * textScale}
-        color="onKit"
-        maxFontSizeMultiplier={1}
-        style={!isLongScore && styles.score}
-      >
-        {score}
-      </Text>
+    <Appear key={text} offsetY={-12}>
+      {numerals}
     </Appear>
   );
 }
@@ -87,11 +79,18 @@ interface ScoreboardProps {
 }
 
 /** Crests, names, score and status. It goes inside a KitGradient. */
-export function Scoreboard({ match, onTeamPress }: ScoreboardProps): ReactNode {
+export const Scoreboard = memo(function Scoreboard({
+  match,
+  onTeamPress,
+}: ScoreboardProps): ReactNode {
   const { i18n } = useTranslation();
+  const hasLongName = [match.homeTeam, match.awayTeam].some(({ name }) =>
+    LONG_NAME_PATTERN.test(name),
+  );
+  const nameSize = useIsNarrowWindow() || hasLongName ? 12 : 14;
   return (
     <Row align="flex-start" gap={4} style={styles.scoreboard}>
-      <ScoreboardTeam team={match.homeTeam} onPress={onTeamPress} />
+      <ScoreboardTeam team={match.homeTeam} nameSize={nameSize} onPress={onTeamPress} />
       <Column align="center" style={styles.centre}>
         <View style={styles.scoreBox}>
           <ScoreOrKickoff match={match} />
@@ -105,12 +104,34 @@ export function Scoreboard({ match, onTeamPress }: ScoreboardProps): ReactNode {
             color="onKit"
             align="center"
             maxFontSizeMultiplier={1.3}
+            style={styles.status}
           >
             {formatMatchStatus(i18n, match)}
           </Text>
         )}
       </Column>
-      <ScoreboardTeam team={match.awayTeam} onPress={onTeamPress} />
+      <ScoreboardTeam team={match.awayTeam} nameSize={nameSize} onPress={onTeamPress} />
+    </Row>
+  );
+});
+
+export function ScoreboardSkeleton(): ReactNode {
+  const team = (
+    <View style={styles.team}>
+      <Skeleton width={54} height={62} radius={20} />
+      <Skeleton width="70%" height={14} />
+    </View>
+  );
+  return (
+    <Row align="flex-start" gap={4} style={styles.scoreboard}>
+      {team}
+      <Column align="center">
+        <View style={styles.scoreBox}>
+          <Skeleton width={104} height={52} radius={12} />
+        </View>
+        <Skeleton width={52} height={24} radius={12} />
+      </Column>
+      {team}
     </Row>
   );
 }
@@ -121,6 +142,8 @@ const styles = StyleSheet.create({
   teamName: { alignSelf: 'stretch' },
   centre: { maxWidth: 148 },
   scoreBox: { minHeight: 77, justifyContent: 'center' },
+  // As tall as the LiveMinute that replaces it.
+  status: { paddingVertical: 3 },
   // The padding balances the spacing after the last digit.
   score: { letterSpacing: 6, paddingLeft: 6 },
 });

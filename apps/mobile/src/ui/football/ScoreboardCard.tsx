@@ -2,17 +2,22 @@ import type { MatchSummary } from '@league/api';
 import { formatMatchContext } from '@league/locales';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Text } from '../content/Text';
-import { Column } from '../layout/Flex';
 import { KitGradient } from './KitGradient';
 import { Scoreboard } from './Scoreboard';
 
-export function ScoreboardCard({ match }: { match: MatchSummary }): ReactNode {
+interface ScoreboardCardProps {
+  match: MatchSummary;
+  footer?: ReactNode;
+}
+
+export function ScoreboardCard({ match, footer }: ScoreboardCardProps): ReactNode {
   const { i18n } = useTranslation();
   return (
     <KitGradient variant="card" kit={match.homeTeam.kit} awayKit={match.awayTeam.kit}>
-      <Column style={styles.content}>
+      <View style={styles.content}>
         <Text
           variant="caption"
           weight="medium"
@@ -24,12 +29,13 @@ export function ScoreboardCard({ match }: { match: MatchSummary }): ReactNode {
           {formatMatchContext(i18n, match)}
         </Text>
         <Scoreboard match={match} />
-      </Column>
+        {footer}
+      </View>
     </KitGradient>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: 12, paddingBottom: 16 },
+  content: { paddingTop: 12, paddingBottom: 14 },
   context: { paddingHorizontal: 16 },
 });

@@ -50,6 +50,20 @@ export function BackHeader({ title, color = 'text', actions }: BackHeaderProps):
   );
 }
 
+interface SurfaceHeaderProps extends Omit<BackHeaderProps, 'color'> {
+  children?: ReactNode;
+}
+
+/** A BackHeader and `children` on one edge-to-edge surface. */
+export function SurfaceHeader({ children, ...props }: SurfaceHeaderProps): ReactNode {
+  return (
+    <View style={styles.surface}>
+      <BackHeader {...props} />
+      {children}
+    </View>
+  );
+}
+
 interface TitleHeaderProps {
   title: string;
   subtitle?: ReactNode;
@@ -74,6 +88,7 @@ export function TitleHeader({ title, subtitle, actions }: TitleHeaderProps): Rea
 
 const styles = StyleSheet.create((theme) => ({
   backHeader: (topInset: number) => ({ paddingTop: topInset, paddingHorizontal: 4 }),
+  surface: { backgroundColor: theme.colors.surface },
   actions: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import { useRef, type ReactNode } from 'react';
-import { View, type ScrollViewProps } from 'react-native';
+import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -16,42 +16,32 @@ export function Screen({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.screen}>{children}</View>;
 }
 
-interface ScrollContentProps {
-  children: ReactNode;
-  /** Shown edge to edge above `children`, and scrolls with them. */
-  header?: ReactNode;
-  /** Continues a `header` in kit colours upward, into the gap that a pull opens on iOS. */
-  backdrop?: ReactNode;
-  onRefresh?(): Promise<unknown>;
-  onScroll?: ScrollViewProps['onScroll'];
+/** The margins of a screen's scrolling content, which keep it clear of the home bar. */
+export function ContentColumn({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.content(useBottomInset())}>{children}</View>;
 }
 
-/** Scrolls, keeps the focused field above the keyboard, and stays clear of the home bar. */
-export function ScrollContent({
-  children,
-  header,
-  backdrop,
-  onRefresh,
-  onScroll,
-}: ScrollContentProps): ReactNode {
-  const bottomInset = useBottomInset();
-  const refreshControl = useRefreshControl(onRefresh, backdrop ? 'onKit' : 'textMuted');
+interface ScrollContentProps {
+  children: ReactNode;
+  onRefresh?(): Promise<unknown>;
+}
+
+/** Scrolls, and keeps the focused field above the keyboard. */
+export function ScrollContent({ children, onRefresh }: ScrollContentProps): ReactNode {
+  const refreshControl = useRefreshControl(onRefresh);
   const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   useScrollToTopOnTabPress(() => scrollView.current?.scrollTo({ y: 0 }));
   return (
     <View style={styles.viewport}>
-      {backdrop}
       <KeyboardAwareScrollView
         ref={scrollView}
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
-        onScroll={onScroll}
         contentContainerStyle={{ flexGrow: 1 }}
       >
-        {header}
-        <View style={styles.content(bottomInset)}>{children}</View>
+        <ContentColumn>{children}</ContentColumn>
       </KeyboardAwareScrollView>
     </View>
   );

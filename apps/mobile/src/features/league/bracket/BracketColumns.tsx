@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
-import { Column, Row, Section } from '../../../ui';
+import { Column, Row, Section, SkeletonRows, SkeletonSection } from '../../../ui';
 import { TieCard } from './TieCard';
 
 const SCREEN_MARGIN = 16;
@@ -15,6 +15,7 @@ const MIN_CARD_HEIGHT = 128;
 const MAX_CARD_WIDTH = 400;
 /** Leaves the edge of the next round in view, which shows that the bracket scrolls. */
 const NEXT_ROUND_WIDTH = 36;
+const SKELETON_TIE_COUNT = 4;
 
 interface BracketColumnsProps {
   rounds: Bracket['rounds'];
@@ -114,6 +115,18 @@ export function BracketColumns({ rounds, timeZone }: BracketColumnsProps): React
   );
 }
 
+export function BracketSkeleton(): ReactNode {
+  return (
+    <View style={styles.skeleton}>
+      <SkeletonSection>
+        {Array.from({ length: SKELETON_TIE_COUNT }, (_, index) => (
+          <SkeletonRows key={index} rowCount={3} rowHeight={42} />
+        ))}
+      </SkeletonSection>
+    </View>
+  );
+}
+
 /** Joins a tie to its neighbour. The upper one of the two also draws the line to the next round. */
 function WinnerLine({ position }: { position: number }): ReactNode {
   if (position % 2 === 1) return <View style={[styles.line, styles.lowerLine]} />;
@@ -128,6 +141,7 @@ function WinnerLine({ position }: { position: number }): ReactNode {
 const styles = StyleSheet.create((theme) => ({
   scrollView: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN },
   columns: { paddingHorizontal: SCREEN_MARGIN },
+  skeleton: { marginRight: NEXT_ROUND_WIDTH },
   ties: (height: number) => ({ height, overflow: 'hidden' }),
   lines: { width: 2 * LINE_WIDTH, alignSelf: 'stretch' },
   line: {

@@ -14,15 +14,12 @@ import {
   Row,
   ScrollContent,
   Section,
-  SkeletonRows,
   Text,
   Touchable,
 } from '../../../ui';
 import { usePollingInterval } from '../use-polling-interval';
-import { BracketColumns } from './BracketColumns';
+import { BracketColumns, BracketSkeleton } from './BracketColumns';
 import { TieCard } from './TieCard';
-
-const SKELETON_TIE_COUNT = 4;
 
 function ChampionCard({ team, season }: { team: TeamSummary; season: string }): ReactNode {
   const { t } = useTranslation('bracket');
@@ -35,7 +32,7 @@ function ChampionCard({ team, season }: { team: TeamSummary; season: string }): 
           <Column grow>
             <Row gap={6}>
               <Icon icon={Trophy} size={16} color="onKit" />
-              <Text variant="caption" weight="semibold" color="onKit">
+              <Text variant="caption" weight="semibold" color="onKit" maxFontSizeMultiplier={1.3}>
                 {t('champion', { season })}
               </Text>
             </Row>
@@ -77,11 +74,8 @@ export function BracketTab({ league }: { league: League }): ReactNode {
     { params: { id: league.id } },
     { refetchInterval },
   );
-  const skeleton = Array.from({ length: SKELETON_TIE_COUNT }, (_, index) => (
-    <SkeletonRows key={index} rowCount={2} rowHeight={56} />
-  ));
   return (
-    <QueryView query={query} skeleton={skeleton}>
+    <QueryView query={query} skeleton={<BracketSkeleton />}>
       {({ bracket }) => (
         <ScrollContent onRefresh={query.refetch}>
           {bracket?.champion && <ChampionCard team={bracket.champion} season={league.season} />}

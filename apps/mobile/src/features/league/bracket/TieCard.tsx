@@ -8,6 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
 import { Column, Crest, Icon, Row, RowCard, Text, Touchable } from '../../../ui';
 
+const MAX_FONT_SCALE = 1.5;
+
 interface TieCardProps {
   tie: BracketTie;
   timeZone: string;
@@ -28,6 +30,7 @@ function SideRow({ side, tie }: { side: BracketSide; tie: BracketTie }): ReactNo
         weight={isWinner ? 'semibold' : 'medium'}
         color={color}
         numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.name}
       >
         {formatSideName(i18n, side)}
@@ -67,6 +70,7 @@ function LegButton({ leg, tie, timeZone }: TieCardProps & { leg: BracketLeg }): 
         weight={isLive ? 'semibold' : 'regular'}
         color={isLive ? 'danger' : 'textMuted'}
         align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
         {formatLegStatus(i18n, leg, timeZone)}
       </Text>
@@ -84,7 +88,13 @@ export const TieCard = memo(function TieCard({ tie, timeZone }: TieCardProps): R
           <SideRow key={index} side={side} tie={tie} />
         ))}
         {decision !== null && (
-          <Text variant="caption" weight="semibold" color="primary" style={styles.decision}>
+          <Text
+            variant="caption"
+            weight="semibold"
+            color="primary"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.decision}
+          >
             {decision}
           </Text>
         )}
@@ -102,7 +112,7 @@ export const TieCard = memo(function TieCard({ tie, timeZone }: TieCardProps): R
 
 const styles = StyleSheet.create((theme) => ({
   sides: { paddingVertical: 6, paddingLeft: 8, paddingRight: 14 },
-  side: { minHeight: 34 },
+  side: { minHeight: 34, paddingVertical: 3 },
   number: { minWidth: 14, flexShrink: 0 },
   name: { flex: 1 },
   decision: { paddingLeft: 22, paddingBottom: 2 },
