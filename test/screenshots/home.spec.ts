@@ -1,9 +1,9 @@
 import { createCalendarFeedEndpoint } from '@league/api';
-import { sendPreviewCommand } from '../support/browser/browser-test';
 import { createMemberFixture } from '../support/invite-fixtures';
 import { createMatchFixture } from '../support/match-fixtures';
 import { capturePhone, failRequests, holdRequests } from './support/capture-screen';
 import { createExtremeMatch } from './support/match-states';
+import { OFFLINE_STATE } from './support/offline-state';
 
 const ALL_VARIANTS = { hasVariants: true };
 
@@ -32,24 +32,17 @@ capturePhone(
   'error',
   describeScreen('/home', 'fan', { beforeOpen: failRequests('**/me/home') }),
 );
+capturePhone('home', 'offline', describeScreen('/home', 'captain', OFFLINE_STATE));
 capturePhone(
   'home',
-  'offline',
-  describeScreen('/home', 'captain', {
-    beforeOpen: (page) => page.clock.install(),
-    async act(page) {
-      await page.getByText('Latest results').waitFor();
-      await sendPreviewCommand(page, { type: 'setSwitches', switches: { isAirplaneMode: true } });
-      await page.clock.fastForward(60_000);
-      await page.getByText(/^Last updated/).waitFor();
-    },
-  }),
+  'extremes',
+  async ({ app }) => {
+    const { league, home } = await createExtremeMatch(app);
+    const user = await createMemberFixture(app, league, home, { playerId: home.playerIds[9] });
+    return { user, path: '/home' };
+  },
+  ALL_VARIANTS,
 );
-capturePhone('home', 'extremes', async ({ app }) => {
-  const { league, home } = await createExtremeMatch(app);
-  const user = await createMemberFixture(app, league, home, { playerId: home.playerIds[9] });
-  return { user, path: '/home', language: 'es', viewport: { width: 320, height: 844 } };
-});
 
 capturePhone('discover', 'loaded', describeScreen('/discover', 'fan'), ALL_VARIANTS);
 capturePhone(
@@ -83,17 +76,28 @@ capturePhone(
   describeScreen('/discover', 'fan', { beforeOpen: failRequests(/api\/leagues\?/) }),
 );
 
-capturePhone(
-  'calendar',
-  'private team',
-  async ({ app }) => {
+function describeCalendarSheet(act?) {
+  return async ({ app }) => {
     const { league, home } = await createMatchFixture(app, { isPublic: false });
     await league.referee.api.request(createCalendarFeedEndpoint, { body: { teamId: home.id } });
     return {
       user: league.referee,
       path: `/teams/${home.id}`,
-      act: (page) => page.getByRole('button', { name: /calendar/ }).click(),
+      async act(page) {
+        await page.getByRole('button', { name: /calendar/ }).click();
+        await act?.(page);
+      },
     };
-  },
-  ALL_VARIANTS,
-);
+  };
+}
+
+function copyLinkAfter(interceptRequests) {
+  return async (page) => {
+    await interceptRequests(page);
+    await page.getByRole('button', { name: /^Copy/ }).click();
+  };
+}
+
+capturePhone('calendar', 'private team', describeCalendarSheet(), ALL_VARIANTS);
+capturePhone('calendar', 'saving', describeCalendarSheet(copyLinkAfter(holdRequests('**/api/**'))));
+capturePhone('calendar', 'error', describeCalendarSheet(copyLinkAfter(failRequests('**/api/**'))));

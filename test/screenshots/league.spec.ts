@@ -1,5 +1,8 @@
+import { createMemberFixture } from '../support/invite-fixtures';
 import { createLeagueFixture } from '../support/league-fixtures';
 import { capturePhone, failRequests, holdRequests } from './support/capture-screen';
+import { createExtremeMatch } from './support/match-states';
+import { OFFLINE_STATE } from './support/offline-state';
 
 const TAB_LABELS = {
   matches: /Fixtures|Calendario/,
@@ -30,8 +33,9 @@ capturePhone(
   'league-matches',
   'round sheet',
   describeDemoLeague('elevenASide', {
-    act: (page) => page.getByRole('button', { name: /^Round 12/ }).click(),
+    act: (page) => page.getByRole('button', { name: /^(Round|Jornada) 12/ }).click(),
   }),
+  withVariants,
 );
 capturePhone(
   'league-matches',
@@ -80,16 +84,43 @@ capturePhone(
   describeDemoLeague('elevenASide', { beforeOpen: failRequests('**/api/leagues/*/rounds') }),
 );
 capturePhone('league', 'denied', describeDemoLeague('privateLeague'));
+capturePhone('league', 'offline', describeDemoLeague('elevenASide', OFFLINE_STATE));
 capturePhone(
   'league',
-  'offline',
-  describeDemoLeague('elevenASide', {
-    beforeOpen: (page) => page.clock.install(),
+  'extremes',
+  async ({ app }) => {
+    const { league, home } = await createExtremeMatch(app);
+    const user = await createMemberFixture(app, league, home, { playerId: home.playerIds[9] });
+    return { user, path: `/leagues/${league.id}` };
+  },
+  withVariants,
+);
+capturePhone(
+  'league',
+  'follow failed',
+  describeDemoLeague('sevenASide', {
     async act(page) {
       await page.getByText('Current suspensions').waitFor();
-      await page.route('**/api/**', (route) => route.abort());
-      await page.clock.fastForward('00:20');
-      await page.getByText('Last updated').last().waitFor();
+      await page.route('**/follows', (route) => route.abort());
+      await page.getByRole('button', { name: /^Follow / }).click();
     },
   }),
 );
+for (const tabName of ['standings', 'scorers']) {
+  const urlPattern = new RegExp(`/api/leagues/.*/${tabName}`);
+  const act = selectTab(tabName);
+  capturePhone(
+    `league-${tabName}`,
+    'loading',
+    describeDemoLeague('elevenASide', {
+      beforeOpen: holdRequests(urlPattern),
+      act,
+      isLoading: true,
+    }),
+  );
+  capturePhone(
+    `league-${tabName}`,
+    'error',
+    describeDemoLeague('elevenASide', { beforeOpen: failRequests(urlPattern), act }),
+  );
+}

@@ -1,5 +1,6 @@
 import { sendPreviewCommand } from '../support/browser/browser-test';
-import { createMatchFixture, startMatch } from '../support/match-fixtures';
+import { createLeagueFixture, createTeamFixture } from '../support/league-fixtures';
+import { createMatchFixture, scheduleMatch, startMatch } from '../support/match-fixtures';
 import { capturePhone, failRequests, holdRequests } from './support/capture-screen';
 import {
   advancePastRefereeTimeout,
@@ -25,21 +26,41 @@ capturePhone(
   describeLiveMatch({
     async act(page) {
       await selectTab(2)(page);
-      await page.getByText(/^Results count/).scrollIntoViewIfNeeded();
+      await page.mouse.wheel(0, 400);
     },
   }),
+  ALL_VARIANTS,
 );
-capturePhone('match-live', 'extremes', async ({ app }) => ({
-  path: `/matches/${(await createExtremeMatch(app)).id}`,
-  language: 'es',
-  viewport: { width: 320, height: 640 },
-}));
+capturePhone(
+  'match-live',
+  'extremes',
+  async ({ app }) => ({
+    path: `/matches/${(await createExtremeMatch(app)).id}`,
+  }),
+  ALL_VARIANTS,
+);
 
 for (const [state, createMatch] of Object.entries(MATCH_STATES)) {
   capturePhone('match-states', state, async (fixtures) => ({
     path: `/matches/${(await createMatch(fixtures)).id}`,
   }));
 }
+capturePhone(
+  'match-states',
+  'rosters loading',
+  describeLiveMatch({ beforeOpen: holdRequests('**/rosters'), act: selectTab(1), isLoading: true }),
+);
+capturePhone(
+  'match-states',
+  'rosters error',
+  describeLiveMatch({ beforeOpen: failRequests('**/rosters'), act: selectTab(1) }),
+);
+capturePhone('match-states', 'rosters empty', async ({ app }) => {
+  const league = await createLeagueFixture(app);
+  const home = await createTeamFixture(league, 'El Faro');
+  const away = await createTeamFixture(league, 'Real Molino');
+  return { path: `/matches/${(await scheduleMatch(league, home, away)).id}`, act: selectTab(1) };
+});
 capturePhone('match-states', 'stale referee', async ({ app }) => {
   const match = await createMatchFixture(app);
   await startMatch(match);

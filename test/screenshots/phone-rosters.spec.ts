@@ -2,6 +2,7 @@ import { createInvite, createInviteFixture } from '../support/invite-fixtures';
 import { createLeagueFixture, createTeamFixture } from '../support/league-fixtures';
 import { createMatchFixture } from '../support/match-fixtures';
 import { capturePhone, failRequests, holdRequests } from './support/capture-screen';
+import { OFFLINE_STATE } from './support/offline-state';
 import { createExtremeTeam } from './support/roster-states';
 
 const WITH_VARIANTS = { hasVariants: true };
@@ -44,6 +45,11 @@ function describePlayer(shirtNumber, options = {}) {
   });
 }
 
+async function scrollDown(page) {
+  await page.getByRole('heading', { name: /players|This season/ }).hover();
+  await page.mouse.wheel(0, 320);
+}
+
 async function enterTakenNumber(page) {
   await click('radio', /I’m new|Ficha nueva/)(page);
   await page.getByRole('textbox', { name: /Number|Dorsal/ }).fill('9');
@@ -75,10 +81,16 @@ capturePhone(
 
 capturePhone('team', 'squad', describeTeam(), WITH_VARIANTS);
 capturePhone('team', 'matches', describeTeam({ act: click('tab', 'Matches') }));
-capturePhone('team', 'extremes', async ({ app }) => {
-  const { user, team } = await createExtremeTeam(app);
-  return { user, path: `/teams/${team.id}`, viewport: { width: 320, height: 844 } };
-});
+capturePhone(
+  'team',
+  'extremes',
+  async ({ app }) => {
+    const { user, team } = await createExtremeTeam(app);
+    return { user, path: `/teams/${team.id}` };
+  },
+  WITH_VARIANTS,
+);
+capturePhone('team', 'scrolled', describeTeam({ act: scrollDown }));
 capturePhone('team', 'empty', describeEmptyTeam());
 capturePhone('team', 'no matches', describeEmptyTeam({ act: click('tab', 'Matches') }));
 capturePhone('team', 'add player', describeTeam({ act: click('button', 'Add player', 'Save') }));
@@ -87,6 +99,8 @@ capturePhone(
   'loading',
   describeTeam({ beforeOpen: holdRequests('**/api/teams/*'), isLoading: true }),
 );
+capturePhone('team', 'error', describeTeam({ beforeOpen: failRequests('**/api/teams/*') }));
+capturePhone('team', 'offline', describeTeam(OFFLINE_STATE));
 capturePhone('team', 'denied', ({ demo }) => ({
   user: demo.users.fan,
   path: `/teams/${demo.privateLeague.teams[0].id}`,
@@ -103,6 +117,11 @@ capturePhone(
       await page.getByText('Used up').scrollIntoViewIfNeeded();
     },
   }),
+);
+capturePhone(
+  'team-invites',
+  'loading',
+  describeTeam({ beforeOpen: holdRequests('**/invites'), act: openInvites, isLoading: true }),
 );
 capturePhone('team-invites', 'empty', describeEmptyTeam({ act: openInvites }));
 capturePhone(
@@ -152,3 +171,31 @@ capturePhone(
   'loading',
   describePlayer(9, { beforeOpen: holdRequests('**/api/players/*'), isLoading: true }),
 );
+capturePhone(
+  'player',
+  'error',
+  describePlayer(9, { beforeOpen: failRequests('**/api/players/*') }),
+);
+capturePhone('player', 'offline', describePlayer(9, OFFLINE_STATE));
+capturePhone('player', 'scrolled', describePlayer(9, { act: scrollDown }));
+capturePhone('player', 'denied', ({ demo }) => ({
+  user: demo.users.fan,
+  path: `/players/${demo.privateLeague.teams[0].playerIds[9]}`,
+}));
+for (const [state, interceptRequests] of Object.entries({
+  saving: holdRequests,
+  'save failed': failRequests,
+})) {
+  capturePhone(
+    'player',
+    state,
+    describePlayer(9, {
+      async act(page) {
+        await click('button', 'Edit')(page);
+        await page.getByRole('textbox', { name: 'Number' }).fill('99');
+        await interceptRequests('**/api/players/*')(page);
+        await click('button', 'Save')(page);
+      },
+    }),
+  );
+}
