@@ -114,6 +114,25 @@ test('imports pasted players only once the row with a problem is left out', asyn
   expect(roster).toMatchObject([{ displayName: 'Muñoz', shirtNumber: 9 }]);
 });
 
+test('points out a new team that looks like an existing one', async ({ app, openWeb }) => {
+  const league = await createLeagueFixture(app);
+  await createTeamFixture(league, 'Red Lion FC');
+  const page = await openImportPage(openWeb, league);
+
+  await chooseImportFile(page, ['Home,Away', 'Red Lion,Norte']);
+
+  await expect(page.getByLabel('Red Lion')).toHaveAccessibleDescription('Looks like Red Lion FC');
+});
+
+test('reads a roster file that was chosen as fixtures', async ({ app, openWeb }) => {
+  const page = await openImportPage(openWeb, await createLeagueFixture(app));
+  await chooseImportFile(page, ['Team,No.,Player', 'Ribera,9,Diego Salas']);
+
+  await page.getByRole('button', { name: 'Read it as squads' }).click();
+
+  await expect(page.getByRole('table', { name: 'Preview' })).toContainText('Diego Salas');
+});
+
 test('reads its own template', async ({ app, openWeb }) => {
   const page = await openImportPage(openWeb, await createLeagueFixture(app));
   const templatePath = await downloadWorkbook(page, 'Template', 'Fixtures template');

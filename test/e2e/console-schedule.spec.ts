@@ -145,6 +145,17 @@ test('moves a rained-off round by a week', async ({ app, openWeb }) => {
   await expect(getRow(page, 'Sun 10 Mar')).toHaveCount(2);
 });
 
+test('postpones a rained-off day that has no new date', async ({ app, openWeb }) => {
+  const page = await openPage(openWeb, await createRoundFixture(app));
+  await page.getByRole('button', { name: 'Move this round' }).click();
+
+  await page.getByRole('button', { name: 'No new date yet?' }).click();
+  await page.getByLabel('Reason').fill('Waterlogged pitch');
+  await submitDialog(page, 'Postpone match');
+
+  await expect(getRow(page, 'Postponed')).toHaveCount(2);
+});
+
 test('fixes a referee clash with one click', async ({ app, openWeb }) => {
   const league = await createRoundFixture(app, {
     kickoffAt: '2047-03-03T09:30:00Z',

@@ -1,6 +1,7 @@
 import { expect, test } from '../support/browser/browser-test';
 import { chooseImportFile } from '../support/browser/import-page';
 import { createLeagueFixture } from '../support/league-fixtures';
+import { createMatchFixture, enterAndConfirmResult } from '../support/match-fixtures';
 import { createLeagueWithTeams } from '../support/schedule-fixtures';
 import { createEmail, createUserFixture } from '../support/user-fixtures';
 
@@ -86,6 +87,17 @@ test('takes a new league to its final table', async ({ app, openWeb }) => {
     ['1 Cantera 2 +5 6', '2 Bahía 2 −1 3', '3 Alameda 2 −4 0'],
     { useInnerText: true },
   );
+});
+
+test('leads from the final table to the playoffs', async ({ app, openWeb }) => {
+  const match = await createMatchFixture(app);
+  await enterAndConfirmResult(match, 1, 0);
+  const { id, organizer } = match.league;
+  const page = await openWeb({ user: organizer, path: `/console/leagues/${id}` });
+
+  await openPage(page, 'Set up playoffs');
+
+  await expect(page.getByRole('combobox', { name: 'Pitch' })).toHaveValue('Campo Municipal 1');
 });
 
 test('continues after an import, and assigns referees to its matches', async ({ app, openWeb }) => {

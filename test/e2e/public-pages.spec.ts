@@ -1,6 +1,7 @@
 import { expect, test } from '../support/browser/browser-test';
 import { measureScriptBytes } from '../support/browser/script-bytes';
 import { createInviteFixture } from '../support/invite-fixtures';
+import { startNextSeason } from '../support/knockout-fixtures';
 import { createLeagueFixture, createTeamFixture } from '../support/league-fixtures';
 import {
   buildPlayerEvent,
@@ -53,6 +54,19 @@ test('shows a team name with markup as text', async ({ app, openWeb }) => {
   await expect(page.getByRole('heading', { level: 1 })).toHaveText(name);
   await expect(page).toHaveTitle(`${name} · Matchday`);
   await expect(page.locator('meta[property="og:title"]')).toHaveAttribute('content', name);
+});
+
+test("links a team's page to the next season", async ({ app, openWeb }) => {
+  const league = await createLeagueFixture(app);
+  const team = await createTeamFixture(league, 'El Faro');
+  const nextLeague = await startNextSeason(league);
+
+  const page = await openWeb({ path: `/teams/${team.id}` });
+
+  await expect(page.getByRole('link', { name: 'Next season' })).toHaveAttribute(
+    'href',
+    `/leagues/${nextLeague.id}`,
+  );
 });
 
 test('links an invite to the app', async ({ app, openWeb }) => {

@@ -25,6 +25,7 @@ const ROSTER_LINES = [
   'Unión Norte,Sam,Okafor,10',
   'Unión Norte,Marc,Vila,11',
   'El Faro,Nico,Vidal,1',
+  'Unión Norte C.F.,Edu,Cano,2',
 ];
 const TEAMS_ONLY_LINES = ['Home,Away', 'Atlético Ribera,El Faro', 'El Faro,Unión Norte'];
 

@@ -1,6 +1,6 @@
 import { createInviteFixture } from '../support/invite-fixtures';
 import { createLeagueFixture, createTeamFixture } from '../support/league-fixtures';
-import { captureWeb } from './support/capture-screen';
+import { captureWeb, failRequests, holdRequests } from './support/capture-screen';
 import { createExtremeMatch, MATCH_STATES } from './support/match-states';
 
 const PHONE = { viewport: { width: 390, height: 844 } };
@@ -79,6 +79,11 @@ captureState('empty team', async ({ app }) => {
 captureState('private', ({ demo }) => `/leagues/${demo.privateLeague.id}`);
 captureState('unknown invite', () => '/join/AAAAAAAA');
 captureState('no search results', () => '/?search=zzz');
+captureState('contact loading', () => '/terms', {
+  isLoading: true,
+  beforeOpen: holdRequests('**/api/site'),
+});
+captureState('contact error', () => '/terms', { beforeOpen: failRequests('**/api/site') });
 captureState('unknown page', () => '/unknown');
 captureWeb('public-lists', 'scorers', ({ demo }) => ({
   path: `/leagues/${demo.sevenASide.id}?tab=scorers`,

@@ -6,4 +6,5 @@ export type { ImportError, ImportErrorCode } from './import-error';
 export type { FileLayout, ParsedFile, ParseOptions } from './parse-file';
 export * from './parse-match-file';
 export * from './parse-roster-file';
+export * from './similar-team-name';
 export { listDateReadings, type DateOrder } from './values/date';

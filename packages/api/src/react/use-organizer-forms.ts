@@ -52,6 +52,7 @@ export type StatusChangeAction = keyof typeof STATUS_CHANGE_ENDPOINTS;
 
 export interface StatusChangeForm extends Omit<OrganizerForm<StatusChangeAction>, 'match'> {
   match: MatchSummary;
+  initiallyIncludesSameDay?: boolean;
 }
 
 interface StatusChangeSubmission extends FormSubmission<{ reason: string }> {
@@ -63,9 +64,10 @@ interface StatusChangeSubmission extends FormSubmission<{ reason: string }> {
 export function useStatusChangeSubmission({
   match,
   action,
+  initiallyIncludesSameDay = false,
   onSaved,
 }: StatusChangeForm): StatusChangeSubmission {
-  const [includesSameDay, setIncludesSameDay] = useState(false);
+  const [includesSameDay, setIncludesSameDay] = useState(initiallyIncludesSameDay);
   const { mutate, isPending, error } = useApiMutation(STATUS_CHANGE_ENDPOINTS[action], {
     onSuccess: onSaved,
   });

@@ -11,7 +11,8 @@ export const consoleCommunity = defineNamespace({
       barred: 'Nobody is barred',
     },
     emptyMessages: {
-      reported: 'When someone reports a post or comment, it appears here and you’re notified.',
+      reported:
+        'When someone reports a post or comment, it appears here and the phone app notifies you.',
       recent: 'Players, referees and followers post from the app’s Community tab.',
       hidden: 'What you hide stays here, so that you can restore it.',
       barred: 'To stop someone from posting, open the menu on one of their posts.',
@@ -44,7 +45,7 @@ export const consoleCommunity = defineNamespace({
     },
     emptyMessages: {
       reported:
-        'Cuando alguien denuncie una publicación o un comentario, te avisaremos y lo verás aquí.',
+        'Cuando alguien denuncie una publicación o un comentario, lo verás aquí y la app del móvil te avisará.',
       recent: 'Jugadores, árbitros y seguidores publican desde la pestaña Comunidad de la app.',
       hidden: 'Lo que ocultes se queda aquí para que puedas restaurarlo.',
       barred: 'Para impedir que alguien publique, abre el menú de una de sus publicaciones.',

@@ -104,7 +104,7 @@ export const consoleFinances = defineNamespace({
       title: 'Prices',
       set: 'Set prices',
       description:
-        'Prices apply to results that you confirm from now on. Past entries stay as they are.',
+        'Prices apply to results that you confirm from now on. To charge an earlier result, reopen it and confirm it again.',
       entryFeeMinorUnits: { label: 'Entry fee', hint: 'Once per team, on saving' },
       matchFeeMinorUnits: { label: 'Match fee', hint: 'Per team and match' },
       yellowCardFineMinorUnits: { label: 'Yellow card', hint: 'Per card' },
@@ -225,7 +225,7 @@ export const consoleFinances = defineNamespace({
       title: 'Tarifas',
       set: 'Poner tarifas',
       description:
-        'Se aplican a los resultados que confirmes a partir de ahora. Los movimientos anteriores no cambian.',
+        'Se aplican a los resultados que confirmes a partir de ahora. Para cobrar uno anterior, reábrelo y confírmalo de nuevo.',
       entryFeeMinorUnits: { label: 'Inscripción', hint: 'Por equipo, al guardar' },
       matchFeeMinorUnits: { label: 'Cuota de partido', hint: 'Por equipo y partido' },
       yellowCardFineMinorUnits: { label: 'Tarjeta amarilla', hint: 'Por tarjeta' },

@@ -6,6 +6,7 @@ export const imports = defineNamespace({
     subtitle: 'Bring in the spreadsheet you already keep. You check everything before it is saved.',
     kindLabel: 'What to import',
     kind: { matches: 'Fixtures and results', roster: 'Squads' },
+    readAs: { matches: 'Read it as fixtures', roster: 'Read it as squads' },
     source: {
       dropTitle: 'Drop a file here',
       dropHint: 'Excel (.xlsx) or CSV, up to 5 MB and 10,000 rows',
@@ -80,6 +81,7 @@ export const imports = defineNamespace({
       teams_other: '{{count}} new teams',
       teamsHint: 'If a name is another spelling of a team, choose that team.',
       createTeam: 'Create as a new team',
+      similar: 'Looks like {{name}}',
       venues_one: '{{count}} new pitch',
       venues_other: '{{count}} new pitches',
     },
@@ -147,6 +149,7 @@ export const imports = defineNamespace({
     subtitle: 'Trae la hoja de cálculo que ya usas. Lo revisas todo antes de guardarlo.',
     kindLabel: 'Qué importar',
     kind: { matches: 'Calendario y resultados', roster: 'Plantillas' },
+    readAs: { matches: 'Leerlo como calendario', roster: 'Leerlo como plantillas' },
     source: {
       dropTitle: 'Suelta aquí un archivo',
       dropHint: 'Excel (.xlsx) o CSV, de hasta 5 MB y 10.000 filas',
@@ -221,6 +224,7 @@ export const imports = defineNamespace({
       teams_other: '{{count}} equipos nuevos',
       teamsHint: 'Si un nombre es otra forma de escribir un equipo, elige ese equipo.',
       createTeam: 'Crear como equipo nuevo',
+      similar: 'Se parece a {{name}}',
       venues_one: '{{count}} campo nuevo',
       venues_other: '{{count}} campos nuevos',
     },

@@ -59,6 +59,7 @@ export const schedule = defineNamespace({
       invalidDate: 'Choose another day within a year',
       laterRounds: 'Move the later rounds too',
       laterRoundsHint: 'They move by the same number of days, and skip your dates off.',
+      noDate: 'No new date yet? Postpone the day’s matches',
       submit: 'Move round',
     },
     clash: {
@@ -132,6 +133,7 @@ export const schedule = defineNamespace({
       invalidDate: 'Elige otro día a menos de un año',
       laterRounds: 'Mover también las jornadas siguientes',
       laterRoundsHint: 'Se mueven los mismos días y se saltan tus fechas sin partidos.',
+      noDate: '¿Aún sin fecha? Aplaza los partidos del día',
       submit: 'Mover jornada',
     },
     clash: {

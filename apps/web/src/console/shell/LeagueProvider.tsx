@@ -1,7 +1,7 @@
 import { getLeagueEndpoint } from '@league/api';
 import { useApiQuery } from '@league/api/react';
 import type { ReactNode } from 'react';
-import { NotFound, QueryView } from '../ui/QueryView';
+import { NotFound, PageSkeleton, QueryView } from '../ui/QueryView';
 import { LeagueContext } from './league-context';
 import { useOrganizedLeaguesQuery } from './use-organized-leagues';
 
@@ -17,7 +17,7 @@ export function LeagueProvider({ leagueId, children }: LeagueProviderProps): Rea
   const isDenied =
     !organizedLeagues.isFetching && organizedLeagues.data?.every(({ id }) => id !== leagueId);
   return (
-    <QueryView query={leagueQuery}>
+    <QueryView query={leagueQuery} skeleton={<PageSkeleton />}>
       {(league) => (
         <LeagueContext key={league.id} value={league}>
           {isDenied ? <NotFound /> : children}

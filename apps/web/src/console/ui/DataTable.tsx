@@ -7,7 +7,8 @@ export interface Column<Row> {
   headerContent?: ReactNode;
   /** For a column of buttons or icons: screen readers still get the header. */
   isHeaderHidden?: boolean;
-  align?: 'left' | 'center' | 'right';
+  /** For a column of numbers or buttons. Its digits are tabular. */
+  align?: 'center' | 'right';
   width?: number | string;
   /** Leaves the column out on narrower screens. */
   visibleFrom?: MantineBreakpoint;
@@ -50,7 +51,13 @@ export function DataTable<Row>({
           {rows.map((row) => (
             <Table.Tr key={getRowKey(row)} h={52}>
               {columns.map(({ align, visibleFrom, renderCell }, index) => (
-                <Table.Td key={index} ta={align} py={8} visibleFrom={visibleFrom}>
+                <Table.Td
+                  key={index}
+                  className={align && 'tabular'}
+                  ta={align}
+                  py={8}
+                  visibleFrom={visibleFrom}
+                >
                   {renderCell(row)}
                 </Table.Td>
               ))}

@@ -25,6 +25,16 @@ export function SkeletonRows({ rowCount = 6 }: { rowCount?: number }): ReactNode
   );
 }
 
+/** For content that includes its PageHeader. */
+export function PageSkeleton(): ReactNode {
+  return (
+    <>
+      <Skeleton height={64} width="40%" />
+      <SkeletonRows />
+    </>
+  );
+}
+
 export function NotFound(): ReactNode {
   const { t } = useTranslation(['common', 'consoleShell']);
   return (

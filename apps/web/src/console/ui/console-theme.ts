@@ -88,7 +88,7 @@ export const consoleTheme = createTheme({
   fontSizes: { xs: '0.8125rem', sm: '0.875rem', md: '0.9375rem', lg: '1.0625rem' },
   headings: {
     sizes: {
-      h1: { fontSize: '2.25rem', lineHeight: '1.1' },
+      h1: { fontSize: 'clamp(1.75rem, 9vw, 2.25rem)', lineHeight: '1.1' },
       h2: { fontSize: '1.0625rem', fontWeight: '600' },
       h3: { fontSize: '0.9375rem', fontWeight: '600' },
     },
@@ -113,7 +113,6 @@ export const consoleTheme = createTheme({
       defaultProps: {
         verticalSpacing: 10,
         horizontalSpacing: 'md',
-        tabularNums: true,
         borderColor: 'var(--color-border)',
       },
     },

@@ -11,6 +11,11 @@ body {
   font-variant-numeric: tabular-nums;
 }
 
+/* Inter's tabular figures also widen the hyphen, so names and prose do not use them. */
+.tabular {
+  font-variant-numeric: tabular-nums;
+}
+
 .mantine-Modal-title {
   font-size: 1.625rem;
   line-height: 1.1;
@@ -58,6 +63,18 @@ body {
   }
 }
 
+@media (width < 36em) {
+  .mantine-Tabs-list {
+    width: 100%;
+    column-gap: 0;
+  }
+
+  .mantine-Tabs-tab {
+    flex-grow: 1;
+    padding-inline: 6px;
+  }
+}
+
 /* Without a shadow, only its border separates a dropdown from the card below. */
 .mantine-Menu-dropdown,
 .mantine-Popover-dropdown {
@@ -75,6 +92,10 @@ body {
   margin-bottom: 2px;
   font-size: var(--mantine-font-size-sm);
   font-weight: 600;
+}
+
+.mantine-Input-input {
+  text-overflow: ellipsis;
 }
 
 .mantine-Input-wrapper[data-variant='default']:not([data-error]) {

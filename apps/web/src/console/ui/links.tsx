@@ -26,7 +26,7 @@ export const BackLink = createLink(({ children, ...props }: AnchorElementProps) 
     className="screen-only"
   >
     <Group component="span" gap={2} wrap="nowrap">
-      <ChevronLeft size={16} />
+      <ChevronLeft size={16} style={{ flex: 'none' }} />
       {children}
     </Group>
   </Anchor>

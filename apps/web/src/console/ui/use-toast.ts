@@ -12,7 +12,8 @@ export function useToast(): Toaster {
   const { t } = useTranslation('errors');
   const appearance = { withBorder: true, withCloseButton: false };
   return {
-    showToast: (message) => notifications.show({ ...appearance, message }),
+    // Mantine ignores an id that is still on screen, so repeated actions do not stack toasts.
+    showToast: (message) => notifications.show({ ...appearance, id: message, message }),
     showErrorToast: (error) =>
       notifications.show({ ...appearance, color: 'red', message: t(getErrorCode(error)) }),
   };

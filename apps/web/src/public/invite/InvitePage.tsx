@@ -9,7 +9,7 @@ import { getAppLink, StoreLinks } from '../ui/AppLinks';
 import { EmptyState } from '../ui/EmptyState';
 import { KitHeader } from '../ui/KitHeader';
 import { OfflineNotice } from '../ui/Notice';
-import { PageSkeleton, QueryView } from '../ui/QueryView';
+import { QueryView } from '../ui/QueryView';
 import classes from './invite.module.css';
 
 const REFUSAL_CODES = [
@@ -79,6 +79,18 @@ function Invite({ code, invite, notice }: InviteProps): ReactNode {
   );
 }
 
+function InviteSkeleton(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <div role="progressbar" aria-label={t('loading')}>
+      <div className={classes.headerSkeleton} />
+      <div className={`container page ${classes.actions}`}>
+        <div className={`card ${classes.actionsSkeleton}`} />
+      </div>
+    </div>
+  );
+}
+
 export default function InvitePage({ code }: { code: string }): ReactNode {
   const { t } = useTranslation(['errors', 'join']);
   // Each request for an unknown code counts against the reader's hourly limit.
@@ -92,7 +104,7 @@ export default function InvitePage({ code }: { code: string }): ReactNode {
     return <EmptyState icon={TicketX} title={t(refusal)} message={t(`join:refusal.${refusal}`)} />;
   }
   return (
-    <QueryView query={query} skeleton={<PageSkeleton />}>
+    <QueryView query={query} skeleton={<InviteSkeleton />}>
       {(invite) => (
         <Invite
           code={parseInviteCode(code) ?? code}

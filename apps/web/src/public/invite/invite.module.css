@@ -14,3 +14,12 @@
   letter-spacing: 0.12em;
   user-select: all;
 }
+
+.headerSkeleton {
+  height: 272px;
+  background: var(--color-border);
+}
+
+.actionsSkeleton {
+  height: 260px;
+}

@@ -4,7 +4,6 @@ import { selectLanguage } from '@league/domain';
 import { namespaces } from '@league/locales';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OfflineNotice } from '../ui/Notice';
 import { QueryView } from '../ui/QueryView';
 import classes from './legal.module.css';
 
@@ -22,7 +21,6 @@ export default function LegalPage({ name }: { name: 'privacy' | 'terms' }): Reac
     <article className={`container page stack ${classes.article}`}>
       <h1>{t(`${name}.title`)}</h1>
       <p className="muted">{t(`${name}.description`)}</p>
-      {siteQuery.data && <OfflineNotice query={siteQuery} />}
       <div className="card">
         {Object.values(texts[name]).map(({ title, body }) => (
           <section key={title} className="padded">

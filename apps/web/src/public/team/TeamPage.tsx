@@ -1,4 +1,5 @@
 import {
+  getLeagueEndpoint,
   getPublicCalendarPath,
   getSubscriptionLinks,
   getTeamEndpoint,
@@ -48,6 +49,18 @@ function isMatchOver({ status }: MatchSummary): boolean {
   return hasMatchEnded(status) || status === 'cancelled';
 }
 
+/** A shared link outlives its season. Renders nothing unless a later one has started. */
+function NextSeasonLink({ leagueId }: { leagueId: string }): ReactNode {
+  const { t } = useTranslation('bracket');
+  const nextSeason = useApiQuery(getLeagueEndpoint, { params: { id: leagueId } }).data?.nextSeason;
+  if (!nextSeason) return null;
+  return (
+    <a className="button" href={`/leagues/${nextSeason.id}`}>
+      {t('nextSeason', nextSeason)}
+    </a>
+  );
+}
+
 function TeamMatches({ team }: { team: TeamDetail }): ReactNode {
   const { t } = useTranslation('team');
   const request = { params: { id: team.league.id }, query: { teamId: team.id } };
@@ -57,6 +70,7 @@ function TeamMatches({ team }: { team: TeamDetail }): ReactNode {
       {({ items: matches }) => (
         <div className="stack">
           <OfflineNotice query={query} />
+          <NextSeasonLink leagueId={team.league.id} />
           {team.isWithdrawn && <Notice>{t('withdrawn')}</Notice>}
           {matches.length === 0 && (
             <EmptyState

@@ -16,10 +16,10 @@ export function CommunityPage(): ReactNode {
       <PageHeader title={t('community:title')} subtitle={t('subtitle')}>
         <CommunityExportMenu />
       </PageHeader>
-      <Tabs defaultValue="reported" keepMounted={false} maw={820}>
-        <Tabs.List mb="md" style={{ columnGap: 0 }}>
+      <Tabs defaultValue="reported" keepMounted={false}>
+        <Tabs.List mb="md">
           {TABS.map((tab) => (
-            <Tabs.Tab key={tab} value={tab} px={{ base: 'xs', xs: 'md' }}>
+            <Tabs.Tab key={tab} value={tab}>
               {t(`tabs.${tab}`)}
             </Tabs.Tab>
           ))}

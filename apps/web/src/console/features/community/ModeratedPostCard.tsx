@@ -51,7 +51,7 @@ function PostAuthor({ post, name }: { post: ModeratedPost; name: string }): Reac
   const nowMs = useNow(MINUTE_MS);
   const { photoUrl } = post.author;
   return (
-    <Group gap="sm" wrap="nowrap" flex="1 1 220px">
+    <Group gap="sm" wrap="nowrap" flex={1}>
       <Avatar aria-hidden name={name} color="green" src={photoUrl && getThumbnailUrl(photoUrl)} />
       <Box>
         <Group gap="2px 8px">
@@ -74,17 +74,9 @@ export function ModeratedPostCard({ post }: { post: ModeratedPost }): ReactNode 
   return (
     <Paper component="article" aria-label={name} p="md" style={{ overflowWrap: 'anywhere' }}>
       <Stack gap="sm">
-        <Group gap="sm">
+        <Group gap="sm" wrap="nowrap" align="flex-start">
           <PostAuthor post={post} name={name} />
-          <Group gap="xs" wrap="nowrap">
-            {isReported && <ModerationButton postId={post.id} action="keep" />}
-            <ModerationButton
-              postId={post.id}
-              action={post.isHidden ? 'restore' : 'hide'}
-              isMain={isReported}
-            />
-            <AuthorMenu post={post} />
-          </Group>
+          <AuthorMenu post={post} />
         </Group>
         {post.parentBody && (
           <Text size="sm" c="dimmed" lineClamp={1}>
@@ -103,15 +95,21 @@ export function ModeratedPostCard({ post }: { post: ModeratedPost }): ReactNode 
             />
           </Anchor>
         )}
-        {isReported && (
-          <Group gap="xs">
-            {formatReportReasons(i18n, post.reportReasons).map((label) => (
-              <Badge key={label} color="red" leftSection={<Flag size={13} />}>
-                {label}
-              </Badge>
-            ))}
+        <Group gap="xs">
+          {formatReportReasons(i18n, post.reportReasons).map((label) => (
+            <Badge key={label} color="red" leftSection={<Flag size={13} />}>
+              {label}
+            </Badge>
+          ))}
+          <Group gap="xs" wrap="nowrap" ml="auto">
+            {isReported && <ModerationButton postId={post.id} action="keep" />}
+            <ModerationButton
+              postId={post.id}
+              action={post.isHidden ? 'restore' : 'hide'}
+              isMain={isReported}
+            />
           </Group>
-        )}
+        </Group>
       </Stack>
     </Paper>
   );

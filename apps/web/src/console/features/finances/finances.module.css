@@ -25,12 +25,17 @@
 
 @media screen and (width < 48em) {
   .figureRow {
-    grid-template-columns: repeat(2, minmax(0, 1fr));
+    display: flex;
+    flex-wrap: wrap;
     gap: var(--mantine-spacing-xs);
   }
 
+  .figureRow > * {
+    flex: 1 1 40%;
+  }
+
   .figureRow > :first-child {
-    grid-column: span 2;
+    flex-basis: 100%;
   }
 
   .figureRow > :not(:first-child) .figureAmount {

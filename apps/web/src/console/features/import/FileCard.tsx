@@ -12,25 +12,37 @@ interface FileCardProps<Field extends string> {
   parsed: ParsedFile<Field, unknown>;
   fields: { name: Field; label: string }[];
   options: LayoutOptions<Field>;
+  otherKindButton: ReactNode;
   onOptionsChange(options: LayoutOptions<Field>): void;
   onCancel(): void;
 }
 
-function FileErrorBanner({ errors }: { errors: ImportError[] }): ReactNode {
+function FileErrorBanner({
+  errors,
+  otherKindButton,
+}: {
+  errors: ImportError[];
+  otherKindButton: ReactNode;
+}): ReactNode {
   const { t } = useTranslation('importProblems');
   const error = errors.find(isFileError);
+  if (!error) return null;
+  const lacksColumns = error.code === 'missing_columns';
   return (
-    error && (
-      <Banner color={error.code === 'missing_columns' ? 'yellow' : 'red'} icon={CircleAlert}>
-        {t(error.code, { rowNumber: error.rowNumber })}
-      </Banner>
-    )
+    <Banner
+      color={lacksColumns ? 'yellow' : 'red'}
+      icon={CircleAlert}
+      action={lacksColumns && otherKindButton}
+    >
+      {t(error.code, { rowNumber: error.rowNumber })}
+    </Banner>
   );
 }
 
 export function FileCard<Field extends string>({
   fileName,
   parsed: { rows, errors, layout },
+  otherKindButton,
   onCancel,
   ...mapperProps
 }: FileCardProps<Field>): ReactNode {
@@ -38,7 +50,7 @@ export function FileCard<Field extends string>({
   const rowCount = rows.length + errors.filter(isRowError).length;
   return (
     <>
-      <FileErrorBanner errors={errors} />
+      <FileErrorBanner errors={errors} otherKindButton={otherKindButton} />
       <Paper p="md">
         <Group gap="sm">
           <Group gap="sm" wrap="nowrap" flex="1 1 200px" miw={0}>

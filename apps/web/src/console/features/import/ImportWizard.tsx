@@ -1,5 +1,5 @@
 import type { ImportCounts } from '@league/api';
-import { SegmentedControl } from '@mantine/core';
+import { Button, SegmentedControl } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PageHeader } from '../../ui/PageHeader';
@@ -29,6 +29,12 @@ export function ImportWizard({ kind, nextLink, onKindChange }: ImportWizardProps
   const [step, setStep] = useState<Step>({ name: 'source' });
   const resetStep = (): void => setStep({ name: 'source' });
   const ImportFlow = kind === 'matches' ? MatchImport : RosterImport;
+  const otherKind = kind === 'matches' ? 'roster' : 'matches';
+  const otherKindButton = (
+    <Button variant="transparent" color="yellow" px={0} onClick={() => onKindChange(otherKind)}>
+      {t(`readAs.${otherKind}`)}
+    </Button>
+  );
 
   return (
     <>
@@ -52,6 +58,7 @@ export function ImportWizard({ kind, nextLink, onKindChange }: ImportWizardProps
       {step.name === 'review' && (
         <ImportFlow
           source={step.source}
+          otherKindButton={otherKindButton}
           onCancel={resetStep}
           onImported={(counts) => setStep({ name: 'summary', counts })}
         />

@@ -104,6 +104,7 @@ export function MatchImport(props: ImportFlowProps): ReactNode {
         parsed={parsed}
         fields={MATCH_FIELDS.map((name) => ({ name, label: t(`field.${name}`) }))}
         options={options}
+        otherKindButton={props.otherKindButton}
         onOptionsChange={setOptions}
         onCancel={props.onCancel}
       />

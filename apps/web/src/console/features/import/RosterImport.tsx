@@ -142,6 +142,7 @@ export function RosterImport(props: ImportFlowProps): ReactNode {
         parsed={parsed}
         fields={ROSTER_FIELDS.map((name) => ({ name, label: t(`field.${name}`) }))}
         options={options}
+        otherKindButton={props.otherKindButton}
         onOptionsChange={setOptions}
         onCancel={props.onCancel}
       />

@@ -1,6 +1,6 @@
 import type { ImportCounts } from '@league/api';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useId } from 'react';
+import { useId, type ReactNode } from 'react';
 import type { ImportKind } from './import-search';
 import type { ParseRequest, ParseResult } from './parse-worker';
 
@@ -11,6 +11,8 @@ export interface ImportSource {
 
 export interface ImportFlowProps {
   source: ImportSource;
+  /** Reads the same source as the other kind of import. */
+  otherKindButton: ReactNode;
   onCancel(): void;
   onImported(counts: ImportCounts): void;
 }

@@ -88,4 +88,13 @@ a.row:hover {
     width: 1em;
     height: 1em;
   }
+
+  /* Five labels leave no room for their check marks, which screen readers still announce. */
+  @media (width < 24em) {
+    gap: 0;
+
+    & > svg {
+      width: 0;
+    }
+  }
 }

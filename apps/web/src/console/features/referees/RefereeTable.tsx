@@ -14,12 +14,12 @@ function RefereeLabel({ referee }: { referee: StaffMember }): ReactNode {
   return (
     <Group gap="sm" wrap="nowrap" py={4}>
       <Avatar aria-hidden name={getRefereeName(referee)} color="green" visibleFrom="xs" />
-      <Box style={{ overflowWrap: 'anywhere' }}>
+      <Box display="grid" style={{ overflowWrap: 'anywhere' }}>
         <Text size="sm" fw={600}>
           {getRefereeName(referee)}
         </Text>
         {referee.displayName && (
-          <Text size="xs" c="dimmed">
+          <Text size="xs" c="dimmed" title={referee.email} truncate>
             {referee.email}
           </Text>
         )}

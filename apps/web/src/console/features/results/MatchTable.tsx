@@ -1,22 +1,14 @@
 import type { OrganizerMatch } from '@league/api';
 import { useIsRefereeReminded, type OrganizerActions } from '@league/api/react';
-import {
-  getOrganizerStatus,
-  hasMatchStarted,
-  isMatchInPlay,
-  listOrganizerActions,
-  listRowActions,
-} from '@league/domain';
+import { getOrganizerStatus, listOrganizerActions, listRowActions } from '@league/domain';
 import {
   formatDate,
   formatMatchName,
-  formatMatchScore,
   formatRefereeName,
   formatRoundName,
   listReportMarkers,
 } from '@league/locales';
 import { Button, Group, Paper, Text, Tooltip } from '@mantine/core';
-import { Link } from '@tanstack/react-router';
 import { Flag, MessageSquareText } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,11 +17,10 @@ import { useLeagueLocale } from '../../shell/league-context';
 import { ButtonLink } from '../../ui/links';
 import { RowMenu } from '../../ui/RowMenu';
 import { StatusBadge } from '../../ui/StatusBadge';
-import { TeamLabel } from '../../ui/TeamLabel';
 import { ActionMenuItem } from './actions/ActionMenuItem';
 import classes from './results.module.css';
+import { ScoreLink } from './ScoreLink';
 
-const MATCH_PATH = '/leagues/$leagueId/matches/$matchId';
 const MARKER_ICONS = {
   redCards: <EventIcon type="red" size={15} />,
   flags: <Flag size={15} color="var(--color-warning)" />,
@@ -41,36 +32,6 @@ interface MatchRowProps {
   actions: OrganizerActions;
   /** Shows the round in place of the kickoff time. */
   hasRoundName?: boolean;
-}
-
-function ScoreLink({ match }: { match: OrganizerMatch }): ReactNode {
-  const { t } = useTranslation('match');
-  const hasScore = hasMatchStarted(match.status);
-  return (
-    <Link
-      to={MATCH_PATH}
-      params={{ leagueId: match.league.id, matchId: match.id }}
-      className={classes.teams}
-    >
-      <TeamLabel team={match.homeTeam} isReversed />
-      <Text span ta="center" size="xs" c="dimmed">
-        <Text
-          span
-          display="block"
-          className="numeral"
-          fz={22}
-          lh={1.1}
-          c={isMatchInPlay(match.status) ? 'red' : 'var(--color-text)'}
-        >
-          {formatMatchScore(match)}
-        </Text>
-        {match.homeShootoutScore !== null &&
-          `(${match.homeShootoutScore}–${match.awayShootoutScore})`}
-        {hasScore && match.outcome !== 'played' && t(`shortOutcome.${match.outcome}`)}
-      </Text>
-      <TeamLabel team={match.awayTeam} />
-    </Link>
-  );
 }
 
 function RowActions({ match, actions }: MatchRowProps): ReactNode {
@@ -86,7 +47,7 @@ function RowActions({ match, actions }: MatchRowProps): ReactNode {
           <ButtonLink
             key={action}
             {...appearance}
-            to={MATCH_PATH}
+            to="/leagues/$leagueId/matches/$matchId"
             params={{ leagueId: match.league.id, matchId: match.id }}
           >
             {label}

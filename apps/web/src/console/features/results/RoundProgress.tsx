@@ -26,7 +26,7 @@ export function RoundProgress({
   const { title, detail } = formatRoundProgress(i18n, states);
   return (
     <Paper p="md">
-      <Group justify="space-between" gap={4} mb={10}>
+      <Group justify="space-between" gap="4px 16px" mb={10}>
         <Text fw={600}>
           {joinDetails(formatRoundName(i18n, round), formatRoundDates(i18n, round, timeZone))}
         </Text>

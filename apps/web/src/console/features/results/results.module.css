@@ -26,11 +26,6 @@
 .teams {
   grid-area: teams;
   flex-basis: 100%;
-  display: grid;
-  grid-template-columns: minmax(0, 1fr) minmax(40px, auto) minmax(0, 1fr);
-  gap: 8px;
-  align-items: center;
-  min-height: 40px;
   border-radius: var(--mantine-radius-md);
   color: inherit;
   text-decoration: none;
@@ -38,6 +33,15 @@
   &:hover {
     background: var(--color-surface-muted);
   }
+}
+
+.inlineScore {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) minmax(54px, auto) minmax(0, 1fr);
+  gap: 4px;
+  align-items: center;
+  min-height: 40px;
+  text-align: center;
 }
 
 .venue {

@@ -39,7 +39,7 @@ export function PairingTable<Row extends PairingRow>({
 
   const renderKickoff = (row: Row): ReactNode => (
     <Group gap="2px 8px">
-      <Text size="sm" c="dimmed" textWrap="nowrap">
+      <Text className="tabular" size="sm" c="dimmed" textWrap="nowrap">
         <Text span inherit fw={600} c="var(--color-text)">
           {formatDate(row.kickoffAt, 'time', locale)}
         </Text>{' '}

@@ -8,15 +8,15 @@ import {
 import { useApiQuery } from '@league/api/react';
 import { formatRoundName } from '@league/locales';
 import { Button, Group, Text } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
 import { keepPreviousData } from '@tanstack/react-query';
 import { CloudRain } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeague } from '../../shell/league-context';
 import { SectionHeader } from '../../ui/PageHeader';
 import { QueryView, SkeletonRows } from '../../ui/QueryView';
 import { RoundStrip } from '../../ui/RoundStrip';
+import { StatusChangeModal } from '../results/actions/StatusChangeModal';
 import { ByeList } from './ByeList';
 import { ClashBanner } from './ClashBanner';
 import { ScheduleTable } from './ScheduleTable';
@@ -62,7 +62,8 @@ function RoundFooter({
 }): ReactNode {
   const { t } = useTranslation('schedule');
   const byeTeams = useLeague().teams.filter((team) => round.byeTeamIds.includes(team.id));
-  const [isShiftOpen, shiftDialog] = useDisclosure();
+  const [dialog, setDialog] = useState<'shift' | 'postpone' | null>(null);
+  const closeDialog = (): void => setDialog(null);
   const firstUnplayed = matches.find(
     ({ status }) => status === 'scheduled' || status === 'postponed',
   );
@@ -75,11 +76,26 @@ function RoundFooter({
         ml="auto"
         className="screen-only"
         leftSection={<CloudRain size={16} />}
-        onClick={shiftDialog.open}
+        onClick={() => setDialog('shift')}
       >
         {t('shift.title')}
       </Button>
-      {isShiftOpen && <ShiftRoundModal firstMatch={firstUnplayed} onClose={shiftDialog.close} />}
+      {dialog === 'shift' && (
+        <ShiftRoundModal
+          firstMatch={firstUnplayed}
+          onPostpone={() => setDialog('postpone')}
+          onClose={closeDialog}
+        />
+      )}
+      {dialog === 'postpone' && (
+        <StatusChangeModal
+          match={firstUnplayed}
+          action="postpone"
+          initiallyIncludesSameDay
+          onSaved={closeDialog}
+          onClose={closeDialog}
+        />
+      )}
     </Group>
   );
 }

@@ -7,7 +7,7 @@ import {
   DAYS_PER_WEEK,
 } from '@league/domain';
 import { formatDate } from '@league/locales';
-import { Checkbox, TextInput } from '@mantine/core';
+import { Anchor, Checkbox, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,10 +19,16 @@ import { useToast } from '../../ui/use-toast';
 interface ShiftRoundModalProps {
   /** The round's earliest unplayed match. */
   firstMatch: MatchSummary;
+  /** Called when the organizer has no new date yet. */
+  onPostpone(): void;
   onClose(): void;
 }
 
-export function ShiftRoundModal({ firstMatch, onClose }: ShiftRoundModalProps): ReactNode {
+export function ShiftRoundModal({
+  firstMatch,
+  onPostpone,
+  onClose,
+}: ShiftRoundModalProps): ReactNode {
   const { t } = useTranslation('schedule');
   const { showToast } = useToast();
   const locale = useLeagueLocale();
@@ -68,6 +74,11 @@ export function ShiftRoundModal({ firstMatch, onClose }: ShiftRoundModalProps): 
         description={t('shift.laterRoundsHint')}
         {...form.getInputProps('includesLaterRounds', { type: 'checkbox' })}
       />
+      {firstMatch.status === 'scheduled' && (
+        <Anchor component="button" type="button" size="sm" fw={600} ta="left" onClick={onPostpone}>
+          {t('shift.noDate')}
+        </Anchor>
+      )}
     </FormModal>
   );
 }

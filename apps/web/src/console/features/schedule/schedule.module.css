@@ -1,6 +1,6 @@
 .pairing {
   display: grid;
-  grid-template-columns: minmax(0, 1fr) minmax(36px, auto) minmax(0, 1fr);
+  grid-template-columns: minmax(0, 1fr) minmax(48px, auto) minmax(0, 1fr);
   align-items: center;
   gap: 8px;
   text-align: center;
@@ -49,6 +49,6 @@
 
 @media (width < 36em) {
   .timeline {
-    grid-template-columns: 84px minmax(var(--min-track-width), 1fr);
+    grid-template-columns: minmax(84px, min-content) minmax(var(--min-track-width), 1fr);
   }
 }

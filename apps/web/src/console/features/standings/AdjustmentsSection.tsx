@@ -1,7 +1,7 @@
 import { removePointAdjustmentEndpoint, type StandingsRow, type TeamSummary } from '@league/api';
 import { useApiMutation } from '@league/api/react';
 import { formatDate, formatSignedNumber, joinDetails } from '@league/locales';
-import { ActionIcon } from '@mantine/core';
+import { ActionIcon, Text } from '@mantine/core';
 import { Trash2 } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -75,13 +75,23 @@ export function AdjustmentsSection({ rows }: { rows: StandingsRow[] }): ReactNod
         rows={adjustments}
         getRowKey={(row) => row.id}
         columns={[
-          { header: t('standings:team'), renderCell: (row) => <TeamLabel team={row.team} /> },
+          {
+            header: t('standings:team'),
+            renderCell: (row) => (
+              <>
+                <TeamLabel team={row.team} />
+                <Text size="xs" c="dimmed" mt={2} hiddenFrom="xs">
+                  {row.reason}
+                </Text>
+              </>
+            ),
+          },
           {
             header: t('standings:column.points'),
             align: 'center',
             renderCell: (row) => <b>{formatSignedNumber(row.points)}</b>,
           },
-          { header: t('common:reason'), renderCell: (row) => row.reason },
+          { header: t('common:reason'), visibleFrom: 'xs', renderCell: (row) => row.reason },
           {
             header: t('adjustments.date'),
             visibleFrom: 'sm',

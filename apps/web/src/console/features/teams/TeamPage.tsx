@@ -12,7 +12,7 @@ import { Banner } from '../../ui/Banner';
 import { EmptyState } from '../../ui/EmptyState';
 import { BackLink } from '../../ui/links';
 import { PageHeader } from '../../ui/PageHeader';
-import { NotFound, QueryView } from '../../ui/QueryView';
+import { NotFound, PageSkeleton, QueryView } from '../../ui/QueryView';
 import { EditTeamModal } from './EditTeamModal';
 import { InvitesSection } from './invites/InvitesSection';
 import { AddPlayerModal } from './roster/AddPlayerModal';
@@ -34,7 +34,12 @@ function TeamContent({ team }: { team: TeamDetail }): ReactNode {
       >
         <TeamMenu team={team} />
         <TeamExportMenu team={team} />
-        <Button variant="default" leftSection={<Pencil size={16} />} onClick={editModal.open}>
+        <Button
+          variant="default"
+          visibleFrom="xs"
+          leftSection={<Pencil size={16} />}
+          onClick={editModal.open}
+        >
           {t('consoleTeams:editTeam')}
         </Button>
         {!team.isWithdrawn && (
@@ -71,7 +76,7 @@ export function TeamPage(): ReactNode {
       <BackLink to="/leagues/$leagueId/teams" params={{ leagueId: league.id }}>
         {t('pages.teams')}
       </BackLink>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<PageSkeleton />}>
         {(team) =>
           team.league.id === league.id ? <TeamContent key={team.id} team={team} /> : <NotFound />
         }

@@ -19,12 +19,12 @@ function LeadingRows({ table: { group, rows } }: { table: StandingsTable }): Rea
   const { t, i18n } = useTranslation('standings');
   const groupName = group && formatGroupName(i18n, group.name);
   const columns: Column<StandingsRow>[] = [
-    { header: '#', width: 32, renderCell: (row) => row.position },
+    { header: '#', width: '5%', renderCell: (row) => row.position },
     { header: groupName ?? t('team'), renderCell: (row) => <TeamLabel team={row.team} /> },
     ...NUMERIC_COLUMNS.map((name): Column<StandingsRow> => ({
       header: t(`shortColumn.${name}`),
       align: 'center',
-      width: 44,
+      width: '10%',
       renderCell: (row) => (
         <Text span size="sm" fw={name === 'points' ? 700 : 400}>
           {formatStandingsCell(row, name)}

@@ -16,6 +16,7 @@ import { useLeagueProgressQuery } from '../use-league-progress';
 import { AttentionList } from './AttentionList';
 import { LeadingTeams } from './LeadingTeams';
 import { PublicLink } from './PublicLink';
+import { SeasonEndBanner } from './SeasonEndBanner';
 import { SetupChecklist } from './SetupChecklist';
 
 const COLUMN_COUNTS = { base: 1, sm: 2 };
@@ -52,17 +53,19 @@ function CurrentRound({ overview }: { overview: RoundOverview }): ReactNode {
 function SeasonOverview({ progress }: { progress: LeagueProgress }): ReactNode {
   const { id, isKnockoutOnly } = useLeague();
   const query = useRoundOverview(id);
+  const isFinal = progress.confirmedMatchCount === progress.matchCount;
   return (
     <QueryView query={query} skeleton={SKELETON}>
       {(overview) => (
         <>
+          {isFinal && <SeasonEndBanner />}
           <SimpleGrid cols={isKnockoutOnly ? 1 : COLUMN_COUNTS}>
             <Stack>
               <AttentionList progress={progress} overview={overview} />
             </Stack>
             {!isKnockoutOnly && (
               <Stack>
-                <LeadingTeams isFinal={progress.confirmedMatchCount === progress.matchCount} />
+                <LeadingTeams isFinal={isFinal} />
               </Stack>
             )}
           </SimpleGrid>

@@ -8,6 +8,7 @@ import { ErrorBanner } from '../../../ui/Banner';
 import { EmptyState } from '../../../ui/EmptyState';
 import { useAssignRefereesMutation } from '../../referees/use-referees';
 import { ScheduleGenerator } from '../../schedule/ScheduleGenerator';
+import { canAssignReferees } from './setup-steps';
 
 interface ScheduleStepProps {
   progress: LeagueProgress;
@@ -22,7 +23,7 @@ export function ScheduleStep({ progress, onDone }: ScheduleStepProps): ReactNode
   const assignment = useAssignRefereesMutation();
   if (isGeneratorOpen) return <ScheduleGenerator onPublished={onDone} />;
 
-  const canAssign = progress.refereeCount > 0 && progress.unassignedMatchCount > 0;
+  const canAssign = canAssignReferees(progress);
   return (
     <>
       <EmptyState

@@ -9,7 +9,7 @@ import { PageHeader } from '../../../ui/PageHeader';
 import { QueryView } from '../../../ui/QueryView';
 import { useLeagueProgressQuery } from '../use-league-progress';
 import { ScheduleStep } from './ScheduleStep';
-import { listPendingSteps, SETUP_STEPS } from './setup-steps';
+import { canAssignReferees, listPendingSteps, SETUP_STEPS } from './setup-steps';
 import { SetupLayout } from './SetupLayout';
 import { CaptainsStep, RefereesStep, TeamsStep } from './SetupSteps';
 
@@ -23,6 +23,8 @@ export function SetupPage(): ReactNode {
   const progressQuery = useLeagueProgressQuery(params.leagueId);
   const isComplete = progressQuery.data && !listPendingSteps(progressQuery.data).includes(step);
   const isSchedulePublished = step === 'schedule' && isComplete;
+  const hasMainAction =
+    step === 'schedule' && progressQuery.data && canAssignReferees(progressQuery.data);
   const nextStep = SETUP_STEPS[SETUP_STEPS.indexOf(step) + 1];
   const continueLabel = nextStep ? t('common:continue') : t('finish');
 
@@ -51,7 +53,7 @@ export function SetupPage(): ReactNode {
             {t('finishLater')}
           </ButtonLink>
           <Button
-            variant={isComplete ? 'filled' : 'subtle'}
+            variant={isComplete && !hasMainAction ? 'filled' : 'subtle'}
             rightSection={<ArrowRight size={16} />}
             onClick={openNextStep}
           >

@@ -16,6 +16,10 @@ export function listPendingSteps(progress: LeagueProgress): SetupStep[] {
   return SETUP_STEPS.filter((step) => !isComplete[step]);
 }
 
+export function canAssignReferees(progress: LeagueProgress): boolean {
+  return progress.refereeCount > 0 && progress.unassignedMatchCount > 0;
+}
+
 /** Undefined once a result is confirmed, because a league may run without referees or captains. */
 export function findResumeStep(progress: LeagueProgress): SetupStep | undefined {
   return progress.confirmedMatchCount > 0 ? undefined : listPendingSteps(progress)[0];

@@ -1,8 +1,10 @@
 import {
   getPlayoffsEndpoint,
   listLeagueRoundsEndpoint,
+  listVenuesEndpoint,
   type LeagueRound,
   type Playoffs,
+  type Venue,
 } from '@league/api';
 import { useApiQuery } from '@league/api/react';
 import { LIMITS } from '@league/domain';
@@ -53,13 +55,14 @@ interface KnockoutEditorProps {
   playoffs: Playoffs;
   /** Undefined in a knockout-only cup. */
   lastRound: LeagueRound | undefined;
+  venues: Venue[];
 }
 
-function KnockoutEditor({ playoffs, lastRound }: KnockoutEditorProps): ReactNode {
+function KnockoutEditor({ playoffs, lastRound, venues }: KnockoutEditorProps): ReactNode {
   const { timeZone } = useLeague();
   const teams = useActiveTeams();
   const [draft, setDraft] = useState(() =>
-    createKnockoutDraft(playoffs, teams, lastRound, timeZone),
+    createKnockoutDraft(playoffs, teams, lastRound, venues, timeZone),
   );
   const plan = useMemo(() => buildKnockoutPlan(draft, timeZone), [draft, timeZone]);
   const fieldProps: DraftFieldsProps = {
@@ -82,6 +85,7 @@ function SetupContent(): ReactNode {
   const teams = useActiveTeams();
   const playoffsQuery = useApiQuery(getPlayoffsEndpoint, { params: { id } });
   const roundsQuery = useApiQuery(listLeagueRoundsEndpoint, { params: { id } });
+  const venuesQuery = useApiQuery(listVenuesEndpoint, { params: { id } });
   const params = { leagueId: id };
 
   if (playoffsQuery.data?.bracket)
@@ -104,7 +108,16 @@ function SetupContent(): ReactNode {
       {(playoffs) => (
         <QueryView query={roundsQuery}>
           {({ rounds }) => (
-            <KnockoutEditor key={rounds.length} playoffs={playoffs} lastRound={rounds.at(-1)} />
+            <QueryView query={venuesQuery}>
+              {({ venues }) => (
+                <KnockoutEditor
+                  key={rounds.length}
+                  playoffs={playoffs}
+                  lastRound={rounds.at(-1)}
+                  venues={venues}
+                />
+              )}
+            </QueryView>
           )}
         </QueryView>
       )}

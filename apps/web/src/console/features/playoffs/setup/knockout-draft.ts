@@ -6,6 +6,7 @@ import {
   type LeagueRound,
   type Playoffs,
   type TeamSummary,
+  type Venue,
 } from '@league/api';
 import {
   addDays,
@@ -70,20 +71,25 @@ export interface DraftFieldsProps {
 }
 
 /** The first future date on the weekday and at the time of the league's last round. */
-function suggestFirstLeg(lastRound: LeagueRound | undefined, timeZone: string): LegFields {
+function suggestFirstKickoff(lastRound: LeagueRound | undefined, timeZone: string): LocalTime {
   const today = convertInstantToLocalTime(Date.now(), timeZone).date;
   const previous = lastRound
     ? convertInstantToLocalTime(lastRound.firstKickoffAt, timeZone)
     : { date: today, time: DEFAULT_KICKOFF_TIME };
   let date = addDays(previous.date, DAYS_PER_WEEK);
   while (date <= today) date = addDays(date, DAYS_PER_WEEK);
-  return { date, time: previous.time, venue: '' };
+  return { date, time: previous.time };
+}
+
+function findBusiestVenueName(venues: Venue[]): string {
+  return venues.toSorted((first, second) => second.matchCount - first.matchCount)[0]?.name ?? '';
 }
 
 export function createKnockoutDraft(
   { qualifierCount, resetsYellowsForKnockout, minKnockoutAppearances }: Playoffs,
   teams: TeamSummary[],
   lastRound: LeagueRound | undefined,
+  venues: Venue[],
   timeZone: string,
 ): KnockoutDraft {
   const defaultTeamCount = lastRound ? DEFAULT_QUALIFIER_COUNT : LIMITS.knockoutTeams;
@@ -94,7 +100,7 @@ export function createKnockoutDraft(
     hasThirdPlace: false,
     resetsYellowsForKnockout,
     minKnockoutAppearances,
-    firstLeg: suggestFirstLeg(lastRound, timeZone),
+    firstLeg: { ...suggestFirstKickoff(lastRound, timeZone), venue: findBusiestVenueName(venues) },
     roundChanges: {},
     legChanges: {},
   };

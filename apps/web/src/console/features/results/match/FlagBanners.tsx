@@ -82,7 +82,12 @@ export function FlagBanners({ review }: { review: MatchReview }): ReactNode {
             icon={Flag}
             action={
               flag.type === 'unknown_number' && (
-                <Button variant="transparent" color="yellow" onClick={() => setFlagToAssign(flag)}>
+                <Button
+                  variant="transparent"
+                  color="yellow"
+                  px={0}
+                  onClick={() => setFlagToAssign(flag)}
+                >
                   {t('assign.action')}
                 </Button>
               )

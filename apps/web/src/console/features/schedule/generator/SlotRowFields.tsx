@@ -70,6 +70,7 @@ export function SlotRowFields({
           <MultiSelect
             {...getLabelProps(t('times'))}
             flex={1}
+            miw={0}
             placeholder={t('addTime')}
             data={timeSearch ? ALL_TIMES : HALF_HOUR_TIMES}
             searchable

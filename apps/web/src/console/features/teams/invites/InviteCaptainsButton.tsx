@@ -61,7 +61,7 @@ export function CaptainInviteList({ invites }: { invites: CaptainInvite[] }): Re
         rows={invites}
         getRowKey={(invite) => invite.id}
       />
-      <Group justify="flex-end" gap="xs">
+      <Group justify="flex-end" gap="xs" className="actions">
         <ExportMenu sources={[{ title: t('roster:invites'), loadTable: () => table }]} />
         <CopyTextButton text={invites.map(({ team, url }) => `${team.name}: ${url}`).join('\n')}>
           {t('copyAll')}
