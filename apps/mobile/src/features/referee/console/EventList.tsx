@@ -56,7 +56,7 @@ const EventListContent = memo(function EventListContent({
 
   return (
     <ScrollView ref={scrollView} style={styles.list} contentContainerStyle={styles.content}>
-      {lastChange && <UndoBar match={match} change={lastChange} recorder={recorder} />}
+      {lastChange && <UndoBar change={lastChange} recorder={recorder} />}
       {microphoneBanner}
       <OrganizerBanners match={match} />
       {entries.length > 0 && (

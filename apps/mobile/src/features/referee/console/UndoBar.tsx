@@ -1,10 +1,9 @@
 import { formatMatchMinute } from '@league/domain';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useEffect, type ReactNode } from 'react';
+import { memo, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
-import type { LocalMatch } from '../../../sync/local-match';
 import { buildLocalEvent } from '../../../sync/local-record';
 import { Appear, Column, Icon, Row, Text, Touchable, useAnnouncement } from '../../../ui';
 import { formatEventSubject } from '../event-text';
@@ -14,15 +13,15 @@ import type { MatchRecorder, RecordedChange } from './match-recorder';
 const UNDO_DURATION_MS = 15_000;
 
 interface UndoBarProps {
-  match: LocalMatch;
   change: RecordedChange;
   recorder: MatchRecorder;
 }
 
-/** What was just recorded or deleted, with any warning. */
-export function UndoBar({ match, change, recorder }: UndoBarProps): ReactNode {
+/** What was just recorded or deleted, with any warning. A server's answer does not render it. */
+export const UndoBar = memo(function UndoBar({ change, recorder }: UndoBarProps): ReactNode {
   const { t, i18n } = useTranslation(['matchConsole', 'outbox', 'common']);
   const { addedEvents = [], removedEvents = [], warning } = change;
+  const match = recorder.getMatch();
   const [event] = [...addedEvents, ...removedEvents].map((input) => buildLocalEvent(match, input));
   const isDeletion = addedEvents.length === 0;
   const eventText = event ? `${formatMatchMinute(event)} · ${formatEventSubject(i18n, event)}` : '';
@@ -66,7 +65,7 @@ export function UndoBar({ match, change, recorder }: UndoBarProps): ReactNode {
       </Row>
     </Appear>
   );
-}
+});
 
 const styles = StyleSheet.create((theme) => ({
   bar: {
