@@ -1,14 +1,24 @@
 import { open } from '@op-engineering/op-sqlite';
+import NetInfo from '@react-native-community/netinfo';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as SecureStore from 'expo-secure-store';
 import { PostHog } from 'posthog-react-native';
 import { createNativeAnalytics } from './native-analytics';
 import { createNativeDatabase } from './native-database';
 import { createNativeImages } from './native-images';
+import { createNativeKeepAwake } from './native-keep-awake';
+import { createNativeNetwork } from './native-network';
 import { createNativeSecureStorage } from './native-secure-storage';
 
 jest.mock('@op-engineering/op-sqlite', () => ({ open: jest.fn() }));
+jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
 jest.mock('posthog-react-native', () => ({
   PostHog: jest.fn(() => ({ optIn: jest.fn(), optOut: jest.fn(), capture: jest.fn() })),
 }));
@@ -60,6 +70,33 @@ test('secure storage stays readable while the phone is locked', async () => {
   expect(SecureStore.setItemAsync).toHaveBeenCalledWith('session', '{}', {
     keychainAccessible: 'afterFirstUnlock',
   });
+});
+
+test("turns off NetInfo's requests to a third party", () => {
+  createNativeNetwork();
+
+  const [{ reachabilityShouldRun }] = NetInfo.configure.mock.lastCall;
+  expect(reachabilityShouldRun()).toBe(false);
+});
+
+test('releases the keep-awake tag of a destroyed activity before it takes the next', async () => {
+  const heldTags = new Set();
+  const heldCountsAtActivation = [];
+  activateKeepAwakeAsync.mockImplementation(async (tag) => {
+    heldCountsAtActivation.push(heldTags.size);
+    heldTags.add(tag);
+  });
+  deactivateKeepAwake
+    .mockImplementation(async (tag) => heldTags.delete(tag))
+    .mockRejectedValueOnce(new Error('The current activity is no longer available'));
+  const keepScreenAwake = createNativeKeepAwake();
+  const releaseScreen = keepScreenAwake();
+  releaseScreen();
+  await new Promise(setImmediate);
+
+  keepScreenAwake();
+
+  expect(heldCountsAtActivation).toEqual([0, 0]);
 });
 
 describe('images', () => {

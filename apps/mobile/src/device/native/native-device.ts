@@ -1,17 +1,16 @@
-import NetInfo from '@react-native-community/netinfo';
 import * as Clipboard from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { Alert, Share } from 'react-native';
 import type { ConfirmOptions, Device, HapticKind } from '../device';
-import type { Unsubscribe } from '../unsubscribe';
 import { createNativeAnalytics } from './native-analytics';
 import { createNativeDatabase } from './native-database';
 import { createNativeImages } from './native-images';
+import { createNativeKeepAwake } from './native-keep-awake';
 import { createNativeLinks } from './native-links';
+import { createNativeNetwork } from './native-network';
 import { createNativePush } from './native-push';
 import { createNativeSecureStorage } from './native-secure-storage';
 import { createNativeSpeech } from './native-speech';
@@ -37,12 +36,6 @@ function playHaptic(kind: HapticKind): void {
   else void Haptics.notificationAsync({ success: Success, warning: Warning, error: Failure }[kind]);
 }
 
-function keepScreenAwake(): Unsubscribe {
-  const tag = randomUUID();
-  void activateKeepAwakeAsync(tag);
-  return () => void deactivateKeepAwake(tag);
-}
-
 export function createNativeDevice(): Device {
   const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
   if (!serverUrl) throw new Error('EXPO_PUBLIC_SERVER_URL was not set when the app was bundled');
@@ -51,12 +44,7 @@ export function createNativeDevice(): Device {
     serverUrl: serverUrl.replace(/\/$/, ''),
     database: createNativeDatabase(),
     secureStorage: createNativeSecureStorage(),
-    network: {
-      fetch: (url, init) => fetch(url, init),
-      openSocket: (url) => new WebSocket(url),
-      subscribeToConnectivity: (listener) =>
-        NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
-    },
+    network: createNativeNetwork(),
     links: createNativeLinks(),
     sharing: {
       shareText: async (message) => void (await Share.share({ message })),
@@ -72,7 +60,7 @@ export function createNativeDevice(): Device {
     ),
     showConfirmDialog,
     playHaptic,
-    keepScreenAwake,
+    keepScreenAwake: createNativeKeepAwake(),
     hideSplashScreen: () => SplashScreen.hide(),
     getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
     createUuid: randomUUID,
