@@ -12,22 +12,8 @@ import { QueryProvider } from '../services/QueryProvider';
 import { useServices, useSession } from '../services/services-context';
 import { useNavigationTheme } from '../ui/theme/use-navigation-theme';
 import { RootStack } from './RootStack';
-import type { RootStackParamList } from './routes';
+import { findFollowTarget, getStateAfterSignIn, SIGNED_OUT_STATE } from './sign-in-state';
 import { useDeepLinks } from './use-deep-links';
-
-const SIGNED_OUT_STATE: InitialState = { routes: [{ name: 'SignIn' }] };
-
-/** The screens under the sign-in screen, so that signing in returns to an invite or a league. */
-function getStateAfterSignIn(state: InitialState | undefined): InitialState {
-  const routes = state?.routes.filter((route) => route.name !== 'SignIn') ?? [];
-  return { routes: routes[0]?.name === 'Tabs' ? routes : [{ name: 'Tabs' }, ...routes] };
-}
-
-function findFollowTarget(state: InitialState | undefined): FollowTarget | undefined {
-  // The last one, because on a first launch the stack also starts with SignIn.
-  const signInRoute = state?.routes.filter((route) => route.name === 'SignIn').at(-1);
-  return (signInRoute?.params as RootStackParamList['SignIn'])?.followTarget;
-}
 
 /** A change of user remounts every screen with an empty cache. */
 export function AppNavigation(): ReactNode {

@@ -77,7 +77,6 @@ const styles = StyleSheet.create((theme) => ({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-
     minHeight: 54,
     alignItems: 'center',
     justifyContent: 'center',

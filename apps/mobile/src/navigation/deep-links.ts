@@ -1,9 +1,11 @@
 import {
   getActionFromState,
   getStateFromPath,
+  StackActions,
   type LinkingOptions,
   type NavigationAction,
 } from '@react-navigation/native';
+import { shallow } from 'zustand/shallow';
 import type { RootStackParamList } from './routes';
 
 /** Paths that have a public page are the same in the app and on the server. */
@@ -38,8 +40,17 @@ const LINK_CONFIG: LinkingOptions<RootStackParamList>['config'] = {
 };
 
 /** Accepts `https://host/path`, `matchday://path` and a bare path. Undefined for an unknown one. */
-export function getLinkAction(url: string): NavigationAction | undefined {
+export function getLinkAction(
+  url: string,
+  openRoute?: { name: string; params?: object },
+): NavigationAction | undefined {
   const path = url.replace(/^(https?:\/\/[^/]*|matchday:\/\/)/, '');
   const state = getStateFromPath(path, LINK_CONFIG);
-  return state && getActionFromState(state, LINK_CONFIG);
+  const route = state?.routes[0];
+  if (!state || !route) return undefined;
+  // Navigating would give the open screen new params, past its guard for a match or a typed comment.
+  if (route.name === openRoute?.name && !shallow(route.params ?? {}, openRoute.params ?? {})) {
+    return StackActions.push(route.name, route.params);
+  }
+  return getActionFromState(state, LINK_CONFIG);
 }

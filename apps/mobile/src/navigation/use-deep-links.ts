@@ -17,7 +17,7 @@ export function useDeepLinks(
 
   const openPendingLink = useCallback(() => {
     if (pendingUrl.current === null || !navigation.isReady()) return;
-    const action = getLinkAction(pendingUrl.current);
+    const action = getLinkAction(pendingUrl.current, navigation.getCurrentRoute());
     pendingUrl.current = null;
     if (action) navigation.dispatch(action);
   }, [navigation]);
