@@ -6,6 +6,7 @@ import { I18nextProvider } from 'react-i18next';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Device } from './device/device';
+import { LanguageController } from './features/settings/LanguageController';
 import { AppNavigation } from './navigation/AppNavigation';
 import { ErrorBoundary } from './navigation/ErrorBoundary';
 import { StartupFailureScreen } from './navigation/StartupFailureScreen';
@@ -48,6 +49,7 @@ export function App({ device, loadServices }: AppProps): ReactNode {
         <SafeAreaProvider>
           <KeyboardProvider>
             <ThemeController />
+            <LanguageController />
             <OutboxController />
             <ToastProvider>
               <ErrorBoundary device={device}>

@@ -1,4 +1,4 @@
-import { selectLanguage } from '@league/domain';
+import { selectLanguage, type Language } from '@league/domain';
 import { createI18n, namespaces } from '@league/locales';
 import type { i18n } from 'i18next';
 import type { StoreApi } from 'zustand';
@@ -22,6 +22,11 @@ export interface Services {
   i18n: i18n;
 }
 
+/** A `languageSetting` of null follows the phone. */
+export function getAppLanguage(device: Device, languageSetting: Language | null): Language {
+  return languageSetting ?? selectLanguage(device.getLanguageTags());
+}
+
 export async function createServices(device: Device): Promise<Services> {
   await migrateLocalDatabase(device.database);
   const storage = createKeyValueStorage(device.database);
@@ -38,12 +43,6 @@ export async function createServices(device: Device): Promise<Services> {
     device.analytics.setEnabled(isAnalyticsEnabled),
   );
 
-  const phoneLanguage = selectLanguage(device.getLanguageTags());
-  const translator = createI18n(preferences.getState().language ?? phoneLanguage, namespaces);
-  preferences.subscribe(({ language }, previous) => {
-    if (language !== previous.language) void translator.changeLanguage(language ?? phoneLanguage);
-  });
-
   return {
     device,
     storage,
@@ -52,7 +51,7 @@ export async function createServices(device: Device): Promise<Services> {
     pushPermission,
     getOutbox,
     postDrafts,
-    i18n: translator,
+    i18n: createI18n(getAppLanguage(device, preferences.getState().language), namespaces),
   };
 }
 

@@ -1,9 +1,10 @@
 import { updateProfileEndpoint } from '@league/api';
 import { useApiMutation } from '@league/api/react';
-import { selectLanguage, type Language } from '@league/domain';
+import type { Language } from '@league/domain';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getAppLanguage } from '../../services/create-services';
 import { useDevice, usePreference, useSession } from '../../services/services-context';
 import { Column, RowCard, Section, SwitchRow, Text } from '../../ui';
 import { LanguageControl } from './LanguageControl';
@@ -19,7 +20,7 @@ export function DisplaySection(): ReactNode {
   function changeLanguage(nextLanguage: Language | null): void {
     setLanguage(nextLanguage);
     // The account's language is the server's default for text that it writes.
-    const body = { language: nextLanguage ?? selectLanguage(device.getLanguageTags()) };
+    const body = { language: getAppLanguage(device, nextLanguage) };
     if (user) updateProfile.mutate({ body });
   }
 
@@ -35,12 +36,7 @@ export function DisplaySection(): ReactNode {
         />
         <Column gap={8} padding={16}>
           <Text weight="medium">{t('language')}</Text>
-          <LanguageControl
-            label={t('language')}
-            value={language}
-
-            onChange={changeLanguage}
-          />
+          <LanguageControl label={t('language')} value={language} onChange={changeLanguage} />
         </Column>
       </RowCard>
     </Section>

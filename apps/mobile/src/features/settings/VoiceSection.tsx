@@ -14,12 +14,7 @@ export function VoiceSection(): ReactNode {
   return (
     <Section title={t('language')}>
       <Card>
-        <LanguageControl
-          label={t('language')}
-          value={voiceLanguage}
-
-          onChange={setVoiceLanguage}
-        />
+        <LanguageControl label={t('language')} value={voiceLanguage} onChange={setVoiceLanguage} />
         <Text variant="caption" color="textMuted">
           {t('languageHint')}
         </Text>
