@@ -28,7 +28,7 @@ export type RootStackParamList = {
   RefereePay: undefined;
   RefereeStatement: { leagueId: string; refereeId: string };
   ReportedPosts: { leagueId: string };
-  SignIn: { followTarget: FollowTarget } | undefined;
+  SignIn: { followTarget?: FollowTarget; invitingTeamName?: string } | undefined;
   Team: { teamId: string };
   TeamStatement: { teamId: string };
 };

@@ -25,11 +25,12 @@ export const join = defineNamespace({
     otherCode: 'Enter another code',
     refusal: {
       invite_unknown: 'Check the code letter by letter, or ask your captain for the link.',
-      invite_expired: 'Invites only last a few days. Ask your captain for a new one.',
-      invite_revoked: 'The team has cancelled this invite. Ask your captain for a new one.',
-      invite_used_up: 'It has no places left. Ask your captain for a new one.',
+      invite_expired: 'Invites only last a few days. Ask whoever sent it for a new one.',
+      invite_revoked: 'This invite was cancelled. Ask whoever sent it for a new one.',
+      invite_used_up:
+        'If you joined with it, your team is on Home. If not, ask whoever sent it for a new one.',
       already_in_league:
-        'You can play for one team in each league. To change, leave your team or ask an organizer for a transfer.',
+        'Your team is on Home. To play for another one, leave it or ask an organizer for a transfer.',
       too_many_unknown_invites: 'Ask your captain for the link, and try again in an hour.',
     },
   },
@@ -57,11 +58,12 @@ export const join = defineNamespace({
     otherCode: 'Escribir otro código',
     refusal: {
       invite_unknown: 'Revisa el código letra a letra o pide el enlace a tu capitán.',
-      invite_expired: 'Las invitaciones solo duran unos días. Pide otra a tu capitán.',
-      invite_revoked: 'El equipo ha anulado esta invitación. Pide otra a tu capitán.',
-      invite_used_up: 'Ya no le quedan plazas. Pide otra a tu capitán.',
+      invite_expired: 'Las invitaciones solo duran unos días. Pide otra a quien te la envió.',
+      invite_revoked: 'Esta invitación se ha anulado. Pide otra a quien te la envió.',
+      invite_used_up:
+        'Si ya te uniste con ella, tu equipo está en Inicio. Si no, pide otra a quien te la envió.',
       already_in_league:
-        'Solo puedes jugar en un equipo por liga. Para cambiar, deja tu equipo o pide un traspaso a la organización.',
+        'Tu equipo está en Inicio. Para jugar en otro, déjalo o pide un traspaso a la organización.',
       too_many_unknown_invites: 'Pide el enlace a tu capitán y prueba dentro de una hora.',
     },
   },

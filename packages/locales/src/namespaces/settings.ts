@@ -14,6 +14,7 @@ export const settings = defineNamespace({
     privacyPolicy: 'Privacy policy',
     terms: 'Terms of use',
     contact: 'Contact us',
+    deletionHint: 'Deletes your account',
     signOutTitle: 'Sign out of this phone?',
   },
   es: {
@@ -29,6 +30,7 @@ export const settings = defineNamespace({
     privacyPolicy: 'Política de privacidad',
     terms: 'Condiciones de uso',
     contact: 'Contacto',
+    deletionHint: 'Elimina tu cuenta',
     signOutTitle: '¿Cerrar sesión en este teléfono?',
   },
 });

@@ -3,10 +3,13 @@ import { defineNamespace } from '../define-namespace';
 export const signIn = defineNamespace({
   en: {
     title: 'Your league, live',
+    joinTitle: 'Sign in to join {{team}}',
+    followTitle: 'Sign in to follow',
     message: 'Every goal, table and suspension. Sign in with a code by email, no password.',
     email: 'Email',
     emailInvalid: 'Enter an email like name@example.com',
     sendCode: 'Send code',
+    join: 'Join with an invite',
     browse: 'Browse leagues first',
     codeTitle: 'Check your email',
     codeMessage: 'We sent a code to {{email}}. It works for 10 minutes.',
@@ -23,10 +26,13 @@ export const signIn = defineNamespace({
   },
   es: {
     title: 'Tu liga, en directo',
+    joinTitle: 'Entra para unirte a {{team}}',
+    followTitle: 'Entra para seguir a los tuyos',
     message: 'Cada gol, clasificación y sanción. Entra con un código por correo, sin contraseña.',
     email: 'Correo electrónico',
     emailInvalid: 'Escribe un correo como nombre@ejemplo.com',
     sendCode: 'Enviar código',
+    join: 'Unirme con una invitación',
     browse: 'Ver ligas primero',
     codeTitle: 'Mira tu correo',
     codeMessage: 'Hemos enviado un código a {{email}}. Sirve durante 10 minutos.',

@@ -6,19 +6,30 @@ import { Column, OptionMark, PlayerPortrait, RowCard, Text, Touchable } from '..
 
 interface ClaimListProps {
   invite: InvitePreview;
+  /** Listed above the others. */
+  firstPlayerId: string | undefined;
   selectedPlayerId: string | undefined;
   onSelect(playerId: string): void;
 }
 
-export function ClaimList({ invite, selectedPlayerId, onSelect }: ClaimListProps): ReactNode {
+export function ClaimList({
+  invite,
+  firstPlayerId,
+  selectedPlayerId,
+  onSelect,
+}: ClaimListProps): ReactNode {
   const { t } = useTranslation('join');
+  const players = [
+    ...invite.claimablePlayers.filter(({ playerId }) => playerId === firstPlayerId),
+    ...invite.claimablePlayers.filter(({ playerId }) => playerId !== firstPlayerId),
+  ];
   return (
     <Column gap={8}>
       <Text variant="caption" color="textMuted">
         {t('claimMessage')}
       </Text>
       <RowCard role="radiogroup" aria-label={t('selectName')}>
-        {invite.claimablePlayers.map(({ playerId, displayName, shirtNumber, photoUrl }) => {
+        {players.map(({ playerId, displayName, shirtNumber, photoUrl }) => {
           const isSelected = playerId === selectedPlayerId;
           return (
             <Touchable

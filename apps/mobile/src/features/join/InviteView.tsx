@@ -5,16 +5,19 @@ import Ban from 'lucide-react-native/icons/ban';
 import Clock from 'lucide-react-native/icons/clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import SearchX from 'lucide-react-native/icons/search-x';
-import Shirt from 'lucide-react-native/icons/shirt';
+import ShirtIcon from 'lucide-react-native/icons/shirt';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../services/services-context';
 import {
   Button,
+  Card,
+  Column,
   EmptyState,
   QueryView,
   ScrollContent,
+  Shirt,
   Skeleton,
   SkeletonRows,
   Text,
@@ -27,7 +30,7 @@ const REFUSALS = [
   { code: 'invite_expired', icon: Clock },
   { code: 'invite_revoked', icon: Ban },
   { code: 'invite_used_up', icon: Users },
-  { code: 'already_in_league', icon: Shirt },
+  { code: 'already_in_league', icon: ShirtIcon },
   { code: 'too_many_unknown_invites', icon: Hourglass },
 ] as const;
 
@@ -37,10 +40,18 @@ function SignInPrompt({ invite }: { invite: InvitePreview }): ReactNode {
   return (
     <ScrollContent>
       <InviteTeamCard invite={invite} />
-      <Text color="textMuted" align="center">
-        {t('signInMessage')}
-      </Text>
-      <Button label={t('signIn')} onPress={() => navigation.navigate('SignIn')} />
+      <Card>
+        <Column align="center" gap={12}>
+          <Shirt kit={invite.team.kit} shirtNumber={null} size={132} />
+          <Text color="textMuted" align="center">
+            {t('signInMessage')}
+          </Text>
+        </Column>
+      </Card>
+      <Button
+        label={t('signIn')}
+        onPress={() => navigation.navigate('SignIn', { invitingTeamName: invite.team.name })}
+      />
     </ScrollContent>
   );
 }
@@ -51,7 +62,8 @@ interface InviteViewProps {
 }
 
 export function InviteView({ code, onChangeCode }: InviteViewProps): ReactNode {
-  const { t } = useTranslation(['join', 'errors']);
+  const { t } = useTranslation(['join', 'errors', 'common']);
+  const { navigate } = useNavigation();
   const { user } = useSession();
   // Each refetch of an unknown code would count toward the caller's hourly limit.
   const query = useApiQuery(
@@ -69,6 +81,13 @@ export function InviteView({ code, onChangeCode }: InviteViewProps): ReactNode {
           message={t(`refusal.${refusal.code}`)}
         >
           <Button label={t('otherCode')} onPress={onChangeCode} />
+          {user && (
+            <Button
+              variant="outline"
+              label={t('common:goHome')}
+              onPress={() => navigate('Tabs', { screen: 'Home' }, { pop: true })}
+            />
+          )}
         </EmptyState>
       </ScrollContent>
     );
@@ -76,6 +95,7 @@ export function InviteView({ code, onChangeCode }: InviteViewProps): ReactNode {
   const skeleton = (
     <>
       <Skeleton height={112} radius={16} />
+      <Skeleton height={52} radius={16} />
       <SkeletonRows rowCount={6} />
     </>
   );

@@ -1,5 +1,6 @@
 import { acceptInviteEndpoint, type EndpointBody, type InvitePreview } from '@league/api';
 import { useApiMutation } from '@league/api/react';
+import { normalizeText } from '@league/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
@@ -29,14 +30,27 @@ interface JoinFormProps {
   onRefused(): void;
 }
 
+/** The listed player with the user's name, unless several have it. */
+function findOwnPlayerId(
+  { claimablePlayers }: InvitePreview,
+  userName: string,
+): string | undefined {
+  const players = claimablePlayers.filter(
+    ({ displayName }) => normalizeText(displayName ?? '') === normalizeText(userName),
+  );
+  return players.length === 1 ? players[0]?.playerId : undefined;
+}
+
 export function JoinForm({ code, invite, onRefused }: JoinFormProps): ReactNode {
   const { t } = useTranslation('join');
   const navigation = useNavigation();
   const { device, pushPermission } = useServices();
   const { showToast } = useToast();
-  const form = usePlayerForm(useSession().user?.displayName);
+  const userName = useSession().user?.displayName ?? '';
+  const ownPlayerId = findOwnPlayerId(invite, userName);
+  const form = usePlayerForm(userName);
   const [mode, setMode] = useState<JoinMode>('claim');
-  const [selectedPlayerId, setSelectedPlayerId] = useState<string>();
+  const [selectedPlayerId, setSelectedPlayerId] = useState(ownPlayerId);
   const acceptInvite = useApiMutation(acceptInviteEndpoint, {
     onSuccess({ teamId }) {
       device.playHaptic('success');
@@ -53,6 +67,11 @@ export function JoinForm({ code, invite, onRefused }: JoinFormProps): ReactNode 
   const canClaim = claimablePlayers.length > 0;
   const isClaiming = canClaim && (mode === 'claim' || isRosterClosed);
   const selectedPlayer = claimablePlayers.find(({ playerId }) => playerId === selectedPlayerId);
+
+  function changeMode(nextMode: JoinMode): void {
+    if (acceptInvite.isError) acceptInvite.reset();
+    setMode(nextMode);
+  }
 
   function joinTeam(body: EndpointBody<typeof acceptInviteEndpoint>): void {
     acceptInvite.mutate({ params: { code }, body });
@@ -78,7 +97,7 @@ export function JoinForm({ code, invite, onRefused }: JoinFormProps): ReactNode 
               { value: 'new', label: t('modeNew') },
             ]}
             value={mode}
-            onChange={setMode}
+            onChange={changeMode}
           />
         )}
         {!isRosterClosed && !isClaiming && (
@@ -99,6 +118,7 @@ export function JoinForm({ code, invite, onRefused }: JoinFormProps): ReactNode 
         {isClaiming && (
           <ClaimList
             invite={invite}
+            firstPlayerId={ownPlayerId}
             selectedPlayerId={selectedPlayerId}
             onSelect={setSelectedPlayerId}
           />

@@ -54,6 +54,7 @@ test('an invite link survives sign-in and leads to a claim', async () => {
   const user = await createUserFixture(app, { displayName: 'Diego' });
   await renderApp({ path: invite.url });
   await pressButton('Sign in to join');
+  await screen.findByText('Sign in to join Atlético Ribera');
   await fillField('Email', user.email);
   await pressButton('Send code');
   await screen.findByText('Check your email');

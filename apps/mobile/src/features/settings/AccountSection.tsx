@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../services/services-context';
 import { Avatar, Button, Card, ListRow, RowCard, Sheet, Text } from '../../ui';
+import { formatEmail } from '../sign-in/format-email';
 import { NameForm } from '../sign-in/NameForm';
 
 export function AccountSection(): ReactNode {
@@ -26,7 +27,7 @@ export function AccountSection(): ReactNode {
         <ListRow
           leading={<Avatar name={name} size={48} />}
           title={name}
-          subtitle={user.email}
+          subtitle={formatEmail(user.email)}
           onPress={() => setIsEditingName(true)}
         />
       </RowCard>

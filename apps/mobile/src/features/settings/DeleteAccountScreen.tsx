@@ -23,6 +23,7 @@ import {
   useConfirm,
   useToast,
 } from '../../ui';
+import { formatEmail } from '../sign-in/format-email';
 
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation(['accountDeletion', 'common']);
@@ -57,7 +58,7 @@ export function DeleteAccountScreen(): ReactNode {
     <Screen>
       <BackHeader title={t('title')} />
       <ScrollContent>
-        <Text>{t('introduction', { email: user?.email })}</Text>
+        <Text>{t('introduction', { email: user && formatEmail(user.email) })}</Text>
         <Section title={t('deletedTitle')}>
           <RowCard>
             <ListRow icon={User} title={t('deleted.account')} />

@@ -45,6 +45,7 @@ export function PrivacySection(): ReactNode {
           <ListRow
             icon={Trash}
             title={t('accountDeletion:title')}
+            subtitle={t('deletionHint')}
             isDestructive
             onPress={() => navigate('DeleteAccount')}
           />

@@ -4,7 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
-import { BallIcon, Column, Row, Screen, ScrollContent, Shirt, Text } from '../../ui';
+import {
+  BallIcon,
+  Column,
+  Row,
+  Screen,
+  ScrollContent,
+  Shirt,
+  Text,
+  useIsNarrowWindow,
+} from '../../ui';
 
 const SHIRTS: { kit: Kit; shirtNumber: number; size: number }[] = [
   {
@@ -35,6 +44,7 @@ interface SignInLayoutProps {
 export function SignInLayout({ title, message, action, children }: SignInLayoutProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const shirtScale = useIsNarrowWindow() ? 0.75 : 1;
   return (
     <Screen>
       <Row gap={10} style={styles.header(insets.top)}>
@@ -49,7 +59,7 @@ export function SignInLayout({ title, message, action, children }: SignInLayoutP
       <ScrollContent>
         <Row justify="center" align="flex-end" gap={8} style={styles.shirts}>
           {SHIRTS.map((shirt) => (
-            <Shirt key={shirt.shirtNumber} {...shirt} />
+            <Shirt key={shirt.shirtNumber} {...shirt} size={shirt.size * shirtScale} />
           ))}
         </Row>
         <Column gap={4}>

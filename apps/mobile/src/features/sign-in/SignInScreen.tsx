@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
+import Ticket from 'lucide-react-native/icons/ticket';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,9 +10,10 @@ import { usePreference, useSession } from '../../services/services-context';
 import { Banner, Button, IconButton } from '../../ui';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
+import { formatEmail } from './format-email';
 import { SignInLayout } from './SignInLayout';
 
-export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
+export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): ReactNode {
   const { t } = useTranslation(['signIn', 'common']);
   const { hasExpired } = useSession();
   const [, setHasSkippedSignIn] = usePreference('hasSkippedSignIn');
@@ -33,6 +35,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
     }, [step]),
   );
 
+  function getTitle(): string {
+    const { invitingTeamName, followTarget } = route.params ?? {};
+    if (invitingTeamName) return t('joinTitle', { team: invitingTeamName });
+    return t(followTarget ? 'followTitle' : 'title');
+  }
+
   function browseLeagues(): void {
     setHasSkippedSignIn(true);
     navigation.replace('Tabs', { screen: 'Discover' });
@@ -42,7 +50,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
     return (
       <SignInLayout
         title={t('codeTitle')}
-        message={t('codeMessage', { email: step.email })}
+        message={t('codeMessage', { email: formatEmail(step.email) })}
         action={closeButton}
       >
         <CodeStep email={step.email} />
@@ -56,13 +64,23 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
     );
   }
   return (
-    <SignInLayout title={t('title')} message={t('message')} action={closeButton}>
+    <SignInLayout title={getTitle()} message={t('message')} action={closeButton}>
       {hasExpired && <Banner tone="warning" icon={Info} message={t('sessionExpired')} />}
       <EmailStep
         initialEmail={step.email}
         onCodeSent={(email) => setStep({ email, isCodeSent: true })}
       />
-      {isFirstScreen && <Button variant="link" label={t('browse')} onPress={browseLeagues} />}
+      {isFirstScreen && (
+        <>
+          <Button
+            variant="outline"
+            icon={Ticket}
+            label={t('join')}
+            onPress={() => navigation.navigate('Join')}
+          />
+          <Button variant="link" label={t('browse')} onPress={browseLeagues} />
+        </>
+      )}
     </SignInLayout>
   );
 }
