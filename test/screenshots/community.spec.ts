@@ -106,6 +106,18 @@ capturePhone(
 capturePhone('composer', 'with image', describeFeed('captain', { act: writeDraftWithImage }));
 capturePhone(
   'composer',
+  'saving',
+  describeFeed('captain', {
+    beforeOpen: holdRequests('**/post-images'),
+    isLoading: true,
+    async act(page) {
+      await writeDraftWithImage(page);
+      await pressButtons(/^Post$/)(page);
+    },
+  }),
+);
+capturePhone(
+  'composer',
   'camera denied',
   describeFeed('captain', {
     switches: { isCameraAllowed: false },
@@ -146,6 +158,19 @@ capturePhone(
     },
   }),
 );
+capturePhone(
+  'post',
+  'comment offline',
+  describeFeed('captain', {
+    async act(page) {
+      await pressButtons('friendly')(page);
+      await page.getByRole('textbox').fill('Count us in');
+      await sendPreviewCommand(page, { type: 'setSwitches', switches: { isAirplaneMode: true } });
+      await pressButtons(/^Send/)(page);
+      await page.getByText('This needs a connection').waitFor();
+    },
+  }),
+);
 capturePhone('post', 'not following', async ({ app, demo }) => ({
   user: demo.users.fan,
   path: `/posts/${(await createPostFixture(app)).post.id}`,
@@ -153,6 +178,15 @@ capturePhone('post', 'not following', async ({ app, demo }) => ({
 capturePhone('post', 'gone', ({ demo }) => ({
   user: demo.users.fan,
   path: `/posts/${randomUUID()}`,
+}));
+
+capturePhone('reported-posts', 'empty', async ({ app }) => {
+  const { id, organizer } = await createLeagueFixture(app);
+  return { user: organizer, path: `/leagues/${id}/reported-posts` };
+});
+capturePhone('reported-posts', 'denied', ({ demo }) => ({
+  user: demo.users.fan,
+  path: `/leagues/${demo.elevenASide.id}/reported-posts`,
 }));
 
 capturePhone('privacy', 'blocked users', async ({ app }) => {

@@ -14,6 +14,7 @@ export const OFFLINE_STATE = {
     await page
       .getByText(/^Last updated/)
       .filter({ visible: true })
+      .last()
       .waitFor();
   },
 };

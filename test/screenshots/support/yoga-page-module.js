@@ -124,6 +124,8 @@ function listRootElements(element) {
 }
 
 export function listLayoutDifferences() {
+  // A rotating spinner has a larger bounding box than its layout.
+  document.getAnimations().forEach((animation) => animation.cancel());
   return listRootElements(document.body).flatMap((element) => {
     const tree = createTree(element);
     const { width, height } = element.getBoundingClientRect();

@@ -45,10 +45,19 @@ function BlockedUserRow({ user }: { user: BlockedUser }): ReactNode {
 export function BlockedUsersScreen(): ReactNode {
   const { t } = useTranslation('community');
   const query = useApiPagedQuery(listBlockedUsersEndpoint, {});
+  const introduction = <Text color="textMuted">{t('blockedUsers.message')}</Text>;
   return (
     <Screen>
       <BackHeader title={t('blockedUsers.title')} />
-      <QueryView query={query} skeleton={<SkeletonRows rowCount={3} />}>
+      <QueryView
+        query={query}
+        skeleton={
+          <>
+            {introduction}
+            <SkeletonRows rowCount={3} />
+          </>
+        }
+      >
         {(users) => (
           <PagedList
             query={query}
@@ -57,9 +66,7 @@ export function BlockedUsersScreen(): ReactNode {
                 <BlockedUserRow key={item.id} user={item} />
               </CardSegment>
             )}
-            ListHeaderComponent={
-              users.length > 0 ? <Text color="textMuted">{t('blockedUsers.message')}</Text> : null
-            }
+            ListHeaderComponent={users.length > 0 ? introduction : null}
             ListHeaderComponentStyle={{ paddingBottom: 12 }}
             ListEmptyComponent={
               <EmptyState

@@ -1,4 +1,5 @@
 import type { LeagueSummary } from '@league/api';
+import { joinDetails } from '@league/locales';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HeaderPicker, LeagueOptions, Sheet, Text, TitleHeader } from '../../ui';
@@ -16,10 +17,11 @@ export function CommunityHeader({
 }: CommunityHeaderProps): ReactNode {
   const { t } = useTranslation('community');
   const [isPicking, setIsPicking] = useState(false);
+  const hasOtherSeason = leagues.some(({ id, name }) => id !== league.id && name === league.name);
   const subtitle =
     leagues.length > 1 ? (
       <HeaderPicker
-        label={league.name}
+        label={joinDetails(league.name, hasOtherSeason && league.season)}
         hint={t('switchLeague')}
         onPress={() => setIsPicking(true)}
       />

@@ -33,7 +33,7 @@ export function PostHeader({ post, onOpenMenu }: PostProps): ReactNode {
               <Icon icon={BadgeCheck} size={16} color="primary" />
             )}
           </Row>
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
             {formatPostDetails(i18n, post, nowMs)}
           </Text>
         </Column>

@@ -25,10 +25,8 @@ export function LeagueRow({ league }: { league: LeagueListing }): ReactNode {
       >
         {hasEmblem && <LeagueEmblem league={league} />}
         <Column grow>
-          <Text weight="semibold" numberOfLines={3}>
-            {league.name}
-          </Text>
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
+          <Text weight="semibold">{league.name}</Text>
+          <Text variant="caption" color="textMuted">
             {league.city}
           </Text>
           <Text variant="caption" color="textMuted">

@@ -31,7 +31,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
         <Text size={14} color={isRead ? 'textMuted' : 'text'}>
           {text}
         </Text>
-        <Text variant="caption" color="textMuted" numberOfLines={1}>
+        <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.5}>
           {source}
         </Text>
       </Column>

@@ -61,6 +61,7 @@ export function CommentForm({ post, onSent }: CommentFormProps): ReactNode {
             multiline
             maxLength={LIMITS.commentLength}
             value={draft.body}
+            readOnly={createComment.isPending}
             style={styles.input}
             onChangeText={(body) => setDraft({ ...draft, body })}
           />

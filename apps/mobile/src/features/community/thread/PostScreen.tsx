@@ -4,7 +4,16 @@ import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../navigation/routes';
-import { BackHeader, Button, EmptyState, QueryView, Screen, ScrollContent } from '../../../ui';
+import {
+  BackHeader,
+  Button,
+  EmptyState,
+  QueryView,
+  Screen,
+  ScrollContent,
+  Section,
+  SkeletonRows,
+} from '../../../ui';
 import { PostSkeletons } from '../PostCard';
 import { Thread } from './Thread';
 
@@ -22,7 +31,17 @@ export function PostScreen({ route, navigation }: ScreenProps<'Post'>): ReactNod
           </EmptyState>
         </ScrollContent>
       ) : (
-        <QueryView query={query} skeleton={<PostSkeletons count={1} />}>
+        <QueryView
+          query={query}
+          skeleton={
+            <>
+              <PostSkeletons count={1} />
+              <Section title={t('comments')}>
+                <SkeletonRows rowCount={2} rowHeight={88} />
+              </Section>
+            </>
+          }
+        >
           {(post) => <Thread post={post} onRefreshPost={query.refetch} onPostRemoved={openFeed} />}
         </QueryView>
       )}
