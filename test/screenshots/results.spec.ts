@@ -75,6 +75,15 @@ capturePhone(
   async ({ app }) => describeReview(await createConflictFixture(app)),
   WITH_VARIANTS,
 );
+capturePhone('match-review', 'loading', async ({ app }) => ({
+  ...describeReview(await createMatchFixture(app)),
+  beforeOpen: holdRequests('**/api/matches/*/review'),
+  isLoading: true,
+}));
+capturePhone('match-review', 'denied', async ({ app, demo }) => ({
+  ...describeReview(await createMatchFixture(app)),
+  user: demo.users.fan,
+}));
 capturePhone('match-review', 'scheduled', async ({ app }) =>
   describeReview(await createMatchFixture(app)),
 );

@@ -8,12 +8,12 @@ import { useDevice, usePreference } from '../../services/services-context';
 import {
   Button,
   EmptyState,
-  MATCH_ROW_HEIGHT,
+  MatchRowsSkeleton,
   QueryView,
   Screen,
   ScrollContent,
   Skeleton,
-  SkeletonRows,
+  SkeletonSection,
   TitleHeader,
 } from '../../ui';
 import { PushOffer } from '../notifications/PushOffer';
@@ -35,8 +35,9 @@ function RoundSkeleton(): ReactNode {
   return (
     <>
       <Skeleton height={68} radius={16} />
-      <Skeleton width={120} height={20} />
-      <SkeletonRows rowCount={4} rowHeight={MATCH_ROW_HEIGHT} />
+      <SkeletonSection>
+        <MatchRowsSkeleton rowCount={4} />
+      </SkeletonSection>
     </>
   );
 }

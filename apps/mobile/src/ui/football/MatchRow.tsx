@@ -20,7 +20,6 @@ import { Column, Row } from '../layout/Flex';
 import { Crest } from './Crest';
 import { LiveMinute } from './LiveMinute';
 
-export const MATCH_ROW_HEIGHT = 78;
 /** Beyond this a team's name breaks inside a word. */
 const MAX_FONT_SCALE = 1.5;
 

@@ -14,11 +14,14 @@ import {
   OfflineNotice,
   QueryView,
   Scoreboard,
+  ScoreboardSkeleton,
   Screen,
   ScreenFooter,
   ScrollContent,
   Skeleton,
   SkeletonRows,
+  SkeletonSection,
+  SurfaceHeader,
 } from '../../../ui';
 import { useMatchActions } from '../actions/use-match-actions';
 import { ClashBanner } from '../reschedule/ClashBanner';
@@ -84,12 +87,21 @@ export function MatchReviewScreen({ route }: ScreenProps<'MatchReview'>): ReactN
     <Screen>
       <QueryView
         query={query}
-        fallbackHeader={<BackHeader title={t('title')} />}
+        fallbackHeader={
+          <SurfaceHeader title={t('title')}>
+            {query.isPending && (
+              <View style={styles.scoreboard}>
+                <ScoreboardSkeleton />
+              </View>
+            )}
+          </SurfaceHeader>
+        }
         skeleton={
           <>
-            <Skeleton height={104} radius={16} />
-            <SkeletonRows rowCount={2} />
-            <SkeletonRows rowCount={5} />
+            <Skeleton height={76} radius={16} />
+            <SkeletonSection>
+              <SkeletonRows rowCount={5} />
+            </SkeletonSection>
           </>
         }
       >
