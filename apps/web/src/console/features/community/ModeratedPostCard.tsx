@@ -67,50 +67,61 @@ function PostAuthor({ post, name }: { post: ModeratedPost; name: string }): Reac
   );
 }
 
-export function ModeratedPostCard({ post }: { post: ModeratedPost }): ReactNode {
+function PostContent({ post, name }: { post: ModeratedPost; name: string }): ReactNode {
   const { t, i18n } = useTranslation(['consoleCommunity', 'community']);
-  const name = formatAuthorName(i18n, post.author);
-  const isReported = post.reportReasons.length > 0;
   return (
-    <Paper component="article" aria-label={name} p="md" style={{ overflowWrap: 'anywhere' }}>
-      <Stack gap="sm">
-        <Group gap="sm" wrap="nowrap" align="flex-start">
-          <PostAuthor post={post} name={name} />
-          <AuthorMenu post={post} />
-        </Group>
-        {post.parentBody && (
-          <Text size="sm" c="dimmed" lineClamp={1}>
-            {t('commentOn', { body: post.parentBody })}
-          </Text>
-        )}
-        <Text style={{ whiteSpace: 'pre-wrap' }}>{post.body}</Text>
-        {post.imageUrl && (
-          <Anchor href={post.imageUrl} target="_blank" w={240}>
-            <Image
-              src={getThumbnailUrl(post.imageUrl)}
-              alt={t('community:photoBy', { name })}
-              h={180}
-              radius="md"
-              loading="lazy"
-            />
-          </Anchor>
-        )}
+    <Stack gap="sm" flex="1 1 320px">
+      {post.parentBody && (
+        <Text size="sm" c="dimmed" lineClamp={1}>
+          {t('commentOn', { body: post.parentBody })}
+        </Text>
+      )}
+      <Text style={{ whiteSpace: 'pre-wrap' }}>{post.body}</Text>
+      {post.imageUrl && (
+        <Anchor href={post.imageUrl} target="_blank" w={240}>
+          <Image
+            src={getThumbnailUrl(post.imageUrl)}
+            alt={t('community:photoBy', { name })}
+            h={180}
+            radius="md"
+            loading="lazy"
+          />
+        </Anchor>
+      )}
+      {post.reportReasons.length > 0 && (
         <Group gap="xs">
           {formatReportReasons(i18n, post.reportReasons).map((label) => (
             <Badge key={label} color="red" leftSection={<Flag size={13} />}>
               {label}
             </Badge>
           ))}
-          <Group gap="xs" wrap="nowrap" ml="auto">
-            {isReported && <ModerationButton postId={post.id} action="keep" />}
-            <ModerationButton
-              postId={post.id}
-              action={post.isHidden ? 'restore' : 'hide'}
-              isMain={isReported}
-            />
-          </Group>
         </Group>
-      </Stack>
+      )}
+    </Stack>
+  );
+}
+
+export function ModeratedPostCard({ post }: { post: ModeratedPost }): ReactNode {
+  const { i18n } = useTranslation();
+  const name = formatAuthorName(i18n, post.author);
+  const isReported = post.reportReasons.length > 0;
+  return (
+    <Paper component="article" aria-label={name} p="md" style={{ overflowWrap: 'anywhere' }}>
+      <Group gap="sm" wrap="nowrap" align="flex-start" mb="sm">
+        <PostAuthor post={post} name={name} />
+        <AuthorMenu post={post} />
+      </Group>
+      <Group gap="sm" align="flex-end">
+        <PostContent post={post} name={name} />
+        <Group gap="xs" wrap="nowrap" ml="auto">
+          {isReported && <ModerationButton postId={post.id} action="keep" />}
+          <ModerationButton
+            postId={post.id}
+            action={post.isHidden ? 'restore' : 'hide'}
+            isMain={isReported}
+          />
+        </Group>
+      </Group>
     </Paper>
   );
 }

@@ -5,7 +5,7 @@ import {
   type ScheduleClash,
 } from '@league/api';
 import { useApiMutation } from '@league/api/react';
-import { formatDate, formatMatchName } from '@league/locales';
+import { formatClash, formatDate, formatMatchName } from '@league/locales';
 import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { TriangleAlert } from 'lucide-react';
@@ -64,21 +64,12 @@ function useSuggestedFix({ clash, match }: ClashBannerProps): SuggestedFix | nul
 }
 
 export function ClashBanner({ clash, match }: ClashBannerProps): ReactNode {
-  const { t } = useTranslation('schedule');
+  const { t, i18n } = useTranslation('schedule');
   const locale = useLeagueLocale();
   const refereeNames = useRefereeNames();
   const fix = useSuggestedFix({ clash, match });
   const [isMoveOpen, moveDialog] = useDisclosure();
-  const resourceNames = {
-    venue: match.venue?.name,
-    team: [match.homeTeam, match.awayTeam].find((team) => team.id === clash.resourceId)?.name,
-    referee: refereeNames.get(clash.resourceId),
-  };
-  const problem = t(clash.otherMatchId ? 'clash.double' : 'clash.busy', {
-    name: resourceNames[clash.type],
-    day: formatDate(match.kickoffAt, 'weekday', locale),
-    time: formatDate(match.kickoffAt, 'time', locale),
-  });
+  const problem = formatClash(i18n, clash, match, refereeNames.get(clash.resourceId));
   const noFixDescription = t(
     clash.type === 'referee' ? 'clash.noFreeReferee' : 'clash.noFreeSlot',
     {

@@ -49,6 +49,6 @@
 
 @media (width < 36em) {
   .timeline {
-    grid-template-columns: minmax(84px, min-content) minmax(var(--min-track-width), 1fr);
+    grid-template-columns: 96px minmax(var(--min-track-width), 1fr);
   }
 }

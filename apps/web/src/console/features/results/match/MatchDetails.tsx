@@ -1,5 +1,5 @@
 import type { MatchReview } from '@league/api';
-import { getOrganizerStatus, TEAM_SIDES } from '@league/domain';
+import { findScoreOverride, getOrganizerStatus, TEAM_SIDES } from '@league/domain';
 import { formatDateAndTime, formatPlayerName, formatRefereeName } from '@league/locales';
 import { Group, Paper, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
@@ -53,7 +53,7 @@ export function MatchDetails({ review }: { review: MatchReview }): ReactNode {
   const { t, i18n } = useTranslation(['review', 'match', 'matchSheet']);
   const locale = useLeagueLocale();
   const { notes, submittedAt, reopenReason } = review.report;
-  const override = review.events.find((event) => event.type === 'score_override');
+  const override = findScoreOverride(review.events);
   const hasPresentPlayers = TEAM_SIDES.some((side) =>
     review.rosters[side].some((player) => player.isPresent),
   );

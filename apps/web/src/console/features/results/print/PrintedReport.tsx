@@ -1,5 +1,5 @@
 import type { MatchReview } from '@league/api';
-import { getReportFlagKey, TEAM_SIDES } from '@league/domain';
+import { findScoreOverride, getReportFlagKey, TEAM_SIDES } from '@league/domain';
 import {
   formatPlayerName,
   formatReportFlag,
@@ -40,7 +40,7 @@ function EventTable({ review }: { review: MatchReview }): ReactNode {
 
 export function PrintedReport({ review }: { review: MatchReview }): ReactNode {
   const { t, i18n } = useTranslation(['review', 'matchSheet', 'match']);
-  const override = review.events.find((event) => event.type === 'score_override');
+  const override = findScoreOverride(review.events);
   return (
     <PrintedDocument
       title={t('title')}
