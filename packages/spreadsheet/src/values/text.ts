@@ -22,10 +22,11 @@ export function isAbsent(text: string): boolean {
   return PLACEHOLDER.test(normalizeValue(text));
 }
 
-/** Also reads "3.0", which data tools write for a column of integers with gaps. */
+/** Also reads "3.0" and "3E+00", as data tools and number formats write an integer. */
 export function readInteger(text: string): number | null {
-  const digits = /^\+?(\d+)([.,]0{0,2})?$/.exec(normalizeValue(text))?.[1];
-  return digits === undefined ? null : Number(digits);
+  const numeral = normalizeValue(text).replace(',', '.');
+  const isNumeral = /^\+?\d+(\.0{0,2}|(\.\d+)?e\+\d\d)?$/.test(numeral);
+  return isNumeral && Number.isInteger(Number(numeral)) ? Number(numeral) : null;
 }
 
 export function hasLetters(text: string): boolean {
