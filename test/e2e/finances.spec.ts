@@ -84,7 +84,7 @@ test('settles the team and the referee with one pitch payment', async ({ app, op
   await page.getByLabel('Referee', { exact: true }).selectOption('Marta Gil');
   await clickButton(page, 'Save');
 
-  await expect(page.getByRole('row', { name: /Unión Norte/ })).toContainText('All paid');
+  await expect(page.getByRole('row', { name: /Unión Norte/ })).toContainText('Nothing due');
   expect(await getRefereeAmountDue(league)).toBe(500);
 });
 

@@ -24,13 +24,13 @@ export const finances = defineNamespace({
     match: '{{homeTeamName}} v {{awayTeamName}}',
     team: {
       due: 'Still to pay',
-      settled: 'All paid',
+      settled: 'Nothing due',
       credit: 'In credit',
       accrued: 'Charged',
     },
     referee: {
       due: 'Still to receive',
-      settled: 'All paid',
+      settled: 'Nothing due',
       credit: 'Paid in advance',
       accrued: 'Earned',
     },

@@ -63,7 +63,7 @@ export const results = defineNamespace({
     done: {
       confirm: 'Result confirmed',
       edit_score: 'Score changed',
-      enter_result: 'Result saved. Confirm it to update the standings.',
+      enter_result: 'Result saved. It counts once you confirm it.',
       remove_override: 'The recorded goals count again',
       reopen: 'Match report reopened',
       remind_referee: 'Reminder sent to the referee',
@@ -173,7 +173,7 @@ export const results = defineNamespace({
     done: {
       confirm: 'Resultado confirmado',
       edit_score: 'Marcador cambiado',
-      enter_result: 'Resultado guardado. Confírmalo para actualizar la clasificación.',
+      enter_result: 'Resultado guardado. Contará cuando lo confirmes.',
       remove_override: 'Vuelven a contar los goles anotados',
       reopen: 'Acta reabierta',
       remind_referee: 'Aviso enviado al árbitro',

@@ -13,7 +13,11 @@ export function useToast(): Toaster {
   const appearance = { withBorder: true, withCloseButton: false };
   return {
     // Mantine ignores an id that is still on screen, so repeated actions do not stack toasts.
-    showToast: (message) => notifications.show({ ...appearance, id: message, message }),
+    showToast(message) {
+      // Otherwise a series of quick actions covers the page with toasts.
+      notifications.clean();
+      notifications.show({ ...appearance, id: message, message });
+    },
     showErrorToast: (error) =>
       notifications.show({ ...appearance, color: 'red', message: t(getErrorCode(error)) }),
   };
