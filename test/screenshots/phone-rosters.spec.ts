@@ -1,6 +1,7 @@
-import { createInvite, createInviteFixture } from '../support/invite-fixtures';
+import { acceptInvite, createInvite, createInviteFixture } from '../support/invite-fixtures';
 import { createLeagueFixture, createTeamFixture } from '../support/league-fixtures';
 import { createMatchFixture } from '../support/match-fixtures';
+import { createUserFixture } from '../support/user-fixtures';
 import { capturePhone, failRequests, holdRequests } from './support/capture-screen';
 import { OFFLINE_STATE } from './support/offline-state';
 import { createExtremeTeam } from './support/roster-states';
@@ -123,6 +124,21 @@ capturePhone(
   'loading',
   describeTeam({ beforeOpen: holdRequests('**/invites'), act: openInvites, isLoading: true }),
 );
+capturePhone('team-invites', 'used while open', async ({ app }) => {
+  const { league, team, invite } = await createInviteFixture(app);
+  return {
+    user: league.organizer,
+    path: `/teams/${team.id}`,
+    beforeOpen: (page) => page.clock.install(),
+    async act(page) {
+      await openInvites(page);
+      await page.getByText('0 of 30 used').waitFor();
+      await acceptInvite(await createUserFixture(app), invite);
+      await page.clock.fastForward(15_000);
+      await page.getByText('1 of 30 used').waitFor();
+    },
+  };
+});
 capturePhone('team-invites', 'empty', describeEmptyTeam({ act: openInvites }));
 capturePhone(
   'team-invites',

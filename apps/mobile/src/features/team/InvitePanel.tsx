@@ -1,11 +1,17 @@
-import { listInvitesEndpoint, type InviteWithUses, type TeamDetail } from '@league/api';
-import { useApiPagedQuery } from '@league/api/react';
+import {
+  getTeamEndpoint,
+  listInvitesEndpoint,
+  type InviteWithUses,
+  type TeamDetail,
+} from '@league/api';
+import { useApiPagedQuery, useApiQuery } from '@league/api/react';
 import { formatInviteCode } from '@league/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Button, EmptyState, ListRow, QuerySection, RowCard, Section } from '../../ui';
+import { usePollingInterval } from '../league/use-polling-interval';
 import { ActiveInviteCard, ActiveInviteCardSkeleton } from './ActiveInviteCard';
 import { InviteUseRow } from './InviteUseRow';
 import { NewInviteSheet } from './NewInviteSheet';
@@ -69,7 +75,15 @@ function InviteList({ teamName, invites, onCreate }: InviteListProps): ReactNode
 export function InvitePanel({ team }: { team: TeamDetail }): ReactNode {
   const { t } = useTranslation('roster');
   const [isCreating, setIsCreating] = useState(false);
-  const query = useApiPagedQuery(listInvitesEndpoint, { params: { id: team.id } });
+  const closeSheet = (): void => setIsCreating(false);
+  const request = { params: { id: team.id } };
+  const query = useApiPagedQuery(listInvitesEndpoint, request);
+
+  // Players join while the captain holds up the code. Each use changes the roster, which is polled.
+  useApiQuery(getTeamEndpoint, request, { refetchInterval: usePollingInterval() });
+  const { refetch } = query;
+  useEffect(() => void refetch({ cancelRefetch: false }), [refetch, team.roster]);
+
   return (
     <>
       <QuerySection query={query} skeleton={<ActiveInviteCardSkeleton />}>
@@ -85,7 +99,9 @@ export function InvitePanel({ team }: { team: TeamDetail }): ReactNode {
           onPress={() => query.fetchNextPage()}
         />
       )}
-      {isCreating && <NewInviteSheet teamId={team.id} onClose={() => setIsCreating(false)} />}
+      {isCreating && (
+        <NewInviteSheet teamId={team.id} onCreated={closeSheet} onClose={closeSheet} />
+      )}
     </>
   );
 }

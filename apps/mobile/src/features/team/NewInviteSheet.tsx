@@ -7,17 +7,17 @@ import { Button, Column, ErrorBanner, Row, SegmentedControl, Sheet, Stepper, Tex
 
 const VALIDITY_DAYS = [1, DEFAULT_INVITE_DAYS, 30];
 
-export function NewInviteSheet({
-  teamId,
-  onClose,
-}: {
+interface NewInviteSheetProps {
   teamId: string;
+  onCreated(): void;
   onClose(): void;
-}): ReactNode {
+}
+
+export function NewInviteSheet({ teamId, onCreated, onClose }: NewInviteSheetProps): ReactNode {
   const { t } = useTranslation(['team', 'roster']);
   const [maxUses, setMaxUses] = useState<number>(LIMITS.inviteUses);
   const [expiresInDays, setExpiresInDays] = useState(DEFAULT_INVITE_DAYS);
-  const createInvite = useApiMutation(createInviteEndpoint, { onSuccess: onClose });
+  const createInvite = useApiMutation(createInviteEndpoint, { onSuccess: onCreated });
   const createButton = (
     <Button
       label={t('roster:createInvite')}

@@ -3,13 +3,13 @@ import { useApiMutation } from '@league/api/react';
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
-import Ticket from 'lucide-react-native/icons/ticket';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, EmptyState, Section, useConfirm, useToast } from '../../ui';
 import { TeamStatementLink } from '../statements/StatementLinks';
 import { AddPlayerSheet } from './AddPlayerSheet';
+import { InvitePlayersButton } from './InvitePlayersButton';
 import { RosterGrid } from './RosterGrid';
 
 function LeaveTeamButton({ team, playerId }: { team: TeamDetail; playerId: string }): ReactNode {
@@ -47,28 +47,27 @@ function LeaveTeamButton({ team, playerId }: { team: TeamDetail; playerId: strin
 
 interface TeamRosterProps {
   team: TeamDetail;
-  onInvite(): void;
+  onShowInvites(): void;
 }
 
-export function TeamRoster({ team, onInvite }: TeamRosterProps): ReactNode {
+export function TeamRoster({ team, onShowInvites }: TeamRosterProps): ReactNode {
   const { t } = useTranslation(['roster', 'team', 'errors']);
   const [isAddingPlayer, setIsAddingPlayer] = useState(false);
   const { canManage, isRosterClosed, playerId } = team.viewer;
   const canAddPlayer = canManage && !isRosterClosed && !team.isWithdrawn;
   const isOnlyAccount =
     playerId !== null && team.roster.filter((player) => player.hasAccount).length === 1;
+  const inviteButton = <InvitePlayersButton teamId={team.id} onShowInvites={onShowInvites} />;
   const addPlayerAction = { label: t('addPlayer'), onPress: () => setIsAddingPlayer(true) };
   return (
     <>
       {canManage && isRosterClosed && (
         <Banner tone="neutral" icon={Lock} message={t('team:rosterClosed')} />
       )}
-      {canAddPlayer && isOnlyAccount && (
-        <Button icon={Ticket} label={t('team:invitePlayers')} onPress={onInvite} />
-      )}
+      {canAddPlayer && isOnlyAccount && inviteButton}
       {team.roster.length === 0 ? (
         <EmptyState icon={Users} title={t('empty')} message={t('emptyMessage')}>
-          {canAddPlayer && <Button label={t('team:invitePlayers')} onPress={onInvite} />}
+          {canAddPlayer && inviteButton}
           {canAddPlayer && <Button variant="outline" {...addPlayerAction} />}
         </EmptyState>
       ) : (

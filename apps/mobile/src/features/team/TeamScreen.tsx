@@ -60,7 +60,9 @@ function TeamContent({ team, notice }: { team: TeamDetail; notice: ReactNode }):
       onRefresh={() => queryClient.invalidateQueries()}
     >
       {team.isWithdrawn && <Banner tone="warning" icon={Info} message={t('withdrawn')} />}
-      {tab === 'roster' && <TeamRoster team={team} onInvite={() => setSelectedTab('invites')} />}
+      {tab === 'roster' && (
+        <TeamRoster team={team} onShowInvites={() => setSelectedTab('invites')} />
+      )}
       {tab === 'matches' && <TeamMatches team={team} />}
       {tab === 'invites' && <InvitePanel team={team} />}
     </HeroLayout>

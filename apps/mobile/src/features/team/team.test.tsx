@@ -1,4 +1,5 @@
 import { createInviteFixture, createMemberFixture } from '@league/test-support/invite-fixtures';
+import { createLeagueFixture, createTeamFixture } from '@league/test-support/league-fixtures';
 import { PICKED_IMAGE } from '@league/test-support/phone/fake-device';
 import { app, fillField, pressButton, renderApp } from '@league/test-support/phone/render-app';
 import { screen } from '@testing-library/react-native';
@@ -23,6 +24,17 @@ describe('Team', () => {
     await pressButton('Share invite');
 
     expect(device.calls.sharedTexts).toEqual([expect.stringContaining(invite.url)]);
+  });
+
+  test('creates the first invite from the squad', async () => {
+    const league = await createLeagueFixture(app);
+    const team = await createTeamFixture(league, 'El Faro');
+    await renderApp({ user: league.organizer, path: `/teams/${team.id}` });
+
+    await pressButton('Invite players');
+    await pressButton('Create invite');
+
+    expect(await screen.findByText('Share invite')).toBeOnTheScreen();
   });
 
   test('revokes an invite', async () => {
