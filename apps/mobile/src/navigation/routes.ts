@@ -16,7 +16,8 @@ export type RootStackParamList = {
   BlockedUsers: undefined;
   DeleteAccount: undefined;
   Join: { code: string } | undefined;
-  League: { leagueId: string };
+  /** `tab` and `round` come from the query string of a public page's link. */
+  League: { leagueId: string; tab?: string; round?: string };
   Match: { matchId: string };
   MatchConsole: { matchId: string };
   MatchReport: { matchId: string };

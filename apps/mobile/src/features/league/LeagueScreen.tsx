@@ -1,6 +1,6 @@
 import { getLeagueEndpoint, type League } from '@league/api';
 import { useApiQuery } from '@league/api/react';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/routes';
 import { BackHeader, QueryView, Screen, TopTabs } from '../../ui';
@@ -28,10 +28,10 @@ function listTabs(league: League | undefined): [LeagueTab, ...LeagueTab[]] {
     : ['matches', 'standings', 'scorers'];
 }
 
-export function LeagueScreen({ route }: ScreenProps<'League'>): ReactNode {
+export function LeagueScreen({ route, navigation }: ScreenProps<'League'>): ReactNode {
   const { t } = useTranslation(['league', 'standings', 'bracket']);
-  const { leagueId } = route.params;
-  const [selectedTab, setTab] = useState<LeagueTab | null>(null);
+  const { leagueId, tab: selectedTab, round } = route.params;
+  const setTab = (name: LeagueTab): void => navigation.setParams({ tab: name });
   const query = useApiQuery(getLeagueEndpoint, { params: { id: leagueId } });
   const tabNames = listTabs(query.data);
   const tab = tabNames.find((name) => name === selectedTab) ?? tabNames[0];
@@ -62,7 +62,15 @@ export function LeagueScreen({ route }: ScreenProps<'League'>): ReactNode {
             <LeagueHeader league={league} />
             {tabs}
             {tab === 'bracket' && <BracketTab key={leagueId} league={league} />}
-            {tab === 'matches' && <MatchesTab key={leagueId} league={league} />}
+            {tab === 'matches' && (
+              <MatchesTab
+                league={league}
+                roundNumber={Number(round)}
+                onSelectRound={(roundNumber) =>
+                  navigation.setParams({ round: String(roundNumber) })
+                }
+              />
+            )}
             {tab === 'standings' && <StandingsTab leagueId={leagueId} />}
             {tab === 'scorers' && (
               <ScorersTab leagueId={leagueId} onShowMatches={() => setTab('matches')} />

@@ -1,7 +1,7 @@
 import { listLeagueRoundsEndpoint, type League } from '@league/api';
 import { useApiQuery } from '@league/api/react';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState, MatchRowsSkeleton, QueryView, ScrollContent } from '../../ui';
@@ -12,9 +12,15 @@ export function MatchesSkeleton(): ReactNode {
   return <MatchRowsSkeleton rowCount={5} />;
 }
 
-export function MatchesTab({ league }: { league: League }): ReactNode {
+interface MatchesTabProps {
+  league: League;
+  /** The current round shows instead unless the league has a round of this number. */
+  roundNumber: number;
+  onSelectRound(roundNumber: number): void;
+}
+
+export function MatchesTab({ league, roundNumber, onSelectRound }: MatchesTabProps): ReactNode {
   const { t } = useTranslation('league');
-  const [selectedNumber, setSelectedNumber] = useState<number | null>(null);
   const query = useApiQuery(listLeagueRoundsEndpoint, { params: { id: league.id } });
   return (
     // A fallbackHeader leaves the offline notice to RoundMatches, so that it shows once.
@@ -25,7 +31,9 @@ export function MatchesTab({ league }: { league: League }): ReactNode {
     >
       {({ rounds, currentRound }) => {
         const selectedRound =
-          rounds.find(({ round }) => round === (selectedNumber ?? currentRound)) ?? rounds[0];
+          rounds.find(({ round }) => round === roundNumber) ??
+          rounds.find(({ round }) => round === currentRound) ??
+          rounds[0];
         if (!selectedRound) {
           return (
             <ScrollContent onRefresh={query.refetch}>
@@ -44,7 +52,7 @@ export function MatchesTab({ league }: { league: League }): ReactNode {
               selectedRound={selectedRound}
               currentRoundNumber={currentRound}
               timeZone={league.timeZone}
-              onSelect={setSelectedNumber}
+              onSelect={onSelectRound}
             />
             <RoundMatches key={selectedRound.round} league={league} round={selectedRound} />
           </>

@@ -53,6 +53,19 @@ test('opens the round that is chosen in the grid', async () => {
   expect(await screen.findByRole('button', { name: /^Round 2/ })).toBeOnTheScreen();
 });
 
+test.each([
+  ['tab=scorers', 'No goals yet'],
+  ['round=2', 'Round 2'],
+  ['tab=unknown&round=x', 'Round 1'],
+])('opens a link with ?%s on "%s"', async (queryString, expectedText) => {
+  const match = await createMatchFixture(app);
+  await scheduleRematch(match, 2);
+
+  await renderApp({ path: `/leagues/${match.league.id}?${queryString}` });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
 test('shows a suspended player with the match that they miss', async () => {
   const match = await createMatchFixture(app);
   await playAndConfirmMatch(match, [buildPlayerEvent('red', match.home, 9)]);
