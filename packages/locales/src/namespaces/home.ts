@@ -7,7 +7,11 @@ export const home = defineNamespace({
     signedOutMessage: 'Sign in to keep your live scores, next match and latest results here.',
     join: 'Join',
     roleLink: {
-      referee: { title: 'Matches you referee', hint: 'Open one to record it' },
+      referee: {
+        title: 'Matches you referee',
+        hint: 'Open one to record it',
+        next: 'Next: {{kickoff}}',
+      },
       organizer: { title: 'This round in your league', hint: 'Follow and confirm the results' },
     },
     alsoLive: 'Also live',
@@ -32,7 +36,11 @@ export const home = defineNamespace({
       'Inicia sesión para ver aquí tus partidos en directo, el próximo y los últimos resultados.',
     join: 'Unirme',
     roleLink: {
-      referee: { title: 'Partidos que arbitras', hint: 'Abre uno para anotarlo' },
+      referee: {
+        title: 'Partidos que arbitras',
+        hint: 'Abre uno para anotarlo',
+        next: 'Próximo: {{kickoff}}',
+      },
       organizer: { title: 'La jornada de tu liga', hint: 'Sigue y confirma los resultados' },
     },
     alsoLive: 'También en juego',

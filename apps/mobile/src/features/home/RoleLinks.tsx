@@ -1,34 +1,65 @@
+import type { MatchSummary } from '@league/api';
+import { useNow } from '@league/api/react';
+import { MINUTE_MS } from '@league/domain';
+import { formatKickoff } from '@league/locales';
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useOutbox } from '../../services/services-context';
 import { useRoles } from '../../services/use-profile';
+import type { StoredMatches } from '../../sync/stored-match';
 import { ListRow, RowCard } from '../../ui';
+import { isReportMissing } from '../referee/agenda/agenda-sections';
 
-const LINKS = [
-  { role: 'referee', screen: 'Agenda', icon: CalendarDays },
-  { role: 'organizer', screen: 'Round', icon: ClipboardCheck },
-] as const;
+function findNextMatch(matches: StoredMatches, nowMs: number): MatchSummary | undefined {
+  return Object.values(matches)
+    .filter((stored) => stored.isInAgenda)
+    .map((stored) => stored.match)
+    .sort((first, second) => first.kickoffAt.localeCompare(second.kickoffAt))
+    .find((match) => match.status === 'scheduled' && !isReportMissing(match, nowMs));
+}
+
+function AgendaLink(): ReactNode {
+  const { t, i18n } = useTranslation('home');
+  const navigation = useNavigation();
+  const nowMs = useNow(MINUTE_MS);
+  const nextMatch = useStore(useOutbox().matches, (matches) => findNextMatch(matches, nowMs));
+  return (
+    <ListRow
+      icon={CalendarDays}
+      title={t('roleLink.referee.title')}
+      subtitle={
+        nextMatch
+          ? t('roleLink.referee.next', { kickoff: formatKickoff(i18n, nextMatch) })
+          : t('roleLink.referee.hint')
+      }
+      onPress={() => navigation.navigate('Tabs', { screen: 'Agenda' })}
+    />
+  );
+}
 
 /** Links to the tabs of the user's staff roles. Renders nothing without one. */
 export function RoleLinks(): ReactNode {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const roles = useRoles();
-  const links = LINKS.filter(({ role }) => roles.includes(role));
-  if (links.length === 0) return null;
+  const isReferee = roles.includes('referee');
+  const isOrganizer = roles.includes('organizer');
+  if (!isReferee && !isOrganizer) return null;
   return (
     <RowCard>
-      {links.map(({ role, screen, icon }) => (
+      {isReferee && <AgendaLink />}
+      {isOrganizer && (
         <ListRow
-          key={role}
-          icon={icon}
-          title={t(`roleLink.${role}.title`)}
-          subtitle={t(`roleLink.${role}.hint`)}
-          onPress={() => navigation.navigate('Tabs', { screen })}
+          icon={ClipboardCheck}
+          title={t('roleLink.organizer.title')}
+          subtitle={t('roleLink.organizer.hint')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Round' })}
         />
-      ))}
+      )}
     </RowCard>
   );
 }

@@ -32,6 +32,14 @@ test('links an empty Home to the Agenda for a referee', async () => {
   expect(await screen.findByText('No matches ahead')).toBeOnTheScreen();
 });
 
+test("shows a referee's next kickoff on an empty Home", async () => {
+  const { league } = await createMatchFixture(app);
+
+  await renderApp({ user: league.referee, path: '/home' });
+
+  expect(await screen.findByText(/^Next: .* · \d\d:\d\d$/)).toBeOnTheScreen();
+});
+
 describe('Follow button', () => {
   async function renderLeague(user) {
     const league = await createLeagueFixture(app);
