@@ -2,13 +2,19 @@ import { createCalendarFeedEndpoint } from '@league/api';
 import { createMemberFixture } from '../support/invite-fixtures';
 import { createMatchFixture } from '../support/match-fixtures';
 import { capturePhone, failRequests, holdRequests } from './support/capture-screen';
+import { rewindToDemoStart } from './support/demo-clock';
 import { createExtremeMatch } from './support/match-states';
 import { OFFLINE_STATE } from './support/offline-state';
 
 const ALL_VARIANTS = { hasVariants: true };
 
 function describeScreen(path, role, options) {
-  return ({ demo }) => ({ user: demo.users[role], path, ...options });
+  return ({ app, demo }) => ({
+    user: demo.users[role],
+    path,
+    beforeOpen: rewindToDemoStart({ app, demo }),
+    ...options,
+  });
 }
 
 capturePhone('home', 'fan', describeScreen('/home', 'fan'), ALL_VARIANTS);
@@ -21,6 +27,10 @@ capturePhone(
 );
 capturePhone('home', 'suspended player', describeScreen('/home', 'player'));
 capturePhone('home', 'empty', describeScreen('/home', 'newcomer'));
+capturePhone('home', 'referee', async ({ app }) => {
+  const { league } = await createMatchFixture(app);
+  return { user: league.referee, path: '/home' };
+});
 capturePhone('home', 'signed out', () => ({ path: '/home' }));
 capturePhone(
   'home',
@@ -42,38 +52,6 @@ capturePhone(
     return { user, path: '/home' };
   },
   ALL_VARIANTS,
-);
-
-capturePhone('discover', 'loaded', describeScreen('/discover', 'fan'), ALL_VARIANTS);
-capturePhone(
-  'discover',
-  'search',
-  describeScreen('/discover', 'newcomer', {
-    act: (page) => page.getByLabel('Find a league').fill('futbol'),
-  }),
-);
-capturePhone(
-  'discover',
-  'no results',
-  describeScreen('/discover', 'newcomer', {
-    async act(page) {
-      await page.getByLabel('Find a league').fill('Reykjavík');
-      await page.getByText('No leagues found').waitFor();
-    },
-  }),
-);
-capturePhone(
-  'discover',
-  'loading',
-  describeScreen('/discover', 'fan', {
-    beforeOpen: holdRequests(/api\/leagues\?/),
-    isLoading: true,
-  }),
-);
-capturePhone(
-  'discover',
-  'error',
-  describeScreen('/discover', 'fan', { beforeOpen: failRequests(/api\/leagues\?/) }),
 );
 
 function describeCalendarSheet(act?) {

@@ -2,6 +2,7 @@ import { sendPreviewCommand } from '../support/browser/browser-test';
 import { createLeagueFixture, createTeamFixture } from '../support/league-fixtures';
 import { createMatchFixture, scheduleMatch, startMatch } from '../support/match-fixtures';
 import { capturePhone, failRequests, holdRequests } from './support/capture-screen';
+import { rewindToDemoStart } from './support/demo-clock';
 import {
   advancePastRefereeTimeout,
   createExtremeMatch,
@@ -11,26 +12,26 @@ import {
 const ALL_VARIANTS = { hasVariants: true };
 
 function describeLiveMatch(options) {
-  return ({ demo }) => ({ path: `/matches/${demo.elevenASide.featuredMatch.id}`, ...options });
+  return ({ app, demo }) => ({
+    path: `/matches/${demo.elevenASide.featuredMatch.id}`,
+    beforeOpen: rewindToDemoStart({ app, demo }),
+    ...options,
+  });
 }
 
 function selectTab(index) {
   return (page) => page.getByRole('tab').nth(index).click();
 }
 
+async function scrollTable(page) {
+  await selectTab(2)(page);
+  await page.getByText('El Faro').waitFor();
+  await page.mouse.wheel(0, 400);
+}
+
 capturePhone('match-live', 'timeline', describeLiveMatch(), ALL_VARIANTS);
 capturePhone('match-live', 'rosters', describeLiveMatch({ act: selectTab(1) }), ALL_VARIANTS);
-capturePhone(
-  'match-live',
-  'table scrolled',
-  describeLiveMatch({
-    async act(page) {
-      await selectTab(2)(page);
-      await page.mouse.wheel(0, 400);
-    },
-  }),
-  ALL_VARIANTS,
-);
+capturePhone('match-live', 'table scrolled', describeLiveMatch({ act: scrollTable }), ALL_VARIANTS);
 capturePhone(
   'match-live',
   'extremes',
@@ -61,11 +62,21 @@ capturePhone('match-states', 'rosters empty', async ({ app }) => {
   const away = await createTeamFixture(league, 'Real Molino');
   return { path: `/matches/${(await scheduleMatch(league, home, away)).id}`, act: selectTab(1) };
 });
-capturePhone('match-states', 'stale referee', async ({ app }) => {
-  const match = await createMatchFixture(app);
-  await startMatch(match);
-  return { path: `/matches/${match.id}`, beforeOpen: advancePastRefereeTimeout };
-});
+capturePhone(
+  'match-states',
+  'stale referee',
+  async ({ app }) => {
+    const match = await createMatchFixture(app);
+    await startMatch(match);
+    return { path: `/matches/${match.id}`, beforeOpen: advancePastRefereeTimeout };
+  },
+  ALL_VARIANTS,
+);
+capturePhone(
+  'match-states',
+  'stale and scrolled',
+  describeLiveMatch({ beforeOpen: advancePastRefereeTimeout, act: scrollTable }),
+);
 capturePhone(
   'match-states',
   'offline',

@@ -31,6 +31,7 @@ export * from './feedback/use-confirm';
 export * from './football/Crest';
 export * from './football/CrestTitle';
 export * from './football/EventIcon';
+export * from './football/KitCaption';
 export * from './football/KitGradient';
 export * from './football/LeagueOptions';
 export * from './football/LiveMinute';

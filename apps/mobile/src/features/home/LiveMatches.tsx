@@ -10,12 +10,12 @@ import { StyleSheet } from 'react-native-unistyles';
 import {
   BallIcon,
   Icon,
+  KitCaption,
   MatchRow,
   Row,
   RowCard,
   ScoreboardCard,
   Section,
-  Text,
   Touchable,
 } from '../../ui';
 import { useScoreAnnouncements } from '../match-live/use-score-announcements';
@@ -34,9 +34,7 @@ function CardFooter({ match, updatedAt }: LoadedMatch): ReactNode {
     return (
       <Row gap={6} justify="center" style={styles.footer}>
         <Icon icon={WifiOff} size={15} color="onKit" />
-        <Text variant="caption" weight="medium" color="onKit">
-          {refereeNotice}
-        </Text>
+        <KitCaption>{refereeNotice}</KitCaption>
       </Row>
     );
   }
@@ -46,12 +44,12 @@ function CardFooter({ match, updatedAt }: LoadedMatch): ReactNode {
   return (
     <Row gap={6} justify="center" style={styles.footer}>
       <BallIcon size={16} color="onKit" />
-      <Text variant="caption" color="onKit" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-        <Text variant="caption" weight="semibold" color="onKit" maxFontSizeMultiplier={1.3}>
+      <KitCaption weight="regular" numberOfLines={1}>
+        <KitCaption weight="semibold">
           {formatMatchMinute(goal)} {formatPlayerName(i18n, goal.playerName, goal.shirtNumber)}
-        </Text>
+        </KitCaption>
         {` · ${goal.type === 'own_goal' ? t('event.own_goal') : team.name}`}
-      </Text>
+      </KitCaption>
     </Row>
   );
 }

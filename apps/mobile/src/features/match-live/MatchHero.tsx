@@ -8,26 +8,13 @@ import { StyleSheet } from 'react-native-unistyles';
 import {
   BallIcon,
   Column,
+  KitCaption,
   Row,
   Scoreboard,
   ScoreboardSkeleton,
   SurfaceHeader,
-  Text,
   TopTabsSkeleton,
-  type TextProps,
 } from '../../ui';
-
-function ScorerText(props: TextProps): ReactNode {
-  return (
-    <Text
-      variant="caption"
-      color="onKit"
-      numberOfLines={1}
-      maxFontSizeMultiplier={1.3}
-      {...props}
-    />
-  );
-}
 
 function ScorerColumn({ match, side }: { match: MatchDetail; side: TeamSide }): ReactNode {
   const { t, i18n } = useTranslation('matchLive');
@@ -41,8 +28,10 @@ function ScorerColumn({ match, side }: { match: MatchDetail; side: TeamSide }): 
     <Column grow gap={2} accessible role="group" aria-label={label}>
       {lines.map(({ name, goals }, index) => (
         <Row key={index} gap={4} justify={side === 'home' ? 'flex-end' : 'flex-start'}>
-          <ScorerText>{name}</ScorerText>
-          <ScorerText style={styles.goals}>{goals}</ScorerText>
+          <KitCaption numberOfLines={1}>{name}</KitCaption>
+          <KitCaption weight="regular" style={styles.goals}>
+            {goals}
+          </KitCaption>
         </Row>
       ))}
     </Column>

@@ -60,14 +60,23 @@ test("shares the score with the match's public link", async () => {
   ]);
 });
 
-test('shows the score in the title after a scroll', async () => {
+async function renderScrolledMatch() {
   await renderLiveMatch();
-
   fireEvent.scroll(screen.getByText('0–0'), { nativeEvent: { contentOffset: { y: 400 } } });
+}
+
+test('shows the score in the title after a scroll', async () => {
+  await renderScrolledMatch();
 
   expect(
     screen.getByRole('heading', { name: 'Atlético Ribera 0–0 Unión Norte' }),
   ).toBeOnTheScreen();
+});
+
+test('offers each tab once to screen readers after a scroll', async () => {
+  await renderScrolledMatch();
+
+  expect(screen.getAllByRole('tab', { name: 'Squads' })).toHaveLength(1);
 });
 
 test.each([

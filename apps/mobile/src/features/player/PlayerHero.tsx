@@ -11,6 +11,7 @@ import {
   Column,
   Crest,
   Icon,
+  KitCaption,
   Row,
   ServerImage,
   Shirt,
@@ -69,9 +70,7 @@ export function PlayerHero({ player, onEditPhoto }: PlayerHeroProps): ReactNode 
     <Row gap={12} style={styles.hero}>
       <Column grow>
         {player.isCaptain && player.isActive && (
-          <Text variant="caption" weight="semibold" color="onKit" maxFontSizeMultiplier={1.3}>
-            {t('roster:captain')}
-          </Text>
+          <KitCaption weight="semibold">{t('roster:captain')}</KitCaption>
         )}
         <Text
           role="heading"
@@ -94,9 +93,7 @@ export function PlayerHero({ player, onEditPhoto }: PlayerHeroProps): ReactNode 
         {player.canEditIdentity && (
           <Touchable style={styles.link} onPress={onEditPhoto}>
             <Icon icon={Camera} size={22} color="onKit" />
-            <Text variant="caption" weight="medium" color="onKit" maxFontSizeMultiplier={1.3}>
-              {player.photoUrl === null ? addPhotoLabel : t('changePhoto')}
-            </Text>
+            <KitCaption>{player.photoUrl === null ? addPhotoLabel : t('changePhoto')}</KitCaption>
           </Touchable>
         )}
       </Column>

@@ -8,6 +8,7 @@ import {
   Column,
   Crest,
   Icon,
+  KitCaption,
   ResultBadge,
   Row,
   Skeleton,
@@ -43,9 +44,7 @@ export const TeamHero = memo(function TeamHero({ team }: { team: TeamDetail }): 
             style={styles.leagueLink}
             onPress={() => navigation.navigate('League', { leagueId: league.id })}
           >
-            <Text variant="caption" weight="medium" color="onKit" maxFontSizeMultiplier={1.3}>
-              {`${league.name} · ${league.season}`}
-            </Text>
+            <KitCaption>{`${league.name} · ${league.season}`}</KitCaption>
             <Icon icon={ChevronRight} size={16} color="onKit" />
           </Touchable>
         </Column>
@@ -84,7 +83,7 @@ export function TeamHeroSkeleton(): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  hero: { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 16 },
+  hero: { paddingHorizontal: 16, paddingTop: 8, paddingBottom: 16 },
   leagueLink: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   form: { padding: 6, borderRadius: theme.radii.control, backgroundColor: theme.colors.surface },
 }));

@@ -16,8 +16,7 @@ export interface TopTab<Value extends string> {
 export interface TopTabsProps<Value extends string> {
   tabs: TopTab<Value>[];
   value: Value;
-  /** A pinned copy has taken over, so screen readers and keyboards skip this one. */
-  isCovered?: boolean;
+  disabled?: boolean;
   onChange(value: NoInfer<Value>): void;
 }
 
@@ -25,7 +24,7 @@ export interface TopTabsProps<Value extends string> {
 export function TopTabs<Value extends string>({
   tabs,
   value,
-  isCovered,
+  disabled,
   onChange,
 }: TopTabsProps<Value>): ReactNode {
   const isNarrowWindow = useIsNarrowWindow();
@@ -33,7 +32,6 @@ export function TopTabs<Value extends string>({
     <ScrollView
       style={styles.bar}
       {...TAB_LIST_PROPS}
-      aria-hidden={isCovered}
       horizontal
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.tabs(isNarrowWindow)}
@@ -45,7 +43,7 @@ export function TopTabs<Value extends string>({
             key={tab.value}
             role="tab"
             aria-selected={isSelected}
-            disabled={isCovered}
+            disabled={disabled}
             style={[styles.tab, isSelected && styles.selectedTab]}
             onPress={() => onChange(tab.value)}
           >

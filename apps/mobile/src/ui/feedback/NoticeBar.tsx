@@ -21,5 +21,5 @@ export function NoticeBar({ icon, message }: { icon: LucideIcon; message: string
 }
 
 const styles = StyleSheet.create((theme) => ({
-  bar: { paddingHorizontal: 16, paddingVertical: 6, backgroundColor: theme.colors.warningSubtle },
+  bar: { paddingHorizontal: 8, paddingVertical: 6, backgroundColor: theme.colors.warningSubtle },
 }));

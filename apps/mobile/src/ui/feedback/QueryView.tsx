@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../services/services-context';
 import { Button } from '../controls/Button';
 import { Column } from '../layout/Flex';
-import { ScrollContent } from '../layout/Screen';
+import { ClippedContent, ScrollContent } from '../layout/Screen';
 import { EmptyState } from './EmptyState';
 import { NoticeBar } from './NoticeBar';
 
@@ -110,12 +110,13 @@ export function QueryView<Data>({
       </>
     );
   }
+  const Content = query.error ? ScrollContent : ClippedContent;
   return (
     <>
       {fallbackHeader}
-      <ScrollContent>
+      <Content>
         <QueryFallback query={query} skeleton={skeleton} />
-      </ScrollContent>
+      </Content>
     </>
   );
 }

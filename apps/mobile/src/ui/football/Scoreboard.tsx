@@ -12,6 +12,7 @@ import { Skeleton } from '../feedback/Skeleton';
 import { Column, Row } from '../layout/Flex';
 import { useIsNarrowWindow } from '../layout/use-is-narrow-window';
 import { Crest } from './Crest';
+import { KitCaption } from './KitCaption';
 import { LiveMinute } from './LiveMinute';
 
 /** At the default size a word of 11 characters can break, and a name of 28 can be cut short. */
@@ -98,16 +99,13 @@ export const Scoreboard = memo(function Scoreboard({
         {isMatchInPlay(match.status) ? (
           <LiveMinute match={match} isOnKit />
         ) : (
-          <Text
-            variant="caption"
-            weight="medium"
-            color="onKit"
+          <KitCaption
             align="center"
-            maxFontSizeMultiplier={1.3}
+
             style={styles.status}
           >
             {formatMatchStatus(i18n, match)}
-          </Text>
+          </KitCaption>
         )}
       </Column>
       <ScoreboardTeam team={match.awayTeam} nameSize={nameSize} onPress={onTeamPress} />

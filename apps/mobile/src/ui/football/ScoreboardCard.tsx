@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Text } from '../content/Text';
+import { KitCaption } from './KitCaption';
 import { KitGradient } from './KitGradient';
 import { Scoreboard } from './Scoreboard';
 
@@ -18,16 +18,13 @@ export function ScoreboardCard({ match, footer }: ScoreboardCardProps): ReactNod
   return (
     <KitGradient variant="card" kit={match.homeTeam.kit} awayKit={match.awayTeam.kit}>
       <View style={styles.content}>
-        <Text
-          variant="caption"
-          weight="medium"
-          color="onKit"
+        <KitCaption
           align="center"
-          maxFontSizeMultiplier={1.3}
+
           style={styles.context}
         >
           {formatMatchContext(i18n, match)}
-        </Text>
+        </KitCaption>
         <Scoreboard match={match} />
         {footer}
       </View>

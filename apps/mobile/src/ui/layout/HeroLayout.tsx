@@ -1,5 +1,11 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { ScrollView, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import {
+  ScrollView,
+  View,
+  type LayoutChangeEvent,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { TopTabs, type TopTabsProps } from '../controls/TopTabs';
 import { Appear } from '../feedback/Appear';
@@ -27,7 +33,7 @@ interface HeroLayoutProps<Tab extends string> extends KitProps {
 /**
  * The content of a Screen whose hero, in kit colours, scrolls away while the title and tabs stay.
  * The tabs that stay are a copy outside the ScrollView: `stickyHeaderIndices` moves a view with a
- * native transform that Pressable measures late, which drops presses on Android.
+ * native transform that Pressable measures late, which can drop presses on Android.
  */
 export function HeroLayout<Tab extends string>({
   title,
@@ -42,22 +48,37 @@ export function HeroLayout<Tab extends string>({
 }: HeroLayoutProps<Tab>): ReactNode {
   const scrollView = useRef<ScrollView>(null);
   const refreshControl = useRefreshControl(onRefresh, 'onKit');
-  const heroHeight = useRef(0);
-  const viewportHeight = useRef(0);
+  const metrics = useRef({ heroHeight: 0, viewportHeight: 0, scrollOffset: 0 });
   const [minContentHeight, setMinContentHeight] = useState(0);
   const [isTitleCompact, setIsTitleCompact] = useState(false);
   const [areTabsPinned, setAreTabsPinned] = useState(false);
 
+  function updateHeader(): void {
+    const { heroHeight, scrollOffset } = metrics.current;
+    setIsTitleCompact(scrollOffset > heroHeight / 2);
+    setAreTabsPinned(scrollOffset > Math.max(0, heroHeight - OFFSET_TOLERANCE));
+  }
+
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const offset = nativeEvent.contentOffset.y;
-    setIsTitleCompact(offset > heroHeight.current / 2);
-    setAreTabsPinned(offset > Math.max(0, heroHeight.current - OFFSET_TOLERANCE));
+    metrics.current.scrollOffset = nativeEvent.contentOffset.y;
+    updateHeader();
+  }
+
+  // A goal can make the hero taller without a scroll.
+  function handleHeroLayout({ nativeEvent }: LayoutChangeEvent): void {
+    metrics.current.heroHeight = nativeEvent.layout.height;
+    updateHeader();
+  }
+
+  function handleViewportLayout({ nativeEvent }: LayoutChangeEvent): void {
+    metrics.current.viewportHeight = nativeEvent.layout.height;
   }
 
   function selectPinnedTab(tab: Tab): void {
-    scrollView.current?.scrollTo({ y: heroHeight.current, animated: false });
+    const { heroHeight, viewportHeight } = metrics.current;
+    scrollView.current?.scrollTo({ y: heroHeight, animated: false });
     // Shorter content would otherwise pull the hero back into view.
-    setMinContentHeight(heroHeight.current + viewportHeight.current);
+    setMinContentHeight(heroHeight + viewportHeight);
     tabBar?.onChange(tab);
   }
 
@@ -69,7 +90,7 @@ export function HeroLayout<Tab extends string>({
         title={isTitleCompact ? <Appear style={{ flexShrink: 1 }}>{compactTitle}</Appear> : title}
         actions={actions}
       />
-      <View style={styles.notice}>{notice}</View>
+      <View style={isTitleCompact ? styles.fullWidthNotice : styles.insetNotice}>{notice}</View>
       <View style={styles.viewport}>
         {tabBar && areTabsPinned && (
           <View style={styles.pinnedTabs}>
@@ -83,13 +104,17 @@ export function HeroLayout<Tab extends string>({
           refreshControl={refreshControl}
           scrollEventThrottle={16}
           contentContainerStyle={{ flexGrow: 1, minHeight: minContentHeight }}
-          onLayout={({ nativeEvent }) => (viewportHeight.current = nativeEvent.layout.height)}
+          onLayout={handleViewportLayout}
           onScroll={handleScroll}
         >
-          <View onLayout={({ nativeEvent }) => (heroHeight.current = nativeEvent.layout.height)}>
+          <View onLayout={handleHeroLayout}>
             <KitGradient {...kits}>{hero}</KitGradient>
           </View>
-          {tabBar && <TopTabs {...tabBar} isCovered={areTabsPinned} />}
+          {tabBar && (
+            <View aria-hidden={areTabsPinned}>
+              <TopTabs {...tabBar} disabled={areTabsPinned} />
+            </View>
+          )}
           <ContentColumn>{children}</ContentColumn>
         </ScrollView>
       </View>
@@ -98,12 +123,9 @@ export function HeroLayout<Tab extends string>({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  notice: {
-    alignSelf: 'center',
-    marginHorizontal: 16,
-    overflow: 'hidden',
-    borderRadius: theme.radii.card,
-  },
+  // Both leave the text the same width, so the notice keeps its height during a scroll.
+  insetNotice: { marginHorizontal: 12, overflow: 'hidden', borderRadius: theme.radii.card },
+  fullWidthNotice: { paddingHorizontal: 12, backgroundColor: theme.colors.warningSubtle },
   viewport: { flex: 1 },
   pinnedTabs: { position: 'absolute', top: 0, right: 0, left: 0, zIndex: 1 },
 }));

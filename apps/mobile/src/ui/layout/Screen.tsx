@@ -21,6 +21,15 @@ export function ContentColumn({ children }: { children: ReactNode }): ReactNode 
   return <View style={styles.content(useBottomInset())}>{children}</View>;
 }
 
+/** ScrollContent's layout without the scrolling, for a skeleton. */
+export function ClippedContent({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.viewport}>
+      <ContentColumn>{children}</ContentColumn>
+    </View>
+  );
+}
+
 interface ScrollContentProps {
   children: ReactNode;
   onRefresh?(): Promise<unknown>;
@@ -54,7 +63,7 @@ export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
   screen: { flex: 1, backgroundColor: theme.colors.background },
-  viewport: { flex: 1 },
+  viewport: { flex: 1, overflow: 'hidden' },
   content: (bottomInset: number) => ({
     flexGrow: 1,
     gap: 16,

@@ -9,6 +9,7 @@ import {
   Crest,
   EmptyState,
   Icon,
+  KitCaption,
   KitGradient,
   QueryView,
   Row,
@@ -32,9 +33,7 @@ function ChampionCard({ team, season }: { team: TeamSummary; season: string }): 
           <Column grow>
             <Row gap={6}>
               <Icon icon={Trophy} size={16} color="onKit" />
-              <Text variant="caption" weight="semibold" color="onKit" maxFontSizeMultiplier={1.3}>
-                {t('champion', { season })}
-              </Text>
+              <KitCaption weight="semibold">{t('champion', { season })}</KitCaption>
             </Row>
             <Text variant="display" size={30} color="onKit">
               {team.name}
