@@ -1,4 +1,5 @@
 import type { LeagueListing } from '@league/api';
+import { joinDetails } from '@league/locales';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +11,7 @@ import { LeagueEmblem } from './LeagueEmblem';
 
 /** Below this width, in points at normal text size, the name needs the emblem's space. */
 const MIN_WIDTH_FOR_EMBLEM = 350;
+const NO_BREAK_SPACE = '\u00A0';
 
 export function LeagueRow({ league }: { league: LeagueListing }): ReactNode {
   const { t } = useTranslation('league');
@@ -17,6 +19,7 @@ export function LeagueRow({ league }: { league: LeagueListing }): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const { textScale } = useUnistyles().theme;
   const hasEmblem = width / (fontScale * textScale) >= MIN_WIDTH_FOR_EMBLEM;
+  const teamCountText = t('teamCount', { count: league.teamCount }).replace(' ', NO_BREAK_SPACE);
   return (
     <Row style={styles.row}>
       <Touchable
@@ -30,7 +33,7 @@ export function LeagueRow({ league }: { league: LeagueListing }): ReactNode {
             {league.city}
           </Text>
           <Text variant="caption" color="textMuted">
-            {league.season} · {t('teamCount', { count: league.teamCount })}
+            {joinDetails(league.season, teamCountText)}
           </Text>
         </Column>
       </Touchable>
