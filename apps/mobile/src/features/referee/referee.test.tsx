@@ -296,6 +296,22 @@ describe('Match Report', () => {
     expect(device.calls.dialogs).toMatchObject([{ title: 'Submit the report?' }]);
   });
 
+  test('confirms on the Agenda that a queued report was sent', async () => {
+    const match = await createMatchFixture(app);
+    await startMatchEarlier(match, 10);
+    const device = await renderApp({ user: match.league.referee, path: '/agenda' });
+    await pressButton('Back to the match');
+    act(() => device.setAirplaneMode(true));
+    await pressButton('Abandon the match');
+    await pressButton('Submit report');
+    await screen.findByText('Report saved on this phone');
+    await pressButton('Back');
+
+    act(() => device.setAirplaneMode(false));
+
+    expect(await screen.findByText('Report sent')).toBeOnTheScreen();
+  });
+
   test('keeps the notes as a draft after a restart', async () => {
     const match = await createMatchFixture(app);
     await finishMatch(match);

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useDevice, useOutbox } from '../../../services/services-context';
 import { useIsReferee } from '../../../services/use-profile';
+import { useReportSentToast } from '../report/use-report-sent-toast';
 import { isMatchToday, listStoredAgendaMatches } from './agenda-sections';
 import { useAgendaQuery } from './use-agenda-query';
 
@@ -16,6 +17,7 @@ export function RefereeStartup(): ReactNode {
   const navigation = useNavigation();
   const { isFetchedAfterMount } = useAgendaQuery({ enabled: useIsReferee() });
   const hasReopened = useRef(false);
+  useReportSentToast();
 
   useEffect(() => {
     const matches = listStoredAgendaMatches(outbox.matches.getState());
