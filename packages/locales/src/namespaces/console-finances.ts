@@ -72,7 +72,6 @@ export const consoleFinances = defineNamespace({
       print: 'Print',
     },
     entry: {
-      title: 'New entry',
       type: 'Kind of entry',
       choose: 'Choose…',
       note: 'What for',
@@ -193,7 +192,6 @@ export const consoleFinances = defineNamespace({
       print: 'Imprimir',
     },
     entry: {
-      title: 'Nuevo movimiento',
       type: 'Tipo de movimiento',
       choose: 'Elige…',
       note: 'Concepto',

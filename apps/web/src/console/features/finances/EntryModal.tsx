@@ -87,7 +87,7 @@ export function EntryModal({ summary, draft, onClose }: EntryModalProps): ReactN
   const { type } = form.values;
   return (
     <FormModal
-      title={t('entry.title')}
+      title={t(`finances:types.${type}`)}
       submitLabel={t('common:save')}
       mutation={mutation}
       onSubmit={submitEntry}
