@@ -1,5 +1,6 @@
 import type { MatchDetail, MatchEvent, MatchSummary } from '@league/api';
 import {
+  findScoreOverride,
   formatMatchMinute,
   getScoringSide,
   groupBy,
@@ -104,7 +105,7 @@ function formatOutcomeNotice({ t }: i18n, match: MatchDetail): string | null {
     case 'abandoned':
       return t('matchLive:notice.abandoned');
     case 'played': {
-      const override = match.events.filter((event) => event.type === 'score_override').at(-1);
+      const override = findScoreOverride(match.events);
       if (!override) return null;
       const wasRecorded = match.events.some((event) => event.type === 'kickoff');
       const key = wasRecorded ? 'matchLive:notice.corrected' : 'matchLive:notice.entered';

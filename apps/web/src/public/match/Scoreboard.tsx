@@ -1,11 +1,10 @@
 import type { MatchDetail, TeamSummary } from '@league/api';
-import { hasMatchStarted, isMatchInPlay } from '@league/domain';
+import { isMatchInPlay } from '@league/domain';
 import {
-  formatDate,
   formatMatchContext,
   formatMatchStatus,
-  formatScore,
-  formatScorers,
+  formatScoreOrKickoff,
+  summarizeScorers,
 } from '@league/locales';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,27 +22,27 @@ function TeamLink({ team }: { team: TeamSummary }): ReactNode {
   );
 }
 
-function ScorerList({ team, lines }: { team: TeamSummary; lines: string[] }): ReactNode {
+function ScorerList({
+  team,
+  lines,
+}: {
+  team: TeamSummary;
+  lines: ReturnType<typeof summarizeScorers>;
+}): ReactNode {
   return (
     <ul aria-label={team.name}>
-      {lines.map((line, index) => (
-        <li key={index}>{line}</li>
+      {lines.map(({ name, goals }, index) => (
+        <li key={index}>{`${name} ${goals}`}</li>
       ))}
     </ul>
   );
 }
 
-function formatScoreOrKickoff(match: MatchDetail, language: string): string {
-  if (hasMatchStarted(match.status)) return formatScore(match);
-  if (match.status !== 'scheduled') return '–';
-  return formatDate(match.kickoffAt, 'time', { language, timeZone: match.league.timeZone });
-}
-
 export function Scoreboard({ match }: { match: MatchDetail }): ReactNode {
   const { i18n } = useTranslation();
-  const score = formatScoreOrKickoff(match, i18n.language);
-  const homeScorers = formatScorers(i18n, match, 'home');
-  const awayScorers = formatScorers(i18n, match, 'away');
+  const score = formatScoreOrKickoff(i18n, match);
+  const homeScorers = summarizeScorers(i18n, match, 'home');
+  const awayScorers = summarizeScorers(i18n, match, 'away');
   return (
     <div className={classes.scoreboard}>
       <a href={`/leagues/${match.league.id}?round=${match.round}`} className={classes.context}>

@@ -110,9 +110,27 @@
 }
 
 @media (width < 360px) {
-  .team,
-  .event {
+  .team {
     font-size: 0.8125rem;
+  }
+
+  /* The minute moves to its team's edge, so that a name has the whole row. */
+  .event {
+    grid-template: 'minute home' / 3.25rem 1fr;
+  }
+
+  .event:has(.away) {
+    grid-template: 'away minute' / 1fr 3.25rem;
+  }
+
+  .home {
+    flex-direction: row;
+    text-align: left;
+  }
+
+  .away {
+    flex-direction: row-reverse;
+    text-align: right;
   }
 
   .score {
