@@ -4,7 +4,7 @@ import { anyOfIds } from '../../database/any-of-ids';
 import type { Database } from '../../database/database';
 
 /** An SQL condition on a `match_events` row. */
-export const isCardEvent = sql<boolean>`(type in ('yellow', 'red') and not is_deleted)`;
+export const isCountedCard = sql<boolean>`(type in ('yellow', 'red') and not is_deleted)`;
 
 /**
  * One record for each league of `playerIds`, limited to those players and their teams, in which
@@ -16,25 +16,23 @@ export async function listDisciplineRecords(
   countedStatuses: readonly MatchStatus[],
 ): Promise<DisciplineRecord[]> {
   if (playerIds.length === 0) return [];
-  const [memberships, cardEvents] = await Promise.all([
-    database
-      .selectFrom('memberships')
-      .select(['leagueId', 'playerId', 'teamId', 'startedAt', 'endedAt'])
-      .where('playerId', '=', anyOfIds(playerIds))
-      .orderBy('endedAt', (order) => order.asc().nullsLast())
-      .execute(),
-    database
-      .selectFrom('matchEvents')
-      .select(['matchId', 'playerId', 'type'])
-      .where(isCardEvent)
-      .where('playerId', '=', anyOfIds(playerIds))
-      .execute(),
-  ]);
+  const memberships = await database
+    .selectFrom('memberships')
+    .select(['leagueId', 'playerId', 'teamId', 'startedAt', 'endedAt'])
+    .where('playerId', '=', anyOfIds(playerIds))
+    .orderBy('endedAt', (order) => order.asc().nullsLast())
+    .execute();
   // An event names only a current or former member of its team, so these teams cover every card.
   const anyTeamId = anyOfIds([...new Set(memberships.map((row) => row.teamId))]);
   const membershipsByLeagueId = groupBy(memberships, (row) => row.leagueId);
   const leagueIds = [...membershipsByLeagueId.keys()];
-  const [leagues, matches, adjustments] = await Promise.all([
+  const [cardEvents, leagues, matches, adjustments] = await Promise.all([
+    database
+      .selectFrom('matchEvents')
+      .select(['matchId', 'playerId', 'type'])
+      .where(isCountedCard)
+      .where('playerId', '=', anyOfIds(playerIds))
+      .execute(),
     database
       .selectFrom('leagues')
       .select(['id', 'yellowsForSuspension', 'resetsYellowsForKnockout'])

@@ -41,16 +41,18 @@ export async function getDiscipline(
   database: Database,
   leagueId: string,
 ): Promise<{ players: DisciplinePlayer[] }> {
-  const players = await addPlayerDiscipline(
-    database,
-    await selectSortedPlayers(database).where('players.leagueId', '=', leagueId).execute(),
-  );
-  const adjustments = await database
-    .selectFrom('sanctionAdjustments')
-    .select(['id', 'playerId', 'sanctionKey', 'type', 'matchCount', 'reason'])
-    .where('playerId', '=', anyOfIds(players.map((player) => player.playerId)))
-    .orderBy('id')
+  const rows = await selectSortedPlayers(database)
+    .where('players.leagueId', '=', leagueId)
     .execute();
+  const [players, adjustments] = await Promise.all([
+    addPlayerDiscipline(database, rows),
+    database
+      .selectFrom('sanctionAdjustments')
+      .select(['id', 'playerId', 'sanctionKey', 'type', 'matchCount', 'reason'])
+      .where('playerId', '=', anyOfIds(rows.map((row) => row.playerId)))
+      .orderBy('id')
+      .execute(),
+  ]);
   return {
     players: players.map((player) => ({
       isOneCardAway:

@@ -1,12 +1,11 @@
 import type { MatchPlayer, MatchRosters, MatchSummary, RosterPlayer } from '@league/api';
 import {
   computeCardTotals,
-  computeSanctions,
   ENDED_STATUSES,
   findMembershipAt,
   groupBy,
-  groupCardsByPlayer,
   isSanctionActiveAt,
+  replayDisciplineRecord,
   type MembershipPeriod,
 } from '@league/domain';
 import { sql, type RawBuilder } from 'kysely';
@@ -82,9 +81,13 @@ export async function listMatchRosters<Match extends MatchSummary>(
       .where('matchId', '=', anyOfIds(matches.map((match) => match.id)))
       .execute(),
   ]);
-  const sanctionsByPlayerId = groupBy(records.flatMap(computeSanctions), (row) => row.playerId);
+  const replays = records.map(replayDisciplineRecord);
+  const sanctionsByPlayerId = groupBy(
+    replays.flatMap((replay) => replay.sanctions),
+    (row) => row.playerId,
+  );
   const appearancesByMatchId = groupBy(appearances, (row) => row.matchId);
-  const cardsByPlayerId = new Map(records.flatMap((record) => [...groupCardsByPlayer(record)]));
+  const cardsByPlayerId = new Map(replays.flatMap((replay) => [...replay.cardsByPlayerId]));
   const rulesByPlayerId = new Map(
     records.flatMap((record) => record.memberships.map((row) => [row.playerId, record.rules])),
   );

@@ -7,12 +7,11 @@ import type {
 } from '@league/api';
 import {
   computeCardTotals,
-  computeSanctions,
   countMatchesRemaining,
   countSanctionMatches,
   groupBy,
-  groupCardsByPlayer,
   isSanctionLifted,
+  replayDisciplineRecord,
   summarizeSuspension,
   type DisciplineRecord,
   type Sanction,
@@ -57,8 +56,8 @@ function toSuspension(summary: SuspensionSummary, matches: MatchSummary[]): Susp
 
 function replayRecord(record: DisciplineRecord): PlayerReplay[] {
   const { rules, matches, pendingMatches } = record;
-  const cardsByPlayerId = groupCardsByPlayer(record);
-  const sanctionsByPlayerId = groupBy(computeSanctions(record), (row) => row.playerId);
+  const replay = replayDisciplineRecord(record);
+  const sanctionsByPlayerId = groupBy(replay.sanctions, (row) => row.playerId);
   const hasKnockoutStarted = [...matches, ...pendingMatches].some((match) => match.isKnockout);
   return [...groupBy(record.memberships, (row) => row.playerId)].map(([playerId, memberships]) => {
     const sanctions = sanctionsByPlayerId.get(playerId) ?? [];
@@ -66,7 +65,7 @@ function replayRecord(record: DisciplineRecord): PlayerReplay[] {
       playerId,
       totals: {
         sanctions: sanctions.map(toPlayerSanction),
-        ...computeCardTotals(cardsByPlayerId.get(playerId) ?? [], rules, hasKnockoutStarted),
+        ...computeCardTotals(replay.cardsByPlayerId.get(playerId) ?? [], rules, hasKnockoutStarted),
       },
       suspension: summarizeSuspension(sanctions, memberships, record),
     };

@@ -15,22 +15,22 @@ export async function getPlayerCard(
   playerId: string,
 ): Promise<PlayerCard> {
   const leagueId = await requireVisibleLeagueId(database, userId, 'players', playerId);
-  const [players, league, matches] = await Promise.all([
+  const isSignedIn = userId !== null;
+  const [[player], league, matches, isOrganizer] = await Promise.all([
     selectLeaguePlayers(database)
       .select('players.userId')
       .where('players.id', '=', playerId)
-      .execute(),
+      .execute()
+      .then((rows) => addPlayerDiscipline(database, rows)),
     database
       .selectFrom('leagues')
       .selectAll()
       .where('id', '=', leagueId)
       .executeTakeFirstOrThrow(createNotFoundError),
     listPlayerMatches(database, playerId, clock.now()),
+    isSignedIn && hasLeagueRole(database, userId, leagueId, 'organizer'),
   ]);
-  const [player] = await addPlayerDiscipline(database, players);
   if (!player) throw createNotFoundError();
-  const isSignedIn = userId !== null;
-  const isOrganizer = isSignedIn && (await hasLeagueRole(database, userId, leagueId, 'organizer'));
   const isOwner = isSignedIn && player.userId === userId;
   const isCaptain =
     isSignedIn && player.isActive && (await isTeamCaptain(database, userId, player.team.id));

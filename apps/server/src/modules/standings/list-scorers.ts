@@ -1,9 +1,9 @@
 import type { Page, Scorer } from '@league/api';
-import { sql } from 'kysely';
 import * as z from 'zod';
 import type { Database } from '../../database/database';
 import { createPage, decodeCursor } from '../../http/pagination';
 import { selectLeaguePlayers } from '../players/league-players';
+import { countGoalsByPlayerId } from './goal-counts';
 
 const PAGE_SIZE = 200;
 
@@ -14,27 +14,22 @@ export async function listScorers(
 ): Promise<Page<Scorer>> {
   // Every page needs the whole ranking, so an offset costs no more than a key would.
   const offset = decodeCursor(cursor, z.int32().min(0)) ?? 0;
-  const goalCounts = database
-    .selectFrom('matches')
-    .innerJoin('matchEvents', 'matchEvents.matchId', 'matches.id')
-    .select((eb) => ['matchEvents.playerId', eb.fn.countAll<number>().as('goalCount')])
-    .where('matches.leagueId', '=', leagueId)
-    .where('matches.status', '=', 'confirmed')
-    .where('matchEvents.type', '=', 'goal')
-    .where('matchEvents.isDeleted', '=', false)
-    .groupBy('matchEvents.playerId');
-  const rows = await selectLeaguePlayers(database)
-    .innerJoin(goalCounts.as('goals'), 'goals.playerId', 'players.id')
-    .select([
-      'goals.goalCount',
-      sql<number>`rank() over (order by goals.goal_count desc)`.as('position'),
-    ])
+  const players = await selectLeaguePlayers(database)
     .where('players.leagueId', '=', leagueId)
-    .orderBy('goals.goalCount', 'desc')
     .orderBy('players.displayName')
     .orderBy('players.id')
-    .offset(offset)
-    .limit(PAGE_SIZE + 1)
     .execute();
+  const goalCounts = await countGoalsByPlayerId(
+    database,
+    players.map((player) => player.playerId),
+  );
+  const scorers = players
+    .map((player) => ({ goalCount: goalCounts.get(player.playerId) ?? 0, ...player }))
+    .filter((scorer) => scorer.goalCount > 0)
+    .sort((first, second) => second.goalCount - first.goalCount);
+  const rows = scorers.slice(offset, offset + PAGE_SIZE + 1).map((scorer) => ({
+    position: scorers.findIndex(({ goalCount }) => goalCount === scorer.goalCount) + 1,
+    ...scorer,
+  }));
   return createPage(rows, PAGE_SIZE, () => offset + PAGE_SIZE);
 }

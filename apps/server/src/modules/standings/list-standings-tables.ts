@@ -2,7 +2,7 @@ import type { StandingsRow, StandingsTable } from '@league/api';
 import { computeStandings, type StageRecord, type TeamMatchResult } from '@league/domain';
 import type { Database } from '../../database/database';
 import { createNotFoundError } from '../../http/request-error';
-import { isCardEvent } from '../discipline/discipline-records';
+import { isCountedCard } from '../discipline/discipline-records';
 import { listQualifyingTeamIds } from '../knockout/seeded-teams';
 import { listTeams } from '../teams/team-queries';
 
@@ -39,7 +39,7 @@ async function loadStageRecord(database: Database, leagueId: string): Promise<St
       ? database
           .selectFrom('matchEvents')
           .select(['matchId', 'type', 'teamId', 'playerId', 'shirtNumber'])
-          .where(isCardEvent)
+          .where(isCountedCard)
           .where('matchId', 'in', confirmedMatchIds)
           .execute()
       : [],
