@@ -23,7 +23,7 @@ capturePhone(
   'form',
   describePostponedMatch(async (page) => {
     await clickButton(page, /^(Set a new date|Poner nueva fecha)$/);
-    await page.getByRole('radiogroup').first().getByRole('radio').last().click();
+    await page.getByRole('radio').last().click();
   }),
   { hasVariants: true },
 );

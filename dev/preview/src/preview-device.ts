@@ -12,6 +12,7 @@ import { loadSwitches, subscribeToCommand, takeLaunchOptions } from './preview-c
 import { createPreviewImages } from './preview-images';
 import { createPreviewPush } from './preview-push';
 import { createPreviewSpeech } from './preview-speech';
+import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import type { LaunchOptions } from './protocol';
 import { createSqlJsDatabase } from './sql-js-database';
 import { createSwitchableNetwork } from './switchable-network';
@@ -89,6 +90,7 @@ export async function createPreviewDevice(): Promise<Device> {
       trackEvent: (event) => console.debug('analytics', event),
       reportCrash: () => undefined,
     },
+    DateTimePicker: PreviewDateTimePicker,
     showConfirmDialog: async ({ title, message = '' }) => confirm(`${title}\n\n${message}`),
     playHaptic: () => undefined,
     keepScreenAwake: () => () => undefined,

@@ -5,8 +5,6 @@ const DATE_STYLES = {
   dayMonth: { day: 'numeric', month: 'short' },
   /** 16 Jan 2027 */
   dayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
-  /** January 2027 */
-  monthYear: { month: 'long', year: 'numeric' },
   /** Jan 2027 */
   shortMonthYear: { month: 'short', year: 'numeric' },
   /** Sat 16 Jan */
@@ -15,8 +13,6 @@ const DATE_STYLES = {
   longDate: { weekday: 'long', day: 'numeric', month: 'long' },
   /** Saturday */
   weekday: { weekday: 'long' },
-  /** Sat */
-  shortWeekday: { weekday: 'short' },
   /** 16/01/2027 */
   numericDate: { day: '2-digit', month: '2-digit', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

@@ -3,6 +3,7 @@ import { createPreviewSpeech } from '@league/preview/preview-speech';
 import { DEFAULT_SWITCHES } from '@league/preview/protocol';
 import { createSqlJsDatabase } from '@league/preview/sql-js-database';
 import { createSwitchableNetwork } from '@league/preview/switchable-network';
+import { createElement } from 'react';
 import { createStore } from 'zustand/vanilla';
 import { createFakePush } from './fake-push';
 
@@ -95,6 +96,12 @@ export function createFakeDevice({ serverUrl, connection, languageTag = 'en-GB' 
       trackEvent: (event) => calls.analyticsEvents.push(event),
       reportCrash: () => calls.analyticsEvents.push({ name: 'crash' }),
     },
+    DateTimePicker: ({ mode, label, value, onChange }) =>
+      createElement('TextInput', {
+        'aria-label': label,
+        value: value[mode],
+        onChangeText: onChange,
+      }),
     async showConfirmDialog(options) {
       calls.dialogs.push(options);
       return answers.isConfirmed;

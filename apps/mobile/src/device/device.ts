@@ -1,3 +1,5 @@
+import type { LocalTime } from '@league/domain';
+import type { ComponentType } from 'react';
 import type { Analytics } from './analytics';
 import type { Push } from './push';
 import type { Speech } from './speech';
@@ -67,6 +69,14 @@ export interface Images {
   clearCache(): Promise<void>;
 }
 
+export interface DateTimePickerProps {
+  /** The field of `value` that the picker edits, and passes to `onChange`. */
+  mode: keyof LocalTime;
+  label: string;
+  value: LocalTime;
+  onChange(text: string): void;
+}
+
 export type HapticKind = 'selection' | 'success' | 'warning' | 'error';
 
 /** Everything that only a phone can do. An entry point passes one implementation to `App`. */
@@ -82,6 +92,7 @@ export interface Device {
   speech: Speech;
   push: Push;
   analytics: Analytics;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
   showConfirmDialog(options: ConfirmOptions): Promise<boolean>;
   playHaptic(kind: HapticKind): void;
   keepScreenAwake(): Unsubscribe;

@@ -87,10 +87,6 @@ export const results = defineNamespace({
       publicReasonHint: 'Kept with the result, where everyone in the league can read it.',
     },
     reschedule: {
-      previousMonth: 'Previous month',
-      nextMonth: 'Next month',
-      hour: 'Hour',
-      minutes: 'Minutes',
       venue: 'Pitch',
       submit: 'Set for {{kickoff}}',
     },
@@ -198,10 +194,6 @@ export const results = defineNamespace({
       publicReasonHint: 'Queda junto al resultado, donde toda la liga puede leerlo.',
     },
     reschedule: {
-      previousMonth: 'Mes anterior',
-      nextMonth: 'Mes siguiente',
-      hour: 'Hora',
-      minutes: 'Minutos',
       venue: 'Campo',
       submit: 'Fijar el {{kickoff}}',
     },

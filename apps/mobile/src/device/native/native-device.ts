@@ -14,6 +14,7 @@ import { createNativeNetwork } from './native-network';
 import { createNativePush } from './native-push';
 import { createNativeSecureStorage } from './native-secure-storage';
 import { createNativeSpeech } from './native-speech';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
 
 function showConfirmDialog(options: ConfirmOptions): Promise<boolean> {
   return new Promise((resolve) => {
@@ -58,6 +59,7 @@ export function createNativeDevice(): Device {
       process.env.EXPO_PUBLIC_POSTHOG_KEY,
       process.env.EXPO_PUBLIC_POSTHOG_HOST,
     ),
+    DateTimePicker: NativeDateTimePicker,
     showConfirmDialog,
     playHaptic,
     keepScreenAwake: createNativeKeepAwake(),

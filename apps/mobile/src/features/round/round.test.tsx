@@ -123,10 +123,8 @@ describe('rescheduling', () => {
     await openReview(match);
 
     await pressButton('Set a new date');
-    await pressButton('Next month');
-    await pressButton('Sunday 1 April', 'radio');
-    await pressButton('Increase Hour');
-    await pressButton('Increase Minutes');
+    await fillField('Date', '2040-04-01');
+    await fillField('Kick-off', '11:05');
     await pressButton('Set for Sun 1 Apr 11:05');
 
     await screen.findByText('Scheduled');

@@ -14,5 +14,5 @@ export function ClashBanner({ match }: { match: OrganizerMatch }): ReactNode {
     .filter(({ matchId, otherMatchId }) => [matchId, otherMatchId].includes(match.id))
     .map((clash) => formatClash(i18n, clash, match, formatRefereeName(i18n, match)));
   if (!messages?.length) return null;
-  return <Banner tone="warning" icon={TriangleAlert} message={[...new Set(messages)].join(' ')} />;
+  return <Banner tone="warning" icon={TriangleAlert} message={[...new Set(messages)].join('\n')} />;
 }

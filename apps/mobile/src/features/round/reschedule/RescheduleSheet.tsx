@@ -5,15 +5,28 @@ import { formatDateAndTime, getCalendarDate } from '@league/locales';
 import type { i18n } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { DateTimePickerProps } from '../../../device/device';
 import { useDevice } from '../../../services/services-context';
-import { Column, Text, useToast } from '../../../ui';
+import { Column, Row, Text, useToast } from '../../../ui';
 import { FormSheet } from '../actions/FormSheet';
-import { MonthCalendar } from './MonthCalendar';
-import { TimeSteppers } from './TimeSteppers';
 import { VenueOptions } from './VenueOptions';
 
 export function formatRescheduleAction({ t }: i18n, { status }: MatchSummary): string {
   return t(status === 'scheduled' ? 'schedule:actions.move' : 'schedule:actions.reschedule');
+}
+
+function PickerRow(props: DateTimePickerProps): ReactNode {
+  const { DateTimePicker } = useDevice();
+  return (
+    <Row gap={12}>
+      <Column grow>
+        <Text weight="semibold" aria-hidden>
+          {props.label}
+        </Text>
+      </Column>
+      <DateTimePicker {...props} />
+    </Row>
+  );
 }
 
 interface RescheduleSheetProps {
@@ -55,13 +68,18 @@ export function RescheduleSheet({ match, onClose }: RescheduleSheetProps): React
       onSubmit={canSubmit ? () => mutation.mutate(request) : undefined}
       onClose={onClose}
     >
-      <MonthCalendar today={today} value={date} onChange={setDate} />
-      <Column gap={6}>
-        <Text variant="caption" weight="semibold">
-          {t('schedule:kickoff')}
-        </Text>
-        <TimeSteppers value={time} onChange={setTime} />
-      </Column>
+      <PickerRow
+        mode="date"
+        label={t('schedule:form.date')}
+        value={{ date, time }}
+        onChange={setDate}
+      />
+      <PickerRow
+        mode="time"
+        label={t('schedule:kickoff')}
+        value={{ date, time }}
+        onChange={setTime}
+      />
       <VenueOptions match={match} value={venue} onChange={setVenue} />
     </FormSheet>
   );
