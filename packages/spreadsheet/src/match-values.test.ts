@@ -195,7 +195,10 @@ test.each([
   ['3\t0\tIncomparecencia', 'home_walkover'],
   ['0\t0\tDoble incomparecencia', 'double_forfeit'],
   ['A\tW\t', 'away_walkover'],
+  ['3\t0\tH - W', 'home_walkover'],
   ['3\t0\tWon', 'played'],
+  ['2\t1\tNo se presentó el árbitro', 'played'],
+  ['2\t1\tReferee no-show', 'played'],
 ])('reads the goals and status %j as %s', async (cells, outcome) => {
   const { rows } = await parseColumn('GL\tGV\tEstado', [cells]);
 
@@ -251,6 +254,22 @@ test.each([
   const result = await parseColumn(header, [value]);
 
   expect(result).toMatchObject({ rows: [], errors: [{ code, rowNumber: 2, value }] });
+});
+
+test.each([
+  ['3-0 W.O.\tAnulado', 'cancelled'],
+  ['\tCancelled - both teams no-show', 'cancelled'],
+  ['\tAplazado por incomparecencia', 'postponed'],
+])('reads the result and status %j as %s and not as a walkover', async (cells, status) => {
+  const { rows } = await parseColumn('Result\tStatus', [cells]);
+
+  expect(rows).toMatchObject([{ status, outcome: 'played', homeScore: null }]);
+});
+
+test('reads a walkover from a result column beside two goal columns', async () => {
+  const { rows } = await parseColumn('GL\tGV\tResultado', ['3\t0\tW.O.', '1\t1\tX']);
+
+  expect(rows).toMatchObject([{ outcome: 'home_walkover' }, { outcome: 'played', homeScore: 1 }]);
 });
 
 test('reports a row with only one goal count', async () => {

@@ -109,6 +109,13 @@ test.each([
   expect(plan).toMatchObject([{ action: 'keep', match: { homeScore: 0 } }]);
 });
 
+test('keeps a played draw that the file gives as a double forfeit', () => {
+  const row = buildRow('AB', { status: 'confirmed', outcome: 'double_forfeit' });
+  const matches = [buildStoredMatch({ status: 'confirmed' })];
+
+  expect(planRows([row], { matches })).toMatchObject([{ action: 'keep' }]);
+});
+
 test.each([
   ['2026-09-12', 'postponed'],
   ['2026-09-20', 'scheduled'],

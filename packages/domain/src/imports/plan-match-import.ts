@@ -60,7 +60,9 @@ function planStoredMatch(
   timeZone: string,
 ): PlannedMatchRow {
   if (!isEditable(stored)) {
-    const hasOtherResult = row.status === 'confirmed' && !hasSameScore(row, stored);
+    const hasOtherOutcome = row.outcome !== 'played' && row.outcome !== stored.outcome;
+    const hasOtherResult =
+      row.status === 'confirmed' && (hasOtherOutcome || !hasSameScore(row, stored));
     return { action: hasOtherResult ? 'keep' : 'unchanged', match: stored };
   }
 

@@ -4,6 +4,7 @@ import { isRoundNumber } from '../values/round';
 import { splitTeamNames } from '../values/teams';
 import { hasLetters } from '../values/text';
 import { readTime } from '../values/time';
+import { readWalkover } from '../values/walkover';
 import { combineWords, splitWords, type ColumnDefinition } from './column-definition';
 import { assignColumn, hasValues, type Column, type ColumnIndexes } from './column-mapping';
 import type { TableFormat } from './find-table';
@@ -209,12 +210,14 @@ export const MATCH_FORMAT: TableFormat<MatchField> = {
     const indexes = { ...recognizedIndexes };
     assignScoreBetweenTeams(indexes, columns);
     assignUnnamedAwayScore(indexes, columns);
-    // Beside two goal columns, "Result" names the winner.
+    // Beside two goal columns, "Result" names the winner or a walkover.
     const { score, homeScore, awayScore, ...others } = indexes;
     const hasGoalColumns = homeScore !== undefined && awayScore !== undefined;
-    return hasGoalColumns || score === undefined
-      ? { ...others, homeScore, awayScore }
-      : { ...others, score };
+    if (score !== undefined && !hasGoalColumns) return { ...others, score };
+    const hasWalkovers = columns.some(
+      ({ index, values }) => index === score && values.some(readWalkover),
+    );
+    return { ...(hasWalkovers && { status: score }), ...others, homeScore, awayScore };
   },
 
   listMissingFields(indexes) {

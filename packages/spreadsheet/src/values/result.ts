@@ -88,7 +88,9 @@ function parseWalkover(cells: ResultCells): ParsedResult | null {
     .filter(Boolean)
     .join(' ');
   const statedOutcome = readWalkover(text);
-  if (!statedOutcome) return null;
+  const statuses = [cells.score, cells.status].map(readUnplayedStatus);
+  if (!statedOutcome || statuses.includes('postponed') || statuses.includes('cancelled'))
+    return null;
 
   const [homeScore, awayScore] = readScore(getScoreText(cells)) ?? [0, 0];
   const outcome = getWalkoverOutcome({ homeScore, awayScore });

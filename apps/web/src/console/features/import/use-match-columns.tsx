@@ -1,6 +1,6 @@
 import type { EndpointResponse, previewMatchImportEndpoint } from '@league/api';
 import { hasMatchStarted, type DefaultedMatchField, type TeamSide } from '@league/domain';
-import { formatDate } from '@league/locales';
+import { formatDate, joinDetails } from '@league/locales';
 import type { MatchFileRow } from '@league/spreadsheet';
 import { Box, Group, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
@@ -54,10 +54,10 @@ function KickoffCell({ row }: { row: MatchPreviewRow }): ReactNode {
 function TeamsCell({ row }: { row: MatchPreviewRow }): ReactNode {
   const { t } = useTranslation(['imports', 'match']);
   const { input, match } = row;
-  const resultInFile =
-    input.homeScore === null
-      ? t(`match:outcome.${input.outcome}`)
-      : `${input.homeScore}–${input.awayScore}`;
+  const resultInFile = joinDetails(
+    input.homeScore !== null && `${input.homeScore}–${input.awayScore}`,
+    input.outcome !== 'played' && t(`match:outcome.${input.outcome}`),
+  );
   return (
     <Stack gap={2} maw={300}>
       {TEAM_SIDES.map((side) => (
