@@ -7,6 +7,7 @@ import {
   buildPlayerEvent,
   changeMatch,
   createMatchFixture,
+  enterAndConfirmResult,
   getMatch,
   scheduleMatch,
 } from '../support/match-fixtures';
@@ -314,13 +315,42 @@ describe('suspensions without a connection', () => {
     },
   );
 
-  it('adds up the yellows of two unsent matches', async () => {
-    const { match, nextMatch, phone } = await createPhoneFixture({ yellowsForSuspension: 2 });
+  async function createThreeMatchFixture(yellowsForSuspension) {
+    const { match, nextMatch, phone } = await createPhoneFixture({ yellowsForSuspension });
     const thirdMatch = await scheduleMatch(match.league, match.home, match.away, {
       round: 3,
       kickoffAt: new Date(Date.now() + 4 * HOUR_MS).toISOString(),
     });
     await phone.outbox.loadAgenda();
+    return { match, nextMatch, thirdMatch, phone };
+  }
+
+  it('adds an unsent yellow to that of a match whose end was sent', async () => {
+    const { match, nextMatch, thirdMatch, phone } = await createThreeMatchFixture(2);
+    await recordCard(phone, match, 'yellow');
+    await phone.recordEvents(match, [buildEvent('fulltime')]);
+    await phone.outbox.sendAllItems();
+    phone.disconnect();
+
+    await recordCard(phone, nextMatch, 'yellow');
+
+    expect(listSuspendedNumbers(phone, thirdMatch)).toEqual([4]);
+  });
+
+  it('counts a yellow once when an organizer ended its match', async () => {
+    const { match, nextMatch, thirdMatch, phone } = await createThreeMatchFixture(3);
+    await recordCard(phone, match, 'yellow');
+    await phone.outbox.sendAllItems();
+    await enterAndConfirmResult(match, 1, 0);
+    await phone.outbox.loadAgenda();
+
+    await recordCard(phone, nextMatch, 'yellow');
+
+    expect(listSuspendedNumbers(phone, thirdMatch)).toEqual([]);
+  });
+
+  it('adds up the yellows of two unsent matches', async () => {
+    const { match, nextMatch, thirdMatch, phone } = await createThreeMatchFixture(2);
     phone.disconnect();
 
     await recordCard(phone, match, 'yellow');

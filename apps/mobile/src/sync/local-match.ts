@@ -2,7 +2,7 @@ import type { MatchPlayer, RefereeMatch } from '@league/api';
 import {
   computeMatchState,
   computePlayerCards,
-  hasMatchEnded,
+  isMatchInPlay,
   MINUTE_MS,
   sumBy,
   type PlayerCards,
@@ -31,9 +31,11 @@ function computeLocalCards(stored: StoredMatch): Map<string, PlayerCards> {
 /** The players whose cards in `stored` give a sanction. */
 function listSanctionedIds(stored: StoredMatch, earlierMatches: StoredMatch[]): string[] {
   const cardsByPlayerId = computeLocalCards(stored);
-  // `yellowsUntilSuspension` counts only the matches that the server knew had ended.
+  // `yellowsUntilSuspension` counts only the matches that the server knew had ended. The stored
+  // status of a match that has left the agenda is out of date.
   const uncountedCards = earlierMatches
-    .filter(({ match }) => !hasMatchEnded(match.status))
+    .filter((earlier) => earlier.isInAgenda)
+    .filter(({ match }) => match.status === 'scheduled' || isMatchInPlay(match.status))
     .map(computeLocalCards);
 
   function isSanctioned({ playerId, yellowsUntilSuspension }: MatchPlayer): boolean {

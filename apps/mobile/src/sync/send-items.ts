@@ -1,5 +1,6 @@
 import {
   ApiError,
+  getAgendaEndpoint,
   getErrorCode,
   getRefereeMatchEndpoint,
   sendEventBatchEndpoint,
@@ -8,7 +9,7 @@ import {
   type ApiErrorCode,
   type SyncResult,
 } from '@league/api';
-import { LIMITS } from '@league/domain';
+import { hasMatchEnded, LIMITS } from '@league/domain';
 import type { Analytics } from '../device/analytics';
 import type { MatchStore } from './match-store';
 import type { OutboxItem, OutboxResult } from './stored-match';
@@ -78,6 +79,11 @@ async function requestResults(
 
 export async function reloadMatch({ api, store }: SyncContext, matchId: string): Promise<void> {
   const match = await api.request(getRefereeMatchEndpoint, { params: { id: matchId } });
+  const stored = store.state.getState()[matchId];
+  // The cards of an ended match count in the rosters of the later ones.
+  if (stored && !hasMatchEnded(stored.match.status) && hasMatchEnded(match.status)) {
+    await store.saveAgenda((await api.request(getAgendaEndpoint, {})).matches);
+  }
   await store.saveServerMatch(match);
 }
 
