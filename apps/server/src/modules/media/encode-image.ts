@@ -14,6 +14,7 @@ export type ImageKind = keyof typeof IMAGE_FORMATS;
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 const PNG_SIGNATURE = Buffer.from([0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a]);
 const JPEG_QUALITY = 82;
+const MAX_QUEUED_UPLOAD_COUNT = 30;
 
 interface Upload {
   bytes: Buffer;
@@ -69,5 +70,11 @@ const encodingQueue = fastq.promise(encodeUpload, 1);
 /** Validates an upload by its content, and re-encodes it upright and without metadata. */
 export async function encodeImage(bytes: Buffer, kind: ImageKind): Promise<EncodedImage> {
   await requireSupportedImage(bytes);
+  if (encodingQueue.length() >= MAX_QUEUED_UPLOAD_COUNT) {
+    throw new RequestError(
+      'media_unavailable',
+      `${MAX_QUEUED_UPLOAD_COUNT} uploads are already queued`,
+    );
+  }
   return encodingQueue.push({ bytes, kind });
 }

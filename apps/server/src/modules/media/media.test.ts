@@ -13,6 +13,7 @@ import { createTestApp } from '@league/test-support/test-app';
 import { createUserFixture } from '@league/test-support/user-fixtures';
 import sharp from 'sharp';
 import { expect, test, vi } from 'vitest';
+import { encodeImage } from './encode-image';
 import { storeImage } from './stored-images';
 
 const app = await createTestApp();
@@ -207,4 +208,14 @@ test('returns 404 for a name that the server did not generate', async () => {
   const response = await fetch(`${app.baseUrl}/media/..%2Fphoto%00.jpg`);
 
   expect(response.status).toBe(404);
+});
+
+test('refuses an image while the encoding queue is full', async () => {
+  const bytes = await buildImage().jpeg().toBuffer();
+
+  const results = await Promise.allSettled(
+    Array.from({ length: 60 }, () => encodeImage(bytes, 'crest')),
+  );
+
+  expect(results.map((result) => result.reason?.code)).toContain('media_unavailable');
 });
