@@ -1,8 +1,9 @@
 import type { addLeagueRoleEndpoint, EndpointBody, StaffMember } from '@league/api';
 import { UPCOMING_STATUSES, type LeagueRole } from '@league/domain';
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../database/database';
+import type { DB } from '../../database/generated-types';
 import { createNotFoundError, RequestError } from '../../http/request-error';
 import { requireOrganizer } from '../access/league-access';
 import { insertAuditEntry } from '../audit/audit-entries';
@@ -40,14 +41,18 @@ export async function addLeagueRole(
   });
 }
 
-/** Includes email addresses, which only the league's organizers may see. */
-export function listStaff(
+/** By name. Includes email addresses, which only the league's organizers may see. */
+export function selectStaff(
   database: Database,
   leagueId: string,
   role?: LeagueRole,
-): Promise<StaffMember[]> {
+): SelectQueryBuilder<
+  DB,
+  'leagueRoles' | 'users',
+  Omit<StaffMember, 'matchCount' | 'unplayedMatchCount'>
+> {
   const displayName = selectLeagueUserName(leagueId, sql.ref('users.id'));
-  let query = database
+  const query = database
     .selectFrom('leagueRoles')
     .innerJoin('users', 'users.id', 'leagueRoles.userId')
     .select([
@@ -56,6 +61,18 @@ export function listStaff(
       'users.email',
       displayName.as('displayName'),
     ])
+    .where('leagueRoles.leagueId', '=', leagueId)
+    .orderBy(sql`lower(coalesce(${displayName}, users.email))`)
+    .orderBy('leagueRoles.role');
+  return role ? query.where('leagueRoles.role', '=', role) : query;
+}
+
+export function listStaff(
+  database: Database,
+  leagueId: string,
+  role?: LeagueRole,
+): Promise<StaffMember[]> {
+  return selectStaff(database, leagueId, role)
     .select((eb) => {
       const matchCount = eb
         .selectFrom('matches')
@@ -67,11 +84,7 @@ export function listStaff(
         matchCount.where('status', 'in', UPCOMING_STATUSES).$asScalar().as('unplayedMatchCount'),
       ];
     })
-    .where('leagueRoles.leagueId', '=', leagueId)
-    .orderBy(sql`lower(coalesce(${displayName}, users.email))`)
-    .orderBy('leagueRoles.role');
-  if (role) query = query.where('leagueRoles.role', '=', role);
-  return query.execute();
+    .execute();
 }
 
 export async function requireRemainingOrganizer(

@@ -1,6 +1,6 @@
 import { groupBy, type RefereeLoad, type TimeInterval } from '@league/domain';
 import type { Database } from '../../database/database';
-import { listStaff } from '../leagues/league-roles';
+import { selectStaff } from '../leagues/league-roles';
 import type { ScheduleMatch } from '../schedule/schedule-matches';
 import { listRefereeBookings, type RefereeBooking } from './referee-bookings';
 
@@ -27,7 +27,7 @@ export async function listRefereeLoads(
   leagueId: string,
   matches: ScheduleMatch[],
 ): Promise<LeagueRefereeLoad[]> {
-  const referees = await listStaff(database, leagueId, 'referee');
+  const referees = await selectStaff(database, leagueId, 'referee').execute();
   const bookings = await listOtherLeagueBookings(database, leagueId, matches);
   const bookingsByReferee = groupBy(bookings, (booking) => booking.refereeId);
   const activeMatches = matches.filter((match) => match.status !== 'cancelled');
