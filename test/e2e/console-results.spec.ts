@@ -139,6 +139,15 @@ test('keeps unsaved lines of a paper sheet when leaving is cancelled', async ({ 
   await expect(page.getByText('1 unsaved change')).toBeVisible();
 });
 
+test('does not confirm a result while it has unsaved lines', async ({ app, openWeb }) => {
+  const page = await openWeb(describePage(await createFlaggedReportFixture(app)));
+  await page.getByLabel('Minute').focus();
+
+  await typeLine(page, ['12', 'a', 'g', '9']);
+
+  await expect(page.getByRole('button', { name: 'Confirm result' })).toBeDisabled();
+});
+
 test('assigns an unknown number to a player', async ({ app, openWeb }) => {
   const page = await openWeb(describePage(await createFlaggedReportFixture(app)));
 

@@ -7,7 +7,7 @@ import { OFFLINE_STATE } from './support/offline-state';
 const ALL_VARIANTS = { hasVariants: true };
 const LIST_URL = /api\/leagues\?/;
 
-function answerWithLeagues(items) {
+function stubLeagueList(items) {
   const headers = { 'access-control-allow-origin': '*' };
   return (page) =>
     page.route(LIST_URL, (route) => route.fulfill({ headers, json: { items, nextCursor: null } }));
@@ -46,7 +46,7 @@ capturePhone(
   async ({ app, demo }) => ({
     user: demo.users.fan,
     path: '/discover',
-    beforeOpen: answerWithLeagues(await listDemoLeagues(app, demo)),
+    beforeOpen: stubLeagueList(await listDemoLeagues(app, demo)),
   }),
   ALL_VARIANTS,
 );
@@ -56,7 +56,7 @@ capturePhone(
   'no results',
   describeDiscover({ act: searchLeagues('Reykjavík', 'No leagues found') }),
 );
-capturePhone('discover', 'empty', describeDiscover({ beforeOpen: answerWithLeagues([]) }));
+capturePhone('discover', 'empty', describeDiscover({ beforeOpen: stubLeagueList([]) }));
 capturePhone(
   'discover',
   'loading',

@@ -8,14 +8,14 @@ export const PROBE_ARGUMENTS = [
   fileURLToPath(new URL('usage-probe.cjs', import.meta.url)),
 ];
 
-export async function askProcess(child, request) {
+export async function requestProcessUsage(child, request) {
   child.send(request);
-  const [answer] = await once(child, 'message');
-  return answer;
+  const [response] = await once(child, 'message');
+  return response;
 }
 
 /** Includes native memory, such as Buffers and sharp's pixels, which no heap limit covers. */
 export async function getPeakMemoryMegabytes(child) {
-  const { peakRss } = await askProcess(child, 'memory');
+  const { peakRss } = await requestProcessUsage(child, 'memory');
   return peakRss / 1024 / 1024;
 }

@@ -15,6 +15,7 @@ const TEXT_PAIRS = [
   ...Object.values(TONES),
   ...['win', 'draw', 'loss'].map((background) => ({ text: 'onKit', background })),
   { text: 'textMuted', background: 'primarySubtle' },
+  { text: 'placeholder', background: 'surface' },
   { text: 'onPrimary', background: 'primary' },
   { text: 'onWhite', background: 'onKit' },
   { text: 'onDanger', background: 'danger' },

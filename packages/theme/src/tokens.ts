@@ -5,6 +5,7 @@ const light = {
   surfaceMuted: '#F2F4F1',
   text: '#101613',
   textMuted: '#5B665F',
+  placeholder: '#5B665F',
   border: '#E4E8E3',
   /** The outline of an input. */
   borderStrong: '#859089',
@@ -40,6 +41,7 @@ const dark: Colors = {
   surfaceMuted: '#222A26',
   text: '#F3F6F4',
   textMuted: '#9CA8A1',
+  placeholder: '#9CA8A1',
   border: '#29322D',
   borderStrong: '#66736B',
   disabled: '#4D5851',
@@ -59,6 +61,7 @@ const highContrast: Colors = {
   surfaceMuted: '#FFFFFF',
   text: '#000000',
   textMuted: '#000000',
+  placeholder: '#595959',
   border: '#000000',
   borderStrong: '#000000',
   disabled: '#949494',

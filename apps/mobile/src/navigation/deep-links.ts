@@ -1,11 +1,11 @@
 import {
   getActionFromState,
+  getPathFromState,
   getStateFromPath,
   StackActions,
   type LinkingOptions,
   type NavigationAction,
 } from '@react-navigation/native';
-import { shallow } from 'zustand/shallow';
 import type { RootStackParamList } from './routes';
 
 /** Paths that have a public page are the same in the app and on the server. */
@@ -39,6 +39,11 @@ const LINK_CONFIG: LinkingOptions<RootStackParamList>['config'] = {
   },
 };
 
+/** The path without its query, which holds only state of the screen, such as its tab. */
+function getRoutePath({ name, params }: { name: string; params?: object }): string | undefined {
+  return getPathFromState({ routes: [{ name, params }] }, LINK_CONFIG).split('?')[0];
+}
+
 /** Accepts `https://host/path`, `matchday://path` and a bare path. Undefined for an unknown one. */
 export function getLinkAction(
   url: string,
@@ -49,7 +54,7 @@ export function getLinkAction(
   const route = state?.routes[0];
   if (!state || !route) return undefined;
   // Navigating would give the open screen new params, past its guard for a match or a typed comment.
-  if (route.name === openRoute?.name && !shallow(route.params ?? {}, openRoute.params ?? {})) {
+  if (route.name === openRoute?.name && getRoutePath(route) !== getRoutePath(openRoute)) {
     return StackActions.push(route.name, route.params);
   }
   return getActionFromState(state, LINK_CONFIG);

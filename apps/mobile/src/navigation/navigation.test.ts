@@ -14,6 +14,12 @@ test('does not open a second copy of the open screen', () => {
   expect(getLinkAction('/matches/first/console', OPEN_ROUTE).type).toBe('NAVIGATE');
 });
 
+test('does not open a second copy of a league that shows another tab', () => {
+  const openRoute = { name: 'League', params: { leagueId: 'first', tab: 'standings' } };
+
+  expect(getLinkAction('/leagues/first', openRoute).type).toBe('NAVIGATE');
+});
+
 test.each([
   { names: ['SignIn', 'Join', 'SignIn'], expectedNames: ['Tabs', 'Join'] },
   { names: ['SignIn', 'League', 'Tabs', 'SignIn'], expectedNames: ['Tabs'] },

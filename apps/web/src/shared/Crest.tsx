@@ -35,7 +35,7 @@ function KitDrawing({ shape, kit, size, isOnKit, children }: KitDrawingProps): R
         d={shape.outline}
         fill="none"
         stroke={isOnKit ? 'var(--color-on-kit)' : 'var(--color-text)'}
-        strokeOpacity={isOnKit ? 1 : 0.25}
+        strokeOpacity={isOnKit ? 1 : 0.4}
         strokeWidth={4}
         strokeLinejoin="round"
       />

@@ -1,6 +1,7 @@
 import {
   computeMatchState,
   CONFLICT_VERSIONS,
+  findScoreOverride,
   getVersionSelection,
   isSameSelection,
   listConflictEvents,
@@ -82,7 +83,7 @@ export function useConflictResolution(
     };
   });
   const { shouldKeepScoreOverride, shouldAcceptReport } = selection;
-  const override = review.events.find((event) => event.type === 'score_override');
+  const override = findScoreOverride(review.events);
   if (override) {
     items.push({
       key: override.id,

@@ -12,7 +12,8 @@ export const consoleDiscipline = defineNamespace({
     nobodySuspendedMessage: 'Suspensions appear here by themselves when you confirm results.',
     oneCardAway: 'One card away',
     nobodyOneCardAway: 'Nobody is one yellow card from a suspension.',
-    oneCardAwayHint: 'Their next yellow card brings a suspension.',
+    oneCardAwayHint:
+      'Their next yellow card brings a suspension. Two yellows in one match don’t count towards it.',
     ended: 'Served and lifted',
     cards: 'All cards',
     column: {
@@ -74,7 +75,7 @@ export const consoleDiscipline = defineNamespace({
     nobodySuspendedMessage: 'Las sanciones aparecen aquí solas cuando confirmas los resultados.',
     oneCardAway: 'Apercibidos',
     nobodyOneCardAway: 'Nadie está a una amarilla de la sanción.',
-    oneCardAwayHint: 'Su próxima amarilla conlleva sanción.',
+    oneCardAwayHint: 'Su próxima amarilla conlleva sanción. Las dobles amarillas no se acumulan.',
     ended: 'Cumplidas y levantadas',
     cards: 'Todas las tarjetas',
     column: {

@@ -110,7 +110,7 @@ export const imports = defineNamespace({
     problems: {
       title_one: '{{count, number}} row has a problem',
       title_other: '{{count, number}} rows have a problem',
-      hint: 'Correct the file and start again, or leave them out below.',
+      hint: 'Correct the file and start again, or leave such rows out below.',
       problem: 'Problem',
       exportTitle: 'Rows with a problem',
       skip_one: 'Leave out the row with a problem',
@@ -253,7 +253,7 @@ export const imports = defineNamespace({
     problems: {
       title_one: '{{count, number}} fila tiene un problema',
       title_other: '{{count, number}} filas tienen un problema',
-      hint: 'Corrige el archivo y empieza de nuevo, o déjalas fuera más abajo.',
+      hint: 'Corrige el archivo y empieza de nuevo, o deja fuera las filas con errores más abajo.',
       problem: 'Problema',
       exportTitle: 'Filas con un problema',
       skip_one: 'Dejar fuera la fila con un problema',

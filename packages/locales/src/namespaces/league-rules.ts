@@ -29,7 +29,7 @@ export const leagueRules = defineNamespace({
       '{{halfLengthMinutes}}-minute halves, a ban at {{yellowsForSuspension}} yellows, {{walkoverWinnerScore}}–{{walkoverLoserScore}} walkovers',
     matches: 'Matches',
     matchesHint:
-      'A format fills in the four values. Earlier walkovers take a new walkover score too, except in playoffs or where you set another.',
+      'A format fills in the four values. A new walkover score also applies to earlier walkovers, except playoff matches and scores you edited.',
     points: 'Points',
     pointsHint:
       'With extra points above 0, every draw goes to a shoot-out, and its winner adds them to the points for the draw.',

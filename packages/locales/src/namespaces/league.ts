@@ -2,8 +2,8 @@ import { defineNamespace } from '../define-namespace';
 
 export const league = defineNamespace({
   en: {
-    teamCount_one: '{{count}} team',
-    teamCount_other: '{{count}} teams',
+    teamCount_one: '{{count}}\u00A0team',
+    teamCount_other: '{{count}}\u00A0teams',
     matches: {
       title: 'Fixtures',
       previousRound: 'Previous round',
@@ -31,8 +31,8 @@ export const league = defineNamespace({
     suspensions: { title: 'Current suspensions', empty: 'Nobody is suspended.' },
   },
   es: {
-    teamCount_one: '{{count}} equipo',
-    teamCount_other: '{{count}} equipos',
+    teamCount_one: '{{count}}\u00A0equipo',
+    teamCount_other: '{{count}}\u00A0equipos',
     matches: {
       title: 'Calendario',
       previousRound: 'Jornada anterior',

@@ -65,7 +65,7 @@ export const matchConsole = defineNamespace({
       invalidMinute: 'Enter a minute up to {{maxMinute}}',
     },
     squads: {
-      hint: 'Check each player. Tick who is here if you wish.',
+      hint: 'Identify each player. Ticking who is here is optional.',
       presentCount: '{{presentCount}} of {{playerCount}} present',
       tickAll: 'Tick all',
       untickAll: 'Clear',

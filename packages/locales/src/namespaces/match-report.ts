@@ -17,7 +17,7 @@ export const matchReport = defineNamespace({
     reopened: 'The organizer reopened this report',
     queued: {
       title: 'Report saved on this phone',
-      message: 'It is sent by itself once there is a signal.',
+      message: 'It is sent automatically once there is a signal.',
     },
     reported: {
       title: 'Report sent',

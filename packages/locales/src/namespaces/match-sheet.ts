@@ -5,6 +5,7 @@ export const matchSheet = defineNamespace({
   en: {
     print: 'Print',
     sheet: 'Match sheet',
+    sheetHeading: 'Match sheet',
     roundSheets: 'Match sheets',
     noRoundSheets: 'Every match of this round has been played or called off.',
     noMatches:
@@ -63,6 +64,7 @@ export const matchSheet = defineNamespace({
   es: {
     print: 'Imprimir',
     sheet: 'Acta en blanco',
+    sheetHeading: 'Acta',
     roundSheets: 'Actas en blanco',
     noRoundSheets: 'Todos los partidos de esta jornada se han jugado o no se disputan.',
     noMatches:

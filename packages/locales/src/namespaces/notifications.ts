@@ -9,7 +9,7 @@ export const notifications = defineNamespace({
     empty: {
       title: 'No notifications yet',
       message: 'Kick-offs, goals and results of the teams that you follow will appear here.',
-      action: 'Find a team',
+      action: 'Find a league',
     },
     settings: 'Notification settings',
     settingsHint: 'Choose what you hear about',
@@ -51,7 +51,7 @@ export const notifications = defineNamespace({
     empty: {
       title: 'Aún no hay notificaciones',
       message: 'Aquí verás los partidos, goles y resultados de los equipos que sigues.',
-      action: 'Buscar un equipo',
+      action: 'Buscar una liga',
     },
     settings: 'Ajustes de avisos',
     settingsHint: 'Elige de qué te avisamos',

@@ -14,10 +14,10 @@ export const outbox = defineNamespace({
       failed_other: '{{count}} not accepted',
     },
     explanation: {
-      pending: 'They are sent by themselves once there is a signal, and kept if the app closes.',
+      pending: 'Sent automatically once there is a signal, and kept if the app closes.',
       pending_review:
         'The match was also changed elsewhere. The organizer has both versions and decides what counts.',
-      failed: 'These don’t count yet. Retry, or share the match report with the organizer.',
+      failed: 'Not counted yet. Retry, or share the match report with the organizer.',
     },
     deleted: 'Deleted: {{event}}',
     sendNow: 'Send now',

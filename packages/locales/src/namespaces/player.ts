@@ -8,7 +8,7 @@ export const player = defineNamespace({
     suspendedFor_one: 'Suspended for {{count}} match',
     suspendedFor_other: 'Suspended for {{count}} matches',
     yellowsUntilSuspension_one: 'The next yellow card means a suspension',
-    yellowsUntilSuspension_other: '{{count}} more yellow cards until a suspension',
+    yellowsUntilSuspension_other: '{{count}} yellow cards away from a suspension',
     formerPlayer: 'No longer in the squad',
     season: 'This season',
     noMatches: 'No matches yet',

@@ -55,7 +55,7 @@ export const schedule = defineNamespace({
       description:
         'Rained off? Unplayed matches keep their pitch, time and referee, and postponed ones are back on.',
       date: 'New start date',
-      current: 'It now starts on {{date}}',
+      current: 'Current date: {{date}}',
       invalidDate: 'Choose another day within a year',
       laterRounds: 'Move the later rounds too',
       laterRoundsHint: 'They move by the same number of days, and skip your dates off.',
@@ -129,7 +129,7 @@ export const schedule = defineNamespace({
       description:
         '¿Suspendida por lluvia? Los partidos sin jugar conservan campo, hora y árbitro, y los aplazados vuelven al calendario.',
       date: 'Nueva fecha de inicio',
-      current: 'Ahora empieza el {{date}}',
+      current: 'Fecha actual: {{date}}',
       invalidDate: 'Elige otro día a menos de un año',
       laterRounds: 'Mover también las jornadas siguientes',
       laterRoundsHint: 'Se mueven los mismos días y se saltan tus fechas sin partidos.',

@@ -34,7 +34,7 @@ export const setup = defineNamespace({
       published_one: '1 match is already published',
       published_other: '{{count}} matches are already published',
       publishedHint: 'You can move, add or cancel any of them later, in Fixtures.',
-      assignHint: 'Some have no referee yet. Share them out evenly, without clashes.',
+      assignHint: 'Referees are still missing. Assign them evenly, without clashes.',
     },
     captains: {
       name: 'Captains',
@@ -79,7 +79,7 @@ export const setup = defineNamespace({
       published_one: 'Ya hay 1 partido publicado',
       published_other: 'Ya hay {{count}} partidos publicados',
       publishedHint: 'Podrás moverlos, cancelarlos o añadir otros desde Calendario.',
-      assignHint: 'Algunos aún no tienen árbitro. Repártelos por igual y sin coincidencias.',
+      assignHint: 'Aún faltan árbitros. Asígnalos por igual y sin coincidencias.',
     },
     captains: {
       name: 'Capitanes',

@@ -11,7 +11,6 @@ import { LeagueEmblem } from './LeagueEmblem';
 
 /** Below this width, in points at normal text size, the name needs the emblem's space. */
 const MIN_WIDTH_FOR_EMBLEM = 350;
-const NO_BREAK_SPACE = '\u00A0';
 
 export function LeagueRow({ league }: { league: LeagueListing }): ReactNode {
   const { t } = useTranslation('league');
@@ -19,7 +18,7 @@ export function LeagueRow({ league }: { league: LeagueListing }): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const { textScale } = useUnistyles().theme;
   const hasEmblem = width / (fontScale * textScale) >= MIN_WIDTH_FOR_EMBLEM;
-  const teamCountText = t('teamCount', { count: league.teamCount }).replace(' ', NO_BREAK_SPACE);
+  const teamCountText = t('teamCount', { count: league.teamCount });
   return (
     <Row style={styles.row}>
       <Touchable

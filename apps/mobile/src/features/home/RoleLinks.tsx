@@ -1,4 +1,3 @@
-import type { MatchSummary } from '@league/api';
 import { useNow } from '@league/api/react';
 import { MINUTE_MS } from '@league/domain';
 import { formatKickoff } from '@league/locales';
@@ -10,17 +9,8 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useOutbox } from '../../services/services-context';
 import { useRoles } from '../../services/use-profile';
-import type { StoredMatches } from '../../sync/stored-match';
 import { ListRow, RowCard } from '../../ui';
-import { isReportMissing } from '../referee/agenda/agenda-sections';
-
-function findNextMatch(matches: StoredMatches, nowMs: number): MatchSummary | undefined {
-  return Object.values(matches)
-    .filter((stored) => stored.isInAgenda)
-    .map((stored) => stored.match)
-    .sort((first, second) => first.kickoffAt.localeCompare(second.kickoffAt))
-    .find((match) => match.status === 'scheduled' && !isReportMissing(match, nowMs));
-}
+import { findNextMatch } from '../referee/agenda/agenda-sections';
 
 function AgendaLink(): ReactNode {
   const { t, i18n } = useTranslation('home');

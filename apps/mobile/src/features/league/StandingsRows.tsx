@@ -141,7 +141,7 @@ const styles = StyleSheet.create((theme) => ({
     position: 'absolute',
     top: 8,
     bottom: 8,
-    left: 0,
+    left: theme.isHighContrast ? 3 : 0,
     width: 3,
     borderRadius: 2,
     backgroundColor: theme.colors.primary,

@@ -1,5 +1,5 @@
 import type { MatchDetail } from '@league/api';
-import type { TeamSide } from '@league/domain';
+import { isGoalEvent, type TeamSide } from '@league/domain';
 import { formatScorers, summarizeScorers } from '@league/locales';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
@@ -40,7 +40,7 @@ function ScorerColumn({ match, side }: { match: MatchDetail; side: TeamSide }): 
 
 export const MatchHero = memo(function MatchHero({ match }: { match: MatchDetail }): ReactNode {
   const navigation = useNavigation();
-  const hasGoals = match.events.some(({ type }) => type === 'goal' || type === 'own_goal');
+  const hasGoals = match.events.some(isGoalEvent);
   return (
     <Column gap={12} style={styles.hero}>
       <Scoreboard match={match} onTeamPress={(teamId) => navigation.navigate('Team', { teamId })} />

@@ -49,11 +49,9 @@ function PlayerRow({ player, team, entries }: TeamProps & { player: MatchPlayer 
           {formatPlayerName(i18n, player.displayName, shirtNumber)}
         </Text>
         <Row gap={4} wrap>
-          {photoUrl && (
-            <Text variant="micro" color="textMuted">
-              #{shirtNumber}
-            </Text>
-          )}
+          <Text variant="micro" color="textMuted">
+            #{shirtNumber}
+          </Text>
           {player.isCaptain && (
             <Text variant="micro" color="textMuted">
               {t('roster:captain')}

@@ -19,7 +19,9 @@ export function InvitePlayersButton({
   const { t } = useTranslation('team');
   const [isCreating, setIsCreating] = useState(false);
   const { data: invites } = useApiPagedQuery(listInvitesEndpoint, { params: { id: teamId } });
-  const hasActiveInvite = invites?.some((invite) => invite.status === 'active');
+  const hasActiveInvite = invites?.some(
+    (invite) => invite.status === 'active' && !invite.isForCaptain,
+  );
   return (
     <>
       <Button

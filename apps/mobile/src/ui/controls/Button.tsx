@@ -70,6 +70,7 @@ export function Button({
         styles.appearance(appearance, size),
         size === 'small' && styles.small,
         grow && styles.grow,
+        disabled && styles.disabled,
         style,
       ]}
     >
@@ -112,4 +113,6 @@ const styles = StyleSheet.create((theme) => ({
   }),
   small: { gap: 4, borderRadius: theme.radii.sheet },
   grow: { flex: 1 },
+  // Sun mode has no muted colours.
+  disabled: { borderStyle: theme.isHighContrast ? 'dashed' : 'solid' },
 }));

@@ -36,7 +36,7 @@ export function TextField({
       </Text>
       <TextInput
         aria-label={label}
-        placeholderTextColor={theme.colors.textMuted}
+        placeholderTextColor={theme.colors.placeholder}
         cursorColor={theme.colors.primary}
         keyboardAppearance={theme.isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={isCode ? 1.3 : MAX_FONT_SCALE}
@@ -89,7 +89,7 @@ const styles = StyleSheet.create((theme) => ({
   code: {
     fontFamily: FONT_FAMILIES.condensed,
     fontSize: 34,
-    letterSpacing: 8,
+    letterSpacing: 3,
     textAlign: 'center',
   },
 }));

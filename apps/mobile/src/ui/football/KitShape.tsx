@@ -28,7 +28,7 @@ export function KitShape({ shape, kit, isOnKit, outlineWidth }: KitShapeProps): 
         d={shape.outline}
         fill="none"
         stroke={isOnKit ? colors.onKit : colors.text}
-        strokeOpacity={isOnKit || isHighContrast ? 1 : 0.25}
+        strokeOpacity={isOnKit || isHighContrast ? 1 : 0.4}
         strokeWidth={outlineWidth}
         strokeLinejoin="round"
       />

@@ -99,11 +99,7 @@ export const Scoreboard = memo(function Scoreboard({
         {isMatchInPlay(match.status) ? (
           <LiveMinute match={match} isOnKit />
         ) : (
-          <KitCaption
-            align="center"
-
-            style={styles.status}
-          >
+          <KitCaption align="center" style={styles.status}>
             {formatMatchStatus(i18n, match)}
           </KitCaption>
         )}

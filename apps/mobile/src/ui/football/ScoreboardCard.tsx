@@ -18,11 +18,7 @@ export function ScoreboardCard({ match, footer }: ScoreboardCardProps): ReactNod
   return (
     <KitGradient variant="card" kit={match.homeTeam.kit} awayKit={match.awayTeam.kit}>
       <View style={styles.content}>
-        <KitCaption
-          align="center"
-
-          style={styles.context}
-        >
+        <KitCaption align="center" style={styles.context}>
           {formatMatchContext(i18n, match)}
         </KitCaption>
         <Scoreboard match={match} />

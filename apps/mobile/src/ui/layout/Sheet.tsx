@@ -127,5 +127,11 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.border,
   },
   closeButton: { marginRight: -12 },
-  footer: { gap: 8, paddingHorizontal: 16, paddingTop: 8 },
+  footer: {
+    gap: 8,
+    paddingHorizontal: 16,
+    paddingTop: 8,
+    borderTopWidth: theme.dividerWidth,
+    borderColor: theme.colors.border,
+  },
 }));

@@ -7,6 +7,7 @@ import {
 import {
   convertInstantToLocalTime,
   convertLocalTimeToInstant,
+  findScoreOverride,
   getAwardedScore,
 } from '@league/domain';
 import type { Context } from '../../context';
@@ -30,7 +31,7 @@ interface LeagueChange {
 const WALKOVER_SCORE_CHANGE: OrganizerChange = {
   action: 'walkover_score_updated',
   getNextMatch(match, scope) {
-    const override = match.events.find((event) => event.type === 'score_override');
+    const override = findScoreOverride(match.events);
     const score = getAwardedScore(match.outcome, match);
     // Without an override, saveMatch derives the score from the league's rules.
     if (!override || !score) return match;

@@ -1,6 +1,12 @@
 import type { UserNotification } from '@league/api';
 import { formatMatchMinute } from '@league/domain';
-import { formatDate, formatPlayerName, formatSanctionReason, joinDetails } from '@league/locales';
+import {
+  formatDate,
+  formatDateAndTime,
+  formatPlayerName,
+  formatSanctionReason,
+  joinDetails,
+} from '@league/locales';
 import type { i18n } from 'i18next';
 import type { CauseRow } from './cause-queries';
 
@@ -31,11 +37,6 @@ function getLinkPath({ type, leagueId, matchId, teamId, playerId }: CauseRow): s
   }
 }
 
-function formatKickoff({ language }: i18n, { timeZone }: CauseRow, kickoffAt: string): string {
-  const locale = { language, timeZone };
-  return `${formatDate(kickoffAt, 'shortDate', locale)} ${formatDate(kickoffAt, 'time', locale)}`;
-}
-
 /** "Atlético Ribera 2–1 Unión Norte", or the pairing when the cause has no score. */
 function formatMatch(translator: i18n, { match, details: { score } }: CauseRow): string | null {
   if (!match) return null;
@@ -56,16 +57,17 @@ function formatGoal(translator: i18n, { playerName, details: { goal } }: CauseRo
 /** The match on one line, and every other fact that the cause holds on the next. */
 function formatFacts(translator: i18n, cause: CauseRow): string {
   const { outcome = 'played', shootout, kickoffAt, previousKickoffAt, sanction } = cause.details;
+  const locale = { language: translator.language, timeZone: cause.timeZone };
   const facts = joinDetails(
     sanction && formatSanctionReason(translator, sanction.reason, cause),
     formatGoal(translator, cause),
     outcome !== 'played' && translator.t(`match:outcome.${outcome}`),
     shootout && translator.t('match:shootout', shootout),
-    kickoffAt && cause.type !== 'kickoff' && formatKickoff(translator, cause, kickoffAt),
+    kickoffAt && cause.type !== 'kickoff' && formatDateAndTime(kickoffAt, locale),
     kickoffAt && cause.match?.venueName,
     previousKickoffAt &&
       translator.t('notificationMessages:previousKickoff', {
-        kickoff: formatKickoff(translator, cause, previousKickoffAt),
+        kickoff: formatDateAndTime(previousKickoffAt, locale),
       }),
   );
   return [formatMatch(translator, cause), facts].filter(Boolean).join('\n');

@@ -1,5 +1,5 @@
 import type { ApiError } from '@league/api';
-import { formatDate } from '@league/locales';
+import { formatDate, joinDetails } from '@league/locales';
 import { Button, Group, Paper, Skeleton, Stack } from '@mantine/core';
 import { Link } from '@tanstack/react-router';
 import { CircleAlert, CloudOff, Lock } from 'lucide-react';
@@ -74,7 +74,7 @@ export function QueryView<Data>({
       <OfflineBannerContext value={hasOuterBanner || error !== null}>
         {error && !hasOuterBanner && (
           <Banner color="yellow" icon={CloudOff}>
-            {t('lastUpdated', { time })}
+            {joinDetails(t('lastUpdated', { time }), error.isTransportFailure && t('offline'))}
           </Banner>
         )}
         {children(data)}

@@ -2,7 +2,7 @@
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: 10px 32px;
-  align-items: baseline;
+  align-items: start;
 }
 
 @media (min-width: 75em) {

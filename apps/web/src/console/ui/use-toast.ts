@@ -1,5 +1,5 @@
 import { getErrorCode } from '@league/api';
-import { notifications } from '@mantine/notifications';
+import { notifications, notificationsStore } from '@mantine/notifications';
 import { useTranslation } from 'react-i18next';
 
 interface Toaster {
@@ -12,10 +12,11 @@ export function useToast(): Toaster {
   const { t } = useTranslation('errors');
   const appearance = { withBorder: true, withCloseButton: false };
   return {
-    // Mantine ignores an id that is still on screen, so repeated actions do not stack toasts.
     showToast(message) {
-      // Otherwise a series of quick actions covers the page with toasts.
-      notifications.clean();
+      // Only errors stay, or a series of quick actions would cover the page with toasts.
+      notifications.updateState(notificationsStore, (toasts) =>
+        toasts.filter(({ color }) => color === 'red'),
+      );
       notifications.show({ ...appearance, id: message, message });
     },
     showErrorToast: (error) =>

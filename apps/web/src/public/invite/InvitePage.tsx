@@ -9,7 +9,7 @@ import { getAppLink, StoreLinks } from '../ui/AppLinks';
 import { EmptyState } from '../ui/EmptyState';
 import { KitHeader } from '../ui/KitHeader';
 import { OfflineNotice } from '../ui/Notice';
-import { QueryView } from '../ui/QueryView';
+import { ListSkeleton, QueryView } from '../ui/QueryView';
 import classes from './invite.module.css';
 
 const REFUSAL_CODES = [
@@ -80,12 +80,11 @@ function Invite({ code, invite, notice }: InviteProps): ReactNode {
 }
 
 function InviteSkeleton(): ReactNode {
-  const { t } = useTranslation();
   return (
-    <div role="progressbar" aria-label={t('loading')}>
+    <div>
       <div className={classes.headerSkeleton} />
       <div className={`container page ${classes.actions}`}>
-        <div className={`card ${classes.actionsSkeleton}`} />
+        <ListSkeleton />
       </div>
     </div>
   );

@@ -19,7 +19,3 @@
   height: 272px;
   background: var(--color-border);
 }
-
-.actionsSkeleton {
-  height: 260px;
-}

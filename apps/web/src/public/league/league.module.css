@@ -4,6 +4,10 @@
   background: var(--color-surface);
 }
 
+.header h1 {
+  margin-bottom: 6px;
+}
+
 .seasonLink {
   display: inline-block;
   margin-right: 16px;
@@ -130,6 +134,12 @@
 
 .tableCard {
   container-type: inline-size;
+}
+
+@container (350px <= width < 640px) {
+  .table :is(th, td) {
+    padding-inline: 7px;
+  }
 }
 
 @container (width >= 640px) {

@@ -31,6 +31,7 @@ export function Roster({ team }: { team: TeamDetail }): ReactNode {
       <ul className="card">
         {team.roster.map((player) => (
           <li key={player.playerId} className="row">
+            <span className={`numeral ${classes.shirtNumber}`}>{player.shirtNumber}</span>
             <PlayerPortrait
               kit={team.kit}
               shirtNumber={player.shirtNumber}

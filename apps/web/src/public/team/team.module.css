@@ -20,6 +20,13 @@
   background: var(--color-on-kit);
 }
 
+.shirtNumber {
+  flex: none;
+  width: 1.25rem;
+  font-size: 1.125rem;
+  text-align: center;
+}
+
 .count {
   display: flex;
   flex: none;

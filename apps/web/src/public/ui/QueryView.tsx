@@ -35,7 +35,7 @@ function LoadFailure({ error, onRetry }: { error: ApiError; onRetry(): void }): 
   );
 }
 
-function ListSkeleton(): ReactNode {
+export function ListSkeleton(): ReactNode {
   const { t } = useTranslation();
   return (
     <div role="progressbar" aria-label={t('loading')} className="card">

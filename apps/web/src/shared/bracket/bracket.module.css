@@ -37,7 +37,7 @@
 }
 
 /* A narrower bracket is a list of rounds. */
-@container (width >= 560px) {
+@container (width >= 860px) {
   .bracket {
     grid-template-columns: repeat(var(--round-count), minmax(260px, 560px));
   }

@@ -91,7 +91,8 @@ export const TieCard = memo(function TieCard({ tie, timeZone }: TieCardProps): R
           <Text
             variant="caption"
             weight="semibold"
-            color="primary"
+            color="textMuted"
+            align="center"
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={styles.decision}
           >
@@ -115,7 +116,7 @@ const styles = StyleSheet.create((theme) => ({
   side: { minHeight: 34, paddingVertical: 3 },
   number: { minWidth: 14, flexShrink: 0 },
   name: { flex: 1 },
-  decision: { paddingLeft: 22, paddingBottom: 2 },
+  decision: { paddingVertical: 4 },
   leg: {
     flex: 1,
     alignItems: 'center',

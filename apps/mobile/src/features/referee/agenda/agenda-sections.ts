@@ -41,6 +41,14 @@ export function isReportMissing(match: MatchSummary, nowMs: number): boolean {
   return reason === 'missing_report';
 }
 
+export function findNextMatch(matches: StoredMatches, nowMs: number): MatchSummary | undefined {
+  return Object.values(matches)
+    .filter((stored) => stored.isInAgenda)
+    .map((stored) => stored.match)
+    .sort(compareKickoffs)
+    .find((match) => match.status === 'scheduled' && !isReportMissing(match, nowMs));
+}
+
 export function computeAgendaSections(
   storedMatches: LocalMatch[],
   distantMatches: MatchSummary[],

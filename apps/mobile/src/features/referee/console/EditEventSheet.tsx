@@ -1,5 +1,5 @@
 import type { MatchEvent } from '@league/api';
-import type { PlayerEventType } from '@league/domain';
+import { isCardEvent, type PlayerEventType } from '@league/domain';
 import { formatPlayerName } from '@league/locales';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
@@ -39,7 +39,7 @@ export function EditEventSheet(props: EditEventSheetProps): ReactNode {
 
   async function saveEntry(): Promise<void> {
     const time = minuteFields.readTime();
-    const isCard = entry.type === 'yellow' || entry.type === 'red';
+    const isCard = isCardEvent(entry);
     const isSameNumber = isSubstitution && entry.shirtNumber === entry.shirtNumberIn;
     if (isCard && entry.shirtNumber === null) setPickedField('shirtNumber');
     else if (isSameNumber) setPickedField('shirtNumberIn');

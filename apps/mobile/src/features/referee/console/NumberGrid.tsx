@@ -1,4 +1,4 @@
-import { LIMITS, type TeamSide } from '@league/domain';
+import { SHIRT_NUMBERS, type TeamSide } from '@league/domain';
 import { getShortName } from '@league/locales';
 import Hash from 'lucide-react-native/icons/hash';
 import Users from 'lucide-react-native/icons/users';
@@ -12,7 +12,6 @@ import { DoubleTapGuard } from './DoubleTapGuard';
 import { NumberTile } from './NumberTile';
 import { listNumberStatuses, type NumberStatus } from './player-entry';
 
-const ALL_NUMBERS = Array.from({ length: LIMITS.shirtNumber }, (_, index) => index + 1);
 const COLUMN_COUNT = 4;
 const SHEET_MARGIN = 16;
 
@@ -86,7 +85,7 @@ export const NumberGrid = memo(function NumberGrid({
             onPress={() => setIsRosterShown(true)}
           />
         )}
-        {renderTiles(ALL_NUMBERS.filter((number) => !rosterNumbers.includes(number)))}
+        {renderTiles(SHIRT_NUMBERS.filter((number) => !rosterNumbers.includes(number)))}
         <DoubleTapGuard />
       </View>
     );

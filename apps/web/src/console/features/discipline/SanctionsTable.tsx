@@ -81,6 +81,7 @@ function useSanctionColumns(detailColumn: Column<SanctionRow>): Column<SanctionR
           <Stack hiddenFrom="sm" gap={6} pl={8} py={6}>
             <ReasonLabel row={row} />
             <StatusBadge row={row} />
+            <div>{detailColumn.renderCell(row)}</div>
           </Stack>
         </>
       ),

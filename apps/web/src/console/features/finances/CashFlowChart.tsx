@@ -34,14 +34,16 @@ export function CashFlowChart({ months }: Pick<FinanceSummary, 'months'>): React
         <Title order={2} mr="auto">
           {t('chart.title')}
         </Title>
-        <Group gap="md">
-          {series.map(({ label, color }) => (
-            <Group key={label} gap={6}>
-              <ColorSwatch color={color} size={10} withShadow={false} />
-              <Text size="xs">{label}</Text>
-            </Group>
-          ))}
-        </Group>
+        {data.length > 0 && (
+          <Group gap="md">
+            {series.map(({ label, color }) => (
+              <Group key={label} gap={6}>
+                <ColorSwatch color={color} size={10} withShadow={false} />
+                <Text size="xs">{label}</Text>
+              </Group>
+            ))}
+          </Group>
+        )}
       </Group>
       {data.length === 0 ? (
         <Text size="sm" c="dimmed">

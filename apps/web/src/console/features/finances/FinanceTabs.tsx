@@ -46,7 +46,7 @@ export function FinanceTabs({ summary, onPay }: FinanceTabsProps): ReactNode {
       params: { id: league.id },
       query: { type, pageSize: MAX_ENTRY_PAGE_SIZE },
     });
-    return buildLedgerTable(entries.reverse());
+    return buildLedgerTable(entries.reverse(), summary);
   }
 
   return (
@@ -80,7 +80,7 @@ export function FinanceTabs({ summary, onPay }: FinanceTabsProps): ReactNode {
       <Tabs.Panel value={tab}>
         <Stack>
           {tab === 'ledger' ? (
-            <LedgerTable type={type} />
+            <LedgerTable summary={summary} type={type} />
           ) : (
             <AccountsTable kind={accountKind} accounts={accounts} onPay={onPay} />
           )}

@@ -1,4 +1,4 @@
-import { listLedgerEntriesEndpoint, type LedgerEntry } from '@league/api';
+import { listLedgerEntriesEndpoint, type FinanceSummary, type LedgerEntry } from '@league/api';
 import { useApiPagedQuery } from '@league/api/react';
 import type { LedgerEntryType } from '@league/domain';
 import { formatEntryDetails } from '@league/locales';
@@ -23,7 +23,18 @@ function DirectionIcon({ entry }: { entry: LedgerEntry }): ReactNode {
   return expenses > 0 ? <ArrowUpRight size={16} /> : <ReceiptText size={16} />;
 }
 
-export function LedgerTable({ type }: { type: LedgerEntryType | undefined }): ReactNode {
+/** Money that leaves the league is negative. */
+function getSignedAmount(entry: LedgerEntry): number {
+  const { income, expenses } = splitAmount(entry);
+  return income === 0 && expenses !== 0 ? -expenses : entry.amountMinorUnits;
+}
+
+interface LedgerTableProps {
+  summary: FinanceSummary;
+  type: LedgerEntryType | undefined;
+}
+
+export function LedgerTable({ summary, type }: LedgerTableProps): ReactNode {
   const { t, i18n } = useTranslation(['consoleFinances', 'finances']);
   const { id } = useLeague();
   const query = useApiPagedQuery(listLedgerEntriesEndpoint, { params: { id }, query: { type } });
@@ -46,7 +57,7 @@ export function LedgerTable({ type }: { type: LedgerEntryType | undefined }): Re
             <DescriptionCell
               entry={entry}
               details={formatEntryDetails(i18n, entry)}
-              accountName={formatAccountNames(i18n, entry)}
+              accountName={formatAccountNames(i18n, entry, summary)}
             />
           </div>
         </Group>
@@ -55,7 +66,7 @@ export function LedgerTable({ type }: { type: LedgerEntryType | undefined }): Re
     {
       header: t('columns.account'),
       visibleFrom: 'xs',
-      renderCell: (entry) => formatAccountNames(i18n, entry),
+      renderCell: (entry) => formatAccountNames(i18n, entry, summary),
     },
     {
       header: t('columns.amount'),
@@ -63,7 +74,7 @@ export function LedgerTable({ type }: { type: LedgerEntryType | undefined }): Re
       renderCell: (entry) => (
         <AmountCell
           entry={entry}
-          amountMinorUnits={entry.amountMinorUnits}
+          amountMinorUnits={getSignedAmount(entry)}
           isHighlighted={isIncome(entry)}
         />
       ),

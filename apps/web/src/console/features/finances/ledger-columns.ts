@@ -1,13 +1,19 @@
-import type { LedgerEntry } from '@league/api';
+import type { FinanceSummary, LedgerEntry } from '@league/api';
 import { computeBalance, computeCashFlow, hasAccount } from '@league/domain';
 import type { i18n } from 'i18next';
 
 /** The entry's team, its referee, or both for a pitch payment. */
-export function formatAccountNames(translator: i18n, { type, team, referee }: LedgerEntry): string {
+export function formatAccountNames(
+  translator: i18n,
+  { type, team, referee }: LedgerEntry,
+  { referees }: FinanceSummary,
+): string {
   const missingName = translator.t('consoleFinances:ledger.noAccount');
+  // The summary has the email of a referee who has no name in this league.
+  const refereeName = referee?.displayName ?? referees.find(({ id }) => id === referee?.id)?.name;
   const names = [];
   if (hasAccount(type, 'team')) names.push(team?.name ?? missingName);
-  if (hasAccount(type, 'referee')) names.push(referee?.displayName ?? missingName);
+  if (hasAccount(type, 'referee')) names.push(refereeName ?? missingName);
   return names.join(' → ');
 }
 

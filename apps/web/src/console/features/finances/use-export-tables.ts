@@ -1,4 +1,4 @@
-import type { LedgerEntry, StatementEntry } from '@league/api';
+import type { FinanceSummary, LedgerEntry, StatementEntry } from '@league/api';
 import type { AccountKind } from '@league/domain';
 import { formatEntryDetails, formatEntryTitle, formatStatementDetails } from '@league/locales';
 import type { ExportTable } from '@league/spreadsheet';
@@ -9,7 +9,7 @@ import { useMoney } from './use-money';
 
 interface ExportTables {
   buildAccountsTable(kind: AccountKind, accounts: Account[]): ExportTable;
-  buildLedgerTable(entries: LedgerEntry[]): ExportTable;
+  buildLedgerTable(entries: LedgerEntry[], summary: FinanceSummary): ExportTable;
   buildStatementTable(kind: AccountKind, entries: StatementEntry[]): ExportTable;
 }
 
@@ -33,7 +33,7 @@ export function useExportTables(): ExportTables {
         getExportValue(account.amountDueMinorUnits),
       ]),
     }),
-    buildLedgerTable: (entries) => ({
+    buildLedgerTable: (entries, summary) => ({
       header: [
         ...entryHeader,
         t('columns.account'),
@@ -43,7 +43,7 @@ export function useExportTables(): ExportTables {
         entry.date,
         formatEntryTitle(i18n, entry),
         formatEntryDetails(i18n, entry),
-        formatAccountNames(i18n, entry),
+        formatAccountNames(i18n, entry, summary),
         ...AMOUNT_COLUMNS.map((name) => getExportValue(splitAmount(entry)[name]) || null),
       ]),
     }),

@@ -21,6 +21,7 @@ import { listTeamCountOptions } from './team-selection';
 function GroupCard({ table: { group, rows } }: { table: StandingsTable }): ReactNode {
   const { t, i18n } = useTranslation(['playoffs', 'bracket']);
   const name = group ? formatGroupName(i18n, group.name) : t('groups.ungrouped');
+  const hasResults = rows.some((row) => row.matchCount > 0);
   return (
     <Paper component="section" p="md" aria-label={name}>
       <Stack gap="sm">
@@ -30,7 +31,7 @@ function GroupCard({ table: { group, rows } }: { table: StandingsTable }): React
         {rows.map(({ team, isQualifying }) => (
           <Group key={team.id} justify="space-between" wrap="nowrap">
             <TeamLabel team={team} />
-            {isQualifying && <Badge flex="none">{t('bracket:qualifying')}</Badge>}
+            {hasResults && isQualifying && <Badge flex="none">{t('bracket:qualifying')}</Badge>}
           </Group>
         ))}
       </Stack>

@@ -38,7 +38,7 @@
 .inlineScore {
   display: grid;
   grid-template-columns: minmax(0, 1fr) minmax(54px, auto) minmax(0, 1fr);
-  gap: 4px;
+  gap: 8px;
   align-items: center;
   min-height: 40px;
   text-align: center;
@@ -77,6 +77,11 @@
       'kickoff teams venue status actions' / 84px minmax(0, 2.2fr) minmax(0, 1fr)
       136px 232px;
     padding-block: 8px;
+  }
+
+  /* Without buttons in any row, the team names take their width. */
+  .table:not(:has(.actions :global(.mantine-Button-root))) .row {
+    grid-template-columns: 84px minmax(0, 2.2fr) minmax(0, 1fr) 136px 36px;
   }
 
   .status {

@@ -42,16 +42,16 @@ export function MatchSlotFields({ isRoundFixed, getInputProps }: MatchSlotFields
   return (
     <>
       <Grid>
-        <Grid.Col span={7}>
+        <Grid.Col span={6}>
           <TextInput type="date" label={t('form.date')} data-autofocus {...getInputProps('date')} />
         </Grid.Col>
-        <Grid.Col span={5}>
+        <Grid.Col span={6}>
           <TextInput type="time" label={t('kickoff')} {...getInputProps('time')} />
         </Grid.Col>
-        <Grid.Col span={7}>
+        <Grid.Col span={6}>
           <VenueInput {...getInputProps('venue')} />
         </Grid.Col>
-        <Grid.Col span={5}>
+        <Grid.Col span={6}>
           <NumberInput
             label={t('form.round')}
             min={1}

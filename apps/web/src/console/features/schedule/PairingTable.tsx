@@ -72,7 +72,7 @@ export function PairingTable<Row extends PairingRow>({
 
   const pairingColumn: Column<Row> = {
     header: t('match'),
-    width: '44%',
+    width: detailColumns.length > 1 ? '44%' : '60%',
     headerContent: (
       <div className={classes.pairing}>
         <Text inherit ta="right">

@@ -7,7 +7,7 @@ import {
   MINUTE_MS,
 } from '@league/domain';
 import { formatDate, formatMatchName } from '@league/locales';
-import { Box, Paper, Text } from '@mantine/core';
+import { Box, Group, Paper, Text } from '@mantine/core';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Crest } from '../../../shared/Crest';
@@ -18,7 +18,7 @@ import classes from './schedule.module.css';
 const HOUR_MS = 60 * MINUTE_MS;
 const COLUMNS_PER_HOUR = 12;
 const MIN_HOUR_COUNT = 4;
-const MIN_BOOKING_WIDTH = 190;
+const MIN_BOOKING_WIDTH = 165;
 
 interface VenueTimelineProps {
   matches: MatchSummary[];
@@ -84,11 +84,14 @@ function DayTimeline({ matches, clashes }: VenueTimelineProps): ReactNode {
                   data-clash={clashingIds.includes(match.id)}
                   style={{ gridColumn: `${getGridLine(startMs)} / ${getGridLine(endMs)}` }}
                 >
-                  <Crest team={match.homeTeam} size={18} />
-                  <Text size="xs" fw={500} lh={1.2} ta="center" lineClamp={2}>
-                    {formatMatchName(i18n, match)}
-                  </Text>
-                  <Crest team={match.awayTeam} size={18} />
+                  {[match.homeTeam, match.awayTeam].map((team) => (
+                    <Group key={team.id} gap={6} wrap="nowrap">
+                      <Crest team={team} size={16} />
+                      <Text size="xs" fw={500} truncate>
+                        {team.name}
+                      </Text>
+                    </Group>
+                  ))}
                 </div>
               ))}
             </div>

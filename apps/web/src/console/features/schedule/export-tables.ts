@@ -23,7 +23,7 @@ function buildResultCells({ t }: i18n, match: MatchSummary): ExportCell[] {
   ];
 }
 
-/** A referee who has not signed in has no name yet, and is exported with the email in `referees`. */
+/** A referee without a name in this league is exported with the email in `referees`. */
 export function buildMatchesExport(
   translator: i18n,
   matches: MatchSummary[],

@@ -31,11 +31,10 @@
 
 .booking {
   display: flex;
-  align-items: center;
+  flex-direction: column;
   justify-content: center;
-  gap: 6px;
   min-width: 0;
-  height: 44px;
+  height: 48px;
   padding: 0 8px;
   border: 1px solid color-mix(in srgb, var(--color-primary) 35%, transparent);
   border-radius: 10px;

@@ -52,7 +52,7 @@ export function AdjustPointsModal({ onClose }: { onClose(): void }): ReactNode {
       <NativeSelect
         label={t('standings:team')}
         data={[
-          { value: '', label: '' },
+          { value: '', label: t('adjustments.chooseTeam') },
           ...league.teams.map(({ id, name }) => ({ value: id, label: name })),
         ]}
         data-autofocus

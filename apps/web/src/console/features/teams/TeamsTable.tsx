@@ -1,5 +1,5 @@
 import type { TeamRoster } from '@league/api';
-import { Badge, Group, Progress, Text } from '@mantine/core';
+import { Badge, Box, Group, Progress, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeague } from '../../shell/league-context';
@@ -40,16 +40,25 @@ export function TeamsTable({ teams }: { teams: TeamRoster[] }): ReactNode {
     {
       header: t('standings:team'),
       renderCell: (team) => (
-        <TextLink
-          c="inherit"
-          to="/leagues/$leagueId/teams/$teamId"
-          params={{ leagueId, teamId: team.id }}
-        >
-          <TeamLabel team={team} />
-        </TextLink>
+        <>
+          <TextLink
+            c="inherit"
+            to="/leagues/$leagueId/teams/$teamId"
+            params={{ leagueId, teamId: team.id }}
+          >
+            <TeamLabel team={team} />
+          </TextLink>
+          <Box hiddenFrom="xs" ml={30} mt={4}>
+            <CaptainCell team={team} />
+          </Box>
+        </>
       ),
     },
-    { header: t('roster:captain'), renderCell: (team) => <CaptainCell team={team} /> },
+    {
+      header: t('roster:captain'),
+      visibleFrom: 'xs',
+      renderCell: (team) => <CaptainCell team={team} />,
+    },
     {
       header: t('players'),
       align: 'center',

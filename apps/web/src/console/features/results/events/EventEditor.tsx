@@ -10,7 +10,7 @@ import { EventIcon } from '../../../../shared/EventIcon';
 import { SectionHeader } from '../../../ui/PageHeader';
 import { EventEntryForm } from './EventEntryForm';
 import { SaveDraftForm } from './SaveDraftForm';
-import { useEventDraft, type EventLine } from './use-event-draft';
+import type { EventDraft, EventLine } from './use-event-draft';
 
 interface EventRowProps {
   review: MatchReview;
@@ -41,7 +41,9 @@ function EventRow({ review, line, isSecondYellow, onToggle }: EventRowProps): Re
         </Text>
       </Box>
       {line.state === 'added' && <Badge size="md">{t('entry.isNew')}</Badge>}
-      <Crest team={team} />
+      <Group visibleFrom="xs">
+        <Crest team={team} />
+      </Group>
       <ActionIcon
         aria-label={t(isDeleted ? 'entry.restore' : 'entry.delete', {
           event: `${typeName} ${minute}`,
@@ -55,9 +57,14 @@ function EventRow({ review, line, isSecondYellow, onToggle }: EventRowProps): Re
 }
 
 /** The match's goals, cards and substitutions. Changes collect in a draft and are saved together. */
-export function EventEditor({ review }: { review: MatchReview }): ReactNode {
+export function EventEditor({
+  review,
+  draft,
+}: {
+  review: MatchReview;
+  draft: EventDraft;
+}): ReactNode {
   const { t } = useTranslation('review');
-  const draft = useEventDraft(review);
   const { lines } = draft;
   const secondYellowIds = findSecondYellowIds(lines.filter((line) => line.state !== 'deleted'));
   return (
@@ -83,9 +90,7 @@ export function EventEditor({ review }: { review: MatchReview }): ReactNode {
         <Divider mt={10} mb="md" color="var(--color-border)" />
         <EventEntryForm review={review} onAdd={draft.addEvent} />
       </Paper>
-      {lines.some((line) => line.state !== 'stored') && (
-        <SaveDraftForm review={review} draft={draft} />
-      )}
+      {draft.hasChanges && <SaveDraftForm review={review} draft={draft} />}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type { MatchReview } from '@league/api';
-import { formatMatchMinute, listTimelineEntries } from '@league/domain';
+import { formatMatchMinute, isGoalEvent, listTimelineEntries } from '@league/domain';
 import { formatEventPlayers } from '@league/locales';
 import type { ExportTable } from '@league/spreadsheet';
 import type { i18n } from 'i18next';
@@ -24,7 +24,7 @@ export function buildEventTable(translator: i18n, review: MatchReview): ExportTa
       event.teamId === homeTeam.id ? homeTeam.name : awayTeam.name,
       event.shirtNumberIn ?? event.shirtNumber,
       formatEventPlayers(translator, event),
-      type === 'goal' || type === 'own_goal' ? scoreText : null,
+      isGoalEvent(event) ? scoreText : null,
     ]),
   };
 }

@@ -16,6 +16,7 @@ export interface EventLine extends NamedEvent {
 export interface EventDraft {
   /** In match order. */
   lines: EventLine[];
+  hasChanges: boolean;
   addEvent(event: NamedEvent): void;
   /** Removes an added line, and deletes or restores a stored one. */
   toggleLine(line: EventLine): void;
@@ -30,9 +31,11 @@ export function useEventDraft(review: MatchReview): EventDraft {
     const state = deletedIds.includes(event.id) ? 'deleted' : 'stored';
     return isPlayerEventType(type) && teamId ? [{ ...event, type, teamId, state }] : [];
   });
+  const lines = sortTimeline([...storedLines, ...addedLines]);
 
   return {
-    lines: sortTimeline([...storedLines, ...addedLines]),
+    lines,
+    hasChanges: lines.some((line) => line.state !== 'stored'),
     addEvent(event) {
       // Within a minute, an added line sorts after every stored one.
       const sequence = LIMITS.eventsPerMatch + 1;

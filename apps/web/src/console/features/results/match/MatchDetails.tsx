@@ -74,7 +74,7 @@ export function MatchDetails({ review }: { review: MatchReview }): ReactNode {
         <Detail label={t('match:event.score_override')} value={override?.reason} />
         <Detail
           label={t('matchSheet:kickoff')}
-          value={formatDateAndTime(review.kickoffAt, locale)}
+          value={review.status === 'postponed' ? null : formatDateAndTime(review.kickoffAt, locale)}
         />
         <Detail label={t('match:venue')} value={review.venue?.name} />
         <Detail label={t('match:referee')} value={formatRefereeName(i18n, review)} />

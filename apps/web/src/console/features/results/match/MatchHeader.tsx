@@ -13,7 +13,13 @@ import { useMatchActions } from '../actions/use-match-actions';
 import { MatchExportMenu } from './MatchExportMenu';
 import { Scoreboard } from './Scoreboard';
 
-export function MatchHeader({ review }: { review: MatchReview }): ReactNode {
+interface MatchHeaderProps {
+  review: MatchReview;
+  /** A confirmation would leave them out. */
+  hasUnsavedChanges: boolean;
+}
+
+export function MatchHeader({ review, hasUnsavedChanges }: MatchHeaderProps): ReactNode {
   const { t, i18n } = useTranslation(['results', 'matchSheet', 'review', 'common']);
   const navigate = useNavigate();
   const { startAction, getPendingAction, modal } = useMatchActions();
@@ -78,6 +84,7 @@ export function MatchHeader({ review }: { review: MatchReview }): ReactNode {
         {actions.includes('confirm') && (
           <Button
             leftSection={<Check size={16} />}
+            disabled={hasUnsavedChanges}
             loading={getPendingAction(review) === 'confirm'}
             onClick={() => startAction(review, 'confirm')}
           >

@@ -47,7 +47,7 @@ export function MatchSheet({
   );
   return (
     <PrintedDocument
-      title={t('review:title')}
+      title={t('sheetHeading')}
       match={match}
       score={
         <div className={`${classes.columns} ${classes.scoreFields}`}>

@@ -18,17 +18,22 @@ import { PrintedReport } from './PrintedReport';
 interface PrintPreviewProps {
   title: string;
   backLink: ReactNode;
+  isEmpty?: boolean;
   children: ReactNode;
 }
 
-function PrintPreview({ title, backLink, children }: PrintPreviewProps): ReactNode {
+function PrintPreview({ title, backLink, isEmpty, children }: PrintPreviewProps): ReactNode {
   const { t } = useTranslation('matchSheet');
   return (
     <>
       {backLink}
       <div className="screen-only">
         <PageHeader title={title}>
-          <Button leftSection={<Printer size={16} />} onClick={() => window.print()}>
+          <Button
+            leftSection={<Printer size={16} />}
+            disabled={isEmpty}
+            onClick={() => window.print()}
+          >
             {t('print')}
           </Button>
         </PageHeader>
@@ -91,9 +96,11 @@ export function RoundSheetsPage(): ReactNode {
   const leagueId = useLeague().id;
   const search = useSearch({ from: '/leagues/$leagueId/results/sheets' });
   const query = useRoundOverview(leagueId, search.round);
+  const matches = query.data?.matches.filter((match) => match.status === 'scheduled') ?? [];
   return (
     <PrintPreview
       title={t('roundSheets')}
+      isEmpty={matches.length === 0}
       backLink={
         <BackLink to="/leagues/$leagueId/results" params={{ leagueId }} search={search}>
           {t('results:title')}
@@ -101,8 +108,7 @@ export function RoundSheetsPage(): ReactNode {
       }
     >
       <QueryView query={query}>
-        {(overview) => {
-          const matches = overview.matches.filter((match) => match.status === 'scheduled');
+        {() => {
           if (matches.length > 0)
             return matches.map((match) => <RoundMatchSheet key={match.id} match={match} />);
           return (

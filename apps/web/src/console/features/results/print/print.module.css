@@ -154,3 +154,15 @@
     padding: 0;
   }
 }
+
+@media screen and (width < 52em) {
+  .document {
+    zoom: 0.68;
+  }
+}
+
+@media screen and (width < 36em) {
+  .document {
+    zoom: 0.36;
+  }
+}
