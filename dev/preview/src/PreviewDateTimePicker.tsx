@@ -17,10 +17,10 @@ export function PreviewDateTimePicker({
       onChange={({ target }) => target.value && onChange(target.value)}
       style={{
         boxSizing: 'border-box',
-        width: 156,
-        height: 40,
+        width: '9.2em',
+        minHeight: 40,
         padding: 8,
-        border: 0,
+        border: `1px solid ${colors.border}`,
         borderRadius: 8,
         background: colors.surfaceMuted,
         color: colors.text,

@@ -7,7 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DateTimePickerProps } from '../../../device/device';
 import { useDevice } from '../../../services/services-context';
-import { Column, Row, Text, useToast } from '../../../ui';
+import { Row, Text, useToast } from '../../../ui';
 import { FormSheet } from '../actions/FormSheet';
 import { VenueOptions } from './VenueOptions';
 
@@ -18,12 +18,10 @@ export function formatRescheduleAction({ t }: i18n, { status }: MatchSummary): s
 function PickerRow(props: DateTimePickerProps): ReactNode {
   const { DateTimePicker } = useDevice();
   return (
-    <Row gap={12}>
-      <Column grow>
-        <Text weight="semibold" aria-hidden>
-          {props.label}
-        </Text>
-      </Column>
+    <Row gap={12} wrap justify="space-between">
+      <Text weight="semibold" aria-hidden>
+        {props.label}
+      </Text>
       <DateTimePicker {...props} />
     </Row>
   );

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { EventIcon } from '../../../shared/EventIcon';
 import { useLeague, useLeagueLocale } from '../../shell/league-context';
 import { DataTable, type Column } from '../../ui/DataTable';
+import { LabelledValue } from '../../ui/LabelledValue';
 import { ExpandableTable } from '../../ui/ExpandableTable';
 import { PlayerLabel } from '../../ui/PlayerLabel';
 import { defineMenuColumn } from '../../ui/RowMenu';
@@ -69,7 +70,7 @@ function getRowKey(row: SanctionRow): string {
   return `${row.player.playerId} ${row.key}`;
 }
 
-/** On a narrow screen, the reason and the status move under the player. */
+/** On a narrow screen, the other columns move under the player. */
 function useSanctionColumns(detailColumn: Column<SanctionRow>): Column<SanctionRow>[] {
   const { t, i18n } = useTranslation(['consoleDiscipline', 'standings', 'common']);
   return [
@@ -81,7 +82,7 @@ function useSanctionColumns(detailColumn: Column<SanctionRow>): Column<SanctionR
           <Stack hiddenFrom="sm" gap={6} pl={8} py={6}>
             <ReasonLabel row={row} />
             <StatusBadge row={row} />
-            <div>{detailColumn.renderCell(row)}</div>
+            <LabelledValue label={detailColumn.header} value={detailColumn.renderCell(row)} />
           </Stack>
         </>
       ),

@@ -7,22 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { useLeagueLocale } from '../../../shell/league-context';
 import { SectionHeader } from '../../../ui/PageHeader';
 import { StatusBadge } from '../../../ui/StatusBadge';
+import { LabelledValue } from '../../../ui/LabelledValue';
 import { TeamLabel } from '../../../ui/TeamLabel';
-
-/** Renders nothing without a value. */
-function Detail({ label, value }: { label: string; value: string | null | undefined }): ReactNode {
-  if (!value) return null;
-  return (
-    <div>
-      <Text size="xs" c="dimmed">
-        {label}
-      </Text>
-      <Text size="sm" style={{ whiteSpace: 'pre-wrap' }}>
-        {value}
-      </Text>
-    </div>
-  );
-}
 
 function PresentPlayers({ review }: { review: MatchReview }): ReactNode {
   const { t, i18n } = useTranslation('review');
@@ -69,15 +55,15 @@ export function MatchDetails({ review }: { review: MatchReview }): ReactNode {
             </Text>
           )}
         </Group>
-        <Detail label={t('notes')} value={notes} />
-        <Detail label={t('reopened')} value={reopenReason} />
-        <Detail label={t('match:event.score_override')} value={override?.reason} />
-        <Detail
+        <LabelledValue label={t('notes')} value={notes} />
+        <LabelledValue label={t('reopened')} value={reopenReason} />
+        <LabelledValue label={t('match:event.score_override')} value={override?.reason} />
+        <LabelledValue
           label={t('matchSheet:kickoff')}
           value={review.status === 'postponed' ? null : formatDateAndTime(review.kickoffAt, locale)}
         />
-        <Detail label={t('match:venue')} value={review.venue?.name} />
-        <Detail label={t('match:referee')} value={formatRefereeName(i18n, review)} />
+        <LabelledValue label={t('match:venue')} value={review.venue?.name} />
+        <LabelledValue label={t('match:referee')} value={formatRefereeName(i18n, review)} />
       </Paper>
       {hasPresentPlayers && (
         <>
