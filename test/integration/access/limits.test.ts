@@ -74,10 +74,10 @@ async function streamOversizedBody(method, path, contentType, [prefix, suffix]) 
     method,
     headers: { authorization, 'content-type': contentType },
   });
-  // The server may close the connection before the whole body is sent.
+  // The server may answer before the whole body is sent.
   pipeline(chunks, request, () => undefined);
   const [response] = await once(request, 'response');
-  return json(response);
+  return json(response).finally(() => request.destroy());
 }
 
 function matchInvalidField(fieldName) {
@@ -142,6 +142,17 @@ describe('a JSON body', () => {
     const response = await streamOversizedBody('POST', '/leagues', 'application/json', ['{', '}']);
 
     expect(response).toMatchObject({ code: 'payload_too_large' });
+  });
+
+  test('is refused without closing the connection of a client that is still sending', async () => {
+    const response = await fetch(`${server.baseUrl}/api/auth/code`, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: Buffer.alloc(20 * LIMITS.jsonBodyBytes),
+    });
+
+    expect(await response.json()).toMatchObject({ code: 'payload_too_large' });
+    expect(response.headers.get('connection')).not.toBe('close');
   });
 
   test('of an import is refused above 5 MB', async () => {

@@ -74,5 +74,8 @@ export function handleError(
   const body = describeError(error);
   if (body.code === 'internal_error')
     request.log.error({ req: request, err: error }, 'request failed');
+  // Fastify closes the connection after refusing a body, and a client that is still sending then
+  // gets a reset instead of the error. Node discards the rest, until `requestTimeout` at most.
+  if (body.code === 'payload_too_large') reply.removeHeader('connection');
   void reply.status(ERROR_STATUSES[body.code]).type('application/json').send(body);
 }
