@@ -1,6 +1,7 @@
 export * from './api-context';
 export * from './query-client';
 export * from './query-hooks';
+export * from './refresh-queries';
 export * from './use-conflict-resolution';
 export * from './use-league-search';
 export * from './use-live-match';

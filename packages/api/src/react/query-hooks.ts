@@ -17,6 +17,7 @@ import { requestAllPages, type PagedEndpoint, type PageItem } from '../client/re
 import type { Endpoint, EndpointRequest, EndpointResponse } from '../endpoint';
 import type { Page } from '../schemas/page';
 import { useApi } from './api-context';
+import { refreshQueries } from './refresh-queries';
 
 type ApiQueryOptions<E extends Endpoint> = UseQueryOptions<EndpointResponse<E>, ApiError>;
 
@@ -95,7 +96,7 @@ export function useApiMutation<E extends Endpoint>(
   return useMutation({
     mutationFn: async (request) => {
       const response = await api.request(endpoint, request);
-      void queryClient.invalidateQueries();
+      void refreshQueries(queryClient);
       return response;
     },
     ...options,

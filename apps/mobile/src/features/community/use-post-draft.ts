@@ -38,7 +38,7 @@ export function usePostDraft(
     },
     async onSuccess() {
       onPublished();
-      void queryClient.invalidateQueries();
+      void refreshQueries(queryClient);
       await discardDraft();
     },
     onError: (error) =>

@@ -4,7 +4,7 @@ import {
   removeFollowEndpoint,
   type FollowTarget,
 } from '@league/api';
-import { getQueryKey, useApi, useApiQuery } from '@league/api/react';
+import { getQueryKey, refreshQueries, useApi, useApiQuery } from '@league/api/react';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useServices, useSession } from '../../services/services-context';
@@ -38,7 +38,7 @@ export function useFollow(target: FollowTarget): FollowState {
         : api.request(removeFollowEndpoint, { params: { id: target.targetId } }),
     onSuccess(follows, isFollowing) {
       queryClient.setQueryData(getQueryKey(listFollowsEndpoint, {}), follows);
-      void queryClient.invalidateQueries();
+      void refreshQueries(queryClient);
       if (isFollowing) void pushPermission.requestPermissionOnce();
     },
     onError: showErrorToast,
