@@ -1,4 +1,5 @@
 import { createPostEndpoint, getErrorCode, uploadPostImageEndpoint } from '@league/api';
+import { refreshQueries } from '@league/api/react';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { EMPTY_DRAFT_CONTENT, type DraftContent, type PostDraft } from '../../services/post-drafts';
