@@ -50,7 +50,7 @@ test('confirms a report that arrives while the page is open', async ({ app, open
   await expect(page.getByRole('listitem')).toContainText('Confirmed');
 });
 
-test('reopens a confirmed match by editing its score', async ({ app, openWeb }) => {
+test('corrects the score of a confirmed match in one step', async ({ app, openWeb }) => {
   const match = await createMatchFixture(app);
   await playAndConfirmMatch(match);
   const page = await openWeb(describePage(match, 'results'));
@@ -59,7 +59,7 @@ test('reopens a confirmed match by editing its score', async ({ app, openWeb }) 
   await page.getByLabel('Unión Norte goals').fill('2');
   await submitReason(page, 'Two goals were missed');
 
-  await expect(page.getByRole('listitem')).toContainText(/0–2.*Reported/);
+  await expect(page.getByRole('listitem')).toContainText(/0–2.*Confirmed/);
 });
 
 test('reopens a confirmed report', async ({ app, openWeb }) => {
@@ -82,6 +82,16 @@ test('enters a walkover', async ({ app, openWeb }) => {
   await submitReason(page, 'Only five players came');
 
   expect(await getMatch(match)).toMatchObject({ outcome: 'home_walkover', homeScore: 3 });
+});
+
+test('leaves an entered result unconfirmed after Save', async ({ app, openWeb }) => {
+  const page = await openWeb(describePage(await createMatchFixture(app), 'results'));
+  await chooseRowAction(page, 'Enter result');
+  await page.getByLabel('Reason').fill('The referee phoned');
+
+  await clickButton(page, 'Save');
+
+  await expect(page.getByRole('listitem')).toContainText('Reported');
 });
 
 test('reminds the referee of a missing report', async ({ app, openWeb }) => {
@@ -126,6 +136,17 @@ test('enters a paper sheet by keyboard', async ({ app, openWeb }) => {
     { type: 'red', period: 2, playerName: 'Raúl Ortega' },
     { type: 'sub', incomingPlayerName: 'Iván Soto' },
   ]);
+});
+
+test('confirms a paper sheet as it is saved', async ({ app, openWeb }) => {
+  const match = await createMatchFixture(app);
+  const page = await openWeb(describePage(match));
+  await page.getByLabel('Minute').focus();
+  await typeLine(page, ['12', 'a', 'g', '9']);
+
+  await clickButton(page, 'Save and confirm');
+
+  await expect.poll(() => getMatch(match)).toMatchObject({ status: 'confirmed', homeScore: 1 });
 });
 
 test('keeps unsaved lines of a paper sheet when leaving is cancelled', async ({ app, openWeb }) => {

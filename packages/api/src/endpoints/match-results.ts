@@ -18,7 +18,12 @@ const scoreChangeBodySchema = reasonBodySchema.extend({
   /** Allows the change on a confirmed match, which returns to reported in the same step. */
   shouldReopen: z.boolean().optional(),
 });
+/** Also confirms the result. When the confirmation is refused, the change is not saved either. */
+const shouldConfirmSchema = z.boolean().optional();
 const scoreBodySchema = scoreChangeBodySchema.extend({
+  shouldConfirm: shouldConfirmSchema,
+  /** When given, a match with another version refuses the change. */
+  expectedVersion: versionSchema.optional(),
   homeScore: scoreSchema,
   awayScore: scoreSchema,
   homeShootoutScore: scoreSchema.nullish(),
@@ -118,6 +123,7 @@ export const editMatchEventsEndpoint = defineEndpoint({
     'Add and delete goals, cards and substitutions; an unplayed or confirmed match becomes reported',
   body: reasonBodySchema
     .extend({
+      shouldConfirm: shouldConfirmSchema,
       expectedVersion: versionSchema,
       addedEvents: z.array(organizerEventSchema).max(LIMITS.eventsPerBatch).default([]),
       deletedEventIds: eventIdsSchema.default([]),

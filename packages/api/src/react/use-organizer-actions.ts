@@ -15,7 +15,8 @@ type FormAction = Exclude<OrganizerAction, 'confirm' | 'remind_referee'>;
 export interface OrganizerForm<Action extends FormAction = FormAction> {
   match: OrganizerMatch;
   action: Action;
-  onSaved(): void;
+  /** `completedAction` defaults to `action`. */
+  onSaved(completedAction?: OrganizerAction): void;
   onClose(): void;
 }
 
@@ -64,9 +65,9 @@ export function useOrganizerActions({ onDone, onError }: ActionListeners): Organ
     openForm: form && {
       ...form,
       onClose: () => setForm(null),
-      onSaved() {
+      onSaved(completedAction = form.action) {
         setForm(null);
-        onDone(form.action);
+        onDone(completedAction);
       },
     },
   };

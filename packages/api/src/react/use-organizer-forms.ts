@@ -1,3 +1,4 @@
+import { canConfirmOnSave } from '@league/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { ApiError } from '../client/api-error';
@@ -25,16 +26,31 @@ export interface FormSubmission<Values> {
   error: ApiError | null;
 }
 
+interface ResultSubmission extends FormSubmission<ResultFormValues> {
+  canConfirm: boolean;
+  submitAndConfirm(values: ResultFormValues): void;
+  /** True when the latest request came from `submitAndConfirm`. */
+  isConfirming: boolean;
+}
+
 export function useResultSubmission({
   match,
   action,
   onSaved,
-}: OrganizerForm<ResultAction>): FormSubmission<ResultFormValues> {
+}: OrganizerForm<ResultAction>): ResultSubmission {
   const endpoint = action === 'edit_score' ? overrideScoreEndpoint : enterResultEndpoint;
-  const { mutate, isPending, error } = useApiMutation(endpoint, { onSuccess: onSaved });
+  const { mutate, variables, isPending, error } = useApiMutation(endpoint, {
+    onSuccess: (_response, { body }) => onSaved(body.shouldConfirm ? 'confirm' : action),
+  });
   const params = { id: match.id };
+  // The version keeps the organizer from confirming cards that arrived after the form opened.
+  const confirmation = { shouldConfirm: true, expectedVersion: match.version };
   return {
     submit: (values) => mutate({ params, body: buildResultBody(match, action, values) }),
+    canConfirm: canConfirmOnSave(match, action),
+    submitAndConfirm: (values) =>
+      mutate({ params, body: { ...buildResultBody(match, action, values), ...confirmation } }),
+    isConfirming: variables?.body.shouldConfirm === true,
     isPending,
     error,
   };
@@ -69,7 +85,7 @@ export function useStatusChangeSubmission({
 }: StatusChangeForm): StatusChangeSubmission {
   const [includesSameDay, setIncludesSameDay] = useState(initiallyIncludesSameDay);
   const { mutate, isPending, error } = useApiMutation(STATUS_CHANGE_ENDPOINTS[action], {
-    onSuccess: onSaved,
+    onSuccess: () => onSaved(),
   });
   const shouldReopen = match.status === 'confirmed';
   return {
@@ -97,7 +113,7 @@ export function useRefereeSelection({
   const params = { id: match.id };
   const query = useApiQuery(listRefereeOptionsEndpoint, { params });
   const { mutate, isPending, error } = useApiMutation(setMatchRefereeEndpoint, {
-    onSuccess: onSaved,
+    onSuccess: () => onSaved(),
   });
   const assignedId = match.referee?.id ?? null;
   const [refereeId, selectReferee] = useState(assignedId);

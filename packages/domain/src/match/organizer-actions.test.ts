@@ -1,5 +1,10 @@
 import { expect, test } from 'vitest';
-import { getAttentionReason, listOrganizerActions, listRowActions } from './organizer-actions';
+import {
+  canConfirmOnSave,
+  getAttentionReason,
+  listOrganizerActions,
+  listRowActions,
+} from './organizer-actions';
 
 const KICKOFF_AT = '2027-01-09T09:00:00Z';
 const MATCH = {
@@ -70,4 +75,14 @@ test.each([
   expect(listRowActions(match).filter((row) => row.isPrimary)).toMatchObject([
     { action: expectedAction },
   ]);
+});
+
+test.each([
+  ['edit_events', { status: 'scheduled' }, true],
+  ['edit_score', { status: 'confirmed' }, true],
+  ['edit_score', { status: 'live' }, false],
+  ['enter_result', { status: 'live' }, true],
+  ['enter_result', { status: 'reported', hasConflict: true }, false],
+])('canConfirmOnSave for %s of %j is %s', (edit, match, expected) => {
+  expect(canConfirmOnSave(match, edit)).toBe(expected);
 });

@@ -76,6 +76,14 @@ export function listOrganizerActions(match: ActionMatch): OrganizerAction[] {
   return ORGANIZER_ACTIONS.filter((action) => isAvailable[action]);
 }
 
+/** True when `match` can be confirmed once `edit` is saved. Only an entered result ends play. */
+export function canConfirmOnSave(
+  match: Pick<ActionMatch, 'status' | 'hasConflict'>,
+  edit: 'enter_result' | 'edit_score' | 'edit_events',
+): boolean {
+  return !match.hasConflict && (edit === 'enter_result' || !isMatchInPlay(match.status));
+}
+
 export interface RowAction {
   action: 'review' | 'confirm' | 'remind_referee' | 'enter_result';
   isPrimary: boolean;

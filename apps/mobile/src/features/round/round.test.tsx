@@ -61,6 +61,19 @@ test("enters a walkover with the league's score", async () => {
   expect(await screen.findByText('0–3')).toBeOnTheScreen();
 });
 
+test('confirms a result as it is entered', async () => {
+  const match = await createMatchFixture(app);
+  await openReview(match);
+  await pressButton('Enter result or walkover');
+  await pressButton('Increase Unión Norte goals');
+  await pressButton('Paper match sheet');
+
+  await pressButton('Save and confirm');
+
+  await screen.findByText('Confirmed');
+  expect(await getMatch(match)).toMatchObject({ status: 'confirmed', awayScore: 1 });
+});
+
 test('asks for a shoot-out winner when an edit levels a confirmed score', async () => {
   const match = await createMatchFixture(app, { pointsShootoutWin: 1 });
   await playAndConfirmMatch(match, [buildPlayerEvent('goal', match.home, 9)]);

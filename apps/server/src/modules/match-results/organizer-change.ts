@@ -71,15 +71,24 @@ export async function saveOrganizerChange(
   return saved as LockedMatch;
 }
 
+/** Saves `change` and then `followingChange`, or neither. */
 export async function changeMatchAsOrganizer(
   context: Context,
   userId: string,
   matchId: string,
   change: OrganizerChange,
+  followingChange?: OrganizerChange,
 ): Promise<{ version: number }> {
   const leagueId = await requireOrganizedLeagueId(context.database, userId, 'matches', matchId);
-  const { version } = await runLeagueTransaction(context.database, leagueId, (transaction) =>
-    saveOrganizerChange(context, transaction, { userId, matchId }, change),
+  const target = { userId, matchId };
+  const { version } = await runLeagueTransaction(
+    context.database,
+    leagueId,
+    async (transaction) => {
+      const saved = await saveOrganizerChange(context, transaction, target, change);
+      if (!followingChange) return saved;
+      return saveOrganizerChange(context, transaction, target, followingChange);
+    },
   );
   return { version };
 }

@@ -17,6 +17,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Context } from '../../context';
 import { registerRoute } from '../../http/register-route';
 import { createResolutionChange } from './conflict-change';
+import { editResult } from './edit-result';
 import { createAssignmentChange, createEventEditChange } from './event-changes';
 import { getMatchReview } from './get-match-review';
 import { getRoundOverview } from './get-round-overview';
@@ -50,16 +51,16 @@ export function registerMatchResultRoutes(app: FastifyInstance, context: Context
     changeMatchAsOrganizer(context, userId, params.id, createCancelChange(body.reason)),
   );
   registerRoute(app, overrideScoreEndpoint, ({ userId, params, body }) =>
-    changeMatchAsOrganizer(context, userId, params.id, createOverrideChange(body)),
+    editResult(context, userId, params.id, createOverrideChange(body), body),
   );
   registerRoute(app, removeScoreOverrideEndpoint, ({ userId, params, body }) =>
     changeMatchAsOrganizer(context, userId, params.id, createRemoveOverrideChange(body)),
   );
   registerRoute(app, enterResultEndpoint, ({ userId, params, body }) =>
-    changeMatchAsOrganizer(context, userId, params.id, createResultChange(body)),
+    editResult(context, userId, params.id, createResultChange(body), body),
   );
   registerRoute(app, editMatchEventsEndpoint, ({ userId, params, body }) =>
-    changeMatchAsOrganizer(context, userId, params.id, createEventEditChange(body)),
+    editResult(context, userId, params.id, createEventEditChange(body), body),
   );
   registerRoute(app, assignShirtNumberEndpoint, ({ userId, params, body }) =>
     changeMatchAsOrganizer(context, userId, params.id, createAssignmentChange(body)),

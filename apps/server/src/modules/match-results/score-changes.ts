@@ -9,7 +9,7 @@ import { RequestError } from '../../http/request-error';
 import type { LockedMatch } from '../matches/locked-match';
 import { applyMatchAction, type ChangeScope, type OrganizerChange } from './organizer-change';
 import { appendOrganizerEvent } from './organizer-events';
-import { revokeConfirmation } from './status-changes';
+import { requireMatchVersion, revokeConfirmation } from './status-changes';
 
 type ScoreInput = EndpointBody<typeof overrideScoreEndpoint>;
 type RemovalInput = EndpointBody<typeof removeScoreOverrideEndpoint>;
@@ -87,6 +87,7 @@ export function createOverrideChange(input: ScoreInput): OrganizerChange {
     action: 'score_overridden',
     reason: input.reason,
     getNextMatch(storedMatch, scope) {
+      requireMatchVersion(storedMatch, input.expectedVersion);
       const match = input.shouldReopen ? revokeConfirmation(storedMatch) : storedMatch;
       requireEditableScore(match);
       const outcome = isScorePossible(match, match.outcome, input) ? match.outcome : 'played';
@@ -115,6 +116,7 @@ export function createResultChange(input: ResultInput): OrganizerChange {
     action: 'result_entered',
     reason: input.reason,
     getNextMatch(storedMatch, scope) {
+      requireMatchVersion(storedMatch, input.expectedVersion);
       const match = input.shouldReopen ? revokeConfirmation(storedMatch) : storedMatch;
       const reported = { ...applyMatchAction(match, 'enter_result'), reopenReason: null };
       return setScoreOverride(reported, scope, { ...input, ...getEnteredScore(match, input) });

@@ -2,8 +2,9 @@ import { RequestError } from '../../http/request-error';
 import type { LockedMatch } from '../matches/locked-match';
 import { applyMatchAction, type OrganizerChange } from './organizer-change';
 
-export function requireMatchVersion(match: LockedMatch, expectedVersion: number): void {
-  if (match.version !== expectedVersion) {
+/** An undefined `expectedVersion` accepts any version. */
+export function requireMatchVersion(match: LockedMatch, expectedVersion: number | undefined): void {
+  if (expectedVersion !== undefined && match.version !== expectedVersion) {
     throw new RequestError(
       'match_changed',
       `expectedVersion is ${expectedVersion}, version is ${match.version}`,
@@ -17,7 +18,7 @@ export function revokeConfirmation(match: LockedMatch): LockedMatch {
   return applyMatchAction(applyMatchAction(match, 'reopen'), 'enter_result');
 }
 
-export function createConfirmChange(expectedVersion: number): OrganizerChange {
+export function createConfirmChange(expectedVersion?: number): OrganizerChange {
   return {
     action: 'match_confirmed',
     getNextMatch(match) {

@@ -12,6 +12,8 @@ export interface FormModalProps {
   size?: ModalProps['size'];
   /** The request that submitting starts. Its error shows above the buttons, and the input stays. */
   mutation: { isPending: boolean; error: Error | null };
+  /** A lesser way to submit, left of the main one. `isLatest` moves the spinner to its button. */
+  secondarySubmit?: { label: string; isLatest: boolean; onSubmit(): void };
   children?: ReactNode;
   onSubmit(): void;
   onClose(): void;
@@ -26,6 +28,7 @@ export function FormModal({
   isSubmitDisabled,
   size,
   mutation,
+  secondarySubmit,
   children,
   onSubmit,
   onClose,
@@ -61,11 +64,20 @@ export function FormModal({
             <Button variant="default" onClick={onClose}>
               {t('cancel')}
             </Button>
+            {secondarySubmit && (
+              <Button
+                variant="default"
+                loading={mutation.isPending && secondarySubmit.isLatest}
+                onClick={() => !mutation.isPending && secondarySubmit.onSubmit()}
+              >
+                {secondarySubmit.label}
+              </Button>
+            )}
             <Button
               type="submit"
               color={isDestructive ? 'red' : undefined}
               disabled={isSubmitDisabled}
-              loading={mutation.isPending}
+              loading={mutation.isPending && !secondarySubmit?.isLatest}
             >
               {submitLabel}
             </Button>

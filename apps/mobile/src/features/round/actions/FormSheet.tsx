@@ -1,13 +1,15 @@
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, ErrorBanner, Sheet } from '../../../ui';
+import { Banner, Button, ErrorBanner, Row, Sheet } from '../../../ui';
 
 interface FormSheetProps {
   title: string;
   /** Defaults to "Save". */
   submitLabel?: string;
   submission: { isPending: boolean; error: Error | null };
+  /** A lesser way to submit, left of the main one. `isLatest` moves the spinner to its button. */
+  secondarySubmit?: { label: string; isLatest: boolean; onSubmit(): void };
   /** Closing then asks first. */
   hasUnsavedInput?: boolean;
   /** Warns that saving takes back the match's confirmation. */
@@ -22,6 +24,7 @@ export function FormSheet({
   title,
   submitLabel,
   submission,
+  secondarySubmit,
   hasUnsavedInput,
   reopensMatch,
   onSubmit,
@@ -29,6 +32,15 @@ export function FormSheet({
   children,
 }: FormSheetProps): ReactNode {
   const { t } = useTranslation(['results', 'common']);
+  const mainButton = (
+    <Button
+      grow={secondarySubmit !== undefined}
+      label={submitLabel ?? t('common:save')}
+      disabled={!onSubmit}
+      isLoading={submission.isPending && !secondarySubmit?.isLatest}
+      onPress={() => !submission.isPending && onSubmit?.()}
+    />
+  );
   return (
     <Sheet
       title={title}
@@ -37,12 +49,20 @@ export function FormSheet({
       footer={
         <>
           <ErrorBanner error={submission.error} />
-          <Button
-            label={submitLabel ?? t('common:save')}
-            disabled={!onSubmit}
-            isLoading={submission.isPending}
-            onPress={() => onSubmit?.()}
-          />
+          {secondarySubmit ? (
+            <Row gap={8} align="stretch">
+              <Button
+                grow
+                variant="outline"
+                label={secondarySubmit.label}
+                isLoading={submission.isPending && secondarySubmit.isLatest}
+                onPress={() => !submission.isPending && secondarySubmit.onSubmit()}
+              />
+              {mainButton}
+            </Row>
+          ) : (
+            mainButton
+          )}
         </>
       }
     >

@@ -47,7 +47,7 @@ function ScoreSteppers({ control, match, fieldSuffix }: ScoreSteppersProps): Rea
 
 export function ResultSheet(props: OrganizerForm<ResultAction>): ReactNode {
   const { match, action, onClose } = props;
-  const { t } = useTranslation('results');
+  const { t } = useTranslation(['results', 'common']);
   const submission = useResultSubmission(props);
   const defaultValues = getResultFormDefaults(match);
   const { control, formState, handleSubmit, setValue } = useForm({
@@ -56,14 +56,22 @@ export function ResultSheet(props: OrganizerForm<ResultAction>): ReactNode {
   });
   const values = { ...defaultValues, ...useWatch({ control }) };
   const isShootoutLevel = values.homeShootoutScore === values.awayShootoutScore;
+  const { canConfirm, isConfirming } = submission;
+  const saveOnly = {
+    label: t('common:save'),
+    isLatest: !isConfirming,
+    onSubmit: handleSubmit(submission.submit),
+  };
 
   return (
     <FormSheet
       title={t(`action.${action}`)}
+      submitLabel={canConfirm ? t('form.saveAndConfirm') : saveOnly.label}
       submission={submission}
+      secondarySubmit={canConfirm ? saveOnly : undefined}
       hasUnsavedInput={formState.isDirty}
       reopensMatch={match.status === 'confirmed'}
-      onSubmit={handleSubmit(submission.submit)}
+      onSubmit={canConfirm ? handleSubmit(submission.submitAndConfirm) : saveOnly.onSubmit}
       onClose={onClose}
     >
       {action === 'enter_result' && (

@@ -71,13 +71,20 @@ export function ResultModal(props: OrganizerForm<ResultAction>): ReactNode {
   });
   const { values, errors } = form;
   const isShootoutLevel = values.homeShootoutScore === values.awayShootoutScore;
+  const { canConfirm, isConfirming } = submission;
+  const saveOnly = {
+    label: t('common:save'),
+    isLatest: !isConfirming,
+    onSubmit: form.onSubmit(submission.submit),
+  };
 
   return (
     <FormModal
       title={t(`action.${action}`)}
-      submitLabel={t('common:save')}
+      submitLabel={canConfirm ? t('form.saveAndConfirm') : saveOnly.label}
       mutation={submission}
-      onSubmit={form.onSubmit(submission.submit)}
+      secondarySubmit={canConfirm ? saveOnly : undefined}
+      onSubmit={canConfirm ? form.onSubmit(submission.submitAndConfirm) : saveOnly.onSubmit}
       onClose={onClose}
     >
       {match.status === 'confirmed' && <ReopenNotice />}

@@ -1,6 +1,6 @@
 import { editMatchEventsEndpoint, reasonSchema, type MatchReview } from '@league/api';
 import { useApiMutation } from '@league/api/react';
-import { countGoals, getAwardedScore, LIMITS } from '@league/domain';
+import { canConfirmOnSave, countGoals, getAwardedScore, LIMITS } from '@league/domain';
 import { Button, Group, Paper, Stack, Text, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import type { ReactNode } from 'react';
@@ -37,10 +37,16 @@ export function SaveDraftForm({
   const isScoreFixed =
     review.hasScoreOverride || getAwardedScore(review.outcome, review.league) !== null;
 
-  function saveDraft({ reason }: { reason: string }): void {
-    const body = { reason, addedEvents, deletedEventIds, expectedVersion: review.version };
-    mutation.mutate({ params: { id: review.id }, body });
+  const canConfirm = canConfirmOnSave(review, 'edit_events');
+  const isConfirming = mutation.variables?.body.shouldConfirm === true;
+
+  function saveDraft(reason: string, { shouldConfirm }: { shouldConfirm: boolean }): void {
+    if (mutation.isPending) return;
+    const changes = { addedEvents, deletedEventIds, expectedVersion: review.version };
+    mutation.mutate({ params: { id: review.id }, body: { ...changes, reason, shouldConfirm } });
   }
+  const saveOnly = form.onSubmit(({ reason }) => saveDraft(reason, { shouldConfirm: false }));
+  const saveAndConfirm = form.onSubmit(({ reason }) => saveDraft(reason, { shouldConfirm: true }));
 
   return (
     <Paper
@@ -48,7 +54,7 @@ export function SaveDraftForm({
       noValidate
       p="md"
       bd="2px solid var(--color-primary)"
-      onSubmit={form.onSubmit(saveDraft)}
+      onSubmit={canConfirm ? saveAndConfirm : saveOnly}
     >
       <Stack gap="xs">
         <Text size="sm" fw={600} aria-live="polite">
@@ -73,9 +79,18 @@ export function SaveDraftForm({
           <Button variant="default" onClick={draft.clearDraft}>
             {t('common:discard')}
           </Button>
-          <Button type="submit" loading={mutation.isPending}>
+          <Button
+            variant={canConfirm ? 'default' : 'filled'}
+            loading={mutation.isPending && !isConfirming}
+            onClick={() => saveOnly()}
+          >
             {t('common:save')}
           </Button>
+          {canConfirm && (
+            <Button type="submit" loading={mutation.isPending && isConfirming}>
+              {t('results:form.saveAndConfirm')}
+            </Button>
+          )}
         </Group>
       </Stack>
       <NavigationGuard />
