@@ -115,7 +115,7 @@ describe('cut database connections', () => {
     return { proxy, server: await startOwnServer({ DATABASE_URL: proxy.url }) };
   }
 
-  test('lose and double no goal', async () => {
+  test('leave every goal stored exactly once', async () => {
     const { proxy, server } = await startServerBehindProxy();
     const match = await createMatchFixture(server);
     await startMatch(match);
@@ -187,6 +187,25 @@ describe('cut database connections', () => {
       createAnonymousClient(server).request(getHealthEndpoint, {}),
     ).rejects.toMatchObject({ status: 503 });
   });
+});
+
+test('a job runner whose first query failed is replaced', async () => {
+  const ownDeployment = await createTestDeployment();
+  await killServer(await ownDeployment.startServer());
+  await queryDatabase(
+    ownDeployment,
+    `${ADD_JOB_STATEMENT};
+    create function refuse_insert() returns trigger language plpgsql
+      as 'begin raise exception ''insert refused''; end';
+    create trigger refuse_insert before insert on graphile_worker._private_tasks
+      execute function refuse_insert()`,
+  );
+  const server = await ownDeployment.startServer();
+  await expect.poll(() => server.output).toContain('job runner cannot fetch jobs');
+
+  await queryDatabase(ownDeployment, 'drop function refuse_insert cascade');
+
+  await waitUntilJobsFinish(ownDeployment);
 });
 
 test('a stalled SMTP server gives 503 until it answers again', async () => {

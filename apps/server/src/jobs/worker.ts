@@ -32,6 +32,8 @@ function getRunnerOptions(context: Context, jobs = MODULE_JOBS): RunnerOptions {
     maxPoolSize: DEFAULT_POOL_CONCURRENCY,
     noHandleSignals: true,
     taskList: Object.fromEntries(tasks),
+    // Without batching nothing awaits a job's completion, and its failure is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(() => (level, message) => {
       if (level === 'error' || level === 'warning') {
         context.logger.error({ err: new Error(message) }, 'job queue error');
@@ -58,8 +60,17 @@ function startRunner(
     ...options,
     connectionString: undefined,
     crontab,
-    // Without batching, a connection lost while a job completes is an unhandled rejection.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+  });
+}
+
+/** A runner caches the error of its first query, and then fails every job fetch with it. */
+function waitForCachedError(events: WorkerEvents): Promise<unknown> {
+  let previousError: unknown;
+  return new Promise((resolve) => {
+    events.on('worker:getJob:error', ({ error }) => {
+      if (error === previousError) resolve(error);
+      previousError = error;
+    });
   });
 }
 
@@ -69,7 +80,7 @@ async function runUntilAborted(
   jobs: Job<unknown>[],
   signal: AbortSignal,
 ): Promise<void> {
-  const aborted = once(signal, 'abort');
+  const aborted = once(signal, 'abort').then(() => undefined);
   const concurrency = jobs[0]?.poolName ? NAMED_POOL_CONCURRENCY : DEFAULT_POOL_CONCURRENCY;
   // A runner that fails removes the error listeners of a pool of its own while it is still open.
   const pgPool = new pg.Pool({ connectionString: context.settings.databaseUrl, max: concurrency });
@@ -77,10 +88,12 @@ async function runUntilAborted(
   while (!signal.aborted) {
     const events = new EventEmitter() as WorkerEvents;
     const stopHeartbeat = startHeartbeat(context, events);
+    const cachedError = waitForCachedError(events);
     try {
       const runner = await startRunner(context, jobs, { concurrency, events, pgPool });
-      await Promise.race([runner.promise, aborted]);
-      if (signal.aborted) await runner.stop();
+      const error = await Promise.race([runner.promise, cachedError, aborted]);
+      if (error) context.logger.warn({ err: error }, 'job runner cannot fetch jobs');
+      if (error || signal.aborted) await runner.stop();
     } catch (error) {
       context.logger.warn({ err: error }, 'job runner failed');
     } finally {
