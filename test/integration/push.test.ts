@@ -83,6 +83,11 @@ describe('gateway errors', () => {
       ) as delay from device_tokens where token = $1`,
       [follower.token],
     );
+    // A retry would reach the gateway during a later test.
+    await queryDatabase(
+      deployment,
+      "delete from graphile_worker._private_jobs where payload::jsonb ? 'sessionIds'",
+    );
     return { isTokenKept: device !== undefined, retryDelaySeconds: device?.delay ?? null };
   }
 
@@ -114,17 +119,35 @@ describe('gateway errors', () => {
   });
 });
 
-test('a goal posted to one of two processes reaches a viewer on the other and notifies once', async () => {
-  const otherServer = await deployment.startServer(gateways.environment);
-  const { match, follower } = await createFollowedMatchFixture(server);
-  const viewer = await connectViewer(otherServer, match.id);
+describe('two processes', () => {
+  async function startSecondServer() {
+    const secondServer = await deployment.startServer(gateways.environment);
+    onTestFinished(async () => {
+      secondServer.child.kill('SIGTERM');
+      await secondServer.exited;
+    });
+    return secondServer;
+  }
 
-  await scoreOpeningGoal(match);
+  test('send a goal posted to one to a viewer on the other', async () => {
+    const { match } = await createFollowedMatchFixture(server);
+    const viewer = await connectViewer(await startSecondServer(), match.id);
 
-  await expect.poll(() => viewer.messages.at(-1)).toMatchObject({ homeScore: 1 });
-  await waitUntilJobsFinish(deployment);
-  expect(gateways.ios.listPayloads(follower.token)).toHaveLength(1);
-  expect(await listNotificationTypes(otherServer, follower)).toEqual(['goal']);
+    await scoreOpeningGoal(match);
+
+    await expect.poll(() => viewer.messages.at(-1)).toMatchObject({ homeScore: 1 });
+  });
+
+  test('notify a follower once', async () => {
+    const secondServer = await startSecondServer();
+    const { match, follower } = await createFollowedMatchFixture(server);
+
+    await scoreOpeningGoal(match);
+
+    await waitUntilJobsFinish(deployment);
+    expect(gateways.ios.listPayloads(follower.token)).toHaveLength(1);
+    expect(await listNotificationTypes(secondServer, follower)).toEqual(['goal']);
+  });
 });
 
 test.each([
@@ -194,14 +217,19 @@ test('another process sends the push that a killed process held', async () => {
 });
 
 describe('start and stop', () => {
-  test('without credentials the server says so, and the list works', async () => {
+  test('logs the missing APNs and FCM settings', async () => {
+    const app = await (await createTestDeployment()).startServer();
+
+    expect(app.output).toMatch(/APNS_KEY_FILE is not set.*FCM_SERVICE_ACCOUNT_FILE is not set/s);
+  });
+
+  test('lists a notification without push credentials', async () => {
     const app = await (await createTestDeployment()).startServer();
     const { match, follower } = await createFollowedMatchFixture(app);
 
     await scoreOpeningGoal(match);
 
     await expect.poll(() => listNotificationTypes(app, follower)).toEqual(['goal']);
-    expect(app.output).toMatch(/APNS_KEY_FILE is not set.*FCM_SERVICE_ACCOUNT_FILE is not set/s);
   });
 
   test('incomplete credentials stop the start', async () => {

@@ -78,8 +78,8 @@ async function countQueries(teamCount, { prepare, write }) {
   await prepare?.(league);
   const querySpy = vi.spyOn(pg.Client.prototype, 'query');
   await write(league);
-  // A new connection starts with SET statements.
-  const queries = querySpy.mock.calls.filter(([text]) => !/^\s*set /.test(text));
+  // A new connection starts with SET statements, and a timer probes the LISTEN connection.
+  const queries = querySpy.mock.calls.filter(([text]) => !/^\s*set |^select 1$/.test(text));
   querySpy.mockRestore();
   return queries.length;
 }

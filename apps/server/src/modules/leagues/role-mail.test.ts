@@ -1,5 +1,5 @@
 import { deleteLeagueEndpoint } from '@league/api';
-import { LIMITS } from '@league/domain';
+import { LIMITS, MINUTE_MS } from '@league/domain';
 import { addLeagueRole, createLeagueFixture } from '@league/test-support/league-fixtures';
 import { createTestApp } from '@league/test-support/test-app';
 import { createEmail, createUserFixture } from '@league/test-support/user-fixtures';
@@ -36,15 +36,21 @@ test('mails the console address to a new organizer', async () => {
     .toMatchObject([{ text: expect.stringContaining('http://league.test/console') }]);
 });
 
-describe('for an organizer who reached the daily limit in a deleted league', async () => {
-  const league = await createLeagueFixture(app);
-  const deletedLeague = await createLeagueFixture(app, { organizer: league.organizer });
-  for (let index = 0; index < LIMITS.roleMailsPerDay; index++) {
-    await addLeagueRole(deletedLeague, { email: createEmail() }, 'referee');
+describe('for an organizer who reached the daily limit in a deleted league', () => {
+  async function reachDailyLimit() {
+    // The limit resets at 00:00 UTC, so the clock moves to the next 01:00.
+    app.clock.advanceMinutes(25 * 60 - ((Date.now() / MINUTE_MS) % (24 * 60)));
+    const league = await createLeagueFixture(app);
+    const deletedLeague = await createLeagueFixture(app, { organizer: league.organizer });
+    for (let index = 0; index < LIMITS.roleMailsPerDay; index++) {
+      await addLeagueRole(deletedLeague, { email: createEmail() }, 'referee');
+    }
+    await league.organizer.api.request(deleteLeagueEndpoint, { params: { id: deletedLeague.id } });
+    return league;
   }
-  await league.organizer.api.request(deleteLeagueEndpoint, { params: { id: deletedLeague.id } });
 
   test('sends no further mail', async () => {
+    const league = await reachDailyLimit();
     const email = createEmail();
 
     await addLeagueRole(league, { email }, 'referee');
@@ -53,6 +59,7 @@ describe('for an organizer who reached the daily limit in a deleted league', asy
   });
 
   test('sends mail again on the next day', async () => {
+    const league = await reachDailyLimit();
     const email = createEmail();
     app.clock.advanceMinutes(24 * 60);
 
