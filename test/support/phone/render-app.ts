@@ -1,6 +1,6 @@
 import { App } from '@league/mobile/src/App';
 import { SESSION_STORAGE_KEY } from '@league/mobile/src/services/session';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { createElement } from 'react';
 import { createRemoteApp } from '../remote-app';
 import { createFakeDevice } from './fake-device';
@@ -38,10 +38,11 @@ export function restartApp(device, path) {
   return renderApp({ device, path });
 }
 
+// The element can remount while `findBy` resolves, and fireEvent ignores an unmounted one.
 export async function pressButton(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  await waitFor(() => fireEvent.press(screen.getByRole(role, { name, disabled: false })));
 }
 
 export async function fillField(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await waitFor(() => fireEvent.changeText(screen.getByLabelText(label), text));
 }

@@ -3,7 +3,7 @@ import { focusManager, onlineManager, useIsRestoring } from '@tanstack/react-que
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type ReactNode } from 'react';
 import { subscribeToForeground } from './app-state';
-import { createPersistOptions } from './query-persistence';
+import { createQueryPersistence } from './query-persistence';
 import { useDevice, useServices, useSession } from './services-context';
 
 /** The splash screen stays until the first screen can show its cached data. */
@@ -21,8 +21,9 @@ export function QueryProvider({ children }: { children: ReactNode }): ReactNode 
   const { device, storage } = useServices();
   const { user, api } = useSession();
   const [queryClient] = useState(() => createQueryClient(Infinity));
-  const [persistOptions] = useState(() => createPersistOptions(storage, user?.id));
+  const [persistence] = useState(() => createQueryPersistence(storage, user?.id));
 
+  useEffect(() => persistence.enableWrites(), [persistence]);
   useEffect(
     () =>
       device.network.subscribeToConnectivity((isConnected) => onlineManager.setOnline(isConnected)),
@@ -35,7 +36,7 @@ export function QueryProvider({ children }: { children: ReactNode }): ReactNode 
 
   return (
     <ApiContext value={api}>
-      <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      <PersistQueryClientProvider client={queryClient} persistOptions={persistence.options}>
         <RestoredContent>{children}</RestoredContent>
       </PersistQueryClientProvider>
     </ApiContext>

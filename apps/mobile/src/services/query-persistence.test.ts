@@ -4,14 +4,15 @@ import {
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 import { createMemoryStorage } from '@league/test-support/phone/fake-device';
-import { CACHE_MAX_CHARACTER_COUNT, createPersistOptions } from './query-persistence';
+import { CACHE_MAX_CHARACTER_COUNT, createQueryPersistence } from './query-persistence';
 
 function createClient() {
   return new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
 }
 
 async function saveAndRestore(queryClient) {
-  const options = createPersistOptions(createMemoryStorage(), 'user');
+  const { options, enableWrites } = createQueryPersistence(createMemoryStorage(), 'user');
+  enableWrites();
   const restoredClient = createClient();
   await persistQueryClientSave({ ...options, queryClient });
   await persistQueryClientRestore({ ...options, queryClient: restoredClient });
@@ -36,4 +37,16 @@ test('stores only the first page of a list', async () => {
   const restoredClient = await saveAndRestore(queryClient);
 
   expect(restoredClient.getQueryData(['list'])).toEqual({ pages: ['first'], pageParams: [null] });
+});
+
+test('drops a write that is pending when writes are disabled', async () => {
+  const storage = createMemoryStorage();
+  const { options, enableWrites } = createQueryPersistence(storage, 'user');
+  const disableWrites = enableWrites();
+  const pendingWrite = persistQueryClientSave({ ...options, queryClient: createClient() });
+
+  disableWrites();
+  await pendingWrite;
+
+  expect(await storage.getItem('queries')).toBeNull();
 });

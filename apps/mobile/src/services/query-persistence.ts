@@ -58,15 +58,43 @@ function serializeCache(cache: PersistedClient): string {
   return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
 }
 
-export function createPersistOptions(
+interface QueryPersistence {
+  options: PersistQueryClientProviderProps['persistOptions'];
+  /**
+   * Allows writes until the returned function is called. Writes are throttled, and one that ran
+   * after a sign-out would store that user's data again.
+   */
+  enableWrites(): () => void;
+}
+
+export function createQueryPersistence(
   storage: KeyValueStorage,
   userId: string | undefined,
-): PersistQueryClientProviderProps['persistOptions'] {
+): QueryPersistence {
+  let isWritable = false;
+  const guardedStorage: KeyValueStorage = {
+    ...storage,
+    async setItem(key, value) {
+      if (isWritable) await storage.setItem(key, value);
+    },
+  };
   return {
-    persister: createAsyncStoragePersister({ storage, key: 'queries', serialize: serializeCache }),
-    // A different buster discards the stored cache, so nobody sees the previous user's data.
-    buster: `${CACHE_FORMAT_VERSION} ${userId}`,
-    maxAge: CACHE_MAX_AGE_MS,
-    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+    options: {
+      persister: createAsyncStoragePersister({
+        storage: guardedStorage,
+        key: 'queries',
+        serialize: serializeCache,
+      }),
+      // A different buster discards the stored cache, so nobody sees the previous user's data.
+      buster: `${CACHE_FORMAT_VERSION} ${userId}`,
+      maxAge: CACHE_MAX_AGE_MS,
+      dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+    },
+    enableWrites() {
+      isWritable = true;
+      return () => {
+        isWritable = false;
+      };
+    },
   };
 }
