@@ -6,21 +6,31 @@ import { useTranslation } from 'react-i18next';
 import { useLeague } from '../../../shell/league-context';
 import { ErrorBanner } from '../../../ui/Banner';
 import { EmptyState } from '../../../ui/EmptyState';
+import { SkeletonRows } from '../../../ui/QueryView';
 import { useAssignRefereesMutation } from '../../referees/use-referees';
 import { ScheduleGenerator } from '../../schedule/ScheduleGenerator';
 import { canAssignReferees } from './setup-steps';
 
 interface ScheduleStepProps {
   progress: LeagueProgress;
+  /** False while `progress` reloads, and so may lack the matches of an import. */
+  isProgressCurrent: boolean;
   onDone(): void;
 }
 
 /** A league that has matches opens the generator only on request, because it replaces them. */
-export function ScheduleStep({ progress, onDone }: ScheduleStepProps): ReactNode {
+export function ScheduleStep({
+  progress,
+  isProgressCurrent,
+  onDone,
+}: ScheduleStepProps): ReactNode {
   const { t } = useTranslation(['setup', 'schedule', 'referees']);
   const params = { id: useLeague().id };
-  const [isGeneratorOpen, setIsGeneratorOpen] = useState(progress.matchCount === 0);
+  const [isGeneratorOpen, setIsGeneratorOpen] = useState<boolean | null>(null);
   const assignment = useAssignRefereesMutation();
+  // Decided once, so that the generator stays open while it publishes.
+  if (isGeneratorOpen === null && isProgressCurrent) setIsGeneratorOpen(progress.matchCount === 0);
+  if (isGeneratorOpen === null) return <SkeletonRows />;
   if (isGeneratorOpen) return <ScheduleGenerator onPublished={onDone} />;
 
   const canAssign = canAssignReferees(progress);

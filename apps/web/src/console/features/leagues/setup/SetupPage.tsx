@@ -37,14 +37,20 @@ export function SetupPage(): ReactNode {
     <SetupLayout leagueId={params.leagueId}>
       <LeagueProvider leagueId={params.leagueId}>
         <PageHeader
-          title={t(`${step}.title`)}
+          title={t(isSchedulePublished ? 'schedule.publishedTitle' : `${step}.title`)}
           subtitle={!isSchedulePublished && t(`${step}.hint`)}
         />
         {step === 'teams' && <TeamsStep onAdded={openNextStep} />}
         {step === 'referees' && <RefereesStep onAdded={openNextStep} />}
         {step === 'schedule' && (
           <QueryView query={progressQuery}>
-            {(progress) => <ScheduleStep progress={progress} onDone={openNextStep} />}
+            {(progress) => (
+              <ScheduleStep
+                progress={progress}
+                isProgressCurrent={!progressQuery.isFetching}
+                onDone={openNextStep}
+              />
+            )}
           </QueryView>
         )}
         {step === 'captains' && <CaptainsStep />}

@@ -27,7 +27,8 @@ export function PublishBar({
   const { t } = useTranslation('scheduleGenerator');
   const { showToast, showErrorToast } = useToast();
   const params = { id: useLeague().id };
-  const hasReferees = Boolean(useRefereesQuery().data?.length);
+  const refereesQuery = useRefereesQuery();
+  const hasReferees = Boolean(refereesQuery.data?.length);
   const [assignsReferees, setAssignsReferees] = useState(true);
   const [isConfirming, confirmation] = useDisclosure();
   const assignment = useAssignRefereesMutation();
@@ -56,7 +57,7 @@ export function PublishBar({
           />
         )}
         <Button
-          disabled={!isPreviewCurrent || preview.matches.length === 0}
+          disabled={!isPreviewCurrent || refereesQuery.isLoading || preview.matches.length === 0}
           loading={publication.isPending}
           onClick={reusedMatchCount + droppedMatchCount > 0 ? confirmation.open : publishPlan}
         >
