@@ -17,6 +17,8 @@ const userSchema = z.object({
   id: z.string(),
   email: z.string(),
   displayName: z.string().nullable(),
+  /** For an account without a name: the one that an organizer typed when adding it as staff. */
+  suggestedName: z.string().optional(),
 });
 
 export const requestSignInCodeEndpoint = defineEndpoint({

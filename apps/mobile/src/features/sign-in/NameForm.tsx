@@ -19,7 +19,7 @@ export function NameForm({ submitLabel, onSaved }: NameFormProps): ReactNode {
   const { user } = useSession();
   const form = useForm({
     resolver: zodResolver(updateProfileEndpoint.body),
-    defaultValues: { displayName: user?.displayName ?? '' },
+    defaultValues: { displayName: user?.displayName ?? user?.suggestedName ?? '' },
   });
   const updateProfile = useApiMutation(updateProfileEndpoint, {
     async onSuccess({ displayName }) {

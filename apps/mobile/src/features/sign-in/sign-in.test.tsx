@@ -1,4 +1,5 @@
 import { signOutEndpoint } from '@league/api';
+import { addLeagueRole, createLeagueFixture } from '@league/test-support/league-fixtures';
 import {
   app,
   fillField,
@@ -28,6 +29,18 @@ test('signs a new user in with a pasted code and a name', async () => {
 
   await pressButton('Settings', 'tab');
   expect(await screen.findByText('Nico Vargas')).toBeOnTheScreen();
+});
+
+test('offers a new referee the name that the organizer typed', async () => {
+  const email = createEmail();
+  await addLeagueRole(await createLeagueFixture(app), { email, displayName: 'Ana Gil' }, 'referee');
+  await renderApp();
+  await requestCode(email);
+  await screen.findByText('Check your email');
+
+  await fillField('6-digit code', await app.readSignInCode(email));
+
+  expect(await screen.findByLabelText('Your name')).toHaveDisplayValue('Ana Gil');
 });
 
 test('says that sign-in is unavailable without a connection', async () => {
