@@ -2,6 +2,7 @@ import type { Job } from '../jobs/job';
 import { deleteAccountJob } from './account-deletion/delete-account';
 import { deleteExpiredCredentialsJob } from './auth/delete-expired-credentials';
 import { deleteUnusedPostImagesJob } from './community/post-images';
+import { sendReportMailJob } from './community/report-mail';
 import { deleteOldInviteAttemptsJob } from './invites/invite-lookup';
 import { expireLeagueCacheJob } from './leagues/league-participants';
 import { sendRoleMailJob } from './leagues/role-mail';
@@ -22,6 +23,7 @@ export const MODULE_JOBS: Job<unknown>[] = [
   expireLeagueCacheJob,
   SEND_PUSH_JOBS.android,
   SEND_PUSH_JOBS.ios,
+  sendReportMailJob,
   sendRoleMailJob,
   writeNotificationsJob,
 ];

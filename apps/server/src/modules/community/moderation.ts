@@ -16,6 +16,7 @@ import {
 } from '../access/league-access';
 import { enqueueNotification } from '../notifications/enqueue-notification';
 import { selectPosts } from './post-queries';
+import { enqueueReportMails } from './report-mail';
 import { fetchSequencePage } from './sequence-page';
 
 const reportReasonsColumn = sql<ReportReason[]>`to_json(array(
@@ -45,6 +46,22 @@ async function notifyOrganizers(transaction: Transaction, postId: string): Promi
   await enqueueNotification(transaction, { ...report, type: 'content_reported', audience });
 }
 
+async function isOnlyOpenReport(
+  transaction: Transaction,
+  leagueId: string,
+  reportId: string,
+): Promise<boolean> {
+  const otherReport = await transaction
+    .selectFrom('contentReports')
+    .select('id')
+    .where('leagueId', '=', leagueId)
+    .where('resolvedAt', 'is', null)
+    .where('id', '<>', reportId)
+    .limit(1)
+    .executeTakeFirst();
+  return otherReport === undefined;
+}
+
 /** Each user's report of a post counts once. A post that is already hidden needs none. */
 export async function reportPost(
   { database, clock }: Context,
@@ -65,12 +82,16 @@ export async function reportPost(
     }
     if (post.isHidden) return;
     const createdAt = clock.now().toISOString();
-    await transaction
+    const report = await transaction
       .insertInto('contentReports')
       .values({ leagueId, postId, reporterId: userId, reason, createdAt })
       .onConflict((conflict) => conflict.doNothing())
-      .execute();
+      .returning('id')
+      .executeTakeFirst();
+    if (!report) return;
     await notifyOrganizers(transaction, postId);
+    if (await isOnlyOpenReport(transaction, leagueId, report.id))
+      await enqueueReportMails(transaction, leagueId);
   });
 }
 

@@ -1,0 +1,62 @@
+import { updateNotificationSettingsEndpoint } from '@league/api';
+import { createPost, createPostFixture, reportPost } from '@league/test-support/community-fixtures';
+import { addLeagueRole } from '@league/test-support/league-fixtures';
+import { registerDevice } from '@league/test-support/notification-fixtures';
+import { createTestApp } from '@league/test-support/test-app';
+import { createUserFixture } from '@league/test-support/user-fixtures';
+import { expect, test } from 'vitest';
+
+const app = await createTestApp();
+
+async function listReportMails({ email }) {
+  await app.runDueJobs();
+  return app.mailer.messages.filter(({ to, subject }) => to === email && /reported/.test(subject));
+}
+
+test("mails the console's Community page to an organizer without a phone", async () => {
+  const { league, reader, post } = await createPostFixture(app);
+
+  await reportPost(reader, post);
+
+  expect(await listReportMails(league.organizer)).toMatchObject([
+    { text: expect.stringContaining(`http://league.test/console/leagues/${league.id}/community`) },
+  ]);
+});
+
+test('sends no second mail while a report is open', async () => {
+  const { league, author, reader, post } = await createPostFixture(app);
+  await reportPost(reader, post);
+
+  await reportPost(reader, await createPost(author, league));
+
+  expect(await listReportMails(league.organizer)).toHaveLength(1);
+});
+
+test('sends no mail to an organizer who gets pushes', async () => {
+  const { league, reader, post } = await createPostFixture(app);
+  await registerDevice(league.organizer);
+
+  await reportPost(reader, post);
+
+  expect(await listReportMails(league.organizer)).toEqual([]);
+});
+
+test('sends no mail to an organizer who muted the category', async () => {
+  const { league, reader, post } = await createPostFixture(app);
+  const body = { category: 'organizer', isEnabled: false };
+  await league.organizer.api.request(updateNotificationSettingsEndpoint, { body });
+
+  await reportPost(reader, post);
+
+  expect(await listReportMails(league.organizer)).toEqual([]);
+});
+
+test('sends no mail to an organizer who has not acted in the league', async () => {
+  const { league, reader, post } = await createPostFixture(app);
+  const addedOrganizer = await createUserFixture(app);
+  await addLeagueRole(league, addedOrganizer, 'organizer');
+
+  await reportPost(reader, post);
+
+  expect(await listReportMails(addedOrganizer)).toEqual([]);
+});
