@@ -20,6 +20,7 @@ const CATEGORIES_BY_TYPE = {
   match_postponed: 'schedule',
   match_cancelled: 'schedule',
   opponent_changed: 'schedule',
+  knockout_match_set: 'schedule',
   schedule_changed: 'schedule',
   sanction: 'roster',
   sanction_extended: 'roster',

@@ -14,6 +14,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Flag from 'lucide-react-native/icons/flag';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Trophy from 'lucide-react-native/icons/trophy';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
@@ -34,6 +35,7 @@ const APPEARANCES: Record<string, Appearance> = {
   match_postponed: { icon: CalendarClock, tone: 'warning' },
   match_cancelled: { icon: CalendarX, tone: 'danger' },
   opponent_changed: { icon: CalendarDays, tone: 'warning' },
+  knockout_match_set: { icon: Trophy, tone: 'success' },
   schedule_changed: { icon: CalendarDays, tone: 'success' },
   sanction: { icon: Ban, tone: 'danger' },
   sanction_extended: { icon: Ban, tone: 'danger' },

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { findTiePairing, getLegSides, getTeamIds, hasMatchStarted } from '@league/domain';
 import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
@@ -9,7 +10,8 @@ import {
   type MatchChange,
   type SaveRelatedMatch,
 } from '../matches/locked-match';
-import { enqueueScheduleSummary } from '../notifications/causes/schedule-causes';
+import { createKnockoutCause } from '../notifications/causes/schedule-causes';
+import { enqueueNotifications } from '../notifications/enqueue-notification';
 import { loadBracket, type StoredTie } from './load-bracket';
 
 /** Creates the matches of each tie that has both its teams for the first time. */
@@ -22,6 +24,8 @@ export async function insertTieMatches(
     const pairing = findTiePairing(tie);
     if (!pairing || tie.matches.length > 0) return [];
     return tie.legs.map(({ tieId, ...schedule }) => ({
+      id: randomUUID(),
+      version: 0,
       leagueId,
       stageId,
       knockoutTieId: tieId,
@@ -30,7 +34,7 @@ export async function insertTieMatches(
     }));
   });
   await insertRows(transaction, 'matches', rows);
-  await enqueueScheduleSummary(transaction, leagueId, rows);
+  await enqueueNotifications(transaction, rows.map(createKnockoutCause));
 }
 
 /**

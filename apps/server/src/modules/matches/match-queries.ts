@@ -35,7 +35,7 @@ export function selectRefereeSummary(
   end`;
 }
 
-const knockoutColumn = sql<MatchSummary['knockout']>`(
+export const knockoutColumn = sql<MatchSummary['knockout']>`(
   select json_build_object(
     'teamCount', team_count, 'isThirdPlace', is_third_place,
     'leg', matches.leg, 'legCount', leg_count, 'levelTieRule', level_tie_rule

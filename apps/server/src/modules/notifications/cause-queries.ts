@@ -1,15 +1,22 @@
-import type { TeamSummary } from '@league/api';
+import type { MatchSummary, TeamSummary } from '@league/api';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database';
 import type { DB, NotificationCauses } from '../../database/generated-types';
+import { knockoutColumn } from '../matches/match-queries';
 import { selectTeamSummary } from '../teams/team-queries';
+
+interface CauseMatch extends Pick<MatchSummary, 'round' | 'knockout'> {
+  homeTeamName: string;
+  awayTeamName: string;
+  venueName: string | null;
+}
 
 /** A cause with the current names of what it refers to. */
 export interface CauseRow extends Selectable<NotificationCauses> {
   leagueName: string;
   timeZone: string;
   yellowsForSuspension: number;
-  match: { homeTeamName: string; awayTeamName: string; venueName: string | null } | null;
+  match: CauseMatch | null;
   team: TeamSummary | null;
   playerName: string | null;
 }
@@ -18,7 +25,8 @@ const matchColumn = sql<CauseRow['match']>`(
   select json_build_object(
     'homeTeamName', (select name from teams where id = matches.home_team_id),
     'awayTeamName', (select name from teams where id = matches.away_team_id),
-    'venueName', (select name from venues where id = matches.venue_id)
+    'venueName', (select name from venues where id = matches.venue_id),
+    'round', matches.round, 'knockout', ${knockoutColumn}
   )
   from matches where matches.id = notification_causes.match_id
 )`;

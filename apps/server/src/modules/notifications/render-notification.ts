@@ -4,7 +4,9 @@ import {
   formatDate,
   formatDateAndTime,
   formatPlayerName,
+  formatRoundName,
   formatSanctionReason,
+  formatScore,
   joinDetails,
 } from '@league/locales';
 import type { i18n } from 'i18next';
@@ -42,7 +44,7 @@ function formatMatch(translator: i18n, { match, details: { score } }: CauseRow):
   if (!match) return null;
   const { homeTeamName: home, awayTeamName: away } = match;
   if (!score) return translator.t('match:versus', { home, away });
-  return `${home} ${score.homeScore}–${score.awayScore} ${away}`;
+  return `${home} ${formatScore(score)} ${away}`;
 }
 
 /** "Diego Salas 64′", or the minute alone for a goal without a number. */
@@ -82,6 +84,7 @@ export function renderNotification(
   const values = {
     league: cause.leagueName,
     team: cause.team?.name,
+    round: cause.match && formatRoundName(translator, cause.match),
     player: formatPlayerName(translator, cause.playerName, null),
     time: details.kickoffAt && formatDate(details.kickoffAt, 'time', { language, timeZone }),
     matches: details.sanction && t('standings:matchCount', { count: details.sanction.matchCount }),

@@ -2,13 +2,17 @@ import {
   assignRefereesEndpoint,
   cancelMatchEndpoint,
   postponeMatchEndpoint,
+  reopenMatchEndpoint,
   rescheduleMatchEndpoint,
   withdrawTeamEndpoint,
 } from '@league/api';
+import { createCupFixture, listRoundMatches } from '@league/test-support/knockout-fixtures';
 import { createTeamFixture } from '@league/test-support/league-fixtures';
 import {
   changeMatch,
+  confirmMatch,
   createMatchFixture,
+  enterAndConfirmResult,
   scheduleMatch,
 } from '@league/test-support/match-fixtures';
 import {
@@ -58,6 +62,37 @@ describe('single changes', () => {
     const { league } = await createMatchFixture(app);
 
     expect(await listNotificationTypes(app, league.referee)).toEqual(['referee_assigned']);
+  });
+});
+
+describe('knockout matches', () => {
+  /** A has beaten D, and B has beaten C. The user follows A since its own result. */
+  async function playSemiFinals() {
+    const { league } = await createCupFixture(app, ['A', 'B', 'C', 'D']);
+    const [firstMatch, secondMatch] = await listRoundMatches(league, 1);
+    await enterAndConfirmResult(firstMatch, 1, 0);
+    await app.runDueJobs();
+    const follower = await createFollowerFixture(app, firstMatch.homeTeam);
+    await enterAndConfirmResult(secondMatch, 1, 0);
+    return { secondMatch, follower };
+  }
+
+  test('names the round and the opponent that a team has reached', async () => {
+    const { follower } = await playSemiFinals();
+
+    expect(await listNotifications(app, follower)).toMatchObject([
+      { title: 'Coming up: Final', text: expect.stringMatching(/^A v B\n.*La Estación$/) },
+    ]);
+  });
+
+  test('does not call the final moved when a semi-final is confirmed again', async () => {
+    const { secondMatch, follower } = await playSemiFinals();
+    await changeMatch(secondMatch, reopenMatchEndpoint);
+
+    await confirmMatch(secondMatch);
+
+    const expectedTypes = ['knockout_match_set', 'knockout_match_set'];
+    expect(await listNotificationTypes(app, follower)).toEqual(expectedTypes);
   });
 });
 

@@ -15,6 +15,7 @@ const SUMMARY_TYPES: Partial<Record<NotificationType, NotificationType>> = {
   match_postponed: 'schedule_changed',
   match_cancelled: 'schedule_changed',
   opponent_changed: 'schedule_changed',
+  knockout_match_set: 'schedule_changed',
   schedule_changed: 'schedule_changed',
   referee_assigned: 'assignments_changed',
   referee_unassigned: 'assignments_changed',

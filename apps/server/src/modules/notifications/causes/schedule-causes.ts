@@ -50,11 +50,26 @@ export function listAssignmentCauses(
   ];
 }
 
+/** Tells both teams of a knockout match that it has its pairing. */
+export function createKnockoutCause(
+  match: Pick<
+    Selectable<Matches>,
+    'id' | 'version' | 'leagueId' | 'kickoffAt' | 'homeTeamId' | 'awayTeamId'
+  >,
+): NotificationCause {
+  const audience = { teamIds: getTeamIds(match) };
+  return createMatchCause('knockout_match_set', match, audience, { kickoffAt: match.kickoffAt });
+}
+
 export function listScheduleCauses({ previous, current, actor }: MatchChange): NotificationCause[] {
   const type = classifyScheduleChange(previous, current);
   if (!type) return [];
   // A knockout match is cancelled only until a reopened result is confirmed again.
-  if (type === 'match_cancelled' && current.knockoutTieId !== null) return [];
+  if (current.knockoutTieId !== null) {
+    if (type === 'match_cancelled') return [];
+    if (type === 'match_moved' && previous.status === 'cancelled')
+      return [createKnockoutCause(current)];
+  }
   // A new referee gets the assignment, which has the same date and venue.
   const userIds = current.refereeId === previous.refereeId ? listRefereeIds(current) : [];
   const audience = { teamIds: getTeamIds(current), userIds, excludedUserId: actor.userId };
