@@ -4,6 +4,7 @@ import {
   getRefereeAmountDue,
   listLedgerEntries,
 } from '../support/finance-fixtures';
+import { startNextSeason } from '../support/knockout-fixtures';
 import { createMatchFixture, enterAndConfirmResult } from '../support/match-fixtures';
 
 const PHONE = { viewport: { width: 360, height: 740 }, hasTouch: true };
@@ -32,6 +33,31 @@ test('charges every team when the entry fee is set', async ({ app, openWeb }) =>
   await clickButton(page, 'Save');
 
   await expect(page.getByRole('group', { name: 'Teams owe' })).toContainText('€2,401.00');
+});
+
+test('charges the results that were confirmed before there were prices', async ({
+  app,
+  openWeb,
+}) => {
+  const match = await createMatchFixture(app);
+  await enterAndConfirmResult(match, 2, 1);
+  const page = await openWeb(getPageOptions(match.league));
+
+  await clickButton(page, 'Set prices');
+  await page.getByLabel('Match fee').fill('35');
+  await page.getByLabel('Also charge the results already confirmed').check();
+  await clickButton(page, 'Save');
+
+  await expect(page.getByRole('group', { name: 'Teams owe' })).toContainText('€70.00');
+});
+
+test('leads from a new season to the debts of the previous one', async ({ app, openWeb }) => {
+  const { league } = await createChargedMatch(app);
+  const page = await openWeb(getPageOptions(await startNextSeason(league)));
+
+  await page.getByRole('link', { name: 'Open that season' }).click();
+
+  await expect(page.getByRole('group', { name: 'Teams owe' })).toContainText('€70.00');
 });
 
 test('records a part payment typed with a comma on a phone', async ({ app, openWeb }) => {

@@ -19,15 +19,6 @@ const entryPageQuerySchema = pageQuerySchema.extend({
 });
 const refereeParamsSchema = idParamsSchema.extend({ refereeId: idSchema });
 
-export const getPricesEndpoint = defineEndpoint({
-  method: 'GET',
-  path: '/leagues/:id/prices',
-  summary: "Read a league's fees, fines and referee pay",
-  authentication: 'required',
-  params: idParamsSchema,
-  response: pricesSchema,
-});
-
 export const updatePricesEndpoint = defineEndpoint({
   method: 'PATCH',
   path: '/leagues/:id/prices',
@@ -37,6 +28,8 @@ export const updatePricesEndpoint = defineEndpoint({
   body: pricesSchema.partial().extend({
     /** Also reverses the entry fees of another amount and charges the current one instead. */
     replacesEntryFees: z.boolean().default(false),
+    /** Also charges confirmed matches each price that was 0 at their confirmation. */
+    chargesEarlierMatches: z.boolean().default(false),
   }),
   response: pricesSchema,
 });

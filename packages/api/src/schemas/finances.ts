@@ -3,6 +3,7 @@ import {
   isNoteRequired,
   LEDGER_ENTRY_TYPES,
   MANUAL_ENTRY_TYPES,
+  MATCH_PRICE_NAMES,
   MAX_AMOUNT_MINOR_UNITS,
 } from '@league/domain';
 import * as z from 'zod';
@@ -92,7 +93,13 @@ const cashFlowSchema = z.object({ incomeMinorUnits: z.number(), expensesMinorUni
 
 export const financeSummarySchema = cashFlowSchema.extend({
   prices: pricesSchema,
+  /** The prices that were 0 when some match was confirmed. */
+  unchargedPriceNames: z.array(z.enum(MATCH_PRICE_NAMES)),
   hasEntries: z.boolean(),
+  /** The previous season, while it has an amount due and the caller organizes it. */
+  unsettledSeason: z
+    .object({ id: z.string(), season: z.string(), accountCount: z.int() })
+    .nullable(),
   /** `month` is YYYY-MM. */
   months: z.array(cashFlowSchema.extend({ month: z.string() })),
   teams: z.array(balanceSchema.extend(teamSummarySchema.shape)),

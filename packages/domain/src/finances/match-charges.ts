@@ -3,14 +3,16 @@ import { listAbsentTeamIds, type MatchOutcome } from '../match/match-result';
 import { computePlayerCards, type CardEvent } from '../match/player-cards';
 import type { LedgerAmount, LedgerEntryType } from './ledger';
 
-export interface MatchPrices {
-  /** Per team. */
-  matchFeeMinorUnits: number;
-  yellowCardFineMinorUnits: number;
-  redCardFineMinorUnits: number;
-  walkoverFineMinorUnits: number;
-  refereePayMinorUnits: number;
-}
+export const MATCH_PRICE_NAMES = [
+  'matchFeeMinorUnits',
+  'yellowCardFineMinorUnits',
+  'redCardFineMinorUnits',
+  'walkoverFineMinorUnits',
+  'refereePayMinorUnits',
+] as const;
+
+/** The match fee is per team. */
+export type MatchPrices = Record<(typeof MATCH_PRICE_NAMES)[number], number>;
 
 export interface Prices extends MatchPrices {
   entryFeeMinorUnits: number;

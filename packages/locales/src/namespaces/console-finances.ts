@@ -11,6 +11,11 @@ export const consoleFinances = defineNamespace({
       message:
         'Set your prices once. Fees, fines and referee pay are then added with every result that you confirm.',
     },
+    unsettledSeason: {
+      message_one: 'Season {{season}} still has 1 account to settle.',
+      message_other: 'Season {{season}} still has {{count}} accounts to settle.',
+      open: 'Open that season',
+    },
     summary: {
       cash: 'League balance',
       cashDetail: '{{income}} in, {{expenses}} out',
@@ -102,14 +107,15 @@ export const consoleFinances = defineNamespace({
     prices: {
       title: 'Prices',
       set: 'Set prices',
-      description:
-        'Prices apply to results that you confirm from now on. To charge an earlier result, reopen it and confirm it again.',
+      description: 'Prices apply to results that you confirm from now on.',
       entryFeeMinorUnits: { label: 'Entry fee', hint: 'Once per team, on saving' },
       matchFeeMinorUnits: { label: 'Match fee', hint: 'Per team and match' },
       yellowCardFineMinorUnits: { label: 'Yellow card', hint: 'Per card' },
       redCardFineMinorUnits: { label: 'Red card', hint: 'Also for two yellows' },
       walkoverFineMinorUnits: { label: 'Walkover fine', hint: 'For the absent team' },
       refereePayMinorUnits: { label: 'Referee pay', hint: 'Per match' },
+      chargeEarlierMatches: 'Also charge the results already confirmed',
+      chargeEarlierMatchesHint: 'Only what had no price then. Earlier charges stay as they are.',
       replaceEntryFees: 'Also correct the entry fees already charged',
       saved: 'Prices saved',
     },
@@ -123,6 +129,11 @@ export const consoleFinances = defineNamespace({
       title: 'Lleva aquí las cuentas de la liga',
       message:
         'Pon las tarifas una vez. Las cuotas, las multas y los arbitrajes se anotan solos con cada resultado que confirmes.',
+    },
+    unsettledSeason: {
+      message_one: 'En la temporada {{season}} queda 1 cuenta por saldar.',
+      message_other: 'En la temporada {{season}} quedan {{count}} cuentas por saldar.',
+      open: 'Abrir esa temporada',
     },
     summary: {
       cash: 'Saldo de la liga',
@@ -222,14 +233,15 @@ export const consoleFinances = defineNamespace({
     prices: {
       title: 'Tarifas',
       set: 'Poner tarifas',
-      description:
-        'Se aplican a los resultados que confirmes a partir de ahora. Para cobrar uno anterior, reábrelo y confírmalo de nuevo.',
+      description: 'Se aplican a los resultados que confirmes a partir de ahora.',
       entryFeeMinorUnits: { label: 'Inscripción', hint: 'Por equipo, al guardar' },
       matchFeeMinorUnits: { label: 'Cuota de partido', hint: 'Por equipo y partido' },
       yellowCardFineMinorUnits: { label: 'Tarjeta amarilla', hint: 'Por tarjeta' },
       redCardFineMinorUnits: { label: 'Tarjeta roja', hint: 'O doble amarilla' },
       walkoverFineMinorUnits: { label: 'Incomparecencia', hint: 'Al equipo ausente' },
       refereePayMinorUnits: { label: 'Arbitraje', hint: 'Por partido' },
+      chargeEarlierMatches: 'Cobrar también los resultados ya confirmados',
+      chargeEarlierMatchesHint: 'Solo lo que no tenía tarifa. Los cargos anteriores no cambian.',
       replaceEntryFees: 'Corregir también las inscripciones ya cargadas',
       saved: 'Tarifas guardadas',
     },

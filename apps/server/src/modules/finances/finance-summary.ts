@@ -11,12 +11,22 @@ import {
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../database/database';
-import { requireOrganizer } from '../access/league-access';
+import { hasLeagueRole, requireOrganizer } from '../access/league-access';
 import { selectLeagueUserName } from '../leagues/league-participants';
 import { listTeams } from '../teams/team-queries';
+import { listUnchargedPriceNames } from './earlier-matches';
 import { amountSumColumn, findPrices } from './finance-queries';
 
 type AccountTotal = LedgerAmount & { teamId: string | null; refereeId: string | null };
+
+function listAccountTotals(database: Database, leagueId: string): Promise<AccountTotal[]> {
+  return database
+    .selectFrom('ledgerEntries')
+    .select(['type', 'teamId', 'refereeId', amountSumColumn])
+    .where('leagueId', '=', leagueId)
+    .groupBy(['type', 'teamId', 'refereeId'])
+    .execute();
+}
 
 /** Current referees, and former ones who have entries. */
 function listRefereeAccounts(
@@ -48,30 +58,63 @@ function addBalances<Owner extends { id: string }>(
     .sort((first, second) => second.amountDueMinorUnits - first.amountDueMinorUnits);
 }
 
+function countUnsettledAccounts(totals: AccountTotal[], kind: AccountKind): number {
+  return [...groupBy(totals, (total) => total[`${kind}Id`])].filter(
+    ([ownerId, entries]) => ownerId && computeBalance(entries, kind).amountDueMinorUnits > 0,
+  ).length;
+}
+
+async function findUnsettledSeason(
+  database: Database,
+  userId: string,
+  leagueId: string,
+): Promise<FinanceSummary['unsettledSeason']> {
+  const previous = await database
+    .selectFrom('leagues')
+    .innerJoin('leagues as previous', 'previous.id', 'leagues.previousSeasonId')
+    .select(['previous.id', 'previous.season'])
+    .where('leagues.id', '=', leagueId)
+    .executeTakeFirst();
+  if (!previous || !(await hasLeagueRole(database, userId, previous.id, 'organizer'))) return null;
+  const totals = await listAccountTotals(database, previous.id);
+  const accountCount =
+    countUnsettledAccounts(totals, 'team') + countUnsettledAccounts(totals, 'referee');
+  return accountCount > 0 ? { ...previous, accountCount } : null;
+}
+
 export async function getFinanceSummary(
   { database }: Context,
   userId: string,
   leagueId: string,
 ): Promise<FinanceSummary> {
   await requireOrganizer(database, userId, leagueId);
-  const totals = database
-    .selectFrom('ledgerEntries')
-    .select(['type', amountSumColumn])
-    .where('leagueId', '=', leagueId)
-    .groupBy('type');
-  const [prices, teams, referees, accountTotals, monthTotals] = await Promise.all([
+  const [
+    prices,
+    unchargedPriceNames,
+    unsettledSeason,
+    teams,
+    referees,
+    accountTotals,
+    monthTotals,
+  ] = await Promise.all([
     findPrices(database, leagueId),
+    listUnchargedPriceNames(database, leagueId),
+    findUnsettledSeason(database, userId, leagueId),
     listTeams(database, leagueId),
     listRefereeAccounts(database, leagueId),
-    totals.select(['teamId', 'refereeId']).groupBy(['teamId', 'refereeId']).execute(),
-    totals
-      .select(sql<string>`to_char(date, 'YYYY-MM')`.as('month'))
-      .groupBy('month')
+    listAccountTotals(database, leagueId),
+    database
+      .selectFrom('ledgerEntries')
+      .select(['type', sql<string>`to_char(date, 'YYYY-MM')`.as('month'), amountSumColumn])
+      .where('leagueId', '=', leagueId)
+      .groupBy(['type', 'month'])
       .execute(),
   ]);
   return {
     ...computeCashFlow(monthTotals),
     prices,
+    unchargedPriceNames,
+    unsettledSeason,
     hasEntries: monthTotals.length > 0,
     months: computeMonthlyCashFlow(monthTotals),
     teams: addBalances(teams, 'team', accountTotals),

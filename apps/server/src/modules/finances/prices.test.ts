@@ -1,14 +1,14 @@
-import { getPricesEndpoint } from '@league/api';
 import {
+  getFinanceSummary,
   getTeamAmountDue,
   listLedgerEntries,
   reverseEntry,
   setPrices,
 } from '@league/test-support/finance-fixtures';
 import { createLeagueFixture, createTeamFixture } from '@league/test-support/league-fixtures';
-import { createMatchFixture } from '@league/test-support/match-fixtures';
+import { createMatchFixture, enterAndConfirmResult } from '@league/test-support/match-fixtures';
 import { createTestApp } from '@league/test-support/test-app';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 const app = await createTestApp();
 
@@ -20,9 +20,7 @@ async function createChargedTeam() {
 }
 
 test('starts every price at 0', async () => {
-  const { id, organizer } = await createLeagueFixture(app);
-
-  const prices = await organizer.api.request(getPricesEndpoint, { params: { id } });
+  const { prices } = await getFinanceSummary(await createLeagueFixture(app));
 
   expect(Object.values(prices)).toEqual([0, 0, 0, 0, 0, 0]);
 });
@@ -89,4 +87,39 @@ test("dates an entry fee that is set in mid-season on the team's first match", a
   await setPrices(league, { entryFeeMinorUnits: 30_000 });
 
   expect((await listLedgerEntries(league))[0].date).toBe('2026-09-06');
+});
+
+describe('chargesEarlierMatches', () => {
+  async function confirmMatchAtFee(matchFeeMinorUnits) {
+    const match = await createMatchFixture(app);
+    await setPrices(match.league, { matchFeeMinorUnits });
+    await enterAndConfirmResult(match, 1, 0);
+    return match;
+  }
+
+  test('charges a price that was 0 at the confirmation', async () => {
+    const { league, home } = await confirmMatchAtFee(0);
+
+    await setPrices(league, { matchFeeMinorUnits: 3500, chargesEarlierMatches: true });
+
+    expect(await getTeamAmountDue(league, home)).toBe(3500);
+  });
+
+  test('keeps a charge that was posted at another price', async () => {
+    const { league, home } = await confirmMatchAtFee(2000);
+
+    await setPrices(league, { matchFeeMinorUnits: 3500, chargesEarlierMatches: true });
+
+    expect(await getTeamAmountDue(league, home)).toBe(2000);
+  });
+
+  test("leaves another league's matches free", async () => {
+    const otherMatch = await confirmMatchAtFee(0);
+    const { league } = await confirmMatchAtFee(0);
+
+    await setPrices(league, { matchFeeMinorUnits: 3500, chargesEarlierMatches: true });
+
+    const { unchargedPriceNames } = await getFinanceSummary(otherMatch.league);
+    expect(unchargedPriceNames).toContain('matchFeeMinorUnits');
+  });
 });

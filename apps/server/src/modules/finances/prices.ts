@@ -4,23 +4,19 @@ import type { Context } from '../../context';
 import { requireOrganizer } from '../access/league-access';
 import { insertAuditEntry } from '../audit/audit-entries';
 import { runLeagueTransaction } from '../leagues/league-transaction';
+import { chargeEarlierMatches } from './earlier-matches';
 import { postEntryFees, reverseOutdatedEntryFees } from './entry-fees';
 import { findPrices } from './finance-queries';
-
-export async function getPrices(
-  context: Context,
-  userId: string,
-  leagueId: string,
-): Promise<Prices> {
-  await requireOrganizer(context.database, userId, leagueId);
-  return findPrices(context.database, leagueId);
-}
 
 export async function updatePrices(
   context: Context,
   userId: string,
   leagueId: string,
-  { replacesEntryFees, ...changes }: EndpointBody<typeof updatePricesEndpoint>,
+  {
+    replacesEntryFees,
+    chargesEarlierMatches,
+    ...changes
+  }: EndpointBody<typeof updatePricesEndpoint>,
 ): Promise<Prices> {
   await requireOrganizer(context.database, userId, leagueId);
   const now = context.clock.now();
@@ -33,11 +29,12 @@ export async function updatePrices(
       .execute();
     if (replacesEntryFees) await reverseOutdatedEntryFees(transaction, leagueId, now);
     await postEntryFees(transaction, leagueId, now);
+    if (chargesEarlierMatches) await chargeEarlierMatches(context, transaction, leagueId, prices);
     await insertAuditEntry(transaction, {
       leagueId,
       userId,
       action: 'prices_changed',
-      details: { ...changes, replacesEntryFees },
+      details: { ...changes, replacesEntryFees, chargesEarlierMatches },
     });
     return prices;
   });

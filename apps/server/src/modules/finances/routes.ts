@@ -1,7 +1,6 @@
 import {
   createLedgerEntryEndpoint,
   getFinanceSummaryEndpoint,
-  getPricesEndpoint,
   getRefereeBalanceEndpoint,
   getTeamBalanceEndpoint,
   listLedgerEntriesEndpoint,
@@ -19,16 +18,13 @@ import { getAccountBalance, listOwnRefereeBalances } from './balances';
 import { getFinanceSummary } from './finance-summary';
 import { listLedgerEntries, listStatementEntries } from './list-entries';
 import { createLedgerEntry, reverseLedgerEntry } from './manual-entries';
-import { getPrices, updatePrices } from './prices';
+import { updatePrices } from './prices';
 
 function getRefereeReference(params: { id: string; refereeId: string }): AccountReference {
   return { kind: 'referee', id: params.refereeId, leagueId: params.id };
 }
 
 export function registerFinanceRoutes(app: FastifyInstance, context: Context): void {
-  registerRoute(app, getPricesEndpoint, ({ userId, params }) =>
-    getPrices(context, userId, params.id),
-  );
   registerRoute(app, updatePricesEndpoint, ({ userId, params, body }) =>
     updatePrices(context, userId, params.id, body),
   );

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import {
   createLedgerEntryEndpoint,
   getFinanceSummaryEndpoint,
-  getPricesEndpoint,
   getRefereeBalanceEndpoint,
   getTeamBalanceEndpoint,
   listLedgerEntriesEndpoint,
@@ -31,7 +30,6 @@ async function requestFinanceRoutes(user, { league, home }) {
   const leagueParams = { id: league.id, refereeId: league.referee.id, entryId: randomUUID() };
   const body = { id: randomUUID(), type: 'expense', amountMinorUnits: 1, note: 'A', reason: 'B' };
   const requests = [
-    [getPricesEndpoint, { params: leagueParams }],
     [updatePricesEndpoint, { params: leagueParams, body }],
     [getFinanceSummaryEndpoint, { params: leagueParams }],
     [listLedgerEntriesEndpoint, { params: leagueParams }],

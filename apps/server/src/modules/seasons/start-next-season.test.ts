@@ -4,7 +4,6 @@ import {
   deleteLeagueEndpoint,
   getHomeEndpoint,
   getLeagueEndpoint,
-  getPricesEndpoint,
   getStandingsEndpoint,
   getThumbnailUrl,
   listTeamRostersEndpoint,
@@ -15,7 +14,7 @@ import {
   uploadPlayerPhotoEndpoint,
   uploadTeamCrestEndpoint,
 } from '@league/api';
-import { MATCH_PRICES, setPrices } from '@league/test-support/finance-fixtures';
+import { getFinanceSummary, MATCH_PRICES, setPrices } from '@league/test-support/finance-fixtures';
 import { followLeague, followTeam } from '@league/test-support/follow-fixtures';
 import { createImageFile } from '@league/test-support/image-fixtures';
 import { createInviteFixture, createMemberFixture } from '@league/test-support/invite-fixtures';
@@ -82,7 +81,7 @@ test('copies every price but the entry fee', async () => {
   const league = await createLeagueFixture(app);
   await setPrices(league, { ...MATCH_PRICES, entryFeeMinorUnits: 12_000 });
 
-  const prices = await readLeagueResource(await startNextSeason(league), getPricesEndpoint);
+  const { prices } = await getFinanceSummary(await startNextSeason(league));
 
   expect(prices).toEqual({ ...MATCH_PRICES, entryFeeMinorUnits: 0 });
 });

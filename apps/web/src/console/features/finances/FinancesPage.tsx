@@ -16,6 +16,7 @@ import { FigureRowSkeleton } from './Figures';
 import { FinanceTabs } from './FinanceTabs';
 import { PricesModal } from './PricesModal';
 import { SummaryFigures } from './SummaryFigures';
+import { UnsettledSeasonBanner } from './UnsettledSeasonBanner';
 
 function hasFinances({ hasEntries, prices }: FinanceSummary): boolean {
   return hasEntries || Object.values(prices).some((price) => price > 0);
@@ -69,6 +70,7 @@ export function FinancesPage(): ReactNode {
       <QueryView query={query} skeleton={<FinancesSkeleton />}>
         {(summary) => (
           <>
+            {summary.unsettledSeason && <UnsettledSeasonBanner {...summary.unsettledSeason} />}
             {hasFinances(summary) ? (
               <>
                 <SummaryFigures summary={summary} />
@@ -84,7 +86,7 @@ export function FinancesPage(): ReactNode {
               </EmptyState>
             )}
             {draft && <EntryModal summary={summary} draft={draft} onClose={() => setDraft(null)} />}
-            {isEditingPrices && <PricesModal prices={summary.prices} onClose={pricesModal.close} />}
+            {isEditingPrices && <PricesModal summary={summary} onClose={pricesModal.close} />}
           </>
         )}
       </QueryView>

@@ -1,4 +1,4 @@
-import { pricesSchema, updatePricesEndpoint } from '@league/api';
+import { pricesSchema, updatePricesEndpoint, type FinanceSummary } from '@league/api';
 import { useApiMutation } from '@league/api/react';
 import type { Prices } from '@league/domain';
 import { Checkbox, SimpleGrid } from '@mantine/core';
@@ -18,7 +18,13 @@ function mapPrices<Value>(getValue: (name: keyof Prices) => Value): Record<keyof
   return Object.fromEntries(entries) as Record<keyof Prices, Value>;
 }
 
-export function PricesModal({ prices, onClose }: { prices: Prices; onClose(): void }): ReactNode {
+interface PricesModalProps {
+  summary: FinanceSummary;
+  onClose(): void;
+}
+
+export function PricesModal({ summary, onClose }: PricesModalProps): ReactNode {
+  const { prices, unchargedPriceNames } = summary;
   const { t } = useTranslation(['consoleFinances', 'common']);
   const league = useLeague();
   const money = useMoney();
@@ -27,6 +33,7 @@ export function PricesModal({ prices, onClose }: { prices: Prices; onClose(): vo
     initialValues: {
       ...mapPrices((name) => money.formatInput(prices[name])),
       replacesEntryFees: false,
+      chargesEarlierMatches: false,
     },
     validate: mapPrices(() => money.validateInput),
   });
@@ -40,10 +47,15 @@ export function PricesModal({ prices, onClose }: { prices: Prices; onClose(): vo
   const enteredPrices = mapPrices((name) => money.parseInput(form.values[name]));
   const changesEntryFee =
     prices.entryFeeMinorUnits > 0 && enteredPrices.entryFeeMinorUnits !== prices.entryFeeMinorUnits;
-  const submitPrices = form.onSubmit(({ replacesEntryFees }) =>
+  const canChargeEarlierMatches = unchargedPriceNames.some((name) => enteredPrices[name] > 0);
+  const submitPrices = form.onSubmit(({ replacesEntryFees, chargesEarlierMatches }) =>
     mutation.mutate({
       params: { id: league.id },
-      body: { ...enteredPrices, replacesEntryFees: changesEntryFee && replacesEntryFees },
+      body: {
+        ...enteredPrices,
+        replacesEntryFees: changesEntryFee && replacesEntryFees,
+        chargesEarlierMatches,
+      },
     }),
   );
 
@@ -66,6 +78,13 @@ export function PricesModal({ prices, onClose }: { prices: Prices; onClose(): vo
           />
         ))}
       </SimpleGrid>
+      {canChargeEarlierMatches && (
+        <Checkbox
+          label={t('prices.chargeEarlierMatches')}
+          description={t('prices.chargeEarlierMatchesHint')}
+          {...form.getInputProps('chargesEarlierMatches', { type: 'checkbox' })}
+        />
+      )}
       {changesEntryFee && (
         <Checkbox
           label={t('prices.replaceEntryFees')}
