@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { deleteLeagueEndpoint, postponeMatchEndpoint, resolveConflictEndpoint } from '@league/api';
+import { HOUR_MS } from '@league/domain';
 import { ItemNotAllowedError, retryFailedItems } from '@league/mobile/src/sync/outbox-changes';
 import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import {
@@ -14,7 +15,6 @@ import {
 import { createErrorResponse, OutboxPhone } from '../support/phone/outbox-phone';
 import { createTestApp } from '../support/test-app';
 
-const HOUR_MS = 3_600_000;
 const app = await createTestApp();
 
 afterEach(() => vi.useRealTimers());

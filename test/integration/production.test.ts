@@ -68,7 +68,7 @@ test('serves the console with security headers', async () => {
   });
 });
 
-test('signs in over SMTP and logs no email, code or token', async () => {
+test('logs no email, code or token during a sign-in over SMTP', async () => {
   const server = await (await createTestDeployment()).startServer();
 
   const { email, tokens } = await createUserFixture(server, { displayName: 'Ana' });

@@ -6,7 +6,7 @@ import { verifyEmailForDeletion } from '../support/browser/delete-account-page';
 import {
   barUser,
   blockUser,
-  createFollowerFixture,
+  createLeagueFollowerFixture,
   createPost,
   createPostFixture,
   moderatePost,
@@ -47,7 +47,7 @@ async function writeDraftWithImage(page) {
 /** A barred author with a long name, whose long post is hidden. */
 async function createBarredFixture(app) {
   const { league } = await createPostFixture(app);
-  const user = await createFollowerFixture(app, league, LONG_NAME);
+  const user = await createLeagueFollowerFixture(app, league, LONG_NAME);
   const post = await createPost(user, league, {
     body: `G${'O'.repeat(60)}L! ${'Boots for sale. '.repeat(30)}`,
   });
@@ -191,7 +191,10 @@ capturePhone('reported-posts', 'denied', ({ demo }) => ({
 
 capturePhone('privacy', 'blocked users', async ({ app }) => {
   const { league, author, reader } = await createPostFixture(app);
-  const otherPost = await createPost(await createFollowerFixture(app, league, LONG_NAME), league);
+  const otherPost = await createPost(
+    await createLeagueFollowerFixture(app, league, LONG_NAME),
+    league,
+  );
   await blockUser(reader, otherPost.author);
   await blockUser(reader, author);
   return { user: reader, path: '/settings', act: pressButtons('Blocked users') };

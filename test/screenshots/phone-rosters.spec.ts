@@ -8,7 +8,7 @@ import { createExtremeTeam } from './support/roster-states';
 
 const WITH_VARIANTS = { hasVariants: true };
 
-function click(role, ...names) {
+function clickElements(role, ...names) {
   return async (page) => {
     for (const name of names) await page.getByRole(role, { name }).click();
   };
@@ -52,7 +52,7 @@ async function scrollDown(page) {
 }
 
 async function enterTakenNumber(page) {
-  await click('radio', /I’m new|Ficha nueva/)(page);
+  await clickElements('radio', /I’m new|Ficha nueva/)(page);
   await page.getByRole('textbox', { name: /Number|Dorsal/ }).fill('9');
 }
 
@@ -66,7 +66,12 @@ capturePhone(
   }),
   WITH_VARIANTS,
 );
-capturePhone('join', 'claim', describeJoin({ act: click('radio', 'Hugo Nieto') }), WITH_VARIANTS);
+capturePhone(
+  'join',
+  'claim',
+  describeJoin({ act: clickElements('radio', 'Hugo Nieto') }),
+  WITH_VARIANTS,
+);
 capturePhone('join', 'number taken', describeJoin({ act: enterTakenNumber }), WITH_VARIANTS);
 capturePhone('join', 'signed out', describeJoin({ user: undefined }));
 capturePhone(
@@ -81,7 +86,7 @@ capturePhone(
 );
 
 capturePhone('team', 'squad', describeTeam(), WITH_VARIANTS);
-capturePhone('team', 'matches', describeTeam({ act: click('tab', 'Matches') }));
+capturePhone('team', 'matches', describeTeam({ act: clickElements('tab', 'Matches') }));
 capturePhone(
   'team',
   'extremes',
@@ -93,8 +98,12 @@ capturePhone(
 );
 capturePhone('team', 'scrolled', describeTeam({ act: scrollDown }));
 capturePhone('team', 'empty', describeEmptyTeam());
-capturePhone('team', 'no matches', describeEmptyTeam({ act: click('tab', 'Matches') }));
-capturePhone('team', 'add player', describeTeam({ act: click('button', 'Add player', 'Save') }));
+capturePhone('team', 'no matches', describeEmptyTeam({ act: clickElements('tab', 'Matches') }));
+capturePhone(
+  'team',
+  'add player',
+  describeTeam({ act: clickElements('button', 'Add player', 'Save') }),
+);
 capturePhone(
   'team',
   'loading',
@@ -107,7 +116,7 @@ capturePhone('team', 'denied', ({ demo }) => ({
   path: `/teams/${demo.privateLeague.teams[0].id}`,
 }));
 
-const openInvites = click('tab', /Invites|Invitaciones/);
+const openInvites = clickElements('tab', /Invites|Invitaciones/);
 capturePhone('team-invites', 'active', describeTeam({ act: openInvites }), WITH_VARIANTS);
 capturePhone(
   'team-invites',
@@ -151,9 +160,9 @@ capturePhone(
   describeTeam({
     async act(page) {
       await openInvites(page);
-      await click('button', 'New invite')(page);
+      await clickElements('button', 'New invite')(page);
       await page.route('**/invites', (route) => route.abort());
-      await click('button', 'Create invite')(page);
+      await clickElements('button', 'Create invite')(page);
     },
   }),
 );
@@ -172,14 +181,18 @@ capturePhone('player', 'no matches', async ({ app }) => {
   const { team } = await createInviteFixture(app);
   return { path: `/players/${team.playerIds[9]}` };
 });
-capturePhone('player', 'edit', describePlayer(9, { act: click('button', 'Edit') }));
-capturePhone('player', 'manage', describePlayer(17, { act: click('button', 'Manage player') }));
+capturePhone('player', 'edit', describePlayer(9, { act: clickElements('button', 'Edit') }));
+capturePhone(
+  'player',
+  'manage',
+  describePlayer(17, { act: clickElements('button', 'Manage player') }),
+);
 capturePhone(
   'player',
   'camera denied',
   describePlayer(9, {
     switches: { isCameraAllowed: false },
-    act: click('button', 'Add your photo', 'Take a photo'),
+    act: clickElements('button', 'Add your photo', 'Take a photo'),
   }),
 );
 capturePhone(
@@ -207,10 +220,10 @@ for (const [state, interceptRequests] of Object.entries({
     state,
     describePlayer(9, {
       async act(page) {
-        await click('button', 'Edit')(page);
+        await clickElements('button', 'Edit')(page);
         await page.getByRole('textbox', { name: 'Number' }).fill('99');
         await interceptRequests('**/api/players/*')(page);
-        await click('button', 'Save')(page);
+        await clickElements('button', 'Save')(page);
       },
     }),
   );

@@ -12,7 +12,7 @@ import { followLeague } from './follow-fixtures';
 import { createLeagueFixture } from './league-fixtures';
 import { createUserFixture } from './user-fixtures';
 
-export async function createFollowerFixture(app, league, displayName = 'Nico Vidal') {
+export async function createLeagueFollowerFixture(app, league, displayName = 'Nico Vidal') {
   const user = await createUserFixture(app, { displayName });
   await followLeague(user, league);
   return user;
@@ -36,8 +36,8 @@ export function createComment(user, post, fields = {}) {
 export async function createPostFixture(app, leagueOptions = {}) {
   const league = await createLeagueFixture(app, leagueOptions);
   const [author, reader] = await Promise.all([
-    createFollowerFixture(app, league, 'Lucía Navarro'),
-    createFollowerFixture(app, league),
+    createLeagueFollowerFixture(app, league, 'Lucía Navarro'),
+    createLeagueFollowerFixture(app, league),
   ]);
   return { league, author, reader, post: await createPost(author, league) };
 }

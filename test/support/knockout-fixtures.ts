@@ -4,12 +4,10 @@ import {
   listLeagueMatchesEndpoint,
   startNextSeasonEndpoint,
 } from '@league/api';
-import { listRoundSizes } from '@league/domain';
+import { DAY_MS, listRoundSizes } from '@league/domain';
 import { createLeagueFixture, createTeamFixture } from './league-fixtures';
 import { requestAsOrganizer } from './schedule-fixtures';
 import { readLeagueResource } from './standings-fixtures';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 function buildLeg(dayCount) {
   return {

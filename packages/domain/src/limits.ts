@@ -30,6 +30,7 @@ export const LIMITS = {
   reportNotesLength: 2000,
   postLength: 1000,
   commentLength: 500,
+  signInCodeLength: 6,
   signInCodeMinutes: 10,
   signInAttemptsPerCode: 5,
   signInCodesPerHour: 5,

@@ -1,6 +1,7 @@
 export const DAYS_PER_WEEK = 7;
 export const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 
 /** A calendar date as YYYY-MM-DD and a time of day as HH:mm. */
 export interface LocalTime {

@@ -18,7 +18,7 @@ function getMedianKickoffMs(matches: RoundMatch[]): number {
 }
 
 /**
- * The round that a reader wants first: one in play, else one just played, else the next.
+ * The default round: one in play, else one just played, else the next.
  * A round is dated by its median kickoff, so one rescheduled match does not move it.
  */
 export function findCurrentRound(matches: readonly RoundMatch[], nowMs: number): number | null {

@@ -49,6 +49,11 @@ export function formatDate(instant: string | number, style: DateStyle, locale: D
   return getFormatter(style, locale).format(new Date(instant)).replace(',', '');
 }
 
+/** "Sat 16 Jan 10:30". */
+export function formatDateAndTime(instant: string, locale: DateLocale): string {
+  return `${formatDate(instant, 'shortDate', locale)} ${formatDate(instant, 'time', locale)}`;
+}
+
 /** The calendar date of `instant` in `timeZone`, as YYYY-MM-DD. */
 export function getCalendarDate(instant: string | number, timeZone?: string): string {
   const dayMonthYear = formatDate(instant, 'numericDate', { language: 'en', timeZone });

@@ -12,5 +12,6 @@ export * as namespaces from './namespaces';
 export * from './post-text';
 export * from './report-flag-text';
 export * from './results-text';
+export * from './round-text';
 export * from './standings-text';
 export * from './timeline-text';

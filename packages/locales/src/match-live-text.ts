@@ -5,6 +5,7 @@ import {
   getScoringSide,
   groupBy,
   hasMatchStarted,
+  isMatchCalledOff,
   isMatchInPlay,
   isRefereeContactStale,
   sumBy,
@@ -117,7 +118,7 @@ function formatOutcomeNotice({ t }: i18n, match: MatchDetail): string | null {
 /** Whatever makes the match differ from an ordinary one whose result counts. */
 export function formatMatchNotices(translator: i18n, match: MatchDetail): string[] {
   const { status } = match;
-  if (status === 'postponed' || status === 'cancelled') {
+  if (isMatchCalledOff(status)) {
     return [translator.t(`matchLive:notice.${status}`)];
   }
   const isUnconfirmed = status === 'finished' || status === 'reported';

@@ -31,6 +31,11 @@ export function formatMatchContext(translator: i18n, match: MatchSummary): strin
   return `${match.league.name} · ${formatRoundName(translator, match)}`;
 }
 
+/** "El Faro v Unión Norte". */
+export function formatMatchName({ t }: i18n, { homeTeam, awayTeam }: MatchSummary): string {
+  return t('match:versus', { home: homeTeam.name, away: awayTeam.name });
+}
+
 /** "2–1". */
 export function formatScore({ homeScore, awayScore }: Score): string {
   return `${homeScore}–${awayScore}`;

@@ -1,19 +1,8 @@
-import type {
-  LeagueRound,
-  MatchEvent,
-  MatchReview,
-  MatchSummary,
-  OrganizerMatch,
-} from '@league/api';
+import type { MatchEvent, MatchReview, MatchSummary, OrganizerMatch } from '@league/api';
 import type { ConflictItem } from '@league/api/react';
-import {
-  hasMatchStarted,
-  type MatchOutcome,
-  type OrganizerStatus,
-  type ProgressState,
-} from '@league/domain';
+import { hasMatchStarted, type MatchOutcome, type OrganizerStatus } from '@league/domain';
 import type { i18n } from 'i18next';
-import { formatDate, type DateLocale } from './format-date';
+import { formatDate } from './format-date';
 import { joinDetails } from './join-details';
 import { formatPlayerName, formatScore } from './match-text';
 
@@ -45,11 +34,6 @@ export function formatRefereeName(translator: i18n, { referee }: MatchSummary): 
   return referee.displayName ?? translator.t('match:referee');
 }
 
-/** "El Faro v Unión Norte". */
-export function formatMatchName({ t }: i18n, { homeTeam, awayTeam }: MatchSummary): string {
-  return t('match:versus', { home: homeTeam.name, away: awayTeam.name });
-}
-
 interface ReportMarker {
   type: 'redCards' | 'flags' | 'notes';
   label: string;
@@ -76,41 +60,6 @@ export function formatSameDayOption({ t, language }: i18n, match: MatchSummary):
   const { timeZone } = match.league;
   const date = formatDate(match.kickoffAt, 'longDate', { language, timeZone });
   return t('results:form.sameDay', { date });
-}
-
-/** "Sat 16 Jan 10:30". */
-export function formatDateAndTime(instant: string, locale: DateLocale): string {
-  return `${formatDate(instant, 'shortDate', locale)} ${formatDate(instant, 'time', locale)}`;
-}
-
-/** "9 Jan", "9–10 Jan" or "30 Jan – 1 Feb". */
-export function formatRoundDates({ language }: i18n, round: LeagueRound, timeZone: string): string {
-  const first = formatDate(round.firstKickoffAt, 'dayMonth', { language, timeZone });
-  const last = formatDate(round.lastKickoffAt, 'dayMonth', { language, timeZone });
-  if (first === last) return first;
-  const [firstDay, firstMonth = ''] = first.split(' ');
-  return last.endsWith(firstMonth) ? `${firstDay}–${last}` : `${first} – ${last}`;
-}
-
-/** "1 of 5 confirmed" and "1 live · 1 to play". */
-export function formatRoundProgress(
-  { t }: i18n,
-  states: ProgressState[],
-): { title: string; detail: string } {
-  const countState = (state: ProgressState): number =>
-    states.filter((other) => other === state).length;
-  const liveCount = countState('live');
-  const unplayedCount = countState('unplayed');
-  return {
-    title: t('results:confirmedCount', {
-      confirmedCount: countState('confirmed'),
-      matchCount: states.length,
-    }),
-    detail: joinDetails(
-      liveCount > 0 && t('results:liveCount', { matchCount: liveCount }),
-      unplayedCount > 0 && t('results:unplayedCount', { matchCount: unplayedCount }),
-    ),
-  };
 }
 
 /** Names the absent team of a walkover. */

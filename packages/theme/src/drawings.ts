@@ -11,7 +11,7 @@ export const BALL = {
 export const PITCH = {
   width: 168,
   height: 104,
-  centreRadius: 27,
+  centerRadius: 27,
   lines:
     'M10 10 H158 V94 H10 Z M84 10 V94 M10 30 H34 V74 H10 M158 30 H134 V74 H158 M10 42 H19 V62 H10 M158 42 H149 V62 H158',
 };

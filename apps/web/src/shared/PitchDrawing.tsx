@@ -12,7 +12,7 @@ export function PitchDrawing({ icon: Icon }: { icon: LucideIcon }): ReactNode {
       <rect width={width} height={height} rx={RADII.card} fill="var(--color-primary-subtle)" />
       <g stroke="currentColor" strokeWidth={1.5} strokeOpacity={0.35}>
         <path d={PITCH.lines} fill="none" />
-        <circle cx={width / 2} cy={height / 2} r={PITCH.centreRadius} fill="var(--color-surface)" />
+        <circle cx={width / 2} cy={height / 2} r={PITCH.centerRadius} fill="var(--color-surface)" />
       </g>
       <Icon x={(width - ICON_SIZE) / 2} y={(height - ICON_SIZE) / 2} size={ICON_SIZE} />
     </svg>

@@ -6,14 +6,12 @@ import {
   createTeamEndpoint,
   type ApiClient,
 } from '@league/api';
-import { generateRoundRobin, groupBy } from '@league/domain';
+import { DAY_MS, generateRoundRobin, groupBy, MINUTE_MS } from '@league/domain';
 import { ELEVEN_A_SIDE, type LeagueDefinition } from './demo-leagues';
 import { drawPlayerName } from './demo-player-names';
 import type { DemoRandom } from './demo-random';
 import type { DemoLeague, DemoMatch, DemoTeam, DemoUser } from './demo-types';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 /** Today's round: one match in play, three that have ended, and one to come. */
 const TODAY_KICKOFF_OFFSET_MINUTES = [-81, -200, -200, -320, 90];
 

@@ -51,7 +51,7 @@ export function drawIncidents(
   });
 }
 
-/** The batch that a referee's phone would send. Its last event is the final whistle. */
+/** The batch that a referee's phone would send. Its last event ends the match. */
 export function buildMatchEvents(
   match: DemoMatch,
   halfLength: number,

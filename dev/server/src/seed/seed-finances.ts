@@ -7,13 +7,12 @@ import {
   type EndpointRequest,
   type FinanceSummary,
 } from '@league/api';
+import { DAY_MS } from '@league/domain';
 import type { Demo, DemoLeague, DemoUser } from './demo-types';
 
 type DemoEntry = Omit<EndpointRequest<typeof createLedgerEntryEndpoint>['body'], 'id'> & {
   daysAgo: number;
 };
-
-const DAY_MS = 24 * 60 * 60_000;
 
 const PRICES = {
   entryFeeMinorUnits: 25_000,

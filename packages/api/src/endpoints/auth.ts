@@ -1,14 +1,11 @@
-import { LANGUAGES } from '@league/domain';
+import { LANGUAGES, LIMITS } from '@league/domain';
 import * as z from 'zod';
 import { defineEndpoint } from '../endpoint';
 import { emailSchema, emptyResponseSchema } from '../schemas/fields';
 
 const signInBodySchema = z.object({
   email: emailSchema,
-  code: z
-    .string()
-    .trim()
-    .regex(/^\d{6}$/, 'must be 6 digits'),
+  code: z.string().trim().length(LIMITS.signInCodeLength).regex(/^\d+$/, 'must be digits'),
   language: z.enum(LANGUAGES).optional(),
 });
 const refreshTokenBodySchema = z.object({ refreshToken: z.string().max(200) });

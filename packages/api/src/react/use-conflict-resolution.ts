@@ -41,6 +41,8 @@ interface ConflictResolution {
   items: ConflictItem[];
   /** The match as it would be with the items that count. */
   resolvedMatch: MatchDetail;
+  /** True when saving takes back the match's confirmation. */
+  reopensMatch: boolean;
   submission: FormSubmission<{ reason: string }>;
 }
 
@@ -109,5 +111,6 @@ export function useConflictResolution(
   }
 
   const resolvedMatch = previewResolution(review, selection);
-  return { versions, items, resolvedMatch, submission: { submit, isPending, error } };
+  const reopensMatch = review.status === 'confirmed' && resolvedMatch.status !== 'confirmed';
+  return { versions, items, resolvedMatch, reopensMatch, submission: { submit, isPending, error } };
 }

@@ -34,6 +34,7 @@ export const TEAM_RESULTS = ['win', 'draw', 'loss'] as const;
 export type TeamResult = (typeof TEAM_RESULTS)[number];
 
 export const UPCOMING_STATUSES: readonly MatchStatus[] = ['scheduled', 'postponed'];
+export const CALLED_OFF_STATUSES: readonly MatchStatus[] = ['postponed', 'cancelled'];
 export const IN_PLAY_STATUSES: readonly MatchStatus[] = ['live', 'halftime'];
 export const ENDED_STATUSES: readonly MatchStatus[] = ['finished', 'reported', 'confirmed'];
 
@@ -46,6 +47,10 @@ export type WalkoverRules = Pick<LeagueRules, 'walkoverWinnerScore' | 'walkoverL
 
 export function isMatchUpcoming(status: MatchStatus): boolean {
   return UPCOMING_STATUSES.includes(status);
+}
+
+export function isMatchCalledOff(status: MatchStatus): boolean {
+  return CALLED_OFF_STATUSES.includes(status);
 }
 
 export function isMatchInPlay(status: MatchStatus): boolean {

@@ -1,6 +1,6 @@
 import { groupBy } from '../collections';
 import { MINUTE_MS } from '../local-time';
-import type { MatchStatus } from '../match/match-result';
+import { isMatchCalledOff, type MatchStatus } from '../match/match-result';
 import { isOverlapping, type TimeInterval } from './match-interval';
 import type { Pairing } from './round-robin';
 
@@ -28,7 +28,7 @@ export interface Clash<Match> extends Resource {
 }
 
 function listResources(match: BookedMatch): Resource[] {
-  if (match.status === 'postponed' || match.status === 'cancelled') return [];
+  if (isMatchCalledOff(match.status)) return [];
   const resources: Resource[] = [
     { type: 'team', resourceId: match.homeTeamId },
     { type: 'team', resourceId: match.awayTeamId },

@@ -23,7 +23,7 @@ describe.each([
     ],
     events: { goal: 'goal', own_goal: 'own goal', yellow: 'yellow card', red: 'red' },
     teams: { home: 'Ribera', away: 'away' },
-    chatter: ['no', 'not', 'almost', 'kick', 'maybe', 'what', 'referee', '100'],
+    nonCommandWords: ['no', 'not', 'almost', 'kick', 'maybe', 'what', 'referee', '100'],
   },
   {
     language: 'es',
@@ -40,9 +40,9 @@ describe.each([
     ],
     events: { goal: 'gol', own_goal: 'autogol', yellow: 'tarjeta amarilla', red: 'roja' },
     teams: { home: 'local', away: 'del Norte' },
-    chatter: ['no', 'casi', 'anulado', 'saque', 'vamos', 'qué', 'árbitro', '100'],
+    nonCommandWords: ['no', 'casi', 'anulado', 'saque', 'vamos', 'qué', 'árbitro', '100'],
   },
-])('$language', ({ language, numberWords, events, teams, chatter }) => {
+])('$language', ({ language, numberWords, events, teams, nonCommandWords }) => {
   const context = { language, homeTeamName: 'Ribera', awayTeamName: 'Unión Norte' };
   const commands = fc
     .record({
@@ -77,10 +77,10 @@ describe.each([
     fc.assert(property, PARAMETERS);
   });
 
-  test('rejects a command with a chatter word at any index', () => {
+  test('rejects a command with a non-command word at any index', () => {
     const property = fc.property(
       commands,
-      fc.constantFrom(...chatter),
+      fc.constantFrom(...nonCommandWords),
       fc.nat(3),
       ([parts], word, index) => {
         const transcript = [...parts.slice(0, index), word, ...parts.slice(index)].join(' ');

@@ -99,8 +99,8 @@ const CLUB_OR_COUNTRY_HEADER = /^(club|country|pa[ií]s|nation)$/i;
 function selectTeamColumn(teamColumn: Column, columns: Column[]): Column {
   if (!CLUB_OR_COUNTRY_HEADER.test(teamColumn.header)) return teamColumn;
   // A squad has at least five players, so its name repeats.
-  const isSquadName = countDistinctValues(teamColumn) <= teamColumn.values.length / 5;
-  if (isSquadName) return teamColumn;
+  const hasRepeatedTeamNames = countDistinctValues(teamColumn) <= teamColumn.values.length / 5;
+  if (hasRepeatedTeamNames) return teamColumn;
   const alternative = columns.find(
     (column) =>
       CLUB_OR_COUNTRY_HEADER.test(column.header) &&

@@ -1,5 +1,5 @@
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
+import { DAY_MS, MINUTE_MS } from '@league/domain';
+
 const EXCEL_EPOCH_MS = Date.UTC(1899, 11, 30);
 // A time without a date falls on day 0 of the workbook's epoch, which is in 1899 or 1904.
 const LAST_EPOCH_YEAR = 1904;

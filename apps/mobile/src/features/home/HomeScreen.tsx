@@ -14,7 +14,7 @@ import {
   TitleHeader,
 } from '../../ui';
 import { NotificationBell } from '../notifications/NotificationBell';
-import { SuspensionBanner } from '../player/PlayerDiscipline';
+import { SuspensionBanner } from '../player/SuspensionBanner';
 import { FollowsSection } from './FollowsSection';
 import { HomeEmptyState } from './HomeEmptyState';
 import { LiveMatches } from './LiveMatches';

@@ -1,12 +1,11 @@
-import type { HomePlayer, PlayerCard } from '@league/api';
-import { formatSuspension } from '@league/locales';
-import Ban from 'lucide-react-native/icons/ban';
+import type { PlayerCard } from '@league/api';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Banner, Card, Row, Text } from '../../ui';
+import { SuspensionBanner } from './SuspensionBanner';
 
 const MAX_DRAWN_CARD_COUNT = 6;
 
@@ -33,24 +32,6 @@ function YellowCardProgress({ player }: { player: PlayerCard }): ReactNode {
         </Row>
       )}
     </Card>
-  );
-}
-
-/** Renders nothing unless the player is suspended. */
-export function SuspensionBanner({
-  player: { suspension, league },
-}: {
-  player: HomePlayer | PlayerCard;
-}): ReactNode {
-  const { t, i18n } = useTranslation('player');
-  if (!suspension) return null;
-  return (
-    <Banner
-      tone="danger"
-      icon={Ban}
-      title={t('suspendedFor', { count: suspension.matchesRemaining })}
-      message={formatSuspension(i18n, suspension, league)}
-    />
   );
 }
 

@@ -1,6 +1,6 @@
 import type { MatchEvent, MatchSummary } from '@league/api';
 import { formatMatchMinute, isPlayerEventType } from '@league/domain';
-import { formatPlayerName, joinDetails } from '@league/locales';
+import { formatPlayerName, formatScore, joinDetails } from '@league/locales';
 import type { i18n } from 'i18next';
 
 /** "9 Diego Salas", "14 on, 7 off" or "Half-time". */
@@ -24,5 +24,5 @@ export function formatEventSummary(translator: i18n, event: MatchEvent): string 
 
 /** "Atlético Ribera 2–1 Unión Norte". */
 export function formatScoreLine(match: MatchSummary): string {
-  return `${match.homeTeam.name} ${match.homeScore}–${match.awayScore} ${match.awayTeam.name}`;
+  return `${match.homeTeam.name} ${formatScore(match)} ${match.awayTeam.name}`;
 }

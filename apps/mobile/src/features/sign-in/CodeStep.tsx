@@ -1,13 +1,11 @@
 import { requestSignInCodeEndpoint, signInEndpoint } from '@league/api';
 import { useApiMutation, useResendCountdown } from '@league/api/react';
-import { selectLanguage } from '@league/domain';
+import { LIMITS, selectLanguage } from '@league/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/services-context';
 import { Button, TextField } from '../../ui';
 import { useSignInError } from './use-sign-in-error';
-
-const CODE_LENGTH = 6;
 
 export function CodeStep({ email }: { email: string }): ReactNode {
   const { t, i18n } = useTranslation(['signIn', 'common']);
@@ -29,9 +27,9 @@ export function CodeStep({ email }: { email: string }): ReactNode {
 
   // No maxLength on the field: it would cut a pasted "123 456" before the space is removed.
   function handleChange(text: string): void {
-    const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+    const digits = text.replace(/\D/g, '').slice(0, LIMITS.signInCodeLength);
     setCode(digits);
-    if (digits.length === CODE_LENGTH && digits !== code)
+    if (digits.length === LIMITS.signInCodeLength && digits !== code)
       signIn.mutate({ body: { email, code: digits, language } });
   }
 
@@ -49,7 +47,7 @@ export function CodeStep({ email }: { email: string }): ReactNode {
       />
       <Button
         label={t('common:signIn')}
-        disabled={code.length < CODE_LENGTH}
+        disabled={code.length < LIMITS.signInCodeLength}
         isLoading={signIn.isPending}
         onPress={() => signIn.mutate({ body: { email, code, language } })}
       />

@@ -24,7 +24,7 @@ function PitchDrawing({ icon }: { icon: LucideIcon }): ReactNode {
         <Circle
           cx={width / 2}
           cy={height / 2}
-          r={PITCH.centreRadius}
+          r={PITCH.centerRadius}
           fill={colors.surface}
           {...line}
         />

@@ -3,6 +3,7 @@ import {
   hasMatchEnded,
   hasMatchStarted,
   hasTeamLost,
+  isMatchCalledOff,
   isMatchInPlay,
   type TeamSide,
 } from '@league/domain';
@@ -61,7 +62,7 @@ function TeamLine({ match, side }: { match: MatchSummary; side: TeamSide }): Rea
 function MatchStatusLabel({ match }: { match: MatchSummary }): ReactNode {
   const { t, i18n } = useTranslation('match');
   if (isMatchInPlay(match.status)) return <LiveMinute match={match} />;
-  if (match.status === 'postponed' || match.status === 'cancelled') {
+  if (isMatchCalledOff(match.status)) {
     return (
       <Text variant="caption" weight="semibold" color="warning" maxFontSizeMultiplier={1.3}>
         {t(`status.${match.status}`)}

@@ -92,7 +92,7 @@ export const Scoreboard = memo(function Scoreboard({
   return (
     <Row align="flex-start" gap={4} style={styles.scoreboard}>
       <ScoreboardTeam team={match.homeTeam} nameSize={nameSize} onPress={onTeamPress} />
-      <Column align="center" style={styles.centre}>
+      <Column align="center" style={styles.center}>
         <View style={styles.scoreBox}>
           <ScoreOrKickoff match={match} />
         </View>
@@ -134,7 +134,7 @@ const styles = StyleSheet.create({
   scoreboard: { paddingHorizontal: 12 },
   team: { flex: 1, alignItems: 'center', gap: 8, paddingTop: 10 },
   teamName: { alignSelf: 'stretch' },
-  centre: { maxWidth: 148 },
+  center: { maxWidth: 148 },
   scoreBox: { minHeight: 77, justifyContent: 'center' },
   // As tall as the LiveMinute that replaces it.
   status: { paddingVertical: 3 },

@@ -92,3 +92,14 @@ export async function requireOrganizedLeagueId(
   await requireOrganizer(database, userId, leagueId);
   return leagueId;
 }
+
+export async function requireRefereeInLeague(
+  database: Database,
+  leagueId: string,
+  refereeId: string,
+): Promise<void> {
+  if (!(await hasLeagueRole(database, refereeId, leagueId, 'referee'))) {
+    const message = `refereeId ${refereeId} is not a referee of league ${leagueId}`;
+    throw new RequestError('referee_not_in_league', message);
+  }
+}

@@ -10,7 +10,7 @@ import {
   barUser,
   blockUser,
   createComment,
-  createFollowerFixture,
+  createLeagueFollowerFixture,
   createPost,
   reportPost,
   uploadPostImage,
@@ -49,7 +49,7 @@ async function addPlayerHistory(user) {
   const { league, home } = match;
   const params = { id: home.playerIds[9] };
   const file = await createImageFile();
-  const teammate = await createFollowerFixture(app, league);
+  const teammate = await createLeagueFollowerFixture(app, league);
   await followTeam(teammate, home);
 
   const body = { displayName: DISPLAY_NAME };

@@ -7,7 +7,7 @@ import {
   type Page,
   type RefereeMatch,
 } from '@league/api';
-import { MINUTE_MS } from '@league/domain';
+import { CALLED_OFF_STATUSES, MINUTE_MS } from '@league/domain';
 import { sql } from 'kysely';
 import * as z from 'zod';
 import type { Context } from '../../context';
@@ -36,7 +36,7 @@ export async function getAgenda(
     .where('matches.status', 'not in', ['reported', 'confirmed'])
     .where((eb) =>
       eb.or([
-        eb('matches.status', 'not in', ['postponed', 'cancelled']),
+        eb('matches.status', 'not in', CALLED_OFF_STATUSES),
         eb('matches.kickoffAt', '>', visibleSince),
       ]),
     )

@@ -40,7 +40,8 @@ export async function sendSignInCode(
   email: string,
   language: Language,
 ): Promise<void> {
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const { signInCodeLength } = LIMITS;
+  const code = String(randomInt(10 ** signInCodeLength)).padStart(signInCodeLength, '0');
   const { id } = await insertCode(context, email, code);
   const { t } = context.translators[language];
   try {

@@ -1,4 +1,10 @@
-import { AWARDED_OUTCOMES, groupBy, type DisciplineRecord, type MatchStatus } from '@league/domain';
+import {
+  AWARDED_OUTCOMES,
+  CALLED_OFF_STATUSES,
+  groupBy,
+  type DisciplineRecord,
+  type MatchStatus,
+} from '@league/domain';
 import { sql } from 'kysely';
 import { anyOfIds } from '../../database/any-of-ids';
 import type { Database } from '../../database/database';
@@ -44,7 +50,7 @@ export async function listDisciplineRecords(
       .select(sql<boolean>`knockout_tie_id is not null`.as('isKnockout'))
       .select(sql<boolean>`outcome = any(${AWARDED_OUTCOMES})`.as('isAwarded'))
       .where('leagueId', '=', anyOfIds(leagueIds))
-      .where('status', 'not in', ['postponed', 'cancelled'])
+      .where('status', 'not in', CALLED_OFF_STATUSES)
       .where((eb) =>
         eb.or([
           eb('homeTeamId', '=', anyTeamId),

@@ -148,9 +148,9 @@ test("refuses a claim of another league's player", async () => {
 
 test('accepts one of two concurrent claims of a player', async () => {
   const { team, invite } = await createInviteFixture(app);
-  const claim = (joiner) => acceptInvite(joiner, invite, { playerId: team.playerIds[9] });
+  const claimPlayer = (joiner) => acceptInvite(joiner, invite, { playerId: team.playerIds[9] });
 
-  const outcomes = await countOutcomes([claim(user), claim(otherUser)]);
+  const outcomes = await countOutcomes([claimPlayer(user), claimPlayer(otherUser)]);
 
   expect(outcomes).toEqual({ ok: 1, player_not_claimable: 1 });
 });

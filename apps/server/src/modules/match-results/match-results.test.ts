@@ -42,9 +42,9 @@ test('returns 409 when the match changed since expectedVersion', async () => {
 test('accepts one of two concurrent confirmations', async () => {
   const match = await createMatchFixture(app);
   await finishMatch(match);
-  const confirm = () => changeMatch(match, confirmMatchEndpoint, { expectedVersion: 1 });
+  const sendConfirmation = () => changeMatch(match, confirmMatchEndpoint, { expectedVersion: 1 });
 
-  const results = await Promise.allSettled([confirm(), confirm()]);
+  const results = await Promise.allSettled([sendConfirmation(), sendConfirmation()]);
 
   expect(results.map((result) => result.status).sort()).toEqual(['fulfilled', 'rejected']);
 });

@@ -1,25 +1,12 @@
 import type { createMatchEndpoint, EndpointBody } from '@league/api';
 import type { Context } from '../../context';
-import type { Database } from '../../database/database';
-import { RequestError } from '../../http/request-error';
-import { hasLeagueRole, requireOrganizer } from '../access/league-access';
+import { requireOrganizer, requireRefereeInLeague } from '../access/league-access';
 import { getRoundRobinStageId } from '../leagues/get-league';
 import { runLeagueTransaction } from '../leagues/league-transaction';
 import { listAssignmentCauses } from '../notifications/causes/schedule-causes';
 import { enqueueNotifications } from '../notifications/enqueue-notification';
 import { requireTeamNotWithdrawn, requireTeamsInLeague } from '../teams/team-queries';
 import { upsertVenue } from '../venues/upsert-venues';
-
-export async function requireRefereeInLeague(
-  database: Database,
-  leagueId: string,
-  refereeId: string,
-): Promise<void> {
-  if (!(await hasLeagueRole(database, refereeId, leagueId, 'referee'))) {
-    const message = `refereeId ${refereeId} is not a referee of league ${leagueId}`;
-    throw new RequestError('referee_not_in_league', message);
-  }
-}
 
 export async function createMatch(
   context: Context,

@@ -2,10 +2,9 @@ import type { RefereeOption } from '@league/api';
 import { getMatchInterval, isOverlapping } from '@league/domain';
 import type { Context } from '../../context';
 import { createNotFoundError, RequestError } from '../../http/request-error';
-import { requireOrganizedLeagueId } from '../access/league-access';
+import { requireOrganizedLeagueId, requireRefereeInLeague } from '../access/league-access';
 import { listStaff } from '../leagues/league-roles';
 import type { OrganizerChange } from '../match-results/organizer-change';
-import { requireRefereeInLeague } from '../matches/create-match';
 import { listRefereeBookings } from './referee-bookings';
 
 export function createRefereeChange(refereeId: string | null): OrganizerChange {

@@ -1,4 +1,4 @@
-import { getMatchInterval, type TimeInterval } from '@league/domain';
+import { CALLED_OFF_STATUSES, getMatchInterval, type TimeInterval } from '@league/domain';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 
@@ -32,7 +32,7 @@ export async function listRefereeBookings(
     ])
     .where('leagueRoles.leagueId', '=', leagueId)
     .where('leagueRoles.role', '=', 'referee')
-    .where('matches.status', 'not in', ['postponed', 'cancelled'])
+    .where('matches.status', 'not in', CALLED_OFF_STATUSES)
     .where(
       'matches.kickoffAt',
       '>',

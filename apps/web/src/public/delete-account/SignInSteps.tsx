@@ -1,6 +1,6 @@
 import { requestSignInCodeEndpoint, signInEndpoint, type EndpointResponse } from '@league/api';
 import { useApiMutation, useResendCountdown } from '@league/api/react';
-import { selectLanguage } from '@league/domain';
+import { LIMITS, selectLanguage } from '@league/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import classes from './delete-account.module.css';
@@ -90,9 +90,11 @@ export function CodeStep({ email, onSignedIn, onRestart }: CodeStepProps): React
           autoComplete="one-time-code"
           autoFocus
           required
-          pattern="\d{6}"
+          pattern={`\\d{${LIMITS.signInCodeLength}}`}
           value={code}
-          onChange={(event) => setCode(event.target.value.replace(/\D/g, '').slice(0, 6))}
+          onChange={(event) =>
+            setCode(event.target.value.replace(/\D/g, '').slice(0, LIMITS.signInCodeLength))
+          }
         />
       </label>
     </StepForm>

@@ -49,7 +49,7 @@ export function Scoreboard({ match }: { match: MatchDetail }): ReactNode {
         {formatMatchContext(i18n, match)}
       </a>
       <TeamLink team={match.homeTeam} />
-      <div className={classes.centre}>
+      <div className={classes.center}>
         <span key={score} className={`numeral ${classes.score}`}>
           {score}
         </span>

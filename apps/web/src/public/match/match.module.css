@@ -15,7 +15,7 @@
 }
 
 .team,
-.centre {
+.center {
   display: grid;
   align-content: start;
   justify-items: center;
@@ -27,7 +27,7 @@
   max-width: 100%;
 }
 
-.centre {
+.center {
   max-width: 10rem;
   font-size: 0.8125rem;
 }

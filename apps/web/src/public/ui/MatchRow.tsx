@@ -4,6 +4,7 @@ import {
   hasMatchEnded,
   hasMatchStarted,
   hasTeamLost,
+  isMatchCalledOff,
   isMatchInPlay,
   type TeamSide,
 } from '@league/domain';
@@ -42,7 +43,7 @@ function MatchStatus({ match }: { match: MatchSummary }): ReactNode {
   const { t, i18n } = useTranslation('match');
   const { status, outcome, kickoffAt } = match;
   if (isMatchInPlay(status)) return <LiveMinute match={match} />;
-  if (status === 'postponed' || status === 'cancelled') {
+  if (isMatchCalledOff(status)) {
     return <strong className={classes.unplayed}>{t(`status.${status}`)}</strong>;
   }
   const locale = { language: i18n.language, timeZone: match.league.timeZone };

@@ -43,14 +43,14 @@ function GoalButton({
     >
       <BallIcon size={isCompact ? 32 : 38} color={textColor} />
       <Column align="center">
-        <Text variant="display" maxFontSizeMultiplier={1} style={styles.ink(textColor)}>
+        <Text variant="display" maxFontSizeMultiplier={1} style={styles.textColor(textColor)}>
           {t('button.goal')}
         </Text>
         <Text
           variant="micro"
           weight="semibold"
           size={isCompact ? 11 : 13}
-          style={[styles.sideLabel, styles.ink(textColor)]}
+          style={[styles.sideLabel, styles.textColor(textColor)]}
         >
           {t(`match:side.${side}`)}
         </Text>
@@ -210,5 +210,5 @@ const styles = StyleSheet.create((theme) => ({
   cardShape: { width: 21, height: 28, borderRadius: 4, borderWidth: theme.isHighContrast ? 2 : 0 },
   substitution: { flexDirection: 'row', gap: 8 },
   fill: (backgroundColor: string) => ({ backgroundColor }),
-  ink: (color: string) => ({ color }),
+  textColor: (color: string) => ({ color }),
 }));

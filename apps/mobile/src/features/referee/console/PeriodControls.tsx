@@ -51,7 +51,7 @@ function useMatchEnd(recorder: MatchRecorder): { confirmEnd(): void; openReport(
   return { confirmEnd, openReport };
 }
 
-/** The next whistle, and the microphone unless `onVoicePress` is left out. */
+/** The button for the next period event, and the microphone unless `onVoicePress` is left out. */
 export const ConsoleFooter = memo(function ConsoleFooter({
   status,
   period,

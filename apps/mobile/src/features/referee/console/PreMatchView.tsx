@@ -16,7 +16,7 @@ import {
   SheetRowCard,
 } from '../../../ui';
 import type { MatchRecorder } from './match-recorder';
-import { SquadsSection } from './SquadsSection';
+import { RostersSection } from './RostersSection';
 
 interface PreMatchViewProps {
   match: LocalMatch;
@@ -37,7 +37,7 @@ export function PreMatchView({ match, recorder }: PreMatchViewProps): ReactNode 
     <>
       <ScrollContent>
         <ScoreboardCard match={match} />
-        <SquadsSection match={match} />
+        <RostersSection match={match} />
       </ScrollContent>
       <ScreenFooter>
         <Row gap={12}>

@@ -22,7 +22,7 @@ import {
 import { OutcomeOptions } from '../../round/actions/OutcomeOptions';
 import { ScoreStepper } from '../../round/actions/ScoreStepper';
 import { ReportEvents } from '../../round/review/ReportDetails';
-import { SquadsSection } from '../console/SquadsSection';
+import { RostersSection } from '../console/RostersSection';
 import { ReportFlags } from './ReportFlags';
 import { ReportLayout } from './ReportLayout';
 import { useReportForm, type ReportForm } from './use-report-form';
@@ -91,7 +91,7 @@ function CorrectionRows({ match, form }: FieldProps): ReactNode {
       )}
       {openSheet === 'squads' && (
         <Sheet title={t('review:present')} onClose={() => setOpenSheet(null)}>
-          <SquadsSection match={match} />
+          <RostersSection match={match} />
         </Sheet>
       )}
     </>

@@ -39,10 +39,13 @@ export function ConflictResolution({ review }: { review: MatchReview }): ReactNo
   const { t, i18n } = useTranslation(['review', 'results', 'match']);
   const { showToast } = useToast();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { versions, items, resolvedMatch, submission } = useConflictResolution(review, () => {
-    setIsSheetOpen(false);
-    showToast(t('results:done.resolve_conflict'));
-  });
+  const { versions, items, resolvedMatch, reopensMatch, submission } = useConflictResolution(
+    review,
+    () => {
+      setIsSheetOpen(false);
+      showToast(t('results:done.resolve_conflict'));
+    },
+  );
   const resultText = t('conflict.result', { result: formatResultSummary(i18n, resolvedMatch) });
   useAnnouncement(resultText);
 
@@ -91,7 +94,7 @@ export function ConflictResolution({ review }: { review: MatchReview }): ReactNo
         <ReasonSheet
           action="resolve_conflict"
           submission={submission}
-          reopensMatch={review.status === 'confirmed' && resolvedMatch.status !== 'confirmed'}
+          reopensMatch={reopensMatch}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

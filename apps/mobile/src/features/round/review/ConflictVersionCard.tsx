@@ -1,6 +1,6 @@
 import type { ConflictVersionOption } from '@league/api/react';
-import { formatMatchMinute, hasMatchStarted, isPlayerEventType } from '@league/domain';
-import { formatEventPlayers, formatResultStatus } from '@league/locales';
+import { formatMatchMinute, isPlayerEventType } from '@league/domain';
+import { formatEventPlayers, formatMatchScore, formatResultStatus } from '@league/locales';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
@@ -24,9 +24,7 @@ export function ConflictVersionCard({ option }: { option: ConflictVersionOption 
         <OptionMark role="radio" isChecked={isSelected} />
       </Row>
       <Column>
-        <Text variant="display">
-          {hasMatchStarted(match.status) ? `${match.homeScore}–${match.awayScore}` : '–'}
-        </Text>
+        <Text variant="display">{formatMatchScore(match)}</Text>
         <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
           {formatResultStatus(i18n, match)}
         </Text>

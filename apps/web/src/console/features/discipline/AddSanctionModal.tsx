@@ -6,7 +6,7 @@ import {
 } from '@league/api';
 import { useApiMutation, useApiQuery } from '@league/api/react';
 import { hasMatchEnded, LIMITS, normalizeText } from '@league/domain';
-import { formatPlayerName, formatRoundName } from '@league/locales';
+import { formatMatchName, formatPlayerName, formatRoundName } from '@league/locales';
 import { NativeSelect, NumberInput, Select, TextInput, type ComboboxItem } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import type { ReactNode } from 'react';
@@ -32,7 +32,7 @@ function useStartOptions(teamId: string | undefined): ComboboxItem[] {
     value: match.id,
     label: t('add.startsAfter', {
       round: formatRoundName(i18n, match),
-      match: t('match:versus', { home: match.homeTeam.name, away: match.awayTeam.name }),
+      match: formatMatchName(i18n, match),
     }),
   }));
   return [{ value: '', label: t('add.startsNow') }, ...matchOptions];

@@ -1,5 +1,10 @@
 import type { EndpointResponse, previewMatchImportEndpoint } from '@league/api';
-import { hasMatchStarted, type DefaultedMatchField, type TeamSide } from '@league/domain';
+import {
+  hasMatchStarted,
+  isMatchCalledOff,
+  TEAM_SIDES,
+  type DefaultedMatchField,
+} from '@league/domain';
 import { formatDate, joinDetails } from '@league/locales';
 import type { MatchFileRow } from '@league/spreadsheet';
 import { Box, Group, Stack, Text } from '@mantine/core';
@@ -15,8 +20,6 @@ type MatchPreviewRow = PreviewRow<
   MatchFileRow,
   EndpointResponse<typeof previewMatchImportEndpoint>['rows'][number]
 >;
-
-const TEAM_SIDES: TeamSide[] = ['home', 'away'];
 
 function getFontStyle(row: MatchPreviewRow, field: DefaultedMatchField): 'italic' | undefined {
   return row.defaultedFields?.includes(field) ? 'italic' : undefined;
@@ -42,7 +45,7 @@ function KickoffCell({ row }: { row: MatchPreviewRow }): ReactNode {
         value={previous && formatKickoff(previous.kickoffAt)}
         current={formatKickoff(match.kickoffAt)}
       />
-      {(match.status === 'postponed' || match.status === 'cancelled') && (
+      {isMatchCalledOff(match.status) && (
         <Text size="xs" fw={600} c="yellow">
           {t(`status.${match.status}`)}
         </Text>

@@ -6,6 +6,7 @@ import {
   type ScheduleClash,
 } from '@league/api';
 import { useApiQuery } from '@league/api/react';
+import { isMatchUpcoming } from '@league/domain';
 import { formatRoundName } from '@league/locales';
 import { Button, Group, Text } from '@mantine/core';
 import { keepPreviousData } from '@tanstack/react-query';
@@ -64,9 +65,7 @@ function RoundFooter({
   const byeTeams = useLeague().teams.filter((team) => round.byeTeamIds.includes(team.id));
   const [dialog, setDialog] = useState<'shift' | 'postpone' | null>(null);
   const closeDialog = (): void => setDialog(null);
-  const firstUnplayed = matches.find(
-    ({ status }) => status === 'scheduled' || status === 'postponed',
-  );
+  const firstUnplayed = matches.find(({ status }) => isMatchUpcoming(status));
   if (!firstUnplayed) return <ByeList teams={byeTeams} />;
   return (
     <Group gap="xs" mt={-6} mb={-10}>

@@ -4,6 +4,8 @@ import {
   getMatchDurationMinutes,
   getMatchInterval,
   groupBy,
+  HOUR_MS,
+  isMatchCalledOff,
   MINUTE_MS,
 } from '@league/domain';
 import { formatDate, formatMatchName } from '@league/locales';
@@ -15,7 +17,6 @@ import { useLeague, useLeagueLocale } from '../../shell/league-context';
 import { SectionHeader } from '../../ui/PageHeader';
 import classes from './schedule.module.css';
 
-const HOUR_MS = 60 * MINUTE_MS;
 const COLUMNS_PER_HOUR = 12;
 const MIN_HOUR_COUNT = 4;
 const MIN_BOOKING_WIDTH = 165;
@@ -106,9 +107,7 @@ function DayTimeline({ matches, clashes }: VenueTimelineProps): ReactNode {
 export function VenueTimeline({ matches, clashes }: VenueTimelineProps): ReactNode {
   const { t } = useTranslation('schedule');
   const locale = useLeagueLocale();
-  const bookedMatches = matches.filter(
-    ({ venue, status }) => venue && status !== 'postponed' && status !== 'cancelled',
-  );
+  const bookedMatches = matches.filter(({ venue, status }) => venue && !isMatchCalledOff(status));
   const matchesByDay = groupBy(bookedMatches, (match) =>
     formatDate(match.kickoffAt, 'longDate', locale),
   );

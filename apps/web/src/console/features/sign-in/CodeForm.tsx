@@ -1,14 +1,12 @@
 import { requestSignInCodeEndpoint, signInWithCookieEndpoint } from '@league/api';
 import { useApiMutation, useResendCountdown } from '@league/api/react';
-import { selectLanguage } from '@league/domain';
+import { LIMITS, selectLanguage } from '@league/domain';
 import { Button, Group, Stack, TextInput } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../session/session';
 import { ErrorBanner } from '../../ui/Banner';
 import { PageHeader } from '../../ui/PageHeader';
-
-const CODE_LENGTH = 6;
 
 export function CodeForm({
   email,
@@ -32,7 +30,8 @@ export function CodeForm({
 
   function submitIfComplete(digits: string): void {
     setCode(digits);
-    if (digits.length === CODE_LENGTH) signIn.mutate({ body: { email, code: digits, language } });
+    if (digits.length === LIMITS.signInCodeLength)
+      signIn.mutate({ body: { email, code: digits, language } });
   }
 
   return (
@@ -54,7 +53,7 @@ export function CodeForm({
         <Button
           type="submit"
           size="md"
-          disabled={code.length !== CODE_LENGTH}
+          disabled={code.length !== LIMITS.signInCodeLength}
           loading={signIn.isPending}
         >
           {t('common:signIn')}

@@ -112,10 +112,13 @@ export function ConflictPanel({ review }: { review: MatchReview }): ReactNode {
   const { t, i18n } = useTranslation(['review', 'results', 'match']);
   const { showToast } = useToast();
   const [isModalOpen, modal] = useDisclosure();
-  const { versions, items, resolvedMatch, submission } = useConflictResolution(review, () => {
-    modal.close();
-    showToast(t('results:done.resolve_conflict'));
-  });
+  const { versions, items, resolvedMatch, reopensMatch, submission } = useConflictResolution(
+    review,
+    () => {
+      modal.close();
+      showToast(t('results:done.resolve_conflict'));
+    },
+  );
   const actionLabel = t('results:action.resolve_conflict');
 
   return (
@@ -151,9 +154,7 @@ export function ConflictPanel({ review }: { review: MatchReview }): ReactNode {
           onSubmit={(reason) => submission.submit({ reason })}
           onClose={modal.close}
         >
-          {review.status === 'confirmed' && resolvedMatch.status !== 'confirmed' && (
-            <ReopenNotice />
-          )}
+          {reopensMatch && <ReopenNotice />}
         </ReasonModal>
       )}
     </>

@@ -5,7 +5,7 @@ import { Column } from '../../../ui';
 import { RosterCheck } from './RosterCheck';
 import { TeamSelector } from './TeamSelector';
 
-export function SquadsSection({ match }: { match: LocalMatch }): ReactNode {
+export function RostersSection({ match }: { match: LocalMatch }): ReactNode {
   const [side, setSide] = useState<TeamSide>('home');
   return (
     <Column gap={12}>
