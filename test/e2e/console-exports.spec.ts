@@ -4,6 +4,7 @@ import {
   updateLeagueEndpoint,
 } from '@league/api';
 import { expect, test } from '../support/browser/browser-test';
+import { openLeaguePage } from '../support/browser/console-page';
 import { readCsvExport } from '../support/browser/export-menu';
 import {
   barUser,
@@ -164,7 +165,7 @@ const PAGES = [
 
 function openPage(openWeb, { league, id, home }, path) {
   const subpath = path.replace(':matchId', id).replace(':teamId', home?.id);
-  return openWeb({ user: league.organizer, path: `/console/leagues/${league.id}/${subpath}` });
+  return openLeaguePage(openWeb, league, subpath);
 }
 
 for (const [path, createFixture, expectedTexts] of PAGES) {

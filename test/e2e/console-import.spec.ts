@@ -168,16 +168,28 @@ test('finds nothing new in the XLSX export of 800 matches', async ({ app, openWe
   await expect(page.getByText('There is nothing new to import.')).toBeVisible();
 });
 
-test('exports the problems and the preview', async ({ app, openWeb }) => {
-  const page = await openImportPage(openWeb, await createLeagueFixture(app));
-  await chooseImportFile(page, ['Home,Away,Result', 'Ribera,Norte,2-1', 'Norte,Ribera,W.O.']);
-  const buttons = page.getByRole('button', { name: 'Export' });
+test.describe('the export of a file with a problem', () => {
+  async function openExportButtons(app, openWeb) {
+    const page = await openImportPage(openWeb, await createLeagueFixture(app));
+    await chooseImportFile(page, ['Home,Away,Result', 'Ribera,Norte,2-1', 'Norte,Ribera,W.O.']);
+    const buttons = page.getByRole('button', { name: 'Export' });
+    await expect(buttons).toHaveCount(2);
+    return buttons;
+  }
 
-  const problems = await readCsvExport(buttons.first(), 'Rows with a problem');
-  const preview = await readCsvExport(buttons.last(), 'Preview');
+  test('lists the rows with a problem', async ({ app, openWeb }) => {
+    const buttons = await openExportButtons(app, openWeb);
 
-  expect(problems).toContain('3,"“W.O.” doesn’t say who wins');
-  expect(preview).toContain('2,Ribera v Norte,New');
+    const problems = await readCsvExport(buttons.first(), 'Rows with a problem');
+
+    expect(problems).toContain('3,"“W.O.” doesn’t say who wins');
+  });
+
+  test('lists the preview', async ({ app, openWeb }) => {
+    const buttons = await openExportButtons(app, openWeb);
+
+    expect(await readCsvExport(buttons.last(), 'Preview')).toContain('2,Ribera v Norte,New');
+  });
 });
 
 test('shows the step and the row count while it saves', async ({ app, openWeb }) => {

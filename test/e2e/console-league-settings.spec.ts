@@ -1,13 +1,8 @@
 import { getLeagueEndpoint } from '@league/api';
 import { expect, test } from '../support/browser/browser-test';
+import { clickButton, openLeaguePage } from '../support/browser/console-page';
 import { createLeagueFixture } from '../support/league-fixtures';
 import { createEmail } from '../support/user-fixtures';
-
-const clickButton = (scope, name) => scope.getByRole('button', { name, exact: true }).click();
-
-function openPage(openWeb, league, path) {
-  return openWeb({ user: league.organizer, path: `/console/leagues/${league.id}/${path}` });
-}
 
 /** Returns the league as the server stores it afterwards. */
 async function saveRules(page, league) {
@@ -18,7 +13,7 @@ async function saveRules(page, league) {
 
 test('saves a preset together with an edited rule', async ({ app, openWeb }) => {
   const league = await createLeagueFixture(app);
-  const page = await openPage(openWeb, league, 'rules');
+  const page = await openLeaguePage(openWeb, league, 'rules');
 
   await page.getByLabel('Points for a win').fill('2');
   await page.getByRole('radio', { name: '5-a-side' }).click();
@@ -34,7 +29,7 @@ test('reorders tie-breakers by keyboard', async ({ app, openWeb }) => {
   const league = await createLeagueFixture(app, {
     tieBreakers: ['wins', 'goals_for', 'fair_play'],
   });
-  const page = await openPage(openWeb, league, 'rules');
+  const page = await openLeaguePage(openWeb, league, 'rules');
 
   await page.getByRole('button', { name: 'Move down: Matches won' }).focus();
   await page.keyboard.press('Enter');
@@ -45,7 +40,7 @@ test('reorders tie-breakers by keyboard', async ({ app, openWeb }) => {
 
 test("sets the roster deadline to the end of the league's day", async ({ app, openWeb }) => {
   const league = await createLeagueFixture(app);
-  const page = await openPage(openWeb, league, 'rules');
+  const page = await openLeaguePage(openWeb, league, 'rules');
 
   await page.getByLabel('Last day for squad changes').fill('2047-01-31');
 
@@ -53,7 +48,7 @@ test("sets the roster deadline to the end of the league's day", async ({ app, op
 });
 
 test('keeps unsaved rules when leaving is cancelled', async ({ app, openWeb }) => {
-  const page = await openPage(openWeb, await createLeagueFixture(app), 'rules');
+  const page = await openLeaguePage(openWeb, await createLeagueFixture(app), 'rules');
   await page.getByLabel('Points for a win').fill('2');
 
   await page.getByRole('link', { name: 'Teams' }).click();
@@ -63,7 +58,7 @@ test('keeps unsaved rules when leaving is cancelled', async ({ app, openWeb }) =
 });
 
 test('hands a league over to another organizer', async ({ app, openWeb }) => {
-  const page = await openPage(openWeb, await createLeagueFixture(app), 'settings');
+  const page = await openLeaguePage(openWeb, await createLeagueFixture(app), 'settings');
   await clickButton(page, 'Add organizer');
   await page.getByLabel('Email').fill(createEmail());
   await clickButton(page, 'Add');
@@ -76,7 +71,7 @@ test('hands a league over to another organizer', async ({ app, openWeb }) => {
 
 test('deletes a league only after its name is typed', async ({ app, openWeb }) => {
   const league = await createLeagueFixture(app);
-  const page = await openPage(openWeb, league, 'settings');
+  const page = await openLeaguePage(openWeb, league, 'settings');
   await clickButton(page, 'Delete league');
   await expect(page.getByRole('button', { name: 'Delete for good' })).toBeDisabled();
 
@@ -87,7 +82,7 @@ test('deletes a league only after its name is typed', async ({ app, openWeb }) =
 });
 
 test("changes the organizer's name from the account menu", async ({ app, openWeb }) => {
-  const page = await openPage(openWeb, await createLeagueFixture(app), '');
+  const page = await openLeaguePage(openWeb, await createLeagueFixture(app), '');
 
   await clickButton(page, 'Account');
   await page.getByRole('menuitem', { name: 'Change your name' }).click();

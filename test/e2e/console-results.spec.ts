@@ -1,4 +1,5 @@
 import { expect, test } from '../support/browser/browser-test';
+import { clickButton } from '../support/browser/console-page';
 import { addLeagueRole } from '../support/league-fixtures';
 import {
   buildPlayerEvent,
@@ -16,8 +17,6 @@ import { createUserFixture } from '../support/user-fixtures';
 function describePage({ id, league }, path = `matches/${id}`) {
   return { user: league.organizer, path: `/console/leagues/${league.id}/${path}` };
 }
-
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 async function chooseRowAction(page, name) {
   await page.getByRole('button', { name: /Atlético Ribera v Unión Norte/ }).click();

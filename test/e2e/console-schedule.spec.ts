@@ -1,41 +1,20 @@
 import { addLeagueRoleEndpoint } from '@league/api';
 import { expect, test } from '../support/browser/browser-test';
-import { scheduleMatch } from '../support/match-fixtures';
+import {
+  chooseRowAction,
+  clickDialogButton,
+  getRow,
+  openLeaguePage,
+} from '../support/browser/console-page';
 import {
   createLeagueWithTeams,
+  createRoundFixture,
   publishSchedule,
   requestAsOrganizer,
 } from '../support/schedule-fixtures';
 
 function openPage(openWeb, league, path = 'fixtures') {
-  return openWeb({ user: league.organizer, path: `/console/leagues/${league.id}/${path}` });
-}
-
-/** Sunday 3 March 2047 on one venue: Team 1 v Team 2 at 10:00, then Team 3 v Team 4 at 12:00. */
-async function createRoundFixture(app, secondMatchFields = {}) {
-  const league = await createLeagueWithTeams(app, 5);
-  const [first, second, third, fourth] = league.teams;
-  await scheduleMatch(league, first, second, { kickoffAt: '2047-03-03T09:00:00Z' });
-  await scheduleMatch(league, third, fourth, {
-    kickoffAt: '2047-03-03T11:00:00Z',
-    ...secondMatchFields,
-  });
-  return league;
-}
-
-function getRow(page, text) {
-  return page.getByRole('row').filter({ hasText: text });
-}
-
-async function chooseRowAction(page, rowText, actionName) {
-  await getRow(page, rowText)
-    .getByRole('button', { name: /^Actions/ })
-    .click();
-  await page.getByRole('menuitem', { name: actionName }).click();
-}
-
-async function submitDialog(page, buttonName) {
-  await page.getByRole('dialog').getByRole('button', { name: buttonName, exact: true }).click();
+  return openLeaguePage(openWeb, league, path);
 }
 
 test('publishes a 12-team season with the default plan', async ({ app, openWeb }) => {
@@ -68,7 +47,7 @@ test('regenerates around a blackout date after a confirmation', async ({ app, op
   await page.getByRole('button', { name: '3 March 2047', exact: true }).click();
   await page.keyboard.press('Escape');
   await page.getByRole('button', { name: 'Publish fixtures' }).click();
-  await submitDialog(page, 'Replace fixtures');
+  await clickDialogButton(page, 'Replace fixtures');
 
   await expect(page).toHaveURL(/fixtures$/);
   await expect(getRow(page, 'Sun 10 Mar')).toHaveCount(2);
@@ -89,7 +68,7 @@ test("adds a match in the league's time zone", async ({ app, openWeb }) => {
   await page.getByLabel('Away').selectOption('Team 2');
   await page.getByLabel('Date').fill('2027-03-20');
   await page.getByLabel('Kick-off').fill('20:00');
-  await submitDialog(page, 'Add match');
+  await clickDialogButton(page, 'Add match');
 
   await expect(getRow(page, 'Team 1')).toContainText('20:00 Sat 20 Mar');
 });
@@ -98,11 +77,11 @@ test('gives a postponed match a new date', async ({ app, openWeb }) => {
   const page = await openPage(openWeb, await createRoundFixture(app));
   await chooseRowAction(page, 'Team 1', 'Postpone');
   await page.getByLabel('Reason').fill('Waterlogged');
-  await submitDialog(page, 'Postpone match');
+  await clickDialogButton(page, 'Postpone match');
 
   await chooseRowAction(page, 'Postponed', 'Set a new date');
   await page.getByLabel('Date', { exact: true }).fill('2047-03-06');
-  await submitDialog(page, 'Save');
+  await clickDialogButton(page, 'Save');
 
   await expect(getRow(page, 'Team 1')).toContainText('10:00 Wed 6 Mar');
   await expect(getRow(page, 'Postponed')).toHaveCount(0);
@@ -113,7 +92,7 @@ test('cancels a match', async ({ app, openWeb }) => {
 
   await chooseRowAction(page, 'Team 1', 'Cancel match');
   await page.getByLabel('Reason').fill('Ground closed');
-  await submitDialog(page, 'Cancel match');
+  await clickDialogButton(page, 'Cancel match');
 
   await expect(getRow(page, 'Team 1')).toContainText('Cancelled');
 });
@@ -131,7 +110,7 @@ test('swaps the slots of two matches', async ({ app, openWeb }) => {
 
   await chooseRowAction(page, 'Team 1', 'Swap with another match');
   await page.getByRole('radio', { name: 'Team 3 v Team 4' }).check();
-  await submitDialog(page, 'Swap');
+  await clickDialogButton(page, 'Swap');
 
   await expect(getRow(page, 'Team 1')).toContainText('12:00');
 });
@@ -140,7 +119,7 @@ test('moves a rained-off round by a week', async ({ app, openWeb }) => {
   const page = await openPage(openWeb, await createRoundFixture(app));
 
   await page.getByRole('button', { name: 'Move this round' }).click();
-  await submitDialog(page, 'Move round');
+  await clickDialogButton(page, 'Move round');
 
   await expect(getRow(page, 'Sun 10 Mar')).toHaveCount(2);
 });
@@ -151,7 +130,7 @@ test('postpones a rained-off day that has no new date', async ({ app, openWeb })
 
   await page.getByRole('button', { name: 'No new date yet?' }).click();
   await page.getByLabel('Reason').fill('Waterlogged pitch');
-  await submitDialog(page, 'Postpone match');
+  await clickDialogButton(page, 'Postpone match');
 
   await expect(getRow(page, 'Postponed')).toHaveCount(2);
 });
@@ -181,55 +160,4 @@ test('fixes a venue clash with one click', async ({ app, openWeb }) => {
   await page.getByRole('button', { name: 'Move to 11:45' }).click();
 
   await expect(getRow(page, 'Team 3')).toContainText('11:45');
-});
-
-test('gives a venue an address', async ({ app, openWeb }) => {
-  const page = await openPage(openWeb, await createRoundFixture(app), 'fixtures/pitches');
-
-  await page.getByRole('button', { name: 'Add address' }).click();
-  await page.getByLabel('Address').fill('Calle Feria 12');
-  await submitDialog(page, 'Save');
-
-  await expect(getRow(page, 'Campo Municipal 1')).toContainText('Calle Feria 12');
-});
-
-test('adds a pasted list of referees', async ({ app, openWeb }) => {
-  const page = await openPage(openWeb, await createLeagueWithTeams(app, 0), 'referees');
-
-  await page.getByRole('button', { name: 'Add referees' }).click();
-  await page.getByLabel('Email addresses').fill('Luis Vega, luis@example.com\nana@example.com');
-  await submitDialog(page, 'Add referees');
-
-  await expect(getRow(page, '@')).toContainText(['ana@example.com', 'Luis Vega', 'Marta Gil']);
-});
-
-test('assigns a referee to one match', async ({ app, openWeb }) => {
-  const page = await openPage(
-    openWeb,
-    await createRoundFixture(app, { refereeId: null }),
-    'referees',
-  );
-
-  await getRow(page, 'Team 3').getByRole('button', { name: 'Assign' }).click();
-  await page.getByRole('menuitem', { name: /Marta Gil.*Free/ }).click();
-
-  await expect(page.getByText('No match is waiting for a referee.')).toBeVisible();
-});
-
-test('assigns referees automatically', async ({ app, openWeb }) => {
-  const page = await openPage(openWeb, await createRoundFixture(app, { refereeId: null }));
-
-  await page.getByRole('button', { name: 'Assign referees' }).click();
-  await submitDialog(page, 'Assign');
-
-  await expect(getRow(page, 'Team 3')).toContainText('Marta Gil');
-});
-
-test('removes a referee', async ({ app, openWeb }) => {
-  const page = await openPage(openWeb, await createRoundFixture(app), 'referees');
-
-  await chooseRowAction(page, 'Marta Gil', 'Remove referee');
-  await submitDialog(page, 'Remove referee');
-
-  await expect(page.getByRole('heading', { name: 'No referees yet' })).toBeVisible();
 });

@@ -1,12 +1,12 @@
 import { expect, test } from '../support/browser/browser-test';
+import { clickButton } from '../support/browser/console-page';
 import { chooseImportFile } from '../support/browser/import-page';
 import { createLeagueFixture } from '../support/league-fixtures';
 import { createMatchFixture, enterAndConfirmResult } from '../support/match-fixtures';
 import { createLeagueWithTeams } from '../support/schedule-fixtures';
 import { createEmail, createUserFixture } from '../support/user-fixtures';
 
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
-const openPage = (page, name) => page.getByRole('link', { name, exact: true }).click();
+const clickLink = (page, name) => page.getByRole('link', { name, exact: true }).click();
 
 async function createLeague(page, teamNames) {
   await page.getByLabel('League name').fill('Liga del Sur');
@@ -76,11 +76,11 @@ test('takes a new league to its final table', async ({ app, openWeb }) => {
     .click();
   await clickButton(page, 'Publish fixtures');
   await page.getByRole('heading', { name: 'Invite the captains' }).waitFor();
-  await openPage(page, 'Finish later');
-  await openPage(page, 'Results');
+  await clickLink(page, 'Finish later');
+  await clickLink(page, 'Results');
 
   for (const round of [1, 2, 3]) await confirmRound(page, round, goalCounts);
-  await openPage(page, 'Overview');
+  await clickLink(page, 'Overview');
 
   await expect(page.getByRole('heading', { name: 'Final standings' })).toBeVisible();
   await expect(page.locator('tbody tr')).toHaveText(
@@ -95,7 +95,7 @@ test('leads from the final table to the playoffs', async ({ app, openWeb }) => {
   const { id, organizer } = match.league;
   const page = await openWeb({ user: organizer, path: `/console/leagues/${id}` });
 
-  await openPage(page, 'Set up playoffs');
+  await clickLink(page, 'Set up playoffs');
 
   await expect(page.getByRole('combobox', { name: 'Pitch' })).toHaveValue('Campo Municipal 1');
 });
@@ -103,11 +103,11 @@ test('leads from the final table to the playoffs', async ({ app, openWeb }) => {
 test('continues after an import, and assigns referees to its matches', async ({ app, openWeb }) => {
   const league = await createLeagueFixture(app);
   const page = await openWeb({ user: league.organizer, path: `/console/setup/${league.id}` });
-  await openPage(page, 'Import a spreadsheet');
+  await clickLink(page, 'Import a spreadsheet');
   await chooseImportFile(page, ['Home,Away', 'Ribera,Norte']);
   await clickButton(page, 'Import 1 row');
 
-  await openPage(page, 'Continue');
+  await clickLink(page, 'Continue');
   await clickButton(page, 'Continue');
   await clickButton(page, 'Assign referees');
 
@@ -132,7 +132,7 @@ test('resumes at the first incomplete step', async ({ app, openWeb }) => {
   const league = await createLeagueWithTeams(app, 4);
   const page = await openWeb({ user: league.organizer, path: `/console/leagues/${league.id}` });
 
-  await openPage(page, 'Resume set-up');
+  await clickLink(page, 'Resume set-up');
 
   await expect(page.getByRole('heading', { name: 'Publish the fixtures' })).toBeVisible();
 });

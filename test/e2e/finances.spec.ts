@@ -1,4 +1,5 @@
 import { expect, test } from '../support/browser/browser-test';
+import { clickButton } from '../support/browser/console-page';
 import {
   createPricedMatchFixture,
   getRefereeAmountDue,
@@ -18,10 +19,6 @@ async function createChargedMatch(app) {
 
 function getPageOptions(league, pathSuffix = '') {
   return { user: league.organizer, path: `/console/leagues/${league.id}/finances${pathSuffix}` };
-}
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 test('charges every team when the entry fee is set', async ({ app, openWeb }) => {

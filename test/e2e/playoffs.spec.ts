@@ -1,12 +1,11 @@
 import { expect, test } from '../support/browser/browser-test';
+import { clickButton } from '../support/browser/console-page';
 import { createLeagueWithNamedTeams, listRoundMatches } from '../support/knockout-fixtures';
 import { enterAndConfirmResult } from '../support/match-fixtures';
 import { publishSchedule } from '../support/schedule-fixtures';
 
 // In order of strength. Groups take them in turn: A has Alameda, Cantera and Estación.
 const TEAM_NAMES = ['Alameda', 'Betania', 'Cantera', 'Dehesa', 'Estación', 'Faro'];
-
-const clickButton = (scope, name) => scope.getByRole('button', { name, exact: true }).click();
 
 async function createTwoGroups(page) {
   await clickButton(page, 'Edit groups');

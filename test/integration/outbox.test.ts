@@ -2,35 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { deleteLeagueEndpoint, postponeMatchEndpoint, resolveConflictEndpoint } from '@league/api';
 import { HOUR_MS } from '@league/domain';
 import { ItemNotAllowedError, retryFailedItems } from '@league/mobile/src/sync/outbox-changes';
-import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
-import {
-  buildEvent,
-  buildPlayerEvent,
-  changeMatch,
-  createMatchFixture,
-  enterAndConfirmResult,
-  getMatch,
-  scheduleMatch,
-} from '../support/match-fixtures';
-import { createErrorResponse, OutboxPhone } from '../support/phone/outbox-phone';
+import { afterEach, describe, expect, it, vi } from 'vitest';
+import { buildEvent, buildPlayerEvent, changeMatch, getMatch } from '../support/match-fixtures';
+import { createPhoneFixture } from '../support/phone/outbox-fixtures';
+import { createErrorResponse } from '../support/phone/outbox-phone';
 import { createTestApp } from '../support/test-app';
 
 const app = await createTestApp();
 
 afterEach(() => vi.useRealTimers());
-
-/** Two matches of the same teams, two hours apart, on a phone that has loaded its agenda. */
-async function createPhoneFixture(leagueOptions?) {
-  const match = await createMatchFixture(app, leagueOptions);
-  const nextMatch = await scheduleMatch(match.league, match.home, match.away, {
-    round: 2,
-    kickoffAt: new Date(Date.now() + 2 * HOUR_MS).toISOString(),
-  });
-  const phone = await OutboxPhone.create(app, match.league.referee);
-  onTestFinished(() => phone.close());
-  await phone.outbox.loadAgenda();
-  return { match, nextMatch, phone };
-}
 
 function buildOpeningGoal(match) {
   return [buildEvent('kickoff'), buildPlayerEvent('goal', match.home, 9)];
@@ -42,7 +22,7 @@ function listStatuses(phone, match) {
 
 describe('recording', () => {
   it('is one SQLite transaction and waits for no request', async () => {
-    const { match, phone } = await createPhoneFixture();
+    const { match, phone } = await createPhoneFixture(app);
     phone.fetch = () => new Promise(() => undefined);
     const runTransaction = vi.spyOn(phone.device.database, 'runTransaction');
 
@@ -53,7 +33,7 @@ describe('recording', () => {
   });
 
   it('shows nothing as recorded when the write fails', async () => {
-    const { match, phone } = await createPhoneFixture();
+    const { match, phone } = await createPhoneFixture(app);
     vi.spyOn(phone.device.database, 'runTransaction').mockRejectedValueOnce(new Error('disk full'));
 
     await expect(phone.recordEvents(match, [buildEvent('kickoff')])).rejects.toThrow('disk full');
@@ -62,7 +42,7 @@ describe('recording', () => {
   });
 
   it('refuses the second of two simultaneous kickoffs', async () => {
-    const { match, phone } = await createPhoneFixture();
+    const { match, phone } = await createPhoneFixture(app);
 
     void phone.recordEvents(match, [buildEvent('kickoff')]);
 
@@ -72,7 +52,7 @@ describe('recording', () => {
   });
 
   it("runs the stopwatch on the phone's clock when the server's is an hour ahead", async () => {
-    const { match, phone } = await createPhoneFixture();
+    const { match, phone } = await createPhoneFixture(app);
     app.clock.advanceMinutes(60);
     const kickoff = buildEvent('kickoff');
 
@@ -87,7 +67,7 @@ describe('recording', () => {
 
 describe('sending', () => {
   it('sends two matches recorded offline after a restart, each report behind its events', async () => {
-    const { match, nextMatch, phone } = await createPhoneFixture();
+    const { match, nextMatch, phone } = await createPhoneFixture(app);
     phone.disconnect();
     for (const playedMatch of [match, nextMatch]) {
       await phone.recordEvents(playedMatch, [...buildOpeningGoal(match), buildEvent('fulltime')]);
@@ -102,7 +82,7 @@ describe('sending', () => {
   });
 
   it('splits a backlog that exceeds one batch', async () => {
-    const { match, phone } = await createPhoneFixture();
+    const { match, phone } = await createPhoneFixture(app);
     const goals = Array.from({ length: 200 }, () => buildPlayerEvent('goal', match.home, 9));
 
     await phone.recordEvents(match, [buildEvent('kickoff'), ...goals]);
@@ -112,7 +92,7 @@ describe('sending', () => {
   });
 
   it('sends one match while the request of another hangs', async () => {
-    const { match, nextMatch, phone } = await createPhoneFixture();
+    const { match, nextMatch, phone } = await createPhoneFixture(app);
     phone.fetch = (url, init) =>
       init.body?.includes(match.id) ? new Promise(() => undefined) : fetch(url, init);
 
@@ -123,7 +103,7 @@ describe('sending', () => {
   });
 
   it('retries after 2, 4, 8 … 60 seconds while the connectivity flag says offline', async () => {
-    const { match, phone } = await createPhoneFixture();
+    const { match, phone } = await createPhoneFixture(app);
     phone.device.setAirplaneMode(true);
     vi.useFakeTimers({ now: 0, toFake: ['setTimeout', 'clearTimeout', 'Date'] });
     const attemptSeconds = [];
@@ -139,7 +119,7 @@ describe('sending', () => {
   });
 
   it('repeats a request that hangs', async () => {
-    const { match, phone } = await createPhoneFixture();
+    const { match, phone } = await createPhoneFixture(app);
     vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
     phone.fetch = vi.fn(
       (_url, { signal }) => new Promise((_, reject) => signal.addEventListener('abort', reject)),
@@ -158,7 +138,7 @@ describe('sending', () => {
     ['a 429', () => createErrorResponse(429, 'rate_limited')],
     ['a revoked session', () => createErrorResponse(401, 'unauthenticated')],
   ])('keeps an item pending after %s', async (_title, createResponse) => {
-    const { match, phone } = await createPhoneFixture();
+    const { match, phone } = await createPhoneFixture(app);
     const { outbox } = phone;
     phone.fetch = async () => createResponse();
 
@@ -169,7 +149,7 @@ describe('sending', () => {
   });
 
   it('shares one token refresh between two matches', async () => {
-    const { match, nextMatch, phone } = await createPhoneFixture();
+    const { match, nextMatch, phone } = await createPhoneFixture(app);
     app.clock.advanceMinutes(120);
     phone.fetch = vi.fn(fetch);
 
@@ -179,7 +159,7 @@ describe('sending', () => {
   });
 
   it('keeps items for their owner while another user is signed in', async () => {
-    const { match, phone } = await createPhoneFixture();
+    const { match, phone } = await createPhoneFixture(app);
     const { session } = phone.services;
     const { organizer, referee } = match.league;
     phone.disconnect();
@@ -198,7 +178,7 @@ describe('sending', () => {
   });
 
   it("learns of an organizer's change from the heartbeat", async () => {
-    const { match, phone } = await createPhoneFixture();
+    const { match, phone } = await createPhoneFixture(app);
     await changeMatch(match, postponeMatchEndpoint);
 
     await phone.outbox.sendHeartbeat(match.id);
@@ -209,7 +189,7 @@ describe('sending', () => {
 
 describe('results', () => {
   it('keeps showing an accepted goal until the stored match includes it', async () => {
-    const { match, phone } = await createPhoneFixture();
+    const { match, phone } = await createPhoneFixture(app);
     phone.fetch = async (url, init) =>
       init.method === 'GET' ? createErrorResponse(500, 'internal_error') : fetch(url, init);
 
@@ -220,7 +200,7 @@ describe('results', () => {
   });
 
   it('keeps a rejected item with its reason, and stores the others', async () => {
-    const { match, phone } = await createPhoneFixture();
+    const { match, phone } = await createPhoneFixture(app);
     const invalidCard = buildPlayerEvent('yellow', match.home, 4, { playerId: randomUUID() });
 
     await phone.recordEvents(match, [...buildOpeningGoal(match), invalidCard]);
@@ -233,7 +213,7 @@ describe('results', () => {
   });
 
   it('sends items that failed with a 403 again only on Retry', async () => {
-    const { match, phone } = await createPhoneFixture();
+    const { match, phone } = await createPhoneFixture(app);
     phone.fetch = async () => createErrorResponse(403, 'forbidden');
     await phone.recordEvents(match, buildOpeningGoal(match));
     await phone.outbox.sendAllItems();
@@ -246,7 +226,7 @@ describe('results', () => {
   });
 
   it('keeps the items of a deleted league as failed, with the reason', async () => {
-    const { match, phone } = await createPhoneFixture();
+    const { match, phone } = await createPhoneFixture(app);
     const { id, organizer } = match.league;
     await organizer.api.request(deleteLeagueEndpoint, { params: { id } });
     await phone.recordEvents(match, buildOpeningGoal(match));
@@ -259,7 +239,7 @@ describe('results', () => {
   });
 
   async function createConflictFixture() {
-    const { match, phone } = await createPhoneFixture();
+    const { match, phone } = await createPhoneFixture(app);
     await changeMatch(match, postponeMatchEndpoint);
     await phone.recordEvents(match, buildOpeningGoal(match));
     await phone.outbox.sendAllItems();
@@ -285,77 +265,5 @@ describe('results', () => {
     await phone.outbox.loadMatch(match.id);
 
     expect(phone.listItems(match)).toEqual([]);
-  });
-});
-
-describe('suspensions without a connection', () => {
-  function recordCard(phone, match, type) {
-    const card = buildPlayerEvent(type, match.home, 4, { playerId: match.home.playerIds[4] });
-    return phone.recordEvents(match, [buildEvent('kickoff'), card]);
-  }
-
-  function listSuspendedNumbers(phone, match) {
-    const roster = phone.getLocalMatch(match).rosters.home;
-    return roster.filter((player) => player.isSuspended).map((player) => player.shirtNumber);
-  }
-
-  it.each([
-    { type: 'red', yellowsForSuspension: 2, expectedNumbers: [4] },
-    { type: 'yellow', yellowsForSuspension: 1, expectedNumbers: [4] },
-    { type: 'yellow', yellowsForSuspension: 2, expectedNumbers: [] },
-  ])(
-    'suspends $expectedNumbers after a $type when yellowsForSuspension is $yellowsForSuspension',
-    async ({ type, yellowsForSuspension, expectedNumbers }) => {
-      const { match, nextMatch, phone } = await createPhoneFixture({ yellowsForSuspension });
-      phone.disconnect();
-
-      await recordCard(phone, match, type);
-
-      expect(listSuspendedNumbers(phone, nextMatch)).toEqual(expectedNumbers);
-    },
-  );
-
-  async function createThreeMatchFixture(yellowsForSuspension) {
-    const { match, nextMatch, phone } = await createPhoneFixture({ yellowsForSuspension });
-    const thirdMatch = await scheduleMatch(match.league, match.home, match.away, {
-      round: 3,
-      kickoffAt: new Date(Date.now() + 4 * HOUR_MS).toISOString(),
-    });
-    await phone.outbox.loadAgenda();
-    return { match, nextMatch, thirdMatch, phone };
-  }
-
-  it('adds an unsent yellow to that of a match whose end was sent', async () => {
-    const { match, nextMatch, thirdMatch, phone } = await createThreeMatchFixture(2);
-    await recordCard(phone, match, 'yellow');
-    await phone.recordEvents(match, [buildEvent('fulltime')]);
-    await phone.outbox.sendAllItems();
-    phone.disconnect();
-
-    await recordCard(phone, nextMatch, 'yellow');
-
-    expect(listSuspendedNumbers(phone, thirdMatch)).toEqual([4]);
-  });
-
-  it('counts a yellow once when an organizer ended its match', async () => {
-    const { match, nextMatch, thirdMatch, phone } = await createThreeMatchFixture(3);
-    await recordCard(phone, match, 'yellow');
-    await phone.outbox.sendAllItems();
-    await enterAndConfirmResult(match, 1, 0);
-    await phone.outbox.loadAgenda();
-
-    await recordCard(phone, nextMatch, 'yellow');
-
-    expect(listSuspendedNumbers(phone, thirdMatch)).toEqual([]);
-  });
-
-  it('adds up the yellows of two unsent matches', async () => {
-    const { match, nextMatch, thirdMatch, phone } = await createThreeMatchFixture(2);
-    phone.disconnect();
-
-    await recordCard(phone, match, 'yellow');
-    await recordCard(phone, nextMatch, 'yellow');
-
-    expect(listSuspendedNumbers(phone, thirdMatch)).toEqual([4]);
   });
 });

@@ -1,5 +1,6 @@
 import { listLeagueMatchesEndpoint, publishScheduleEndpoint } from '@league/api';
 import { createLeagueFixture, createTeamFixture } from './league-fixtures';
+import { scheduleMatch } from './match-fixtures';
 
 /** A league whose `teams` are named Team 1, Team 2 and so on. It has no matches. */
 export async function createLeagueWithTeams(app, teamCount, leagueOptions = {}) {
@@ -40,4 +41,16 @@ export async function publishSchedule(league, planFields = {}) {
     body: buildSchedulePlan(planFields),
   });
   return listMatches(league);
+}
+
+/** Sunday 3 March 2047 on one venue: Team 1 v Team 2 at 10:00, then Team 3 v Team 4 at 12:00. */
+export async function createRoundFixture(app, secondMatchFields = {}) {
+  const league = await createLeagueWithTeams(app, 5);
+  const [first, second, third, fourth] = league.teams;
+  await scheduleMatch(league, first, second, { kickoffAt: '2047-03-03T09:00:00Z' });
+  await scheduleMatch(league, third, fourth, {
+    kickoffAt: '2047-03-03T11:00:00Z',
+    ...secondMatchFields,
+  });
+  return league;
 }

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { createMatchFixture, getMatch } from '../match-fixtures';
+import { buildPlayerEvent, createMatchFixture, getMatch } from '../match-fixtures';
 import { startMatchEarlier } from '../referee-fixtures';
 import { app, createDevice, pressButton, renderApp } from './render-app';
 
@@ -17,6 +17,13 @@ export async function openLiveConsole(switches) {
   const match = await createMatchFixture(app);
   await startMatchEarlier(match, 10);
   return { match, device: await openConsole(match, switches) };
+}
+
+/** The same, after a goal by the home team's number 9 in the 5th minute. */
+export async function openConsoleAfterGoal() {
+  const match = await createMatchFixture(app);
+  await startMatchEarlier(match, 10, [buildPlayerEvent('goal', match.home, 9, { minute: 5 })]);
+  return { match, device: await openConsole(match) };
 }
 
 /** Presses an event button such as "Goal, Atlético Ribera", then each number. */

@@ -49,7 +49,7 @@ export function isMatchUpcoming(status: MatchStatus): boolean {
   return UPCOMING_STATUSES.includes(status);
 }
 
-export function isMatchCalledOff(status: MatchStatus): boolean {
+export function isMatchCalledOff(status: MatchStatus): status is 'postponed' | 'cancelled' {
   return CALLED_OFF_STATUSES.includes(status);
 }
 

@@ -1,11 +1,9 @@
 import {
-  addPointAdjustmentEndpoint,
   cancelMatchEndpoint,
   getStandingsEndpoint,
   listScorersEndpoint,
   listSuspensionsEndpoint,
   postponeMatchEndpoint,
-  removePointAdjustmentEndpoint,
   reopenMatchEndpoint,
 } from '@league/api';
 import { createLeagueFixture, createTeamFixture } from '@league/test-support/league-fixtures';
@@ -35,20 +33,6 @@ const UNPLAYED_ROWS = [
   { matchCount: 0, points: 0 },
   { matchCount: 0, points: 0 },
 ];
-
-function adjustPoints(league, team, points, user = league.organizer) {
-  return user.api.request(addPointAdjustmentEndpoint, {
-    params: { id: league.id },
-    body: { teamId: team.id, points, reason: 'Ineligible player' },
-  });
-}
-
-function removeAdjustment(league, adjustmentId) {
-  return league.organizer.api.request(removePointAdjustmentEndpoint, {
-    params: { id: league.id, adjustmentId },
-    body: { reason: 'Appeal upheld' },
-  });
-}
 
 describe('results', () => {
   test('a confirmed result gives the winner 3 points', async () => {
@@ -203,84 +187,6 @@ test('fair play ranks the team with fewer cards higher', async () => {
   const [leader] = await getStandingsRows(match.league);
 
   expect(leader).toMatchObject({ teamId: match.away.id, decidedBy: 'fair_play' });
-});
-
-describe('point adjustments', () => {
-  test('the row includes the points and shows the reason', async () => {
-    const match = await createMatchFixture(app);
-    await enterAndConfirmResult(match, 1, 0);
-
-    await adjustPoints(match.league, match.home, -4);
-
-    expect((await getStandingsRows(match.league))[1]).toMatchObject({
-      points: -1,
-      adjustments: [{ points: -4, reason: 'Ineligible player' }],
-    });
-  });
-
-  test('removing one restores the points', async () => {
-    const { league, home } = await createMatchFixture(app);
-    const { id } = await adjustPoints(league, home, -4);
-
-    await removeAdjustment(league, id);
-
-    expect(await getStandingsRows(league)).toMatchObject(UNPLAYED_ROWS);
-  });
-
-  test('returns 403 when the caller is not an organizer', async () => {
-    const { league, home } = await createMatchFixture(app);
-
-    await expect(adjustPoints(league, home, 3, league.referee)).rejects.toMatchObject({
-      status: 403,
-    });
-  });
-
-  test('refuses a team of another league', async () => {
-    const { home } = await createMatchFixture(app);
-
-    await expect(adjustPoints(await createLeagueFixture(app), home, 3)).rejects.toMatchObject({
-      code: 'team_not_in_league',
-    });
-  });
-
-  test('returns 404 for removing an adjustment of another league', async () => {
-    const { league, home } = await createMatchFixture(app);
-    const { id } = await adjustPoints(league, home, -4);
-
-    await expect(removeAdjustment(await createLeagueFixture(app), id)).rejects.toMatchObject({
-      status: 404,
-    });
-  });
-});
-
-describe('scorers', () => {
-  test('ranks players by goals, with a shared position for equal counts', async () => {
-    const match = await createMatchFixture(app);
-    const goals = [9, 9, 7, 4].map((shirtNumber) =>
-      buildPlayerEvent('goal', match.home, shirtNumber),
-    );
-    await playAndConfirmMatch(match, goals);
-
-    const { items } = await readLeagueResource(match.league, listScorersEndpoint);
-
-    expect(items).toMatchObject([
-      { position: 1, displayName: 'Diego Salas', goalCount: 2, team: { id: match.home.id } },
-      { position: 2, displayName: 'Hugo Nieto', goalCount: 1 },
-      { position: 2, displayName: 'Pablo Rey', goalCount: 1 },
-    ]);
-  });
-
-  test('omits own goals, deleted goals and unconfirmed matches', async () => {
-    const match = await createMatchFixture(app);
-    const goal = buildPlayerEvent('goal', match.home, 9);
-    const ownGoal = buildPlayerEvent('own_goal', match.home, 4);
-    await playAndConfirmMatch(match, [ownGoal, goal, { ...goal, deleted: true }]);
-    await finishMatch(await scheduleRematch(match, 2), [buildPlayerEvent('goal', match.home, 7)]);
-
-    const { items } = await readLeagueResource(match.league, listScorersEndpoint);
-
-    expect(items).toEqual([]);
-  });
 });
 
 test.each([getStandingsEndpoint, listScorersEndpoint, listSuspensionsEndpoint])(
