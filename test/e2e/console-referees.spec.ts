@@ -27,7 +27,7 @@ test('assigns a referee to one match', async ({ app, openWeb }) => {
   await getRow(page, 'Team 3').getByRole('button', { name: 'Assign' }).click();
   await page.getByRole('menuitem', { name: /Marta Gil.*Free/ }).click();
 
-  await expect(page.getByText('No match is waiting for a referee.')).toBeVisible();
+  await expect(page.getByText('No match is waiting for a referee')).toBeVisible();
 });
 
 test('assigns referees automatically', async ({ app, openWeb }) => {

@@ -1,4 +1,6 @@
-import { createMatchFixture } from '../support/match-fixtures';
+import { createPricedMatchFixture } from '../support/finance-fixtures';
+import { startNextSeason } from '../support/knockout-fixtures';
+import { createMatchFixture, enterAndConfirmResult } from '../support/match-fixtures';
 import { capturePhone, captureWeb, failRequests, holdRequests } from './support/capture-screen';
 
 const WITH_VARIANTS = { hasVariants: true };
@@ -39,7 +41,36 @@ captureWeb('finances', 'empty', async ({ app }) => {
   const { league } = await createMatchFixture(app);
   return { user: league.organizer, path: `/console/leagues/${league.id}/finances` };
 });
+captureWeb(
+  'finances',
+  'unsettled season',
+  async ({ app }) => {
+    const match = await createPricedMatchFixture(app);
+    await enterAndConfirmResult(match, 2, 1);
+    const league = await startNextSeason(match.league);
+    return { user: league.organizer, path: `/console/leagues/${league.id}/finances` };
+  },
+  WITH_VARIANTS,
+);
 
+captureWeb(
+  'finance-forms',
+  'prices set late',
+  async ({ app }) => {
+    const match = await createMatchFixture(app);
+    await enterAndConfirmResult(match, 2, 1);
+    return {
+      user: match.league.organizer,
+      path: `/console/leagues/${match.league.id}/finances`,
+      async act(page) {
+        await page.getByRole('button', { name: /Set prices|Poner tarifas/ }).click();
+        await page.getByLabel(/Match fee|Cuota de partido/).fill('35');
+        await page.getByRole('checkbox').check();
+      },
+    };
+  },
+  WITH_VARIANTS,
+);
 captureWeb(
   'finance-forms',
   'payment',

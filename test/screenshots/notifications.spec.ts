@@ -1,9 +1,19 @@
 import { addSanctionEndpoint, postponeMatchEndpoint, rescheduleMatchEndpoint } from '@league/api';
 import { expect, sendPreviewCommand } from '../support/browser/browser-test';
 import { createMemberFixture } from '../support/invite-fixtures';
+import { createCupFixture, listRoundMatches } from '../support/knockout-fixtures';
 import { createLeagueFixture, createTeamFixture } from '../support/league-fixtures';
-import { changeMatch, scheduleMatch, sendEvents } from '../support/match-fixtures';
-import { listNotificationTypes, scoreOpeningGoal } from '../support/notification-fixtures';
+import {
+  changeMatch,
+  enterAndConfirmResult,
+  scheduleMatch,
+  sendEvents,
+} from '../support/match-fixtures';
+import {
+  createFollowerFixture,
+  listNotificationTypes,
+  scoreOpeningGoal,
+} from '../support/notification-fixtures';
 import { capturePhone, failRequests, holdRequests } from './support/capture-screen';
 
 const ALL_VARIANTS = { hasVariants: true };
@@ -52,6 +62,14 @@ capturePhone(
     },
   }),
 );
+capturePhone('notifications', 'playoffs', async ({ app }) => {
+  const { league } = await createCupFixture(app, ['El Faro', 'Unión Norte', 'Racing', 'Real Sur']);
+  const semiFinals = await listRoundMatches(league, 1);
+  const user = await createFollowerFixture(app, semiFinals[0].homeTeam);
+  for (const match of semiFinals) await enterAndConfirmResult(match, 1, 0);
+  await expect.poll(() => listNotificationTypes(app, user)).toContain('knockout_match_set');
+  return { user, path: '/notifications' };
+});
 capturePhone('notifications', 'extremes', async ({ app }) => {
   const league = await createLeagueFixture(app, {
     name: 'Liga Municipal de Veteranos de la Sierra Norte',

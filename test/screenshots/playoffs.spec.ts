@@ -70,8 +70,9 @@ const failing = { beforeOpen: failRequests(BRACKET_URL) };
 const describeClick = (role, name) => ({ act: (page) => page.getByRole(role, { name }).click() });
 
 captureWeb('playoffs', 'bracket', describePage(CONSOLE, getDemoCup), withVariants);
+captureWeb('playoffs', 'longest names', describePage(CONSOLE, createUnplayedCup), withVariants);
 captureWeb('playoffs', 'champion', describePage(CONSOLE, createFinishedCup));
-captureWeb('playoffs', 'groups', describePage(CONSOLE, createGroupedLeague));
+captureWeb('playoffs', 'groups', describePage(CONSOLE, createGroupedLeague), withVariants);
 for (const [name, getLeague] of [
   ['Edit groups', createGroupedLeague],
   ['Remove bracket', createUnplayedCup],

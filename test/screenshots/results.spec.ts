@@ -152,11 +152,15 @@ captureWeb('result-match', 'paper sheet', async ({ app }) =>
     await page.keyboard.press('Enter');
   }),
 );
-captureWeb('result-match', 'enter result', async ({ app }) =>
-  describeMatchPage(
-    await createMatchFixture(app, { pointsShootoutWin: 1 }),
-    clickButton('Enter result'),
-  ),
+captureWeb(
+  'result-match',
+  'enter result',
+  async ({ app }) =>
+    describeMatchPage(
+      await createMatchFixture(app, { pointsShootoutWin: 1 }),
+      clickButton(/walkover|incomparecencia/),
+    ),
+  WITH_VARIANTS,
 );
 captureWeb(
   'result-conflict',

@@ -19,6 +19,7 @@ const PAGES = {
   results: `${LEAGUE}/results?round=1`,
   'result-match': `${LEAGUE}/matches/:matchId`,
   'result-print': `${LEAGUE}/matches/:matchId/sheet`,
+  rules: `${LEAGUE}/rules`,
   standings: `${LEAGUE}/standings`,
   'playoffs-setup': `${LEAGUE}/playoffs/setup`,
   teams: `${LEAGUE}/teams`,
@@ -29,13 +30,19 @@ const PAGES = {
   statement: `${LEAGUE}/finances/:teamId`,
   community: `${LEAGUE}/community`,
   'league-settings': `${LEAGUE}/settings`,
+  'setup-teams': '/console/setup/:leagueId?step=teams',
+  'setup-referees': '/console/setup/:leagueId?step=referees',
+  'setup-schedule': '/console/setup/:leagueId?step=schedule',
+  'setup-captains': '/console/setup/:leagueId?step=captains',
+  'public-invite': '/join/:inviteCode',
+  'public-match': '/matches/:matchId',
   'public-league': '/leagues/:leagueId?tab=standings',
   'public-team': '/teams/:teamId',
 };
 
 /** The longest names of each kind, 30 players, a 12–10 and five-figure amounts. */
 async function createExtremeLeague(app) {
-  const { league, team } = await createExtremeTeam(app);
+  const { league, team, invite } = await createExtremeTeam(app);
   await requestAsOrganizer(league, updateLeagueEndpoint, {
     body: {
       name: 'Campeonato Municipal de Veteranos de la Sierra Norte',
@@ -58,7 +65,7 @@ async function createExtremeLeague(app) {
   });
   const post = await createPost(referee, league, { body: `¡G${'o'.repeat(120)}l!` });
   await reportPost(league.referee, post);
-  return { league, team, match };
+  return { league, team, match, invite };
 }
 
 for (const [screen, path] of Object.entries(PAGES)) {
@@ -66,10 +73,14 @@ for (const [screen, path] of Object.entries(PAGES)) {
     screen,
     'longest names',
     async ({ app }) => {
-      const { league, team, match } = await createExtremeLeague(app);
+      const { league, team, match, invite } = await createExtremeLeague(app);
       return {
         user: league.organizer,
-        path: resolvePath(path, { id: league.id, teams: [team], featuredMatch: match }),
+        path: resolvePath(path.replace(':inviteCode', invite.code), {
+          id: league.id,
+          teams: [team],
+          featuredMatch: match,
+        }),
       };
     },
     { hasVariants: true },

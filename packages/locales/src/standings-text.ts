@@ -77,6 +77,6 @@ export function formatSuspension(
     .join(' + ');
   if (!nextMatch) return cause;
   const locale = { language: translator.language, timeZone: league.timeZone };
-  const date = formatDate(nextMatch.kickoffAt, 'dayMonth', locale);
+  const date = formatDate(nextMatch.kickoffAt, 'dayMonth', locale).replace(' ', '\u00A0');
   return `${cause} · ${translator.t('standings:misses', { opponent: nextMatch.opponent.name, date })}`;
 }

@@ -4,7 +4,7 @@ import { defineNamespace } from '../define-namespace';
 export const errors = defineNamespace<Record<ApiErrorCode, string>>({
   en: {
     network_error: 'This needs a connection. Check your signal and try again.',
-    timeout: 'The server took too long to answer. Try again.',
+    timeout: 'The server took too long to answer. Try\u00A0again.',
     invalid_response:
       'The server can’t be reached. If this Wi-Fi has a sign-in page, open it first.',
     invalid_input: 'Something you entered isn’t valid. Check it and try again.',
@@ -13,7 +13,7 @@ export const errors = defineNamespace<Record<ApiErrorCode, string>>({
     not_found: 'It was deleted, or it belongs to a private league.',
     payload_too_large: 'That is too large to send.',
     rate_limited: 'Too many attempts. Wait a moment and try again.',
-    internal_error: 'Something went wrong on our side. Try again.',
+    internal_error: 'Something went wrong on our side. Try\u00A0again.',
     service_unavailable: 'The service is unavailable right now. Try again in a moment.',
 
     code_incorrect: 'That code isn’t right. Check the latest email.',

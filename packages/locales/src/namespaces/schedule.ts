@@ -41,9 +41,7 @@ export const schedule = defineNamespace({
     form: {
       date: 'Date',
       round: 'Round',
-      chooseTeam: 'Choose a team',
       sameTeam: 'Choose a different team',
-      venuePlaceholder: 'Choose or type',
       timeZone: 'Times are in the league’s time zone, {{timeZone}}.',
       swapDescription:
         '{{match}} trades its kick-off, pitch and referee with the match you choose.',
@@ -116,9 +114,7 @@ export const schedule = defineNamespace({
     form: {
       date: 'Fecha',
       round: 'Jornada',
-      chooseTeam: 'Elige un equipo',
       sameTeam: 'Elige otro equipo',
-      venuePlaceholder: 'Elige o escribe',
       timeZone: 'Las horas son las de la zona de la liga, {{timeZone}}.',
       swapDescription: '{{match}} cambia su hora, campo y árbitro por los del partido que elijas.',
       noOtherMatch: 'No hay otro partido programado en esta jornada.',

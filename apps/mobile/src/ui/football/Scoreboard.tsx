@@ -137,7 +137,7 @@ const styles = StyleSheet.create({
   center: { maxWidth: 148 },
   scoreBox: { minHeight: 77, justifyContent: 'center' },
   // As tall as the LiveMinute that replaces it.
-  status: { paddingVertical: 3 },
+  status: { paddingVertical: 3, paddingHorizontal: 6 },
   // The padding balances the spacing after the last digit.
   score: { letterSpacing: 6, paddingLeft: 6 },
 });

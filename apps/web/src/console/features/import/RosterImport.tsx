@@ -126,7 +126,7 @@ function RosterReview({
 }
 
 export function RosterImport(props: ImportFlowProps): ReactNode {
-  const { t } = useTranslation('imports');
+  const { t } = useTranslation(['imports', 'common']);
   const teams = useActiveTeams();
   const [options, setOptions] = useSetState<LayoutOptions<RosterField>>({});
   const [defaultTeamName, setDefaultTeamName] = useDebouncedState('', TYPING_DEBOUNCE_MS);
@@ -150,6 +150,7 @@ export function RosterImport(props: ImportFlowProps): ReactNode {
         <FormCard title={t('question.team')} hint={t('question.teamHint')}>
           <Autocomplete
             aria-label={t('question.team')}
+            placeholder={t('common:chooseOrType')}
             maw={320}
             maxLength={LIMITS.nameLength}
             data={teams.map((team) => team.name)}

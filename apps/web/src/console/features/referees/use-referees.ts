@@ -5,6 +5,7 @@ import {
   type StaffMember,
 } from '@league/api';
 import { getQueryOptions, useApi, useApiMutation } from '@league/api/react';
+import { joinDetails } from '@league/locales';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useLeague } from '../../shell/league-context';
@@ -36,11 +37,11 @@ export function useAssignRefereesMutation(): ReturnType<
   const { showToast } = useToast();
   return useApiMutation(assignRefereesEndpoint, {
     onSuccess({ assignedCount, unassignedCount }) {
-      const sentences = [
+      const summary = joinDetails(
         assignedCount > 0 && t('automatic.assigned', { count: assignedCount }),
         unassignedCount > 0 && t('automatic.unassigned', { count: unassignedCount }),
-      ];
-      showToast(sentences.filter(Boolean).join(' ') || t('allAssigned'));
+      );
+      showToast(summary || t('allAssigned'));
     },
   });
 }

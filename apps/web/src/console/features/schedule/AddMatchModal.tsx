@@ -23,7 +23,7 @@ export function AddMatchModal({ round, onAdded, onClose }: AddMatchModalProps): 
   const { showToast } = useToast();
   const { id, timeZone } = useLeague();
   const teams = useActiveTeams();
-  const validateTeam = createValidator(idSchema, t('form.chooseTeam'));
+  const validateTeam = createValidator(idSchema, t('common:chooseTeam'));
   const form = useForm({
     initialValues: {
       ...(round
@@ -49,7 +49,7 @@ export function AddMatchModal({ round, onAdded, onClose }: AddMatchModalProps): 
     },
   });
   const teamOptions = [
-    { value: '', label: t('form.chooseTeam'), disabled: true },
+    { value: '', label: t('common:chooseTeam'), disabled: true },
     ...teams.map((team) => ({ value: team.id, label: team.name })),
   ];
   return (

@@ -19,7 +19,7 @@ export function AdjustPointsModal({ onClose }: { onClose(): void }): ReactNode {
   const form = useForm({
     initialValues: { teamId: '', direction: 'deduct', points: 1, reason: '' },
     validate: {
-      teamId: createValidator(FIELD_SCHEMAS.teamId, t('adjustments.chooseTeam')),
+      teamId: createValidator(FIELD_SCHEMAS.teamId, t('common:chooseTeam')),
       points: createValidator(
         FIELD_SCHEMAS.points,
         t('adjustments.invalidPoints', { max: LIMITS.adjustmentPoints }),
@@ -52,7 +52,7 @@ export function AdjustPointsModal({ onClose }: { onClose(): void }): ReactNode {
       <NativeSelect
         label={t('standings:team')}
         data={[
-          { value: '', label: t('adjustments.chooseTeam') },
+          { value: '', label: t('common:chooseTeam') },
           ...league.teams.map(({ id, name }) => ({ value: id, label: name })),
         ]}
         data-autofocus

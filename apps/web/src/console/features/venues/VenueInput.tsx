@@ -8,12 +8,12 @@ import { useLeague } from '../../shell/league-context';
 
 /** Offers the league's venues, and accepts the name of a new one. */
 export function VenueInput(props: AutocompleteProps): ReactNode {
-  const { t } = useTranslation(['schedule', 'match']);
+  const { t } = useTranslation(['common', 'match']);
   const query = useApiQuery(listVenuesEndpoint, { params: { id: useLeague().id } });
   return (
     <Autocomplete
       label={t('match:venue')}
-      placeholder={t('form.venuePlaceholder')}
+      placeholder={t('common:chooseOrType')}
       maxLength={LIMITS.nameLength}
       data={query.data?.venues.map((venue) => venue.name)}
       filter={({ options }) => options}

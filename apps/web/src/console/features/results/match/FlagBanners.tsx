@@ -23,7 +23,7 @@ function AssignNumberModal({
   flag: { side, shirtNumber },
   onClose,
 }: AssignNumberModalProps): ReactNode {
-  const { t, i18n } = useTranslation(['review', 'matchSheet']);
+  const { t, i18n } = useTranslation(['review', 'matchSheet', 'common']);
   const { showToast } = useToast();
   const [playerId, setPlayerId] = useState<string | null>(null);
   const team = review[`${side}Team`];
@@ -57,6 +57,7 @@ function AssignNumberModal({
       {review.status === 'confirmed' && <ReopenNotice />}
       <Select
         label={t('matchSheet:player')}
+        placeholder={t('common:chooseOrType')}
         searchable
         data-autofocus
         data={options}

@@ -80,6 +80,7 @@ export function TransferModal({
       <Group align="flex-start" gap="sm" wrap="nowrap">
         <Select
           label={t(`${action}Team`)}
+          placeholder={t('common:chooseTeam')}
           flex={1}
           data={teams.map((team) => ({ value: team.id, label: team.name }))}
           allowDeselect={false}
