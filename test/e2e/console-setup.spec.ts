@@ -111,7 +111,7 @@ test('continues after an import, and assigns referees to its matches', async ({ 
   await clickButton(page, 'Continue');
   await clickButton(page, 'Assign referees');
 
-  await expect(page.getByText('1 match assigned.')).toBeVisible();
+  await expect(page.getByText('1 match assigned')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Invite the captains' })).toBeVisible();
 });
 
