@@ -10,7 +10,7 @@ export const mail = defineNamespace({
       '{{league}} has added you as an organizer on Matchday.\n\nSign in at {{url}}/console with {{email}} to manage its teams, fixtures and results.\n\nIf you don’t know this league, you can ignore this email.',
     reportSubject: 'A post was reported in {{league}}',
     reportBody:
-      'Someone reported a post or comment in {{league}}. Hide it or keep it here:\n\n{{url}}\n\nYou get no more emails about reports until you have reviewed them all.',
+      'Someone reported a post or comment in {{league}}. Hide it or keep it here:\n\n{{url}}\n\nYou get at most one email a day about this league’s reports.',
     signInSubject: '{{code}} is your Matchday sign-in code',
     signInBody:
       'Enter this code to sign in:\n\n{{code}}\n\nIt works once, for {{minutes}} minutes. If you didn’t ask for it, you can ignore this email.',
@@ -24,7 +24,7 @@ export const mail = defineNamespace({
       '{{league}} te ha añadido a su organización en Matchday.\n\nEntra en {{url}}/console con {{email}} para gestionar sus equipos, su calendario y sus resultados.\n\nSi no conoces esta liga, ignora este correo.',
     reportSubject: 'Han denunciado una publicación en {{league}}',
     reportBody:
-      'Alguien ha denunciado una publicación o un comentario en {{league}}. Decide aquí si se oculta o se mantiene:\n\n{{url}}\n\nNo recibirás más correos sobre denuncias hasta que las hayas revisado todas.',
+      'Alguien ha denunciado una publicación o un comentario en {{league}}. Decide aquí si se oculta o se mantiene:\n\n{{url}}\n\nRecibirás como mucho un correo al día sobre las denuncias de esta liga.',
     signInSubject: '{{code}} es tu código de acceso a Matchday',
     signInBody:
       'Escribe este código para iniciar sesión:\n\n{{code}}\n\nSirve una sola vez, durante {{minutes}} minutos. Si no lo has pedido, ignora este correo.',

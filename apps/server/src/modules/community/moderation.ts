@@ -46,22 +46,6 @@ async function notifyOrganizers(transaction: Transaction, postId: string): Promi
   await enqueueNotification(transaction, { ...report, type: 'content_reported', audience });
 }
 
-async function isOnlyOpenReport(
-  transaction: Transaction,
-  leagueId: string,
-  reportId: string,
-): Promise<boolean> {
-  const otherReport = await transaction
-    .selectFrom('contentReports')
-    .select('id')
-    .where('leagueId', '=', leagueId)
-    .where('resolvedAt', 'is', null)
-    .where('id', '<>', reportId)
-    .limit(1)
-    .executeTakeFirst();
-  return otherReport === undefined;
-}
-
 /** Each user's report of a post counts once. A post that is already hidden needs none. */
 export async function reportPost(
   { database, clock }: Context,
@@ -82,16 +66,13 @@ export async function reportPost(
     }
     if (post.isHidden) return;
     const createdAt = clock.now().toISOString();
-    const report = await transaction
+    await transaction
       .insertInto('contentReports')
       .values({ leagueId, postId, reporterId: userId, reason, createdAt })
       .onConflict((conflict) => conflict.doNothing())
-      .returning('id')
-      .executeTakeFirst();
-    if (!report) return;
+      .execute();
     await notifyOrganizers(transaction, postId);
-    if (await isOnlyOpenReport(transaction, leagueId, report.id))
-      await enqueueReportMails(transaction, leagueId);
+    await enqueueReportMails(transaction, leagueId);
   });
 }
 

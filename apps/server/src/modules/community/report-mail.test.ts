@@ -4,6 +4,7 @@ import { addLeagueRole } from '@league/test-support/league-fixtures';
 import { registerDevice } from '@league/test-support/notification-fixtures';
 import { createTestApp } from '@league/test-support/test-app';
 import { createUserFixture } from '@league/test-support/user-fixtures';
+import dayjs from 'dayjs';
 import { expect, test } from 'vitest';
 
 const app = await createTestApp();
@@ -23,14 +24,30 @@ test("mails the console's Community page to an organizer without a phone", async
   ]);
 });
 
-test('sends no second mail while a report is open', async () => {
-  const { league, author, reader, post } = await createPostFixture(app);
-  await reportPost(reader, post);
+test.each([
+  { elapsedDayCount: 0, expectedCount: 1 },
+  { elapsedDayCount: 1, expectedCount: 2 },
+])(
+  'sends $expectedCount for two reports $elapsedDayCount days apart',
+  async ({ elapsedDayCount, expectedCount }) => {
+    const { league, author, reader, post } = await createPostFixture(app);
+    const secondPost = await createPost(author, league);
+    await reportPost(reader, post);
+    await app.database
+      .updateTable('notificationCauses')
+      .set({
+        createdAt: dayjs()
+          .subtract(24 * elapsedDayCount, 'hour')
+          .toISOString(),
+      })
+      .where('leagueId', '=', league.id)
+      .execute();
 
-  await reportPost(reader, await createPost(author, league));
+    await reportPost(reader, secondPost);
 
-  expect(await listReportMails(league.organizer)).toHaveLength(1);
-});
+    expect(await listReportMails(league.organizer)).toHaveLength(expectedCount);
+  },
+);
 
 test('sends no mail to an organizer who gets pushes', async () => {
   const { league, reader, post } = await createPostFixture(app);

@@ -42,11 +42,26 @@ const isReachableOnlyByMail = sql<SqlBool>`
   )
 `;
 
-/** Tells the organizers whom no push can reach that a report awaits review. */
+/** A cause outlives its post, and `now()` is the start of the transaction that inserted it. */
+async function hasInsertedFirstCauseOfDay(
+  transaction: Transaction,
+  leagueId: string,
+): Promise<boolean> {
+  const { isFirst } = await transaction
+    .selectFrom('notificationCauses')
+    .select(sql<boolean | null>`min(created_at) = now()`.as('isFirst'))
+    .where((eb) => eb.and({ leagueId, type: 'content_reported' }))
+    .where('createdAt', '>=', sql<string>`date_trunc('day', now(), 'UTC')`)
+    .executeTakeFirstOrThrow();
+  return isFirst === true;
+}
+
+/** Mails the organizers whom no push can reach, for a league's first report notice of the day. */
 export async function enqueueReportMails(
   transaction: Transaction,
   leagueId: string,
 ): Promise<void> {
+  if (!(await hasInsertedFirstCauseOfDay(transaction, leagueId))) return;
   const organizers = await transaction
     .selectFrom('leagueRoles')
     .select(['leagueId', 'userId'])
