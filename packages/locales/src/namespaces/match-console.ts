@@ -29,6 +29,7 @@ export const matchConsole = defineNamespace({
     noEvents: 'Tap an event, then a number. You can undo or edit anything.',
     substitution: '{{shirtNumberIn}} on, {{shirtNumber}} off',
     editEvent: 'Edit {{event}}',
+    uncountedEvent: 'Not counted yet',
     question: {
       goal: 'Who scored?',
       own_goal: 'Whose own goal?',
@@ -111,6 +112,7 @@ export const matchConsole = defineNamespace({
     noEvents: 'Toca una acción y después un dorsal. Todo se puede deshacer o editar.',
     substitution: 'Entra {{shirtNumberIn}}, sale {{shirtNumber}}',
     editEvent: 'Editar {{event}}',
+    uncountedEvent: 'Aún no cuenta',
     question: {
       goal: '¿Quién marcó?',
       own_goal: 'Autogol de…',

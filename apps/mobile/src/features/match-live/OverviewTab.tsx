@@ -24,7 +24,7 @@ function DetailRow({ icon, text }: { icon: LucideIcon; text: string }): ReactNod
 
 function MatchEvents({ match }: { match: MatchDetail }): ReactNode {
   const { t } = useTranslation('matchLive');
-  const { events, homeTeam, league } = match;
+  const { events } = match;
   if (events.every((event) => event.type === 'score_override')) {
     return (
       <Card>
@@ -34,7 +34,7 @@ function MatchEvents({ match }: { match: MatchDetail }): ReactNode {
       </Card>
     );
   }
-  return <Timeline events={events} homeTeamId={homeTeam.id} timeZone={league.timeZone} />;
+  return <Timeline events={events} match={match} />;
 }
 
 /** The timeline from kickoff, and form and earlier meetings before it. */

@@ -32,6 +32,16 @@ test('announces a goal to screen readers', async () => {
   );
 });
 
+test("names an event's team to screen readers", async () => {
+  const { match } = await renderLiveMatch();
+
+  await act(() => sendEvents(match, [buildPlayerEvent('yellow', match.away, 4)]));
+
+  expect(
+    await screen.findByLabelText(/Raúl Ortega · Yellow card · Unión Norte$/),
+  ).toBeOnTheScreen();
+});
+
 test('shows the time of the last update while offline', async () => {
   const { device } = await renderLiveMatch();
 

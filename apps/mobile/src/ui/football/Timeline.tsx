@@ -1,11 +1,11 @@
-import type { MatchEvent } from '@league/api';
+import type { MatchEvent, MatchSummary } from '@league/api';
 import {
   formatMatchMinute,
   listTimelineEntries,
   type PlayerEventType,
   type TimelineEntry,
 } from '@league/domain';
-import { formatPeriodEntry, formatPlayerEntry } from '@league/locales';
+import { formatPeriodEntry, formatPlayerEntry, joinDetails } from '@league/locales';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -47,18 +47,24 @@ const PeriodRow = memo(function PeriodRow({
 
 /** In a compact row the minute moves from the centre to the team's edge, which widens the name. */
 const PlayerEventRow = memo(function PlayerEventRow({
+  teamName,
   isCompact,
   ...entry
-}: Entry & { isCompact: boolean }): ReactNode {
+}: Entry & { teamName: string; isCompact: boolean }): ReactNode {
   const { i18n } = useTranslation();
   const { title, detail } = formatPlayerEntry(i18n, entry);
+  const minute = formatMatchMinute(entry.event);
   const isReversed = entry.side === (isCompact ? 'away' : 'home');
   const textProps = { align: isReversed ? 'right' : 'auto', maxFontSizeMultiplier: 1.5 } as const;
   return (
-    <View accessible style={styles.eventRow(isReversed)}>
+    <View
+      accessible
+      aria-label={joinDetails(minute, title, detail, teamName)}
+      style={styles.eventRow(isReversed)}
+    >
       {!isCompact && <Column grow />}
       <Text variant="numeral" size={18} color="textMuted" align="center" style={styles.minute}>
-        {formatMatchMinute(entry.event)}
+        {minute}
       </Text>
       <View style={styles.event(isReversed)}>
         <EventIcon type={entry.type as PlayerEventType | 'second_yellow'} />
@@ -87,22 +93,23 @@ function useIsCompact(events: readonly MatchEvent[]): boolean {
 interface TimelineProps {
   /** In match order. */
   events: readonly MatchEvent[];
-  homeTeamId: string;
-  timeZone: string;
+  match: MatchSummary;
 }
 
 /** The two-sided timeline, newest first. Only an event that arrives later is animated. */
-export function Timeline({ events, homeTeamId, timeZone }: TimelineProps): ReactNode {
+export function Timeline({ events, match }: TimelineProps): ReactNode {
   const [initialEventIds] = useState(() => new Set(events.map(({ id }) => id)));
   const isCompact = useIsCompact(events);
-  const entries = listTimelineEntries(events, homeTeamId).filter(
+  const entries = listTimelineEntries(events, match.homeTeam.id).filter(
     (entry) => entry.type !== 'second_half',
   );
 
   function renderEntry(entry: Entry): ReactNode {
     const { id } = entry.event;
-    if (entry.side === null) return <PeriodRow key={id} {...entry} timeZone={timeZone} />;
-    const row = <PlayerEventRow key={id} {...entry} isCompact={isCompact} />;
+    if (entry.side === null)
+      return <PeriodRow key={id} {...entry} timeZone={match.league.timeZone} />;
+    const teamName = match[`${entry.side}Team`].name;
+    const row = <PlayerEventRow key={id} {...entry} teamName={teamName} isCompact={isCompact} />;
     return initialEventIds.has(id) ? row : <Appear key={id}>{row}</Appear>;
   }
 

@@ -1,5 +1,6 @@
 import type { TeamSummary } from '@league/api';
 import { isPeriodEventType, type TimelineEntry } from '@league/domain';
+import { joinDetails } from '@league/locales';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Timer from 'lucide-react-native/icons/timer';
@@ -36,6 +37,7 @@ interface EventRowProps {
 export const EventRow = memo(function EventRow(props: EventRowProps): ReactNode {
   const { eventId, type, minuteText, subject, summary, team, isUncounted, onEdit } = props;
   const { t } = useTranslation('matchConsole');
+  const label = joinDetails(summary, team?.name, isUncounted && t('uncountedEvent'));
   const content = (
     <>
       <Text variant="numeral" style={styles.minute}>
@@ -55,10 +57,15 @@ export const EventRow = memo(function EventRow(props: EventRowProps): ReactNode 
       {team && <Crest team={team} size={20} />}
     </>
   );
-  if (!onEdit) return <View style={styles.row}>{content}</View>;
+  if (!onEdit)
+    return (
+      <View accessible aria-label={label} style={styles.row}>
+        {content}
+      </View>
+    );
   return (
     <Touchable
-      aria-label={t('editEvent', { event: summary })}
+      aria-label={t('editEvent', { event: label })}
       style={styles.row}
       onPress={() => onEdit(eventId)}
     >

@@ -1,4 +1,5 @@
 import { formatMatchMinute } from '@league/domain';
+import { joinDetails } from '@league/locales';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo, useEffect, type ReactNode } from 'react';
@@ -6,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
 import { buildLocalEvent } from '../../../sync/local-record';
 import { Appear, Column, Icon, Row, Text, Touchable, useAnnouncement } from '../../../ui';
-import { formatEventSubject } from '../event-text';
+import { formatEventSubject, formatEventSummary } from '../event-text';
 import { EntryIcon } from './EventRow';
 import type { MatchRecorder, RecordedChange } from './match-recorder';
 
@@ -35,7 +36,10 @@ export const UndoBar = memo(function UndoBar({ change, recorder }: UndoBarProps)
     }, UNDO_DURATION_MS);
     return () => clearTimeout(timer);
   }, [change, recorder]);
-  useAnnouncement(warningText ?? title);
+  const team = [match.homeTeam, match.awayTeam].find(({ id }) => id === event?.teamId);
+  // The bar shows the event's type as an icon, and leaves out its team.
+  const summary = joinDetails(event && formatEventSummary(i18n, event), team?.name, warningText);
+  useAnnouncement(isDeletion ? t('outbox:deleted', { event: summary }) : summary);
 
   if (!event) return null;
   return (

@@ -9,7 +9,8 @@ import {
 } from '@league/test-support/phone/match-console';
 import { app, fillField, pressButton, restartApp } from '@league/test-support/phone/render-app';
 import { startMatchEarlier } from '@league/test-support/referee-fixtures';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 const HOME_GOAL = 'Goal, Atlético Ribera';
 const KICKOFF = { type: 'kickoff' };
@@ -70,10 +71,22 @@ test('shows the dismissal after a second yellow', async () => {
   expect(await screen.findByText('Second yellow: sent off')).toBeOnTheScreen();
 });
 
+test("announces a recorded event's type and team", async () => {
+  await openLiveConsole();
+
+  await recordEvent('Yellow, Unión Norte', 4);
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringMatching(/Yellow card · 4 Raúl Ortega · Unión Norte$/),
+    ),
+  );
+});
+
 test('replaces an edited event', async () => {
   const { match } = await openConsoleAfterGoal();
 
-  await pressButton('Edit 5′ Goal · 9 Diego Salas');
+  await pressButton('Edit 5′ Goal · 9 Diego Salas · Atlético Ribera');
   await pressButton('Player');
   await pressButton('7, Hugo Nieto');
   await fillField('Minute', '3');
@@ -84,7 +97,7 @@ test('replaces an edited event', async () => {
 
 test('restores a deleted event on Undo', async () => {
   const { match } = await openConsoleAfterGoal();
-  await pressButton('Edit 5′ Goal · 9 Diego Salas');
+  await pressButton('Edit 5′ Goal · 9 Diego Salas · Atlético Ribera');
   await pressButton('Delete');
   await waitForServerMatch(match, { homeScore: 0 });
 

@@ -54,11 +54,7 @@ export function ReportEvents({ review }: { review: MatchDetail }): ReactNode {
   return (
     <Section title={t('events')}>
       {events.length > 0 ? (
-        <Timeline
-          events={events}
-          homeTeamId={review.homeTeam.id}
-          timeZone={review.league.timeZone}
-        />
+        <Timeline events={events} match={review} />
       ) : (
         <Card>
           <Text color="textMuted">{t('noEvents')}</Text>
