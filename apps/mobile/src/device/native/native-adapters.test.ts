@@ -1,5 +1,6 @@
 import { open } from '@op-engineering/op-sqlite';
 import NetInfo from '@react-native-community/netinfo';
+import { File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
@@ -36,8 +37,12 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
 }));
 jest.mock('expo-file-system', () => ({
-  Paths: { document: 'documents', basename: (uri) => uri.split('/').at(-1) },
-  File: jest.fn((...parts) => ({ uri: parts.join('/'), move: jest.fn() })),
+  Paths: {
+    cache: { uri: 'cache/' },
+    document: 'documents',
+    basename: (uri) => uri.split('/').at(-1),
+  },
+  File: jest.fn((...parts) => ({ uri: parts.join('/'), move: jest.fn(), delete: jest.fn() })),
 }));
 
 beforeEach(() => jest.clearAllMocks());
@@ -127,6 +132,17 @@ describe('images', () => {
     const { result } = await pickFromGallery({ uri: 'photo.png', width: 800, height: 600 });
 
     expect(result.uri).toMatch(/^documents\//);
+  });
+
+  test.each([
+    ['cache/ImagePicker/photo.png', ['cache/ImagePicker/photo.png']],
+    ['gallery/photo.png', []],
+  ])('picking %s deletes %j', async (uri, expectedUris) => {
+    await pickFromGallery({ uri, width: 800, height: 600 });
+
+    const files = File.mock.results.map(({ value }) => value);
+    const deletedFiles = files.filter((file) => file.delete.mock.calls.length > 0);
+    expect(deletedFiles.map((file) => file.uri)).toEqual(expectedUris);
   });
 
   test('a stored image is found after the document directory has moved', () => {

@@ -20,6 +20,8 @@ async function saveShrunkenJpeg(asset: ImagePicker.ImagePickerAsset): Promise<st
   const cached = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   const destination = new File(Paths.document, `${randomUUID()}.jpg`);
   await new File(cached.uri).move(destination);
+  // The picker's full-size copy still has the metadata.
+  if (asset.uri.startsWith(Paths.cache.uri)) new File(asset.uri).delete();
   return destination.uri;
 }
 

@@ -23,6 +23,7 @@ function createSpeech({
   Object.assign(recognizer, {
     start: jest.fn(),
     abort: jest.fn(),
+    setAudioSessionActiveIOS: jest.fn(),
     supportsOnDeviceRecognition: () => hasOnDeviceSupport,
     getSupportedLocales: jest.fn(async () => ({ locales: ['en-US', 'es-US'], installedLocales })),
     requestMicrophonePermissionsAsync: async () => ({ granted: true }),
@@ -163,5 +164,36 @@ describe('startListening', () => {
     recognizer.emit('end');
 
     expect(events).toEqual([]);
+  });
+});
+
+describe('the audio session of iOS', () => {
+  const OPTIONS = { locale: 'es-MX', contextualStrings: [] };
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test('is deactivated when listening ends', () => {
+    createSpeech({ system: 'ios' }).startListening(OPTIONS, jest.fn());
+    recognizer.emit('start');
+
+    recognizer.emit('end');
+    jest.runAllTimers();
+
+    expect(recognizer.setAudioSessionActiveIOS).toHaveBeenCalledWith(false, {
+      notifyOthersOnDeactivation: true,
+    });
+  });
+
+  test('stays active when the previous recognition ends during the next', () => {
+    const speech = createSpeech({ system: 'ios' });
+    const stopListening = speech.startListening(OPTIONS, jest.fn());
+    stopListening();
+    speech.startListening(OPTIONS, jest.fn());
+
+    recognizer.emit('end');
+    jest.runAllTimers();
+
+    expect(recognizer.setAudioSessionActiveIOS).not.toHaveBeenCalled();
   });
 });

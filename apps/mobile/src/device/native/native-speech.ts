@@ -3,6 +3,7 @@ import { getLocales } from 'expo-localization';
 import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 import type { ListeningOptions, Speech, SpeechEvent, SpeechFailure } from '../speech';
+import { createAudioSession, type AudioSession } from './native-audio-session';
 
 /** Before Android 13, `requiresOnDeviceRecognition` is only a hint. */
 const ANDROID_13_API_LEVEL = 33;
@@ -52,11 +53,13 @@ async function downloadVoicePack(language: Language): Promise<'installed' | 'sta
 }
 
 function startListening(
+  audioSession: AudioSession,
   { locale, contextualStrings }: ListeningOptions,
   listener: (event: SpeechEvent) => void,
 ): () => void {
   let hasStarted = false;
   const subscriptions = [
+    audioSession.acquireLease(),
     recognizer.addListener('start', () => (hasStarted = true)),
     recognizer.addListener('result', ({ isFinal, results }) => {
       const alternatives = results.map((result) => result.transcript.trim()).filter(Boolean);
@@ -101,6 +104,7 @@ function startListening(
 }
 
 export function createNativeSpeech(): Speech {
+  const audioSession = createAudioSession();
   return {
     voicePackSource: getVoicePackSource(),
     isMicrophoneDenied: async () =>
@@ -109,7 +113,7 @@ export function createNativeSpeech(): Speech {
     requestMicrophone: async () => (await recognizer.requestMicrophonePermissionsAsync()).granted,
     findOfflineLocale,
     downloadVoicePack,
-    startListening,
+    startListening: (options, listener) => startListening(audioSession, options, listener),
     finishListening: () => recognizer.stop(),
   };
 }
