@@ -11,6 +11,7 @@ const loadServices = createServicesLoader(device);
 registerBackgroundTask('send-outbox', async () => {
   const { session, getOutbox } = await loadServices();
   await getOutbox(session.store.getState()).sendAllItems();
+  await session.sendPendingSignOuts();
 });
 
 registerRootComponent(() => createElement(App, { device, loadServices }));

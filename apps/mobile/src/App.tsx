@@ -1,4 +1,5 @@
 import './polyfills';
+import { SessionController } from './services/SessionController';
 import './ui/theme/configure-themes';
 import { useFonts } from 'expo-font';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -51,6 +52,7 @@ export function App({ device, loadServices }: AppProps): ReactNode {
             <ThemeController />
             <LanguageController />
             <OutboxController />
+            <SessionController />
             <ToastProvider>
               <ErrorBoundary device={device}>
                 <AppNavigation />

@@ -19,5 +19,6 @@ export function createPreviewPush(switches: StoreApi<Switches>, token: string): 
     subscribeToTokens: () => () => undefined,
     subscribeToPushes: () => () => undefined,
     subscribeToTaps: () => () => undefined,
+    clearNotifications: () => Promise.resolve(),
   };
 }

@@ -18,6 +18,7 @@ export function createFakePush(switches) {
       for (const data of launchTaps.splice(0)) listener(data);
       return subscribeToEvent('tap', listener);
     },
+    clearNotifications: async () => void launchTaps.splice(0),
     rotateToken: (token) => void events.emit('token', { platform: 'android', token }),
     receivePush: () => void events.emit('push'),
     tapPush(data) {

@@ -14,4 +14,6 @@ export interface Push {
   subscribeToPushes(listener: () => void): Unsubscribe;
   /** Reports the data of each tapped push, starting with the one that launched the app. */
   subscribeToTaps(listener: (data: unknown) => void): Unsubscribe;
+  /** Removes the delivered pushes, and forgets a tap that no subscriber has received. */
+  clearNotifications(): Promise<void>;
 }

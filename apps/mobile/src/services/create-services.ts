@@ -5,6 +5,7 @@ import type { StoreApi } from 'zustand';
 import type { Device, KeyValueStorage } from '../device/device';
 import { loadOutboxes, type GetOutbox } from '../sync/load-outboxes';
 import { createKeyValueStorage, migrateLocalDatabase } from '../sync/local-database';
+import { loadAccountDeletion, type AccountDeletion } from './account-deletion';
 import { loadPostDrafts, type PostDrafts } from './post-drafts';
 import { loadPreferences, type Preferences } from './preferences';
 import { loadPushPermission, type PushPermissionService } from './push-permission';
@@ -19,6 +20,7 @@ export interface Services {
   pushPermission: PushPermissionService;
   getOutbox: GetOutbox;
   postDrafts: PostDrafts;
+  accountDeletion: AccountDeletion;
   i18n: i18n;
 }
 
@@ -36,8 +38,14 @@ export async function createServices(device: Device): Promise<Services> {
     loadOutboxes(device, storage),
     loadPostDrafts(storage, device),
   ]);
-  const pushPermission = await loadPushPermission(device.push, preferences);
+  const [pushPermission, accountDeletion] = await Promise.all([
+    loadPushPermission(device.push, preferences),
+    loadAccountDeletion({ device, storage, session, getOutbox, postDrafts }),
+  ]);
 
+  session.store.subscribe(({ user }, previous) => {
+    if (user?.id !== previous.user?.id) void device.push.clearNotifications();
+  });
   device.analytics.setEnabled(preferences.getState().isAnalyticsEnabled);
   preferences.subscribe(({ isAnalyticsEnabled }) =>
     device.analytics.setEnabled(isAnalyticsEnabled),
@@ -51,6 +59,7 @@ export async function createServices(device: Device): Promise<Services> {
     pushPermission,
     getOutbox,
     postDrafts,
+    accountDeletion,
     i18n: createI18n(getAppLanguage(device, preferences.getState().language), namespaces),
   };
 }

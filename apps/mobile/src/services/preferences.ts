@@ -23,6 +23,8 @@ export interface Preferences {
   communityLeagueId: string | null;
   /** What the camera or gallery was last opened for. */
   imageTarget: ImageTarget | null;
+  /** The latest pushes that were opened, newest last. */
+  tappedNotificationIds: number[];
 }
 
 const DEFAULT_PREFERENCES: Preferences = {
@@ -36,6 +38,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   roundLeagueId: null,
   communityLeagueId: null,
   imageTarget: null,
+  tappedNotificationIds: [],
 };
 
 /** A store whose every `setState` is saved. */

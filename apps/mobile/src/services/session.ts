@@ -28,6 +28,8 @@ export interface Session {
   signIn(session: StoredSession): Promise<void>;
   saveDisplayName(displayName: string): Promise<void>;
   signOut(): Promise<void>;
+  /** It never rejects. */
+  sendPendingSignOuts(): Promise<void>;
 }
 
 export async function loadSession(device: Device): Promise<Session> {
@@ -81,7 +83,6 @@ export async function loadSession(device: Device): Promise<Session> {
   }
 
   const pendingSignOuts = await loadPendingSignOuts(secureStorage, anonymousApi);
-  network.subscribeToConnectivity(() => void pendingSignOuts.sendSignOuts());
 
   const savedSession = await secureStorage.getItem(SESSION_STORAGE_KEY);
   if (savedSession) startSession(JSON.parse(savedSession) as StoredSession);
@@ -106,5 +107,6 @@ export async function loadSession(device: Device): Promise<Session> {
       await pendingSignOuts.addSignOut(refreshToken);
       void pendingSignOuts.sendSignOuts();
     },
+    sendPendingSignOuts: pendingSignOuts.sendSignOuts,
   };
 }

@@ -3,7 +3,7 @@ import { isReportExpected } from '@league/domain';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
 import type { SqlDatabase } from '../device/device';
-import { saveStoredMatch } from './match-tables';
+import { deleteUserMatches, saveStoredMatch } from './match-tables';
 import { removeSettledItems, type StoredMatch, type StoredMatches } from './stored-match';
 
 /** One user's matches and outbox. `state` changes only after SQLite has committed the change. */
@@ -13,6 +13,8 @@ export interface MatchStore {
   updateMatch(matchId: string, update: (stored: StoredMatch) => StoredMatch): Promise<void>;
   saveServerMatch(match: RefereeMatch): Promise<void>;
   saveAgenda(matches: RefereeMatch[]): Promise<void>;
+  /** For a deleted account. Every later change rejects, so a late response stores nothing. */
+  deleteMatches(): Promise<void>;
 }
 
 function mergeServerMatch(
@@ -35,10 +37,12 @@ export function createMatchStore(
 ): MatchStore {
   const state = createStore<StoredMatches>(() => initialMatches);
   let lastCommit: Promise<unknown> = Promise.resolve();
+  let isDeleted = false;
 
   /** Commits run one at a time, so `listChanges` sees the result of every earlier one. */
   function commitChanges(listChanges: (matches: StoredMatches) => StoredMatch[]): Promise<void> {
     const commit = lastCommit.then(async () => {
+      if (isDeleted) throw new Error(`the matches of userId ${userId} are deleted`);
       const matches = state.getState();
       const changes = listChanges(matches);
       await database.runTransaction(async (execute) => {
@@ -72,6 +76,12 @@ export function createMatchStore(
           .filter((stored) => stored.isInAgenda && !agendaIds.has(stored.match.id))
           .map((stored) => ({ ...stored, isInAgenda: false })),
       ]);
+    },
+    async deleteMatches() {
+      isDeleted = true;
+      await lastCommit;
+      await database.runTransaction((execute) => deleteUserMatches(execute, userId));
+      state.setState({}, true);
     },
   };
 }

@@ -26,6 +26,7 @@ export interface Outbox {
   startSending(): Unsubscribe;
   loadMatch(matchId: string): Promise<void>;
   loadAgenda(): Promise<EndpointResponse<typeof getAgendaEndpoint>>;
+  deleteMatches(): Promise<void>;
 }
 
 interface MatchQueue {
@@ -91,5 +92,6 @@ export function createOutbox(context: SyncContext): Outbox {
       await store.saveAgenda(agenda.matches);
       return agenda;
     },
+    deleteMatches: store.deleteMatches,
   };
 }

@@ -7,6 +7,7 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
   addPushTokenListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
@@ -79,5 +80,12 @@ test('reports and clears the tap that launched a killed app', () => {
   createNativePush().subscribeToTaps(listener);
 
   expect(listener.mock.calls).toEqual([[PUSH_DATA]]);
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+});
+
+test('clears the tray together with an unhandled tap', async () => {
+  await createNativePush().clearNotifications();
+
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
 });

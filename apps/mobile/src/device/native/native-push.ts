@@ -71,5 +71,9 @@ export function createNativePush(): Push {
       if (launchResponse) handleResponse(launchResponse);
       return () => subscription.remove();
     },
+    async clearNotifications() {
+      Notifications.clearLastNotificationResponse();
+      await Notifications.dismissAllNotificationsAsync();
+    },
   };
 }

@@ -42,8 +42,11 @@ export function usePostDraft(
       void refreshQueries(queryClient);
       await discardDraft();
     },
-    onError: (error) =>
-      postDrafts.updateDraft(userId, leagueId, { errorCode: getErrorCode(error) }),
+    async onError(error) {
+      // The account, and the draft with it, can be deleted during an upload.
+      if (!postDrafts.store.getState().some(isOwnDraft)) return;
+      await postDrafts.updateDraft(userId, leagueId, { errorCode: getErrorCode(error) });
+    },
   });
 
   return {

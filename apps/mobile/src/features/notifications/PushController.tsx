@@ -8,6 +8,8 @@ import { usePushPermission, useServices } from '../../services/services-context'
 import { startTokenRegistration } from './token-registration';
 import { useNotificationActions } from './use-notification-actions';
 
+const MAX_TAPPED_ID_COUNT = 20;
+
 // FCM carries only strings, and Android adds keys of its own after a background tap.
 const pushDataSchema = z.object({ path: z.string(), notificationId: z.coerce.number() });
 
@@ -15,7 +17,7 @@ const pushDataSchema = z.object({ path: z.string(), notificationId: z.coerce.num
 export function PushController({ onOpenLink }: { onOpenLink(path: string): void }): ReactNode {
   const api = useApi();
   const language = selectLanguage([useTranslation().i18n.language]);
-  const { device, pushPermission } = useServices();
+  const { device, preferences, pushPermission } = useServices();
   const isGranted = usePushPermission() === 'granted';
   const { markAsRead, refreshNotifications } = useNotificationActions();
 
@@ -40,11 +42,16 @@ export function PushController({ onOpenLink }: { onOpenLink(path: string): void 
     () =>
       device.push.subscribeToTaps((pushData) => {
         const { data } = pushDataSchema.safeParse(pushData);
-        if (!data) return;
+        const { tappedNotificationIds: tappedIds } = preferences.getState();
+        // Android reports the tap that launched the app again when it recreates the activity.
+        if (!data || tappedIds.includes(data.notificationId)) return;
+        preferences.setState({
+          tappedNotificationIds: [...tappedIds, data.notificationId].slice(-MAX_TAPPED_ID_COUNT),
+        });
         onOpenLink(data.path);
         markAsRead({ id: data.notificationId });
       }),
-    [device, markAsRead, onOpenLink],
+    [device, markAsRead, onOpenLink, preferences],
   );
 
   return null;

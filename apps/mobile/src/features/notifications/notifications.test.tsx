@@ -83,6 +83,31 @@ describe('pushes', () => {
     expect(await screen.findByRole('tab', { name: 'Timeline' })).toBeOnTheScreen();
   });
 
+  test('a tap that Android reports again after a restart opens nothing', async () => {
+    const { user, pushData } = await createNotifiedFollower();
+    const device = await createDevice({ user });
+    device.push.tapPush(pushData);
+    await renderApp({ device });
+    await screen.findByRole('tab', { name: 'Timeline' });
+    screen.unmount();
+
+    device.push.tapPush(pushData);
+    await renderApp({ device });
+
+    expect(await screen.findByRole('button', { name: /^Notifications/ })).toBeOnTheScreen();
+    expect(screen.queryByRole('tab', { name: 'Timeline' })).toBeNull();
+  });
+
+  test("a sign-out removes the user's delivered pushes", async () => {
+    const device = await renderApp({ user: await createUserFixture(app), path: '/settings' });
+    const clearNotifications = jest.spyOn(device.push, 'clearNotifications');
+
+    await pressButton('Sign out');
+
+    await screen.findByLabelText('Email');
+    expect(clearNotifications).toHaveBeenCalledTimes(1);
+  });
+
   test('a push in the foreground updates the bell', async () => {
     const { match, follower } = await createFollowedMatchFixture(app);
     const device = await renderApp({ user: follower });

@@ -1,4 +1,4 @@
-import { deleteAccountEndpoint, getErrorCode } from '@league/api';
+import { getErrorCode } from '@league/api';
 import { useMutation } from '@tanstack/react-query';
 import Bell from 'lucide-react-native/icons/bell';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
@@ -7,7 +7,6 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { deleteLocalData } from '../../services/delete-local-data';
 import { useOutbox, useServices, useSession } from '../../services/services-context';
 import { countUnsentItems } from '../../sync/stored-match';
 import {
@@ -27,20 +26,16 @@ import { formatEmail } from '../sign-in/format-email';
 
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation(['accountDeletion', 'common']);
-  const services = useServices();
-  const { links, serverUrl } = services.device;
-  const { user, api } = useSession();
+  const { device, accountDeletion } = useServices();
+  const { links, serverUrl } = device;
+  const { user } = useSession();
   const outbox = useOutbox();
   const confirm = useConfirm();
   const { showToast } = useToast();
   // useApiMutation would refetch every query with the revoked token and report an expired session.
   const deleteAccount = useMutation({
-    async mutationFn(userId: string) {
-      await api.request(deleteAccountEndpoint, {});
-      await services.session.signOut();
-      await deleteLocalData(services, userId);
-      showToast(t('doneTitle'));
-    },
+    mutationFn: accountDeletion.deleteAccount,
+    onSuccess: () => showToast(t('doneTitle')),
   });
 
   async function confirmDeletion(): Promise<void> {
@@ -51,7 +46,7 @@ export function DeleteAccountScreen(): ReactNode {
       confirmLabel: t('common:delete'),
       isDestructive: true,
     });
-    if (isConfirmed && user) deleteAccount.mutate(user.id);
+    if (isConfirmed) deleteAccount.mutate();
   }
 
   return (
