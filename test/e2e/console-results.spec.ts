@@ -148,6 +148,21 @@ test('confirms a paper sheet as it is saved', async ({ app, openWeb }) => {
   await expect.poll(() => getMatch(match)).toMatchObject({ status: 'confirmed', homeScore: 1 });
 });
 
+test("offers only Save once the referee's events arrive during typing", async ({
+  app,
+  openWeb,
+}) => {
+  const match = await createMatchFixture(app);
+  const page = await openWeb(describePage(match));
+  await page.getByLabel('Minute').focus();
+  await typeLine(page, ['12', 'a', 'g', '9']);
+  await page.getByRole('button', { name: 'Save and confirm' }).waitFor();
+
+  await finishMatch(match, [buildPlayerEvent('goal', match.home, 9)]);
+
+  await expect(page.getByRole('button', { name: /^Save/ })).toHaveText(['Save']);
+});
+
 test('keeps unsaved lines of a paper sheet when leaving is cancelled', async ({ app, openWeb }) => {
   const page = await openWeb(describePage(await createMatchFixture(app)));
   await page.getByLabel('Minute').focus();

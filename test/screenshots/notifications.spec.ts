@@ -1,5 +1,6 @@
 import { addSanctionEndpoint, postponeMatchEndpoint, rescheduleMatchEndpoint } from '@league/api';
 import { expect, sendPreviewCommand } from '../support/browser/browser-test';
+import { followTeam } from '../support/follow-fixtures';
 import { createMemberFixture } from '../support/invite-fixtures';
 import { createCupFixture, listRoundMatches } from '../support/knockout-fixtures';
 import { createLeagueFixture, createTeamFixture } from '../support/league-fixtures';
@@ -9,11 +10,8 @@ import {
   scheduleMatch,
   sendEvents,
 } from '../support/match-fixtures';
-import {
-  createFollowerFixture,
-  listNotificationTypes,
-  scoreOpeningGoal,
-} from '../support/notification-fixtures';
+import { listNotificationTypes, scoreOpeningGoal } from '../support/notification-fixtures';
+import { createUserFixture } from '../support/user-fixtures';
 import { capturePhone, failRequests, holdRequests } from './support/capture-screen';
 
 const ALL_VARIANTS = { hasVariants: true };
@@ -65,7 +63,8 @@ capturePhone(
 capturePhone('notifications', 'playoffs', async ({ app }) => {
   const { league } = await createCupFixture(app, ['El Faro', 'Unión Norte', 'Racing', 'Real Sur']);
   const semiFinals = await listRoundMatches(league, 1);
-  const user = await createFollowerFixture(app, semiFinals[0].homeTeam);
+  const user = await createUserFixture(app, { displayName: 'Nico Vidal' });
+  await followTeam(user, semiFinals[0].homeTeam);
   for (const match of semiFinals) await enterAndConfirmResult(match, 1, 0);
   await expect.poll(() => listNotificationTypes(app, user)).toContain('knockout_match_set');
   return { user, path: '/notifications' };

@@ -112,7 +112,8 @@ export const removeScoreOverrideEndpoint = defineEndpoint({
 export const enterResultEndpoint = defineEndpoint({
   ...matchActionDefinition,
   path: '/matches/:id/result',
-  summary: "Enter a result and move the match to reported; a 0-0 walkover takes the league's score",
+  summary:
+    "Enter a result, which is reported or with `shouldConfirm` confirmed; a 0-0 walkover takes the league's score",
   body: scoreBodySchema.extend({ outcome: z.enum(MATCH_OUTCOMES).default('played') }),
 });
 
@@ -120,7 +121,7 @@ export const editMatchEventsEndpoint = defineEndpoint({
   ...matchActionDefinition,
   path: '/matches/:id/events',
   summary:
-    'Add and delete goals, cards and substitutions; an unplayed or confirmed match becomes reported',
+    'Add and delete goals, cards and substitutions; without `shouldConfirm` an unplayed or confirmed match becomes reported',
   body: reasonBodySchema
     .extend({
       shouldConfirm: shouldConfirmSchema,

@@ -39,15 +39,19 @@ export function useResultSubmission({
   onSaved,
 }: OrganizerForm<ResultAction>): ResultSubmission {
   const endpoint = action === 'edit_score' ? overrideScoreEndpoint : enterResultEndpoint;
+  const [isMatchOutdated, setIsMatchOutdated] = useState(false);
   const { mutate, variables, isPending, error } = useApiMutation(endpoint, {
     onSuccess: (_response, { body }) => onSaved(body.shouldConfirm ? 'confirm' : action),
+    onError({ code }) {
+      if (code === 'match_changed') setIsMatchOutdated(true);
+    },
   });
   const params = { id: match.id };
   // The version keeps the organizer from confirming cards that arrived after the form opened.
   const confirmation = { shouldConfirm: true, expectedVersion: match.version };
   return {
     submit: (values) => mutate({ params, body: buildResultBody(match, action, values) }),
-    canConfirm: canConfirmOnSave(match, action),
+    canConfirm: !isMatchOutdated && canConfirmOnSave(match, action),
     submitAndConfirm: (values) =>
       mutate({ params, body: { ...buildResultBody(match, action, values), ...confirmation } }),
     isConfirming: variables?.body.shouldConfirm === true,

@@ -66,7 +66,7 @@ export const errors = defineNamespace<Record<ApiErrorCode, string>>({
     round_in_knockout:
       'League matches must be in a round before the playoffs. Choose an earlier round, or remove the bracket first.',
     shootout_required:
-      'The tie is level. Enter the result of its last match with the penalty shoot-out, then confirm.',
+      'The tie is level. Save any change without confirming, add the penalty shoot-out to its last match, then confirm.',
     team_in_knockout:
       'This team is in the playoff bracket. Withdraw it, or remove the bracket first.',
     tie_lacks_teams:
@@ -156,7 +156,7 @@ export const errors = defineNamespace<Record<ApiErrorCode, string>>({
     round_in_knockout:
       'Los partidos de liga van antes de las eliminatorias. Elige una jornada anterior o elimina primero el cuadro.',
     shootout_required:
-      'La eliminatoria está empatada. Anota el resultado del último partido con la tanda de penaltis y confírmalo.',
+      'La eliminatoria está empatada. Guarda los cambios sin confirmar, añade la tanda de penaltis al último partido y confirma.',
     team_in_knockout:
       'Este equipo está en el cuadro de eliminatorias. Retíralo o elimina primero el cuadro.',
     tie_lacks_teams: 'Este partido aún no tiene equipos. Confirma primero la ronda anterior.',

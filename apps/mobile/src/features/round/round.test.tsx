@@ -74,6 +74,19 @@ test('confirms a result as it is entered', async () => {
   expect(await getMatch(match)).toMatchObject({ status: 'confirmed', awayScore: 1 });
 });
 
+test('offers only Save after the match changed under the form', async () => {
+  const match = await createMatchFixture(app);
+  await openReview(match);
+  await pressButton('Enter result or walkover');
+  await pressButton('Paper match sheet');
+  await finishMatch(match);
+
+  await pressButton('Save and confirm');
+
+  await screen.findByText(/The match changed while you were looking/);
+  expect(screen.queryByRole('button', { name: 'Save and confirm' })).toBeNull();
+});
+
 test('asks for a shoot-out winner when an edit levels a confirmed score', async () => {
   const match = await createMatchFixture(app, { pointsShootoutWin: 1 });
   await playAndConfirmMatch(match, [buildPlayerEvent('goal', match.home, 9)]);

@@ -52,7 +52,7 @@ function alignMatchWithTie(match: LockedMatch, tie: StoredTie): LockedMatch {
   if (!pairing) return { ...match, status: 'cancelled' };
   const hasSameTeams = pairing.every(({ teamId }) => getTeamIds(match).includes(teamId));
   const sides = hasSameTeams ? {} : getLegSides(pairing, match.leg, tie.legCount);
-  return { ...match, ...sides, status: 'scheduled' };
+  return { ...match, ...sides, status: match.status === 'postponed' ? 'postponed' : 'scheduled' };
 }
 
 function listOutdatedMatches(tie: StoredTie): StoredTie['matches'] {
@@ -77,9 +77,11 @@ function requireValidStatus({ id, status }: LockedMatch, tie: StoredTie): void {
   }
 }
 
-/** Only organizers, who hold the league lock, move a match to or from these two statuses. */
-function affectsBracket({ previous, current }: MatchChange): boolean {
-  if (current.knockoutTieId === null || previous.status === current.status) return false;
+/** Only organizers, who hold the league lock, make these changes. */
+function affectsBracket({ previous, current, addedEvents, removedEvents }: MatchChange): boolean {
+  if (current.knockoutTieId === null) return false;
+  if (previous.status === current.status)
+    return current.status === 'confirmed' && addedEvents.length + removedEvents.length > 0;
   return [previous, current].some(({ status }) => status === 'confirmed' || status === 'cancelled');
 }
 

@@ -11,6 +11,8 @@ import { saveMatches } from '../matches/save-match';
 /** One organizer action on a match: what the audit log calls it, and what it does. */
 export interface OrganizerChange {
   action: AuditAction;
+  /** A second audit entry, for a change that does two things. */
+  followingAction?: AuditAction;
   reason?: string;
   subject?: Pick<AuditEntry, 'teamId' | 'playerId'>;
   getNextMatch(match: LockedMatch, scope: ChangeScope): LockedMatch | Promise<LockedMatch>;
@@ -51,10 +53,14 @@ export async function saveOrganizerChanges(
     updates.push({ previous: match, next, actor: { userId, role: 'organizer' } });
   }
   const savedMatches = await saveMatches(context, transaction, updates);
-  const entries = items.map(({ change: { action, reason, subject } }, index) => {
-    const { id, status, homeScore, awayScore } = savedMatches[index] as LockedMatch;
-    return { matchId: id, action, reason, details: { status, homeScore, awayScore }, ...subject };
-  });
+  const entries = items.flatMap(
+    ({ change: { action, followingAction, reason, subject } }, index) => {
+      const { id, status, homeScore, awayScore } = savedMatches[index] as LockedMatch;
+      const entry = { matchId: id, details: { status, homeScore, awayScore }, ...subject };
+      const followingEntries = followingAction ? [{ ...entry, action: followingAction }] : [];
+      return [{ ...entry, action, reason }, ...followingEntries];
+    },
+  );
   await insertAuditEntries(transaction, { leagueId, userId }, entries);
   return savedMatches;
 }
@@ -71,24 +77,15 @@ export async function saveOrganizerChange(
   return saved as LockedMatch;
 }
 
-/** Saves `change` and then `followingChange`, or neither. */
 export async function changeMatchAsOrganizer(
   context: Context,
   userId: string,
   matchId: string,
   change: OrganizerChange,
-  followingChange?: OrganizerChange,
 ): Promise<{ version: number }> {
   const leagueId = await requireOrganizedLeagueId(context.database, userId, 'matches', matchId);
-  const target = { userId, matchId };
-  const { version } = await runLeagueTransaction(
-    context.database,
-    leagueId,
-    async (transaction) => {
-      const saved = await saveOrganizerChange(context, transaction, target, change);
-      if (!followingChange) return saved;
-      return saveOrganizerChange(context, transaction, target, followingChange);
-    },
+  const { version } = await runLeagueTransaction(context.database, leagueId, (transaction) =>
+    saveOrganizerChange(context, transaction, { userId, matchId }, change),
   );
   return { version };
 }

@@ -17,7 +17,6 @@ import type { FastifyInstance } from 'fastify';
 import type { Context } from '../../context';
 import { registerRoute } from '../../http/register-route';
 import { createResolutionChange } from './conflict-change';
-import { editResult } from './edit-result';
 import { createAssignmentChange, createEventEditChange } from './event-changes';
 import { getMatchReview } from './get-match-review';
 import { getRoundOverview } from './get-round-overview';
@@ -29,7 +28,12 @@ import {
   createRemoveOverrideChange,
   createResultChange,
 } from './score-changes';
-import { createCancelChange, createConfirmChange, createReopenChange } from './status-changes';
+import {
+  appendConfirmation,
+  createCancelChange,
+  createConfirmChange,
+  createReopenChange,
+} from './status-changes';
 
 export function registerMatchResultRoutes(app: FastifyInstance, context: Context): void {
   registerRoute(app, getRoundOverviewEndpoint, ({ userId, params, query }) =>
@@ -51,16 +55,31 @@ export function registerMatchResultRoutes(app: FastifyInstance, context: Context
     changeMatchAsOrganizer(context, userId, params.id, createCancelChange(body.reason)),
   );
   registerRoute(app, overrideScoreEndpoint, ({ userId, params, body }) =>
-    editResult(context, userId, params.id, createOverrideChange(body), body),
+    changeMatchAsOrganizer(
+      context,
+      userId,
+      params.id,
+      appendConfirmation(createOverrideChange(body), body),
+    ),
   );
   registerRoute(app, removeScoreOverrideEndpoint, ({ userId, params, body }) =>
     changeMatchAsOrganizer(context, userId, params.id, createRemoveOverrideChange(body)),
   );
   registerRoute(app, enterResultEndpoint, ({ userId, params, body }) =>
-    editResult(context, userId, params.id, createResultChange(body), body),
+    changeMatchAsOrganizer(
+      context,
+      userId,
+      params.id,
+      appendConfirmation(createResultChange(body), body),
+    ),
   );
   registerRoute(app, editMatchEventsEndpoint, ({ userId, params, body }) =>
-    editResult(context, userId, params.id, createEventEditChange(body), body),
+    changeMatchAsOrganizer(
+      context,
+      userId,
+      params.id,
+      appendConfirmation(createEventEditChange(body), body),
+    ),
   );
   registerRoute(app, assignShirtNumberEndpoint, ({ userId, params, body }) =>
     changeMatchAsOrganizer(context, userId, params.id, createAssignmentChange(body)),

@@ -18,19 +18,36 @@ export function revokeConfirmation(match: LockedMatch): LockedMatch {
   return applyMatchAction(applyMatchAction(match, 'reopen'), 'enter_result');
 }
 
-export function createConfirmChange(expectedVersion?: number): OrganizerChange {
+function confirmMatch(match: LockedMatch): LockedMatch {
+  if (match.hasConflict) {
+    throw new RequestError('match_has_conflict', `match ${match.id} has an unresolved conflict`);
+  }
+  return { ...applyMatchAction(match, 'confirm'), reopenReason: null };
+}
+
+export function createConfirmChange(expectedVersion: number): OrganizerChange {
   return {
     action: 'match_confirmed',
     getNextMatch(match) {
       requireMatchVersion(match, expectedVersion);
-      if (match.hasConflict) {
-        throw new RequestError(
-          'match_has_conflict',
-          `match ${match.id} has an unresolved conflict`,
-        );
-      }
-      return { ...applyMatchAction(match, 'confirm'), reopenReason: null };
+      return confirmMatch(match);
     },
+  };
+}
+
+/**
+ * With `shouldConfirm`, `change` also confirms the result. It is one save, so a confirmed match
+ * keeps its prices, and its knockout tie is withdrawn only when the winner changes.
+ */
+export function appendConfirmation(
+  change: OrganizerChange,
+  { shouldConfirm }: { shouldConfirm?: boolean },
+): OrganizerChange {
+  if (!shouldConfirm) return change;
+  return {
+    ...change,
+    followingAction: 'match_confirmed',
+    getNextMatch: async (match, scope) => confirmMatch(await change.getNextMatch(match, scope)),
   };
 }
 

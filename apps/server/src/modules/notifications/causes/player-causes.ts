@@ -20,14 +20,16 @@ const TYPES_BY_ADJUSTMENT: Record<SanctionAdjustment['type'], NotificationType> 
 };
 
 /**
- * The unserved card sanctions of the players booked in a match that was just confirmed. One can
- * belong to a later match, when this one supplies an earlier yellow card.
+ * The unserved card sanctions of the players booked in a match that was just confirmed or
+ * corrected. One can belong to a later match, when this one supplies an earlier yellow card.
  */
 export async function listSanctionCauses(
   transaction: Transaction,
-  { previous, current }: MatchChange,
+  { previous, current, addedEvents, removedEvents }: MatchChange,
 ): Promise<NotificationCause[]> {
-  if (current.status !== 'confirmed' || previous.status === 'confirmed') return [];
+  const hasCardChanges = [...addedEvents, ...removedEvents].some(isCardEvent);
+  if (current.status !== 'confirmed') return [];
+  if (previous.status === 'confirmed' && !hasCardChanges) return [];
   const bookedPlayerIds = current.events
     .filter(isCardEvent)
     .flatMap((event) => event.playerId ?? []);

@@ -50,14 +50,14 @@ export function listAssignmentCauses(
   ];
 }
 
-/** Tells both teams of a knockout match that it has its pairing. */
+/** Tells the teams and any referee of a knockout match that it has its pairing. */
 export function createKnockoutCause(
   match: Pick<
     Selectable<Matches>,
     'id' | 'version' | 'leagueId' | 'kickoffAt' | 'homeTeamId' | 'awayTeamId'
-  >,
+  > & { refereeId?: string | null },
 ): NotificationCause {
-  const audience = { teamIds: getTeamIds(match) };
+  const audience = { teamIds: getTeamIds(match), userIds: listRefereeIds(match) };
   return createMatchCause('knockout_match_set', match, audience, { kickoffAt: match.kickoffAt });
 }
 

@@ -3,7 +3,7 @@ import { useApiMutation } from '@league/api/react';
 import { canConfirmOnSave, countGoals, getAwardedScore, LIMITS } from '@league/domain';
 import { Button, Group, Paper, Stack, Text, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '../../../ui/Banner';
 import { createValidator } from '../../../ui/create-validator';
@@ -21,6 +21,7 @@ export function SaveDraftForm({
 }): ReactNode {
   const { t } = useTranslation(['matchSheet', 'results', 'common']);
   const mutation = useApiMutation(editMatchEventsEndpoint, { onSuccess: draft.clearDraft });
+  const [initialVersion] = useState(review.version);
   const form = useForm<{ reason: string }>({
     initialValues: { reason: t('results:reason.paperSheet') },
     validate: { reason: createValidator(reasonSchema, t('common:required')) },
@@ -37,7 +38,8 @@ export function SaveDraftForm({
   const isScoreFixed =
     review.hasScoreOverride || getAwardedScore(review.outcome, review.league) !== null;
 
-  const canConfirm = canConfirmOnSave(review, 'edit_events');
+  // Events that arrived during typing can duplicate the typed ones, so they need a look first.
+  const canConfirm = review.version === initialVersion && canConfirmOnSave(review, 'edit_events');
   const isConfirming = mutation.variables?.body.shouldConfirm === true;
 
   function saveDraft(reason: string, { shouldConfirm }: { shouldConfirm: boolean }): void {
