@@ -13,9 +13,11 @@ import {
   Screen,
   ScrollContent,
   Section,
+  Skeleton,
   SkeletonRows,
   TitleHeader,
 } from '../../ui';
+import { LEAGUE_EMBLEM_SIZE } from './LeagueEmblem';
 import { LeagueRow } from './LeagueRow';
 import { SearchField } from './SearchField';
 
@@ -57,7 +59,14 @@ export function DiscoverScreen(): ReactNode {
         query={query}
         skeleton={
           <Section title={listTitle}>
-            <SkeletonRows rowCount={6} rowHeight={LEAGUE_ROW_HEIGHT} />
+            <SkeletonRows
+              rowCount={6}
+              rowHeight={LEAGUE_ROW_HEIGHT}
+              leading={
+                <Skeleton width={LEAGUE_EMBLEM_SIZE} height={LEAGUE_EMBLEM_SIZE} radius={12} />
+              }
+              trailing={<Skeleton width={80} height={40} radius={20} />}
+            />
           </Section>
         }
       >

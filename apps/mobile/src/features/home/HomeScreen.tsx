@@ -10,6 +10,7 @@ import {
   QueryView,
   Screen,
   ScrollContent,
+  SkeletonRow,
   SkeletonSection,
   TitleHeader,
 } from '../../ui';
@@ -33,7 +34,9 @@ function HomeSkeleton(): ReactNode {
   return (
     <>
       <SkeletonSection>
-        <MatchRowsSkeleton rowCount={1} />
+        <MatchRowsSkeleton rowCount={1}>
+          <SkeletonRow index={0} height={48} />
+        </MatchRowsSkeleton>
       </SkeletonSection>
       <SkeletonSection>
         <MatchRowsSkeleton rowCount={5} />

@@ -14,6 +14,7 @@ import {
   PlayerPortrait,
   QueryView,
   Row,
+  Skeleton,
   SkeletonRows,
   Text,
   VirtualList,
@@ -55,6 +56,17 @@ function ScorerRow({ scorer }: { scorer: Scorer }): ReactNode {
   );
 }
 
+function ScorersSkeleton(): ReactNode {
+  const leading = (
+    <Row gap={8}>
+      <Skeleton width={22} height={14} />
+      <Skeleton width={40} height={40} radius={12} />
+    </Row>
+  );
+  const trailing = <Skeleton width={20} height={24} />;
+  return <SkeletonRows rowCount={9} rowHeight={60} leading={leading} trailing={trailing} />;
+}
+
 interface ScorersTabProps {
   leagueId: string;
   onShowMatches(): void;
@@ -64,7 +76,7 @@ export function ScorersTab({ leagueId, onShowMatches }: ScorersTabProps): ReactN
   const { t } = useTranslation('league');
   const query = useApiPagedQuery(listScorersEndpoint, { params: { id: leagueId } });
   return (
-    <QueryView query={query} skeleton={<SkeletonRows rowCount={9} rowHeight={60} />}>
+    <QueryView query={query} skeleton={<ScorersSkeleton />}>
       {(scorers) => (
         <VirtualList
           data={scorers}

@@ -12,7 +12,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import {
   Column,
   Crest,
@@ -23,6 +23,7 @@ import {
   SkeletonRows,
   Text,
   Touchable,
+  useIsNarrowWindow,
 } from '../../ui';
 import { EventMark } from './EventMark';
 
@@ -103,7 +104,10 @@ function RosterCard({ players, ...props }: TeamProps & { players: MatchPlayer[] 
 }
 
 function TeamColumns({ home, away }: Record<TeamSide, ReactNode>): ReactNode {
-  const hasTwoColumns = useWindowDimensions().fontScale <= MAX_TWO_COLUMN_FONT_SCALE;
+  const { fontScale } = useWindowDimensions();
+  const { isHighContrast } = useUnistyles().theme;
+  const isNarrow = useIsNarrowWindow();
+  const hasTwoColumns = fontScale <= MAX_TWO_COLUMN_FONT_SCALE && !isHighContrast && !isNarrow;
   return (
     <Column gap={8} style={hasTwoColumns && styles.twoColumns}>
       <Column grow={hasTwoColumns}>{home}</Column>

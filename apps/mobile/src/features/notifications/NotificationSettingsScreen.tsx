@@ -85,7 +85,12 @@ export function NotificationSettingsScreen(): ReactNode {
         skeleton={
           <>
             <Skeleton width={150} height={18} />
-            <SkeletonRows rowCount={TEAM_CATEGORIES.length} rowHeight={58} />
+            <SkeletonRows
+              rowCount={TEAM_CATEGORIES.length}
+              rowHeight={58}
+              leading={null}
+              trailing={<Skeleton width={44} height={24} radius={12} />}
+            />
           </>
         }
       >

@@ -37,7 +37,13 @@ export function RoundMatchRow({ match, hasRoundName }: RoundMatchRowProps): Reac
     <Column>
       <MatchRow
         match={match}
-        status={hasBadge ? <StatusBadge match={match} /> : undefined}
+        status={
+          hasBadge ? (
+            <Column style={styles.badge}>
+              <StatusBadge match={match} />
+            </Column>
+          ) : undefined
+        }
         onPress={openReview}
       />
       <Row wrap justify="space-between" style={styles.details}>
@@ -100,5 +106,6 @@ export function AttentionCard({ match, actions, hasRoundName }: AttentionCardPro
 const styles = StyleSheet.create({
   details: { columnGap: 12, marginTop: -6, paddingHorizontal: 16, paddingBottom: 10 },
   referee: { maxWidth: '100%' },
-  buttons: { paddingHorizontal: 12, paddingVertical: 8 },
+  badge: { paddingRight: 8 },
+  buttons: { paddingHorizontal: 16, paddingVertical: 8 },
 });

@@ -74,7 +74,12 @@ export function BalanceSkeleton({ hasTitle }: { hasTitle?: boolean }): ReactNode
         </Row>
       </Card>
       <SkeletonSection>
-        <SkeletonRows rowCount={4} rowHeight={58} />
+        <SkeletonRows
+          rowCount={4}
+          rowHeight={58}
+          leading={hasTitle ? undefined : null}
+          trailing={<Skeleton width={64} height={14} />}
+        />
       </SkeletonSection>
     </>
   );

@@ -70,7 +70,7 @@ export function Button({
         styles.appearance(appearance, size),
         size === 'small' && styles.small,
         grow && styles.grow,
-        disabled && styles.disabled,
+        disabled && variant !== 'link' && styles.disabled,
         style,
       ]}
     >
@@ -114,5 +114,8 @@ const styles = StyleSheet.create((theme) => ({
   small: { gap: 4, borderRadius: theme.radii.sheet },
   grow: { flex: 1 },
   // Sun mode has no muted colours.
-  disabled: { borderStyle: theme.isHighContrast ? 'dashed' : 'solid' },
+  disabled: {
+    borderStyle: theme.isHighContrast ? 'dashed' : 'solid',
+    backgroundColor: theme.isHighContrast ? theme.colors.surface : theme.colors.border,
+  },
 }));

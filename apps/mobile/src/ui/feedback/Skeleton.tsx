@@ -15,30 +15,42 @@ export function Skeleton({ width = '100%', height, radius = 6 }: SkeletonProps):
   return <View style={[styles.block, { width, height, borderRadius: radius }]} />;
 }
 
+interface RowShape {
+  /** Replaces the small circle at the start of a row. Null leaves it out. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
 /** `index` varies the length of the title from row to row. */
-export function SkeletonRow({ index, height }: { index: number; height: number }): ReactNode {
+export function SkeletonRow({
+  index,
+  height,
+  leading = <Skeleton width={24} height={24} radius={12} />,
+  trailing,
+}: RowShape & { index: number; height: number }): ReactNode {
   return (
     <Row gap={12} style={{ height, paddingHorizontal: 16 }}>
-      <Skeleton width={24} height={24} radius={12} />
+      {leading}
       <Column grow gap={10}>
         <Skeleton width={index % 2 === 0 ? '62%' : '48%'} height={12} />
         {height > 56 && <Skeleton width="36%" height={12} />}
       </Column>
+      {trailing}
     </Row>
   );
 }
 
-interface SkeletonRowsProps {
+interface SkeletonRowsProps extends RowShape {
   rowCount: number;
   rowHeight?: number;
 }
 
 /** A RowCard of placeholder rows. */
-export function SkeletonRows({ rowCount, rowHeight = 56 }: SkeletonRowsProps): ReactNode {
+export function SkeletonRows({ rowCount, rowHeight = 56, ...shape }: SkeletonRowsProps): ReactNode {
   return (
     <RowCard>
       {Array.from({ length: rowCount }, (_, index) => (
-        <SkeletonRow key={index} index={index} height={rowHeight} />
+        <SkeletonRow key={index} index={index} height={rowHeight} {...shape} />
       ))}
     </RowCard>
   );

@@ -114,7 +114,13 @@ export const MatchRow = memo(function MatchRow({
 });
 
 /** A RowCard of placeholders for MatchRows. */
-export function MatchRowsSkeleton({ rowCount }: { rowCount: number }): ReactNode {
+export function MatchRowsSkeleton({
+  rowCount,
+  children,
+}: {
+  rowCount: number;
+  children?: ReactNode;
+}): ReactNode {
   const teamLines = (['62%', '48%'] as const).map((nameWidth) => (
     <Row key={nameWidth} gap={8} style={styles.teamLine}>
       <Skeleton width={22} height={22} radius={11} />
@@ -133,6 +139,7 @@ export function MatchRowsSkeleton({ rowCount }: { rowCount: number }): ReactNode
           </View>
         </View>
       ))}
+      {children}
     </RowCard>
   );
 }

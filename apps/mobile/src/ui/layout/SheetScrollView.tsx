@@ -30,5 +30,5 @@ export function SheetScrollView({ children }: { children: ReactNode }): ReactNod
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 16, paddingHorizontal: 16, paddingVertical: 8 },
+  content: { gap: 16, paddingHorizontal: 16, paddingTop: 8, paddingBottom: 16 },
 });

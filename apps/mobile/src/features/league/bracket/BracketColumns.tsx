@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
-import { Column, Row, Section, SkeletonRows, SkeletonSection } from '../../../ui';
+import { Column, Row, RowCard, Section, Skeleton, SkeletonRow, SkeletonSection } from '../../../ui';
 import { TieCard } from './TieCard';
 
 const SCREEN_MARGIN = 16;
@@ -120,7 +120,15 @@ export function BracketSkeleton(): ReactNode {
     <View style={styles.skeleton}>
       <SkeletonSection>
         {Array.from({ length: SKELETON_TIE_COUNT }, (_, index) => (
-          <SkeletonRows key={index} rowCount={3} rowHeight={42} />
+          <RowCard key={index}>
+            <View>
+              <SkeletonRow index={0} height={40} />
+              <SkeletonRow index={1} height={40} />
+            </View>
+            <Column align="center" padding={18}>
+              <Skeleton width="40%" height={12} />
+            </Column>
+          </RowCard>
         ))}
       </SkeletonSection>
     </View>

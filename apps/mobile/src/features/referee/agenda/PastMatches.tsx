@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@league/domain';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, QueryView, SkeletonRows } from '../../../ui';
+import { EmptyState, MatchRowsSkeleton, QueryView, SkeletonSection } from '../../../ui';
 import { AgendaList, formatMatchDay } from './AgendaList';
 
 export function PastMatches(): ReactNode {
@@ -12,7 +12,14 @@ export function PastMatches(): ReactNode {
   const nowMs = useNow(MINUTE_MS);
   const query = useApiPagedQuery(listRefereedMatchesEndpoint, {});
   return (
-    <QueryView query={query} skeleton={<SkeletonRows rowCount={4} rowHeight={118} />}>
+    <QueryView
+      query={query}
+      skeleton={
+        <SkeletonSection>
+          <MatchRowsSkeleton rowCount={5} />
+        </SkeletonSection>
+      }
+    >
       {(matches) => (
         <AgendaList
           rows={matches.map((match) => ({ match, heading: formatMatchDay(i18n, match, nowMs) }))}

@@ -6,7 +6,15 @@ import { useCallback, useMemo, useSyncExternalStore, type ReactNode } from 'reac
 import { useTranslation } from 'react-i18next';
 import { useOutbox } from '../../../services/services-context';
 import type { LocalMatch } from '../../../sync/local-match';
-import { Button, EmptyState, OfflineNotice, QueryView, Skeleton, SkeletonRows } from '../../../ui';
+import {
+  Button,
+  EmptyState,
+  MatchRowsSkeleton,
+  OfflineNotice,
+  QueryView,
+  Skeleton,
+  SkeletonSection,
+} from '../../../ui';
 import { computeAgendaSections, isMatchToday, listStoredAgendaMatches } from './agenda-sections';
 import { AgendaList, formatMatchDay, type AgendaRow } from './AgendaList';
 import { useAgendaQuery } from './use-agenda-query';
@@ -78,7 +86,9 @@ export function UpcomingMatches(): ReactNode {
         <>
           <Skeleton width={180} height={20} />
           <Skeleton height={260} radius={16} />
-          <SkeletonRows rowCount={2} rowHeight={78} />
+          <SkeletonSection>
+            <MatchRowsSkeleton rowCount={2} />
+          </SkeletonSection>
         </>
       }
     >

@@ -96,8 +96,8 @@ export function EventList(props: EventListProps): ReactNode {
   return <EventListContent {...props} match={match} lastChange={lastChange} />;
 }
 
-const styles = StyleSheet.create((theme) => ({
-  list: { flex: 1, marginTop: 12, marginHorizontal: 16, borderRadius: theme.radii.card },
-  content: { gap: 8 },
+const styles = StyleSheet.create({
+  list: { flex: 1, marginTop: 12, marginHorizontal: 16 },
+  content: { gap: 8, paddingBottom: 8 },
   hint: { paddingHorizontal: 16, paddingVertical: 8 },
-}));
+});

@@ -116,12 +116,14 @@ export const EarlyEndRows = memo(function EarlyEndRows({
   );
 });
 
-const styles = StyleSheet.create({
+const styles = StyleSheet.create((theme) => ({
   footer: (bottomInset: number) => ({
     paddingHorizontal: 16,
     paddingTop: 8,
     paddingBottom: Math.max(bottomInset, 12),
+    borderTopWidth: theme.dividerWidth,
+    borderColor: theme.colors.border,
   }),
   periodButton: { flexGrow: 1, flexShrink: 1 },
   voiceButton: { flexGrow: 3, flexShrink: 1 },
-});
+}));

@@ -13,6 +13,7 @@ export function ClashBanner({ match }: { match: OrganizerMatch }): ReactNode {
   const messages = data?.clashes
     .filter(({ matchId, otherMatchId }) => [matchId, otherMatchId].includes(match.id))
     .map((clash) => formatClash(i18n, clash, match, formatRefereeName(i18n, match)));
-  if (!messages?.length) return null;
-  return <Banner tone="warning" icon={TriangleAlert} message={[...new Set(messages)].join('\n')} />;
+  return [...new Set(messages)].map((message) => (
+    <Banner key={message} tone="warning" icon={TriangleAlert} message={message} />
+  ));
 }
