@@ -20,7 +20,9 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
         <Title order={2} className="numeral" fz={26} mt="sm">
           {title}
         </Title>
-        <Text c="dimmed">{message}</Text>
+        <Text c="dimmed" style={{ textWrap: 'balance' }}>
+          {message}
+        </Text>
         {children && (
           <Group justify="center" gap="xs" mt="sm">
             {children}

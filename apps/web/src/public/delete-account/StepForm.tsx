@@ -1,4 +1,5 @@
 import type { ApiError } from '@league/api';
+import { LoaderCircle } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import classes from './delete-account.module.css';
@@ -41,9 +42,10 @@ export function StepForm({
       <button
         className={`button ${isDestructive ? classes.destructive : 'primary'}`}
         disabled={isPending}
+        aria-busy={isPending}
       >
+        {isPending && <LoaderCircle aria-hidden size={18} className={classes.spinner} />}
         {submitLabel}
-        {isPending && '…'}
       </button>
       {secondaryActions && <div className="buttons">{secondaryActions}</div>}
     </form>

@@ -36,7 +36,19 @@
   color: var(--color-on-danger);
 }
 
-.form button:disabled {
+@media (prefers-reduced-motion: no-preference) {
+  .spinner {
+    animation: rotate 1s linear infinite;
+  }
+}
+
+@keyframes rotate {
+  to {
+    rotate: 1turn;
+  }
+}
+
+.form button:disabled:not([aria-busy='true']) {
   background: var(--color-surface-muted);
   color: var(--color-text-muted);
 }

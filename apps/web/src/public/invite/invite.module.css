@@ -7,6 +7,7 @@
 .actions {
   max-width: 420px;
   text-align: center;
+  text-wrap: balance;
 }
 
 .code {

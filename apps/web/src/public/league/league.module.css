@@ -136,7 +136,7 @@
   container-type: inline-size;
 }
 
-@container (350px <= width < 640px) {
+@container (370px <= width < 640px) {
   .table :is(th, td) {
     padding-inline: 7px;
   }

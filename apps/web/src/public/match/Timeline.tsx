@@ -6,9 +6,11 @@ import {
   type TimelineEntry,
 } from '@league/domain';
 import { formatPeriodEntry, formatPlayerEntry } from '@league/locales';
+import { ClipboardList } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EventIcon } from '../../shared/EventIcon';
+import { EmptyState } from '../ui/EmptyState';
 import classes from './match.module.css';
 
 function TimelineRow({
@@ -46,7 +48,11 @@ function TimelineRow({
 export function Timeline({ match }: { match: MatchDetail }): ReactNode {
   const { t } = useTranslation('matchLive');
   if (match.events.every((event) => event.type === 'score_override')) {
-    return <p className="card padded muted">{t('noEvents')}</p>;
+    return (
+      <div className="card">
+        <EmptyState icon={ClipboardList} title={t('noEventsTitle')} message={t('noEvents')} />
+      </div>
+    );
   }
   const entries = listTimelineEntries(match.events, match.homeTeam.id)
     .filter((entry) => entry.type !== 'second_half')

@@ -114,6 +114,13 @@
     font-size: 0.8125rem;
   }
 
+  .team span {
+    display: -webkit-box;
+    overflow: hidden;
+    -webkit-box-orient: vertical;
+    -webkit-line-clamp: 3;
+  }
+
   /* The minute moves to its team's edge, so that a name has the whole row. */
   .event {
     grid-template: 'minute home' / 3.25rem 1fr;

@@ -39,6 +39,7 @@ h1,
 
 h1 {
   font-size: clamp(2rem, 6vw, 3rem);
+  text-wrap: balance;
 }
 
 h2 {

@@ -73,6 +73,7 @@
   margin-inline: auto;
   padding: 48px 16px;
   text-align: center;
+  text-wrap: balance;
 }
 
 .emptyState h2 {

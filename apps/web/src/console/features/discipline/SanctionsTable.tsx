@@ -80,8 +80,10 @@ function useSanctionColumns(detailColumn: Column<SanctionRow>): Column<SanctionR
         <>
           <PlayerLabel player={row.player} />
           <Stack hiddenFrom="sm" gap={6} pl={8} py={6}>
-            <ReasonLabel row={row} />
-            <StatusBadge row={row} />
+            <Group gap={8}>
+              <ReasonLabel row={row} />
+              <StatusBadge row={row} />
+            </Group>
             <LabelledValue label={detailColumn.header} value={detailColumn.renderCell(row)} />
           </Stack>
         </>

@@ -40,6 +40,9 @@ const TEMPLATES: Record<ImportKind, Template> = {
   },
 };
 
+/** A narrow screen hides these, so that the required columns are in view. */
+const OPTIONAL_FIELDS: Template['fields'] = ['round', 'date', 'time', 'venue'];
+
 export function TemplateSection({ kind }: { kind: ImportKind }): ReactNode {
   const { t } = useTranslation('imports');
   const { fields, rows } = TEMPLATES[kind];
@@ -56,8 +59,9 @@ export function TemplateSection({ kind }: { kind: ImportKind }): ReactNode {
         label={t('template.title')}
         rows={rows}
         getRowKey={(row) => row.join()}
-        columns={header.map((title, index) => ({
-          header: title,
+        columns={fields.map((field, index) => ({
+          header: t(`field.${field}`),
+          visibleFrom: OPTIONAL_FIELDS.includes(field) ? 'sm' : undefined,
           renderCell: (row) => (
             <Text size="sm" truncate>
               {row[index]}

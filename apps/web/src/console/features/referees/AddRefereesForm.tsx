@@ -76,7 +76,12 @@ export function AddRefereesForm({ onAdded }: { onAdded?(): void }): ReactNode {
     <Stack gap="sm">
       <Textarea {...textareaProps} />
       <ErrorBanner error={mutation.error} />
-      <Button ml="auto" loading={mutation.isPending} onClick={() => submitList()}>
+      <Button
+        ml="auto"
+        disabled={textareaProps.value === ''}
+        loading={mutation.isPending}
+        onClick={() => submitList()}
+      >
         {t('add')}
       </Button>
       {textareaProps.value !== '' && !mutation.isPending && <NavigationGuard />}

@@ -18,12 +18,22 @@ import classes from './standings.module.css';
 function TeamCell({ row }: { row: StandingsRow }): ReactNode {
   const { t } = useTranslation(['standings', 'bracket']);
   return (
-    <Group gap={8}>
+    <Group gap={8} wrap="nowrap">
       <TeamLabel team={row.team} />
       {row.isQualifying && <VisuallyHidden>{t('bracket:qualifying')}</VisuallyHidden>}
-      {row.isWithdrawn && <Badge color="gray">{t('withdrawn')}</Badge>}
+      {row.isWithdrawn && (
+        <Badge color="gray" flex="none">
+          {t('withdrawn')}
+        </Badge>
+      )}
       {row.adjustments.map(({ id, points, reason }) => (
-        <Badge key={id} color={points < 0 ? 'red' : 'green'} title={reason}>
+        <Badge
+          key={id}
+          flex="none"
+          visibleFrom="xs"
+          color={points < 0 ? 'red' : 'green'}
+          title={reason}
+        >
           {formatSignedNumber(points)}
         </Badge>
       ))}

@@ -53,7 +53,7 @@ export function SetupPage(): ReactNode {
             )}
           </QueryView>
         )}
-        {step === 'captains' && <CaptainsStep />}
+        {step === 'captains' && <CaptainsStep hasInvites={Boolean(isComplete)} />}
         <Group justify="space-between" gap="xs">
           <ButtonLink variant="subtle" color="gray" px="xs" to="/leagues/$leagueId" params={params}>
             {t('finishLater')}

@@ -67,7 +67,7 @@ export function RefereesStep({ onAdded }: { onAdded(): void }): ReactNode {
   );
 }
 
-export function CaptainsStep(): ReactNode {
+export function CaptainsStep({ hasInvites }: { hasInvites: boolean }): ReactNode {
   const { t } = useTranslation(['setup', 'consoleTeams']);
   const { id, teams } = useLeague();
   const creation = useApiMutation(createCaptainInvitesEndpoint, {
@@ -90,7 +90,11 @@ export function CaptainsStep(): ReactNode {
         title={t('captains.linksTitle')}
         message={t('consoleTeams:inviteCaptainsMessage')}
       >
-        <Button loading={creation.isPending} onClick={() => creation.mutate({ params: { id } })}>
+        <Button
+          variant={hasInvites ? 'default' : 'filled'}
+          loading={creation.isPending}
+          onClick={() => creation.mutate({ params: { id } })}
+        >
           {t('captains.getLinks')}
         </Button>
       </EmptyState>
