@@ -64,7 +64,7 @@ export const ConsoleFooter = memo(function ConsoleFooter({
   const type = getNextPeriodEventType(status, period);
   const isHalftime = status === 'halftime';
   return (
-    <Row gap={12} style={styles.footer(insets.bottom)}>
+    <Row gap={12} style={[styles.footer(insets.bottom), styles.divider]}>
       {status === 'finished' ? (
         <Button
           grow
@@ -121,9 +121,8 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: 16,
     paddingTop: 8,
     paddingBottom: Math.max(bottomInset, 12),
-    borderTopWidth: theme.dividerWidth,
-    borderColor: theme.colors.border,
   }),
+  divider: { borderTopWidth: theme.dividerWidth, borderColor: theme.colors.border },
   periodButton: { flexGrow: 1, flexShrink: 1 },
   voiceButton: { flexGrow: 3, flexShrink: 1 },
 }));
