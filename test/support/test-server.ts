@@ -7,15 +7,16 @@ import { createDatabaseIfMissing, dropDatabase } from '@league/dev-server/postgr
 import { createDirectoryMediaStore, createLogger, runDueJobs, startServer } from '@league/server';
 import { FakeClock, FakeMailer, FakePushSender } from './fakes';
 
-export async function createTestDatabase() {
+/** An empty database, or a copy of the database `templateName`. */
+export async function createTestDatabase(templateName?) {
   const databaseName = `league_test_${randomUUID().replaceAll('-', '')}`;
-  const databaseUrl = await createDatabaseIfMissing(databaseName);
-  return { databaseUrl, drop: () => dropDatabase(databaseName) };
+  const databaseUrl = await createDatabaseIfMissing(databaseName, templateName);
+  return { databaseName, databaseUrl, drop: () => dropDatabase(databaseName) };
 }
 
 /** The real server on a free loopback port, with a database and a media directory of its own. */
-export async function startTestServer({ settings = {}, ...dependencies } = {}) {
-  const { databaseUrl, drop } = await createTestDatabase();
+export async function startTestServer({ templateName, settings = {}, ...dependencies } = {}) {
+  const { databaseUrl, drop } = await createTestDatabase(templateName);
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'league-media-'));
   const fakes = { clock: new FakeClock(), mailer: new FakeMailer() };
   const pushSender = new FakePushSender();

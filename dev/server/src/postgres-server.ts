@@ -35,14 +35,16 @@ async function runMaintenanceQuery(text: string, values?: string[]): Promise<pg.
 }
 
 /** Returns the URL of the database. */
-export async function createDatabaseIfMissing(databaseName: string): Promise<string> {
+export async function createDatabaseIfMissing(
+  databaseName: string,
+  templateName = 'template0',
+): Promise<string> {
   const { rowCount } = await runMaintenanceQuery('select from pg_database where datname = $1', [
     databaseName,
   ]);
   if (rowCount === 0) {
-    await runMaintenanceQuery(
-      `create database ${pg.escapeIdentifier(databaseName)} template template0 encoding 'UTF8'`,
-    );
+    const [database, template] = [databaseName, templateName].map(pg.escapeIdentifier);
+    await runMaintenanceQuery(`create database ${database} template ${template} encoding 'UTF8'`);
   }
   return getDatabaseUrl(databaseName);
 }
