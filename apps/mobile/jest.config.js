@@ -6,12 +6,15 @@ const UNTRANSPILED_PACKAGES =
 
 function createProject(platform, testMatch) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  // With `engine`, Babel compiles for the Hermes version that Metro targets, not for an older one.
+  const caller = { name: 'metro', bundler: 'jest', platform, engine: 'hermes' };
+  const babelTransform = ['babel-jest', { caller }];
   return {
     ...preset,
     testMatch,
     testEnvironment: path.join(SUPPORT_DIRECTORY, 'jest-environment.cjs'),
     resolver: 'react-native-worklets/jest/resolver',
-    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { ...preset.transform, '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
     transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES}))`],
     setupFilesAfterEnv: [path.join(SUPPORT_DIRECTORY, 'jest-setup.ts')],
   };

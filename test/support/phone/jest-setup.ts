@@ -12,6 +12,9 @@ delete Array.prototype.toSorted;
 delete Array.fromAsync;
 delete globalThis.crypto;
 
+// React captures a stack trace for each element, and Jest raises Node's limit of 10 frames to 100.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 20_000 });
 
 // Real timers and a real server update the app at any moment, also between two awaits of a test, so
