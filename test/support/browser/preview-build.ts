@@ -5,7 +5,14 @@ import fastify from 'fastify';
 
 /** A production build whose stack traces and profiles keep their function names. */
 export function buildPreview() {
-  return runExpo('dev/preview', ['export', '--platform', 'web', '--no-minify']);
+  return runExpo('dev/preview', [
+    'export',
+    '--platform',
+    'web',
+    '--no-minify',
+    '--max-workers',
+    '2',
+  ]);
 }
 
 export async function servePreviewBuild() {

@@ -1,7 +1,9 @@
 import {
   cancelMatchEndpoint,
   getMatchReviewEndpoint,
+  postponeMatchEndpoint,
   reopenMatchEndpoint,
+  rescheduleMatchEndpoint,
   setMatchRefereeEndpoint,
   swapMatchSidesEndpoint,
   updateLeagueEndpoint,
@@ -16,6 +18,7 @@ import {
 import {
   buildPlayerEvent,
   changeMatch,
+  confirmMatch,
   enterAndConfirmResult,
   startMatch,
 } from '@league/test-support/match-fixtures';
@@ -91,6 +94,29 @@ test('gives the same final to the new winner of a corrected result', async () =>
   expect(await listRoundMatches(league, 2)).toMatchObject([
     { id: nextMatch.id, name: 'B v D', status: 'scheduled' },
   ]);
+});
+
+test('keeps the final postponed when a semi-final is reopened and confirmed again', async () => {
+  const { league, semiFinal, nextMatch } = await playSemiFinals();
+  await changeMatch(nextMatch, postponeMatchEndpoint);
+  await changeMatch(semiFinal, reopenMatchEndpoint);
+
+  await confirmMatch(semiFinal);
+
+  expect(await listRoundMatches(league, 2)).toMatchObject([{ status: 'postponed' }]);
+});
+
+test('does not restore a postponement after the final got a new date', async () => {
+  const { league, semiFinal, nextMatch } = await playSemiFinals();
+  await changeMatch(nextMatch, postponeMatchEndpoint);
+  await changeMatch(semiFinal, reopenMatchEndpoint);
+  await confirmMatch(semiFinal);
+  await changeMatch(nextMatch, rescheduleMatchEndpoint, { kickoffAt: '2047-03-03T09:00:00Z' });
+  await changeMatch(semiFinal, reopenMatchEndpoint);
+
+  await confirmMatch(semiFinal);
+
+  expect(await listRoundMatches(league, 2)).toMatchObject([{ status: 'scheduled' }]);
 });
 
 test('refuses a result for a match whose team is no longer known', async () => {

@@ -23,23 +23,44 @@ export async function insertTieMatches(
   const rows = ties.flatMap((tie) => {
     const pairing = findTiePairing(tie);
     if (!pairing || tie.matches.length > 0) return [];
-    return tie.legs.map(({ tieId, ...schedule }) => ({
+    return tie.legs.map(({ tieId, leg, round, kickoffAt, venueId }) => ({
       id: randomUUID(),
       version: 0,
       leagueId,
       stageId,
       knockoutTieId: tieId,
-      ...schedule,
-      ...getLegSides(pairing, schedule.leg, tie.legCount),
+      leg,
+      round,
+      kickoffAt,
+      venueId,
+      ...getLegSides(pairing, leg, tie.legCount),
     }));
   });
   await insertRows(transaction, 'matches', rows);
   await enqueueNotifications(transaction, rows.map(createKnockoutCause));
 }
 
+async function savePostponement(
+  transaction: Transaction,
+  match: LockedMatch,
+  tie: StoredTie,
+): Promise<void> {
+  await transaction
+    .updateTable('knockoutLegs')
+    .set({ wasPostponed: match.status === 'postponed' })
+    .where('tieId', '=', tie.id)
+    .where('leg', '=', match.leg)
+    .execute();
+}
+
+function isPostponed(match: LockedMatch, tie: StoredTie): boolean {
+  if (match.status !== 'cancelled') return match.status === 'postponed';
+  return tie.legs.some(({ leg, wasPostponed }) => leg === match.leg && wasPostponed);
+}
+
 /**
- * A match is cancelled while its tie lacks a team, and scheduled again once it has both. It is never
- * deleted, so it keeps its id, kickoff and referee, and an offline referee's events still arrive.
+ * A match is cancelled while its tie lacks a team, and gets its status back once it has both. It is
+ * never deleted, so it keeps its id, kickoff and referee, and an offline referee's events arrive.
  */
 function alignMatchWithTie(match: LockedMatch, tie: StoredTie): LockedMatch {
   if (hasMatchStarted(match.status)) {
@@ -52,7 +73,7 @@ function alignMatchWithTie(match: LockedMatch, tie: StoredTie): LockedMatch {
   if (!pairing) return { ...match, status: 'cancelled' };
   const hasSameTeams = pairing.every(({ teamId }) => getTeamIds(match).includes(teamId));
   const sides = hasSameTeams ? {} : getLegSides(pairing, match.leg, tie.legCount);
-  return { ...match, ...sides, status: match.status === 'postponed' ? 'postponed' : 'scheduled' };
+  return { ...match, ...sides, status: isPostponed(match, tie) ? 'postponed' : 'scheduled' };
 }
 
 function listOutdatedMatches(tie: StoredTie): StoredTie['matches'] {
@@ -103,7 +124,9 @@ export async function updateBracketOnMatchChange(
   for (const tie of ties) {
     for (const { id } of listOutdatedMatches(tie)) {
       const match = await lockMatch(transaction, id);
-      await saveRelatedMatch({ previous: match, next: alignMatchWithTie(match, tie), actor });
+      const next = alignMatchWithTie(match, tie);
+      if (next.status === 'cancelled') await savePostponement(transaction, match, tie);
+      await saveRelatedMatch({ previous: match, next, actor });
     }
   }
 }

@@ -74,7 +74,7 @@ describe('knockout matches', () => {
     await app.runDueJobs();
     const follower = await createFollowerFixture(app, firstMatch.homeTeam);
     await enterAndConfirmResult(secondMatch, 1, 0);
-    return { secondMatch, follower };
+    return { league, secondMatch, follower };
   }
 
   test('names the round and the opponent that a team has reached', async () => {
@@ -92,6 +92,18 @@ describe('knockout matches', () => {
     await confirmMatch(secondMatch);
 
     const expectedTypes = ['knockout_match_set', 'knockout_match_set'];
+    expect(await listNotificationTypes(app, follower)).toEqual(expectedTypes);
+  });
+
+  test('sends nothing about a postponed final when a semi-final is confirmed again', async () => {
+    const { league, secondMatch, follower } = await playSemiFinals();
+    const [final] = await listRoundMatches(league, 2);
+    await changeMatch(final, postponeMatchEndpoint);
+    await changeMatch(secondMatch, reopenMatchEndpoint);
+
+    await confirmMatch(secondMatch);
+
+    const expectedTypes = ['match_postponed', 'knockout_match_set'];
     expect(await listNotificationTypes(app, follower)).toEqual(expectedTypes);
   });
 });

@@ -67,6 +67,7 @@ export function listScheduleCauses({ previous, current, actor }: MatchChange): N
   // A knockout match is cancelled only until a reopened result is confirmed again.
   if (current.knockoutTieId !== null) {
     if (type === 'match_cancelled') return [];
+    if (type === 'match_postponed' && previous.status === 'cancelled') return [];
     if (type === 'match_moved' && previous.status === 'cancelled')
       return [createKnockoutCause(current)];
   }
