@@ -1,7 +1,8 @@
 import type { NavigationContainerRefWithCurrent } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
-import { useDevice } from '../services/services-context';
+import { useServices } from '../services/services-context';
 import { getLinkAction } from './deep-links';
+import { resolveLaunchUrl } from './launch-url';
 
 interface DeepLinks {
   openLink(url: string): void;
@@ -12,7 +13,7 @@ interface DeepLinks {
 export function useDeepLinks(
   navigation: NavigationContainerRefWithCurrent<ReactNavigation.RootParamList>,
 ): DeepLinks {
-  const { links } = useDevice();
+  const services = useServices();
   const pendingUrl = useRef<string | null>(null);
 
   const openPendingLink = useCallback(() => {
@@ -31,9 +32,9 @@ export function useDeepLinks(
   );
 
   useEffect(() => {
-    void links.getInitialUrl().then(openLink);
-    return links.subscribeToUrls(openLink);
-  }, [links, openLink]);
+    void resolveLaunchUrl(services).then(openLink);
+    return services.device.links.subscribeToUrls(openLink);
+  }, [openLink, services]);
 
   return { openLink, openPendingLink };
 }

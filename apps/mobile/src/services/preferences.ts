@@ -25,6 +25,8 @@ export interface Preferences {
   imageTarget: ImageTarget | null;
   /** The latest pushes that were opened, newest last. */
   tappedNotificationIds: number[];
+  /** The link that started the app at its last launch. */
+  launchUrl: string | null;
 }
 
 const DEFAULT_PREFERENCES: Preferences = {
@@ -39,6 +41,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   communityLeagueId: null,
   imageTarget: null,
   tappedNotificationIds: [],
+  launchUrl: null,
 };
 
 /** A store whose every `setState` is saved. */

@@ -1,10 +1,9 @@
-import { isMatchInPlay } from '@league/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useDevice, useOutbox } from '../../../services/services-context';
 import { useIsReferee } from '../../../services/use-profile';
 import { useReportSentToast } from '../report/use-report-sent-toast';
-import { isMatchToday, listStoredAgendaMatches } from './agenda-sections';
+import { findMatchInPlay, isMatchToday, listStoredAgendaMatches } from './agenda-sections';
 import { useAgendaQuery } from './use-agenda-query';
 
 /**
@@ -30,9 +29,7 @@ export function RefereeStartup(): ReactNode {
   // Runs with the stored matches, and again with the first response, which a new phone needs.
   useEffect(() => {
     void links.getInitialUrl().then((initialUrl) => {
-      const match = listStoredAgendaMatches(outbox.matches.getState())
-        .filter(({ status }) => isMatchInPlay(status))
-        .at(-1);
+      const match = findMatchInPlay(outbox.matches.getState());
       if (!match || initialUrl || hasReopened.current || !navigation.isFocused()) return;
       hasReopened.current = true;
       navigation.navigate('Tabs', { screen: 'Agenda' });

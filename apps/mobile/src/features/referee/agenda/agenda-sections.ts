@@ -31,6 +31,12 @@ export function listStoredAgendaMatches(matches: StoredMatches): LocalMatch[] {
     .sort(compareKickoffs);
 }
 
+export function findMatchInPlay(matches: StoredMatches): LocalMatch | undefined {
+  return listStoredAgendaMatches(matches)
+    .filter(({ status }) => isMatchInPlay(status))
+    .at(-1);
+}
+
 export function isMatchToday({ kickoffAt, league }: MatchSummary, nowMs: number): boolean {
   return getCalendarDate(kickoffAt, league.timeZone) === getCalendarDate(nowMs, league.timeZone);
 }

@@ -5,7 +5,7 @@ import {
 } from '@league/test-support/match-fixtures';
 import { openConsole } from '@league/test-support/phone/match-console';
 import { app, renderApp, restartApp } from '@league/test-support/phone/render-app';
-import { getInstantInMinutes } from '@league/test-support/referee-fixtures';
+import { getInstantInMinutes, startMatchEarlier } from '@league/test-support/referee-fixtures';
 import { screen } from '@testing-library/react-native';
 
 test('opens at launch on the day of a stored match', async () => {
@@ -17,6 +17,29 @@ test('opens at launch on the day of a stored match', async () => {
   await restartApp(device);
 
   expect(await screen.findByRole('heading', { name: 'Agenda' })).toBeOnTheScreen();
+});
+
+describe('a launch by link during a match', () => {
+  /** The app has started at the link `/agenda`, and has stored the match in play. */
+  async function launchDuringMatch() {
+    const match = await createMatchFixture(app);
+    await startMatchEarlier(match, 10);
+    const device = await renderApp({ user: match.league.referee, path: '/agenda' });
+    await screen.findByText('Back to the match');
+    return device;
+  }
+
+  test('reopens the match when Android repeats the link of the last launch', async () => {
+    await restartApp(await launchDuringMatch(), '/agenda');
+
+    expect(await screen.findByRole('button', { name: 'Half-time' })).toBeOnTheScreen();
+  });
+
+  test('opens a new link', async () => {
+    await restartApp(await launchDuringMatch(), '/settings');
+
+    expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+  });
 });
 
 test("lists a missing report above a later day's match", async () => {
