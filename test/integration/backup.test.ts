@@ -40,7 +40,8 @@ async function createLeagueReader(league) {
 test.runIf(hasPostgresTools)(
   'a restored dump and media directory give the same answers',
   async () => {
-    const [original, restored] = [await createTestDeployment(), await createTestDeployment()];
+    const original = await createTestDeployment();
+    const restored = await createTestDeployment({ isMigrated: false });
     const league = await createRouteFixture(await original.startServer());
     await setPrices(league, { entryFeeMinorUnits: 12_000 });
     const readLeague = await createLeagueReader(league);

@@ -45,7 +45,7 @@ describe('start-up', () => {
   });
 
   test('migrates once when two processes start together', async () => {
-    const deployment = await createTestDeployment();
+    const deployment = await createTestDeployment({ isMigrated: false });
 
     const servers = await Promise.all([deployment.startServer(), deployment.startServer()]);
 

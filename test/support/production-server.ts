@@ -30,9 +30,9 @@ function waitForAddress(server) {
 }
 
 /** A database, an SMTP server and a media directory for any number of production processes. */
-export async function createDeployment() {
+export async function createDeployment(templateName?) {
   const [database, inbox, mediaDirectory] = await Promise.all([
-    createTestDatabase(),
+    createTestDatabase(templateName),
     startSmtpInbox(),
     mkdtemp(path.join(tmpdir(), 'league-media-')),
   ]);

@@ -1,6 +1,6 @@
 import { createTestDatabase, startTestServer } from './test-server';
 
-/** Vitest's global setup: migrates one database, which `createTestApp` copies for each file. */
+/** Vitest's global setup: migrates one database, which test apps and deployments copy. */
 export default async function createTemplateDatabase(project) {
   const { databaseName, databaseUrl, drop } = await createTestDatabase();
   const server = await startTestServer({ settings: { databaseUrl } });

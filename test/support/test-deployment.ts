@@ -1,10 +1,10 @@
 import pg from 'pg';
-import { expect, onTestFinished } from 'vitest';
+import { expect, inject, onTestFinished } from 'vitest';
 import { createDeployment } from './production-server';
 
 /** A deployment that is closed when the current test ends. */
-export async function createTestDeployment() {
-  const deployment = await createDeployment();
+export async function createTestDeployment({ isMigrated = true } = {}) {
+  const deployment = await createDeployment(isMigrated ? inject('templateName') : undefined);
   onTestFinished(() => deployment.close());
   return deployment;
 }

@@ -5,6 +5,7 @@ import fastify from 'fastify';
 
 /** A production build whose stack traces and profiles keep their function names. */
 export function buildPreview() {
+  // On 2 cores, Metro would start only one worker.
   return runExpo('dev/preview', [
     'export',
     '--platform',
