@@ -106,6 +106,19 @@ export default defineConfig(
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
+  {
+    files: TEST_FILES,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'vi',
+          property: 'mock',
+          message: 'Vitest files share their imports, so the mock would leak. Use vi.spyOn.',
+        },
+      ],
+    },
+  },
   { files: ['apps/**', 'packages/**'], ignores: TEST_FILES, rules: restrictImports() },
   {
     files: ['packages/domain/**'],

@@ -9,8 +9,9 @@ export default defineConfig({
     globalSetup: ['test/support/build-production.ts', 'test/support/template-database.ts'],
     setupFiles: ['test/support/seed-property-tests.ts'],
     reporters: ['dot'],
-    // No file mocks a module, so the files of a worker share its imports.
+    // The files of a worker share its imports, so a lint rule forbids vi.mock.
     isolate: false,
+    restoreMocks: true,
     // Each worker runs servers, and PostgreSQL allows 100 connections by default.
     maxWorkers: 2,
     // No test crashes PostgreSQL, so a commit need not wait for the disk.
