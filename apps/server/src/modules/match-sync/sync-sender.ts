@@ -1,10 +1,8 @@
-import type { MatchStatus } from '@league/domain';
+import { isReportExpected } from '@league/domain';
 import type { Transaction } from '../../database/database';
 import { RequestError } from '../../http/request-error';
 import { requireLeagueVisible } from '../access/league-access';
 import type { LockedMatch } from '../matches/locked-match';
-
-const CLOSED_STATUSES: MatchStatus[] = ['postponed', 'cancelled', 'reported', 'confirmed'];
 
 /** The phone that sends items for one match. */
 export interface SyncSender {
@@ -64,7 +62,7 @@ export function needsReview(
 ): boolean {
   return (
     match.refereeId !== sender.userId ||
-    CLOSED_STATUSES.includes(match.status) ||
+    !isReportExpected(match.status) ||
     baseVersion < sender.foreignVersion ||
     sender.hasItemInReview
   );
