@@ -15,7 +15,8 @@ import { workerHeartbeats } from './0121-worker-heartbeats';
 import { community } from './0130-community';
 import { leagueParticipants } from './0140-league-participants';
 import { roleMailCounts } from './0141-role-mail-counts';
-import { postponedLegs } from './0142-postponed-legs';
+import { postponedMatches } from './0142-postponed-matches';
+import { discardedReports } from './0143-discarded-reports';
 
 /** SQL by migration name. Names sort in execution order, and a released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -36,5 +37,6 @@ export const MIGRATIONS: Record<string, string> = {
   '0130-community': community,
   '0140-league-participants': leagueParticipants,
   '0141-role-mail-counts': roleMailCounts,
-  '0142-postponed-legs': postponedLegs,
+  '0142-postponed-matches': postponedMatches,
+  '0143-discarded-reports': discardedReports,
 };

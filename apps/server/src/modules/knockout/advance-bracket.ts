@@ -23,39 +23,18 @@ export async function insertTieMatches(
   const rows = ties.flatMap((tie) => {
     const pairing = findTiePairing(tie);
     if (!pairing || tie.matches.length > 0) return [];
-    return tie.legs.map(({ tieId, leg, round, kickoffAt, venueId }) => ({
+    return tie.legs.map(({ tieId, ...schedule }) => ({
       id: randomUUID(),
       version: 0,
       leagueId,
       stageId,
       knockoutTieId: tieId,
-      leg,
-      round,
-      kickoffAt,
-      venueId,
-      ...getLegSides(pairing, leg, tie.legCount),
+      ...schedule,
+      ...getLegSides(pairing, schedule.leg, tie.legCount),
     }));
   });
   await insertRows(transaction, 'matches', rows);
   await enqueueNotifications(transaction, rows.map(createKnockoutCause));
-}
-
-async function savePostponement(
-  transaction: Transaction,
-  match: LockedMatch,
-  tie: StoredTie,
-): Promise<void> {
-  await transaction
-    .updateTable('knockoutLegs')
-    .set({ wasPostponed: match.status === 'postponed' })
-    .where('tieId', '=', tie.id)
-    .where('leg', '=', match.leg)
-    .execute();
-}
-
-function isPostponed(match: LockedMatch, tie: StoredTie): boolean {
-  if (match.status !== 'cancelled') return match.status === 'postponed';
-  return tie.legs.some(({ leg, wasPostponed }) => leg === match.leg && wasPostponed);
 }
 
 /**
@@ -73,7 +52,7 @@ function alignMatchWithTie(match: LockedMatch, tie: StoredTie): LockedMatch {
   if (!pairing) return { ...match, status: 'cancelled' };
   const hasSameTeams = pairing.every(({ teamId }) => getTeamIds(match).includes(teamId));
   const sides = hasSameTeams ? {} : getLegSides(pairing, match.leg, tie.legCount);
-  return { ...match, ...sides, status: isPostponed(match, tie) ? 'postponed' : 'scheduled' };
+  return { ...match, ...sides, status: match.wasPostponed ? 'postponed' : 'scheduled' };
 }
 
 function listOutdatedMatches(tie: StoredTie): StoredTie['matches'] {
@@ -124,9 +103,7 @@ export async function updateBracketOnMatchChange(
   for (const tie of ties) {
     for (const { id } of listOutdatedMatches(tie)) {
       const match = await lockMatch(transaction, id);
-      const next = alignMatchWithTie(match, tie);
-      if (next.status === 'cancelled') await savePostponement(transaction, match, tie);
-      await saveRelatedMatch({ previous: match, next, actor });
+      await saveRelatedMatch({ previous: match, next: alignMatchWithTie(match, tie), actor });
     }
   }
 }

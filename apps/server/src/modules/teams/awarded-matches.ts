@@ -24,9 +24,12 @@ export function createAwardChange(withdrawnTeamIds: Set<string>, reason: string)
   };
 }
 
-/** True for a future match that was awarded or cancelled without being played. */
+/** True for a match that was awarded or cancelled unplayed, while it was still to come. */
 export function isSettledInAdvance(match: LockedMatch, now: Date): boolean {
   const isSettled = AWARDED_OUTCOMES.includes(match.outcome) || match.status === 'cancelled';
   const isUnplayed = match.events.every((event) => event.type === 'score_override');
-  return isSettled && isUnplayed && new Date(match.kickoffAt) > now;
+  // The kickoff of a postponed match says nothing about when it would have been played.
+  const wasAwaitingDate =
+    match.wasPostponed && (match.isAwardedByWithdrawal || match.status === 'cancelled');
+  return isSettled && isUnplayed && (wasAwaitingDate || new Date(match.kickoffAt) > now);
 }

@@ -41,7 +41,8 @@ function isMatchRemaining(
 function restoreMatch(match: LockedMatch): LockedMatch {
   if (isMatchUpcoming(match.status)) return match;
   const cancelled = applyMatchAction(removeScoreOverride(match), 'annul');
-  return { ...applyMatchAction(cancelled, 'reschedule'), isAwardedByWithdrawal: false };
+  const scheduled = { ...applyMatchAction(cancelled, 'reschedule'), isAwardedByWithdrawal: false };
+  return match.wasPostponed ? applyMatchAction(scheduled, 'postpone') : scheduled;
 }
 
 /** Returns the id of the new team, which joins the group of `team`. */

@@ -1,7 +1,13 @@
-import { getStandingsEndpoint, replaceTeamEndpoint, withdrawTeamEndpoint } from '@league/api';
+import {
+  getStandingsEndpoint,
+  postponeMatchEndpoint,
+  replaceTeamEndpoint,
+  withdrawTeamEndpoint,
+} from '@league/api';
 import { acceptInvite, createInvite, getTeam } from '@league/test-support/invite-fixtures';
 import { createLeagueFixture, createTeamFixture } from '@league/test-support/league-fixtures';
 import {
+  changeMatch,
   enterAndConfirmResult,
   getMatch,
   scheduleMatch,
@@ -108,6 +114,21 @@ test.each(['keep', 'annul'])(
       homeScore: 0,
       awayTeam: { name: 'E' },
     });
+  },
+);
+
+test.each(['keep', 'annul'])(
+  'gives a replacement a postponed match as postponed after a withdrawal with %s',
+  async (results) => {
+    const { league, futureMatch, changeTeam } = await createSeasonFixture();
+    const pastRound = { round: 3, kickoffAt: '2020-03-01T10:00:00Z' };
+    const match = await scheduleMatch(league, futureMatch.home, futureMatch.away, pastRound);
+    await changeMatch(match, postponeMatchEndpoint);
+    await changeTeam(withdrawTeamEndpoint, { results });
+
+    await changeTeam(replaceTeamEndpoint, { name: 'E' });
+
+    expect(await getMatch(match)).toMatchObject({ status: 'postponed', awayTeam: { name: 'E' } });
   },
 );
 
