@@ -1,5 +1,5 @@
 import type { RefereeMatch } from '@league/api';
-import { isReportExpected } from '@league/domain';
+import { hasMatchEnded, hasMatchStarted, isReportExpected } from '@league/domain';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
 import type { SqlDatabase } from '../device/device';
@@ -27,7 +27,10 @@ function mergeServerMatch(
   if (match.version < stored.match.version) return stored;
   // Unchanged parts keep their identity, which saves writes and renders.
   const sharedMatch = replaceEqualDeep(stored.match, match);
-  return removeSettledItems({ ...stored, match: sharedMatch, isInAgenda });
+  // The draft belongs to a result that an organizer has discarded.
+  const isDraftObsolete = hasMatchEnded(stored.match.status) && !hasMatchStarted(match.status);
+  const draft = isDraftObsolete ? {} : stored.draft;
+  return removeSettledItems({ ...stored, match: sharedMatch, isInAgenda, draft });
 }
 
 export function createMatchStore(

@@ -83,13 +83,22 @@ export async function saveStoredMatch(
   }
 }
 
-/** Deletes matches from before `kickoffAt` that have left the agenda and have no outbox item. */
+/**
+ * Deletes matches from before `kickoffAt` that have left the agenda, if the server holds all their
+ * items. Those never settle on the phone of a referee who can no longer see the league.
+ */
 export async function deleteObsoleteMatches(execute: ExecuteSql, kickoffAt: string): Promise<void> {
   await execute(
     `delete from stored_matches
      where not is_in_agenda and kickoff_at < ?
-       and (user_id, match_id) not in (select user_id, match_id from outbox_items)`,
+       and (user_id, match_id) not in (
+         select user_id, match_id from outbox_items where status in ('pending', 'failed')
+       )`,
     [kickoffAt],
+  );
+  await execute(
+    `delete from outbox_items
+     where (user_id, match_id) not in (select user_id, match_id from stored_matches)`,
   );
 }
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { useDevice, useOutbox } from '../../../services/services-context';
 import { useIsReferee } from '../../../services/use-profile';
 import { useReportSentToast } from '../report/use-report-sent-toast';
@@ -14,7 +15,11 @@ export function RefereeStartup(): ReactNode {
   const { links } = useDevice();
   const outbox = useOutbox();
   const navigation = useNavigation();
-  const { isFetchedAfterMount } = useAgendaQuery({ enabled: useIsReferee() });
+  // The agenda of a former referee is empty, and loading it releases their stored matches.
+  const hasAgendaMatches = useStore(outbox.matches, (matches) =>
+    Object.values(matches).some((stored) => stored.isInAgenda),
+  );
+  const { isFetchedAfterMount } = useAgendaQuery({ enabled: useIsReferee() || hasAgendaMatches });
   const hasReopened = useRef(false);
   useReportSentToast();
 

@@ -33,7 +33,7 @@ export function listStoredAgendaMatches(matches: StoredMatches): LocalMatch[] {
 
 export function findMatchInPlay(matches: StoredMatches): LocalMatch | undefined {
   return listStoredAgendaMatches(matches)
-    .filter(({ status }) => isMatchInPlay(status))
+    .filter(({ id, status }) => isMatchInPlay(status) && matches[id]?.isInAgenda)
     .at(-1);
 }
 
