@@ -9,7 +9,11 @@ import {
   playAndConfirmMatch,
   submitReport,
 } from '../support/match-fixtures';
-import { createConflictFixture, createFlaggedReportFixture } from '../support/review-fixtures';
+import {
+  createAbandonedMatchFixture,
+  createConflictFixture,
+  createFlaggedReportFixture,
+} from '../support/review-fixtures';
 import { scheduleRematch } from '../support/standings-fixtures';
 import { createUserFixture } from '../support/user-fixtures';
 
@@ -47,6 +51,16 @@ test('confirms a report that arrives while the page is open', async ({ app, open
   await clickButton(page, 'Confirm');
 
   await expect(page.getByRole('listitem')).toContainText('Confirmed');
+});
+
+test('postpones an abandoned match after a warning about its result', async ({ app, openWeb }) => {
+  const page = await openWeb(describePage(await createAbandonedMatchFixture(app), 'results'));
+
+  await chooseRowAction(page, 'Postpone match');
+  await page.getByText('goals and cards of this match are removed').waitFor();
+  await submitReason(page, 'To be replayed');
+
+  await expect(page.getByRole('listitem')).toContainText('Postponed');
 });
 
 test('corrects the score of a confirmed match in one step', async ({ app, openWeb }) => {

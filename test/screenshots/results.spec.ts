@@ -6,7 +6,11 @@ import {
   scheduleMatch,
   changeMatch,
 } from '../support/match-fixtures';
-import { createConflictFixture, createFlaggedReportFixture } from '../support/review-fixtures';
+import {
+  createAbandonedMatchFixture,
+  createConflictFixture,
+  createFlaggedReportFixture,
+} from '../support/review-fixtures';
 import { capturePhone, captureWeb, failRequests, holdRequests } from './support/capture-screen';
 
 const OVERVIEW_URL = '**/round-overview*';
@@ -106,6 +110,13 @@ capturePhone('match-actions', 'edit confirmed score', async ({ app }) => {
 capturePhone('match-actions', 'postpone', async ({ app }) =>
   describeReview(await createMatchFixture(app), clickButton('Postpone match')),
 );
+capturePhone(
+  'match-actions',
+  'postpone abandoned',
+  async ({ app }) =>
+    describeReview(await createAbandonedMatchFixture(app), clickButton(/Postpone match|Aplazar/)),
+  WITH_VARIANTS,
+);
 capturePhone('match-actions', 'referee', async ({ app }) =>
   describeReview(await createMatchFixture(app), clickButton('Change referee')),
 );
@@ -160,6 +171,16 @@ captureWeb(
       await createMatchFixture(app, { pointsShootoutWin: 1 }),
       clickButton(/walkover|incomparecencia/),
     ),
+  WITH_VARIANTS,
+);
+captureWeb(
+  'result-match',
+  'postpone abandoned',
+  async ({ app }) =>
+    describeMatchPage(await createAbandonedMatchFixture(app), async (page) => {
+      await clickButton(/^(More|Más)$/)(page);
+      await page.getByRole('menuitem', { name: /Postpone match|Aplazar/ }).click();
+    }),
   WITH_VARIANTS,
 );
 captureWeb(

@@ -71,3 +71,12 @@ export async function createFlaggedReportFixture(app) {
   });
   return match;
 }
+
+/** The referee has reported it as abandoned at 1-0, with notes and one present player. */
+export async function createAbandonedMatchFixture(app) {
+  const match = await createMatchFixture(app);
+  await startMatch(match, [buildPlayerEvent('goal', match.home, 9)]);
+  const presentPlayerIds = [match.home.playerIds[7]];
+  await submitReport(match, { outcome: 'abandoned', notes: 'Waterlogged pitch', presentPlayerIds });
+  return match;
+}

@@ -81,18 +81,23 @@ export const reopenMatchEndpoint = defineEndpoint({
   body: reasonBodySchema,
 });
 
+const callOffBodySchema = reasonBodySchema.extend({
+  /** Also accepts an unconfirmed match that was abandoned or never started, and clears its record. */
+  shouldDiscardResult: z.boolean().default(false),
+});
+
 export const postponeMatchEndpoint = defineEndpoint({
   ...matchActionDefinition,
   path: '/matches/:id/postpone',
   summary: "Postpone a scheduled match, and with `includesSameDay` the league's others on its date",
-  body: reasonBodySchema.extend({ includesSameDay: z.boolean().default(false) }),
+  body: callOffBodySchema.extend({ includesSameDay: z.boolean().default(false) }),
 });
 
 export const cancelMatchEndpoint = defineEndpoint({
   ...matchActionDefinition,
   path: '/matches/:id/cancel',
   summary: 'Cancel an unplayed match',
-  body: reasonBodySchema,
+  body: callOffBodySchema,
 });
 
 export const overrideScoreEndpoint = defineEndpoint({

@@ -1,4 +1,4 @@
-import { canConfirmOnSave } from '@league/domain';
+import { canConfirmOnSave, canDiscardResult } from '@league/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { ApiError } from '../client/api-error';
@@ -79,6 +79,8 @@ interface StatusChangeSubmission extends FormSubmission<{ reason: string }> {
   /** For `postpone`: also postpones the league's other matches on the same date. */
   includesSameDay: boolean;
   toggleSameDay(): void;
+  /** True when `postpone` or `cancel` also removes the match's result and events. */
+  shouldDiscardResult: boolean;
 }
 
 export function useStatusChangeSubmission({
@@ -92,9 +94,12 @@ export function useStatusChangeSubmission({
     onSuccess: () => onSaved(),
   });
   const shouldReopen = match.status === 'confirmed';
+  const shouldDiscardResult =
+    (action === 'postpone' || action === 'cancel') && canDiscardResult(match);
+  const options = { shouldReopen, includesSameDay, shouldDiscardResult };
   return {
-    submit: ({ reason }) =>
-      mutate({ params: { id: match.id }, body: { reason, shouldReopen, includesSameDay } }),
+    submit: ({ reason }) => mutate({ params: { id: match.id }, body: { reason, ...options } }),
+    shouldDiscardResult,
     includesSameDay,
     toggleSameDay: () => setIncludesSameDay(!includesSameDay),
     isPending,

@@ -11,6 +11,7 @@ export type MatchAction =
   | 'enter_result'
   | 'confirm'
   | 'reopen'
+  | 'discard_result'
   | 'postpone'
   | 'reschedule'
   | 'cancel'
@@ -61,9 +62,17 @@ const matchMachine = createMachine({
         report_unfinished: 'reported',
         enter_result: 'reported',
         confirm: 'confirmed',
+        discard_result: 'scheduled',
       },
     },
-    reported: { on: { enter_result: 'reported', confirm: 'confirmed', reopen: 'finished' } },
+    reported: {
+      on: {
+        enter_result: 'reported',
+        confirm: 'confirmed',
+        reopen: 'finished',
+        discard_result: 'scheduled',
+      },
+    },
     confirmed: { on: { reopen: 'finished' } },
     postponed: { on: { reschedule: 'scheduled', enter_result: 'reported', cancel: 'cancelled' } },
     cancelled: { on: { reschedule: 'scheduled', enter_result: 'reported' } },

@@ -52,6 +52,15 @@ test('does not offer confirm while a conflict is open', () => {
   expect(actions).not.toContain('confirm');
 });
 
+test.each([
+  [{ status: 'reported', outcome: 'played', periodStartedAt: null }, true],
+  [{ status: 'finished', outcome: 'abandoned', periodStartedAt: KICKOFF_AT }, true],
+  [{ status: 'reported', outcome: 'played', periodStartedAt: KICKOFF_AT }, false],
+  [{ status: 'confirmed', outcome: 'abandoned', periodStartedAt: null }, false],
+])('offering postpone for %j is %s', (fields, expected) => {
+  expect(listOrganizerActions({ ...MATCH, ...fields }).includes('postpone')).toBe(expected);
+});
+
 test('does not offer a reminder without a referee', () => {
   const match = { ...MATCH, referee: null, attentionReason: 'missing_report' };
 
@@ -60,6 +69,7 @@ test('does not offer a reminder without a referee', () => {
 
 test.each([
   [{}, 'confirm'],
+  [{ outcome: 'abandoned' }, 'review'],
   [{ redCardCount: 1 }, 'review'],
   [{ report: { notes: 'Floodlights failed' } }, 'review'],
   [{ flags: [{ type: 'unknown_number' }] }, 'review'],

@@ -1,5 +1,10 @@
 import { getNextMatchStatus } from './match-machine';
-import { hasMatchStarted, isMatchInPlay, type MatchStatus } from './match-result';
+import {
+  hasMatchStarted,
+  isMatchInPlay,
+  type MatchOutcome,
+  type MatchStatus,
+} from './match-result';
 
 /** Why a match needs an organizer, most urgent first. */
 export const ATTENTION_REASONS = ['conflict', 'reported', 'missing_report'] as const;
@@ -50,8 +55,23 @@ const ORGANIZER_ACTIONS = [
 ] as const;
 export type OrganizerAction = (typeof ORGANIZER_ACTIONS)[number];
 
-interface ActionMatch {
+interface ResultMatch {
   status: MatchStatus;
+  outcome: MatchOutcome;
+  periodStartedAt: string | null;
+}
+
+/** An unconfirmed match can still be postponed or cancelled if it was abandoned or never started. */
+export function canDiscardResult({ status, outcome, periodStartedAt }: ResultMatch): boolean {
+  const isIncomplete = outcome === 'abandoned' || periodStartedAt === null;
+  return isIncomplete && getNextMatchStatus(status, 'discard_result') !== null;
+}
+
+function canCallOff(match: ResultMatch, action: 'postpone' | 'cancel'): boolean {
+  return canDiscardResult(match) || getNextMatchStatus(match.status, action) !== null;
+}
+
+interface ActionMatch extends ResultMatch {
   hasConflict: boolean;
   hasScoreOverride: boolean;
   referee: object | null;
@@ -70,8 +90,8 @@ export function listOrganizerActions(match: ActionMatch): OrganizerAction[] {
     reopen: getNextMatchStatus(status, 'reopen') !== null,
     remind_referee: match.referee !== null && match.attentionReason === 'missing_report',
     replace_referee: isReportExpected(status) || status === 'postponed',
-    postpone: getNextMatchStatus(status, 'postpone') !== null,
-    cancel: !match.knockout && getNextMatchStatus(status, 'cancel') !== null,
+    postpone: canCallOff(match, 'postpone'),
+    cancel: !match.knockout && canCallOff(match, 'cancel'),
   };
   return ORGANIZER_ACTIONS.filter((action) => isAvailable[action]);
 }
@@ -95,10 +115,13 @@ interface RowMatch extends ActionMatch {
   flags: readonly unknown[];
 }
 
-/** The buttons of a match in a list. A red card, a note or a flag makes Review the main one. */
+/** The buttons of a match in a list. Review is the main one when the match needs a decision. */
 export function listRowActions(match: RowMatch): RowAction[] {
   const isReviewAdvised =
-    match.redCardCount > 0 || match.report.notes !== '' || match.flags.length > 0;
+    match.outcome === 'abandoned' ||
+    match.redCardCount > 0 ||
+    match.report.notes !== '' ||
+    match.flags.length > 0;
   const review: RowAction = { action: 'review', isPrimary: isReviewAdvised };
   const confirm: RowAction = { action: 'confirm', isPrimary: !isReviewAdvised };
   const remind: RowAction = { action: 'remind_referee', isPrimary: false };

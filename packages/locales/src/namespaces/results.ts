@@ -82,6 +82,7 @@ export const results = defineNamespace({
       shootoutLevel: 'A shoot-out needs a winner',
       saveAndConfirm: 'Save and confirm',
       reopensMatch: 'This result is confirmed. After a change it counts once you confirm it again.',
+      discardsResult: 'The result, the report and any goals and cards of this match are removed.',
       sameDay: 'Postpone every match on {{date}}',
       sameDayHint: 'For a rained-off day.',
       reasonHint: 'Kept in the league’s audit log.',
@@ -190,6 +191,7 @@ export const results = defineNamespace({
       saveAndConfirm: 'Guardar y confirmar',
       reopensMatch:
         'Este resultado está confirmado. Tras un cambio, contará cuando lo confirmes de nuevo.',
+      discardsResult: 'Se quitan el resultado, el acta y los goles y tarjetas de este partido.',
       sameDay: 'Aplazar todos los partidos del {{date}}',
       sameDayHint: 'Para un día de lluvia.',
       reasonHint: 'Queda en el historial de cambios de la liga.',

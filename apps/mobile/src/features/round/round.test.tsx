@@ -10,8 +10,11 @@ import {
   submitReport,
 } from '@league/test-support/match-fixtures';
 import { app, fillField, pressButton, renderApp } from '@league/test-support/phone/render-app';
-import { createConflictFixture } from '@league/test-support/review-fixtures';
-import { screen } from '@testing-library/react-native';
+import {
+  createAbandonedMatchFixture,
+  createConflictFixture,
+} from '@league/test-support/review-fixtures';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 const openRound = (match) => renderApp({ user: match.league.organizer, path: '/round' });
 const openReview = (match) =>
@@ -155,6 +158,17 @@ describe('rescheduling', () => {
 
     await screen.findByText('Scheduled');
     expect(await getMatch(match)).toMatchObject({ kickoffAt: '2040-04-01T09:05:00.000Z' });
+  });
+
+  test('postpones an abandoned match after a warning about its result', async () => {
+    await openReview(await createAbandonedMatchFixture(app));
+
+    await pressButton('Postpone match');
+    await screen.findByText(/goals and cards of this match are removed/);
+    await fillField('Reason', 'To be replayed');
+    fireEvent.press(screen.getAllByRole('button', { name: 'Postpone match' }).at(-1));
+
+    expect(await screen.findByRole('button', { name: 'Set a new date' })).toBeOnTheScreen();
   });
 
   test('warns when a match is moved to an occupied venue', async () => {

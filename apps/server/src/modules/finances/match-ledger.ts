@@ -53,7 +53,7 @@ function listLedgerMatches(
       'matches.kickoffAt',
       'leagues.timeZone',
       sql<boolean>`matches.status = 'confirmed'`.as('isConfirmed'),
-      sql<boolean>`exists (select from match_reports where match_id = matches.id)`.as(
+      sql<boolean>`exists (select from match_reports where match_id = matches.id and not is_discarded)`.as(
         'hasRefereeReport',
       ),
       cardsColumn.as('events'),

@@ -6,8 +6,8 @@ import { requireOrganizedLeagueId } from '../access/league-access';
 import { runLeagueTransaction } from '../leagues/league-transaction';
 import { lockMatches, type LockedMatch } from '../matches/locked-match';
 import { lockScheduleMatches } from '../schedule/schedule-matches';
+import { createCallOffChange } from './call-off-changes';
 import { saveOrganizerChange, saveOrganizerChanges } from './organizer-change';
-import { createPostponeChange } from './status-changes';
 
 /** The league's scheduled matches whose date in `timeZone` equals that of `match`. */
 async function lockSameDayMatches(
@@ -27,10 +27,10 @@ export async function postponeMatch(
   context: Context,
   userId: string,
   matchId: string,
-  { reason, includesSameDay }: EndpointBody<typeof postponeMatchEndpoint>,
+  { includesSameDay, ...input }: EndpointBody<typeof postponeMatchEndpoint>,
 ): Promise<{ version: number }> {
   const leagueId = await requireOrganizedLeagueId(context.database, userId, 'matches', matchId);
-  const change = createPostponeChange(reason);
+  const change = createCallOffChange('postpone', input);
   return runLeagueTransaction(context.database, leagueId, async (transaction, { timeZone }) => {
     const match = await saveOrganizerChange(context, transaction, { userId, matchId }, change);
     if (includesSameDay) {

@@ -17,6 +17,7 @@ export async function listLatestReports(
     .distinctOn('matchId')
     .select(['matchId', 'content', 'submittedAt'])
     .where('matchId', '=', anyOfIds(matchIds))
+    .where('isDiscarded', '=', false)
     .orderBy('matchId')
     .orderBy('matchVersion', 'desc')
     .execute();

@@ -16,6 +16,7 @@ import {
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../../context';
 import { registerRoute } from '../../http/register-route';
+import { createCallOffChange } from './call-off-changes';
 import { createResolutionChange } from './conflict-change';
 import { createAssignmentChange, createEventEditChange } from './event-changes';
 import { getMatchReview } from './get-match-review';
@@ -28,12 +29,7 @@ import {
   createRemoveOverrideChange,
   createResultChange,
 } from './score-changes';
-import {
-  appendConfirmation,
-  createCancelChange,
-  createConfirmChange,
-  createReopenChange,
-} from './status-changes';
+import { appendConfirmation, createConfirmChange, createReopenChange } from './status-changes';
 
 export function registerMatchResultRoutes(app: FastifyInstance, context: Context): void {
   registerRoute(app, getRoundOverviewEndpoint, ({ userId, params, query }) =>
@@ -52,7 +48,7 @@ export function registerMatchResultRoutes(app: FastifyInstance, context: Context
     postponeMatch(context, userId, params.id, body),
   );
   registerRoute(app, cancelMatchEndpoint, ({ userId, params, body }) =>
-    changeMatchAsOrganizer(context, userId, params.id, createCancelChange(body.reason)),
+    changeMatchAsOrganizer(context, userId, params.id, createCallOffChange('cancel', body)),
   );
   registerRoute(app, overrideScoreEndpoint, ({ userId, params, body }) =>
     changeMatchAsOrganizer(

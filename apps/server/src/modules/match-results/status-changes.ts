@@ -58,19 +58,3 @@ export function createReopenChange(reason: string): OrganizerChange {
     getNextMatch: (match) => ({ ...applyMatchAction(match, 'reopen'), reopenReason: reason }),
   };
 }
-
-export function createPostponeChange(reason: string): OrganizerChange {
-  return {
-    action: 'match_postponed',
-    reason,
-    getNextMatch: (match) => applyMatchAction(match, 'postpone'),
-  };
-}
-
-export function createCancelChange(reason: string): OrganizerChange {
-  return {
-    action: 'match_cancelled',
-    reason,
-    getNextMatch: (match) => applyMatchAction(match, 'cancel'),
-  };
-}

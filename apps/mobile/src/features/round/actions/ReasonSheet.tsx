@@ -7,10 +7,11 @@ import {
   type StatusChangeAction,
 } from '@league/api/react';
 import { formatSameDayOption } from '@league/locales';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { OptionRow, Text } from '../../../ui';
+import { Banner, OptionRow, Text } from '../../../ui';
 import { FormSheet } from './FormSheet';
 import { ReasonField } from './ReasonField';
 
@@ -60,6 +61,9 @@ export function StatusChangeSheet(props: OrganizerForm<StatusChangeAction>): Rea
       reopensMatch={reopensMatch}
       onClose={onClose}
     >
+      {submission.shouldDiscardResult && (
+        <Banner tone="warning" icon={Info} message={t('form.discardsResult')} />
+      )}
       {action === 'postpone' && (
         <OptionRow
           role="checkbox"

@@ -1,4 +1,11 @@
-import { countGoals, getScoringSide, getTeamIds, hasMatchEnded, isGoalEvent } from '@league/domain';
+import {
+  countGoals,
+  getScoringSide,
+  getTeamIds,
+  hasMatchEnded,
+  isGoalEvent,
+  isMatchCalledOff,
+} from '@league/domain';
 import dayjs from 'dayjs';
 import type { Transaction } from '../../../database/database';
 import type { LockedMatch, MatchChange, StoredEvent } from '../../matches/locked-match';
@@ -94,8 +101,9 @@ export async function reconcileGoalCauses(
       corrections.push(createGoalCause('goal_removed', current, removed, current.events));
     }
   }
-  // After the end, the corrected result is the one notice.
-  if (hasMatchEnded(previous.status) && hasMatchEnded(current.status)) return [];
+  // After the end, the corrected result, postponement or cancellation is the one notice.
+  const isClosed = hasMatchEnded(current.status) || isMatchCalledOff(current.status);
+  if (hasMatchEnded(previous.status) && isClosed) return [];
   const liveGoals = current.events
     .filter((goal) => newGoals.has(goal) && !goal.isRetroactive)
     .slice(-MAX_GOALS_PER_CHANGE);

@@ -24,8 +24,8 @@ function hasNewResult({ previous, current }: MatchChange): boolean {
 }
 
 /**
- * The latest announced result of each match that has a new one, by match id, unless a cancellation
- * has voided it since.
+ * The latest announced result of each match that has a new one, by match id, unless the match
+ * was called off since.
  */
 export async function findAnnouncedResults(
   transaction: Transaction,
@@ -38,11 +38,13 @@ export async function findAnnouncedResults(
     .distinctOn('matchId')
     .select(['matchId', 'type', 'details'])
     .where('matchId', '=', anyOfIds(matchIds))
-    .where('type', 'in', ['result', 'result_corrected', 'match_cancelled'])
+    .where('type', 'in', ['result', 'result_corrected', 'match_cancelled', 'match_postponed'])
     .orderBy('matchId')
     .orderBy('id', 'desc')
     .execute();
-  const resultCauses = latestCauses.filter((cause) => cause.type !== 'match_cancelled');
+  const resultCauses = latestCauses.filter(
+    ({ type }) => type === 'result' || type === 'result_corrected',
+  );
   return new Map(resultCauses.map((cause) => [cause.matchId, cause.details]));
 }
 

@@ -1,8 +1,10 @@
 import { useStatusChangeSubmission, type StatusChangeForm } from '@league/api/react';
 import { formatMatchName, formatSameDayOption } from '@league/locales';
 import { Checkbox } from '@mantine/core';
+import { Info } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../ui/Banner';
 import { ReasonModal } from '../../../ui/ReasonModal';
 import { ReopenNotice } from './ReopenNotice';
 
@@ -20,6 +22,11 @@ export function StatusChangeModal(props: StatusChangeForm): ReactNode {
       onSubmit={(reason) => submission.submit({ reason })}
       onClose={onClose}
     >
+      {submission.shouldDiscardResult && (
+        <Banner color="yellow" icon={Info}>
+          {t('form.discardsResult')}
+        </Banner>
+      )}
       {action === 'postpone' && (
         <Checkbox
           label={formatSameDayOption(i18n, match)}
