@@ -1,4 +1,5 @@
 import {
+  createPlayerEndpoint,
   getPlayerCardEndpoint,
   listFormerPlayersEndpoint,
   removePlayerEndpoint,
@@ -160,6 +161,25 @@ test('restores a removed player with their goals', async () => {
   await transferPlayer(league, playerId, home);
 
   expect(await getCard(league, playerId)).toMatchObject({ isActive: true, goalCount: 1 });
+});
+
+test('keeps the sanction of a removed player who is added again by name', async () => {
+  const { league, home, playerId } = await createHistoryFixture('red');
+  await requestPlayer(league, removePlayerEndpoint, playerId);
+
+  const body = { displayName: 'diego salas', shirtNumber: 21 };
+  const { id } = await requestPlayer(league, createPlayerEndpoint, home.id, body);
+
+  expect((await getCard(league, id)).sanctions).toMatchObject([{ matchesRemaining: 1 }]);
+});
+
+test("adds a new player under the name of a former member's account", async () => {
+  const { league, home, member } = await createFormerMemberFixture();
+
+  const body = { displayName: member.displayName, shirtNumber: 21 };
+  const { id } = await requestPlayer(league, createPlayerEndpoint, home.id, body);
+
+  expect(id).not.toBe(member.playerId);
 });
 
 test('keeps the sanction of a member who leaves and joins another team', async () => {
