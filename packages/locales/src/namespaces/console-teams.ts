@@ -81,7 +81,7 @@ export const consoleTeams = defineNamespace({
       keepMessage: 'Each opponent that it has yet to play wins {{score}} by walkover.',
       annul: 'Annul all its matches',
       annulMessage:
-        'Their points, goals and cards no longer count for anyone. Playoff results stay.',
+        'Their points, goals and cards no longer count for anyone, and their match fees and fines are reversed. Playoff results stay.',
     },
     replace: 'Replace team',
     replaceTitle: 'Replace {{team}}',
@@ -176,7 +176,7 @@ export const consoleTeams = defineNamespace({
       keepMessage: 'Cada rival pendiente gana {{score}} por incomparecencia.',
       annul: 'Anular todos sus partidos',
       annulMessage:
-        'Sus puntos, goles y tarjetas dejan de contar para todos. Las eliminatorias se mantienen.',
+        'Sus puntos, goles y tarjetas dejan de contar para todos, y se anulan sus cuotas de partido y multas. Las eliminatorias se mantienen.',
     },
     replace: 'Sustituir equipo',
     replaceTitle: 'Sustituir a {{team}}',

@@ -18,6 +18,7 @@ interface LedgerMatch extends ChargeableMatch {
   id: string;
   leagueId: string;
   isConfirmed: boolean;
+  isCancelled: boolean;
   kickoffAt: string;
   timeZone: string;
   /** Null until the charges of the current confirmation are posted. */
@@ -53,6 +54,7 @@ function listLedgerMatches(
       'matches.kickoffAt',
       'leagues.timeZone',
       sql<boolean>`matches.status = 'confirmed'`.as('isConfirmed'),
+      sql<boolean>`matches.status = 'cancelled'`.as('isCancelled'),
       sql<boolean>`exists (select from match_reports where match_id = matches.id and not is_discarded)`.as(
         'hasRefereeReport',
       ),
@@ -127,8 +129,12 @@ export async function reconcileMatchLedger(
     // The entries of a deleted team or referee belong to no balance.
     .where((eb) => eb('teamId', 'is not', null).or('refereeId', 'is not', null))
     .execute();
+  // Only an annulment cancels a confirmed match, and its referee has still done the work.
+  const annulledIds = matches.filter((match) => match.isCancelled).map((match) => match.id);
+  const isEarnedPay = ({ refereeId, matchId }: NewEntry): boolean =>
+    Boolean(refereeId) && annulledIds.some((id) => id === matchId);
   const reversals = subtractCharges(postedCharges, expectedCharges)
-    .filter((charge) => !charge.isWaived)
+    .filter((charge) => !charge.isWaived && !isEarnedPay(charge))
     .map((charge) => buildReversal(charge, now));
   const missingCharges = subtractCharges(expectedCharges, postedCharges);
   await insertRows(transaction, 'ledgerEntries', [...reversals, ...missingCharges]);

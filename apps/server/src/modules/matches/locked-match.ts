@@ -64,3 +64,8 @@ export async function lockMatch(transaction: Transaction, id: string): Promise<L
   if (!match) throw createNotFoundError();
   return match;
 }
+
+/** False for a match that has no event, or only a score that an organizer entered. */
+export function hasRecordedPlay(match: LockedMatch): boolean {
+  return match.events.some((event) => event.type !== 'score_override');
+}

@@ -1,7 +1,7 @@
 import { AWARDED_OUTCOMES, type MatchOutcome } from '@league/domain';
 import { applyMatchAction, type OrganizerChange } from '../match-results/organizer-change';
 import { createResultChange } from '../match-results/score-changes';
-import type { LockedMatch } from '../matches/locked-match';
+import { hasRecordedPlay, type LockedMatch } from '../matches/locked-match';
 
 function getAwardedOutcome(match: LockedMatch, withdrawnTeamIds: Set<string>): MatchOutcome {
   if (!withdrawnTeamIds.has(match.homeTeamId)) return 'home_walkover';
@@ -27,9 +27,8 @@ export function createAwardChange(withdrawnTeamIds: Set<string>, reason: string)
 /** True for a match that was awarded or cancelled unplayed, while it was still to come. */
 export function isSettledInAdvance(match: LockedMatch, now: Date): boolean {
   const isSettled = AWARDED_OUTCOMES.includes(match.outcome) || match.status === 'cancelled';
-  const isUnplayed = match.events.every((event) => event.type === 'score_override');
   // The kickoff of a postponed match says nothing about when it would have been played.
-  const wasAwaitingDate =
-    match.wasPostponed && (match.isAwardedByWithdrawal || match.status === 'cancelled');
-  return isSettled && isUnplayed && (wasAwaitingDate || new Date(match.kickoffAt) > now);
+  return (
+    isSettled && !hasRecordedPlay(match) && (match.wasPostponed || new Date(match.kickoffAt) > now)
+  );
 }

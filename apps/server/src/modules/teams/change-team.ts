@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import type { Transaction } from '../../database/database';
 import { RequestError } from '../../http/request-error';
 import { requireTeamNotSeeded } from '../knockout/seeded-teams';
-import type { LockedMatch } from '../matches/locked-match';
+import { hasRecordedPlay, type LockedMatch } from '../matches/locked-match';
 import { enqueueImageDeletion } from '../media/stored-images';
 import { lockTeamMatches } from './team-matches';
 import { changeTeamAsOrganizer } from './team-transaction';
@@ -25,9 +25,9 @@ export function updateTeam(
   });
 }
 
-/** An annulled match still has its events, and a conflict holds a referee's unreviewed ones. */
+/** An annulled match can still have recorded play, and a conflict holds a referee's unreviewed ones. */
 function isMatchDeletable(match: LockedMatch): boolean {
-  return !hasMatchStarted(match.status) && match.events.length === 0 && !match.hasConflict;
+  return !hasMatchStarted(match.status) && !hasRecordedPlay(match) && !match.hasConflict;
 }
 
 /** No page shows a player without a membership, so nobody could remove their name or photo. */

@@ -7,7 +7,13 @@ import {
   updateLeagueEndpoint,
   withdrawTeamEndpoint,
 } from '@league/api';
-import { getTeamAmountDue, MATCH_PRICES, setPrices } from '@league/test-support/finance-fixtures';
+import {
+  createPricedMatchFixture,
+  getRefereeAmountDue,
+  getTeamAmountDue,
+  MATCH_PRICES,
+  setPrices,
+} from '@league/test-support/finance-fixtures';
 import { followTeam } from '@league/test-support/follow-fixtures';
 import { getTeam } from '@league/test-support/invite-fixtures';
 import { createTeamFixture } from '@league/test-support/league-fixtures';
@@ -162,6 +168,29 @@ describe('a withdrawn team', () => {
     });
 
     await expect(request).rejects.toMatchObject({ code: 'team_withdrawn' });
+  });
+});
+
+describe('annulling a confirmed match', () => {
+  async function annulPricedMatch() {
+    const match = await createPricedMatchFixture(app);
+    await enterAndConfirmResult(match, 1, 0);
+    await withdrawTeam(match.league, match.away, 'annul');
+    return match;
+  }
+
+  test("reverses the opponent's match fee", async () => {
+    const { league, home } = await annulPricedMatch();
+
+    expect(await getTeamAmountDue(league, home)).toBe(0);
+  });
+
+  test("keeps the referee's pay, also after the team is deleted", async () => {
+    const { league, away } = await annulPricedMatch();
+
+    await requestAsOrganizer(league, deleteTeamEndpoint, { params: { id: away.id } });
+
+    expect(await getRefereeAmountDue(league)).toBe(MATCH_PRICES.refereePayMinorUnits);
   });
 });
 

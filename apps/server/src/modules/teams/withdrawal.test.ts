@@ -1,4 +1,5 @@
 import {
+  deleteTeamEndpoint,
   getStandingsEndpoint,
   postponeMatchEndpoint,
   replaceTeamEndpoint,
@@ -117,13 +118,19 @@ test.each(['keep', 'annul'])(
   },
 );
 
+/** A rematch that was postponed from a date in the past. */
+async function schedulePostponedMatch({ league, home, away }) {
+  const pastRound = { round: 3, kickoffAt: '2020-03-01T10:00:00Z' };
+  const match = await scheduleMatch(league, home, away, pastRound);
+  await changeMatch(match, postponeMatchEndpoint);
+  return match;
+}
+
 test.each(['keep', 'annul'])(
   'gives a replacement a postponed match as postponed after a withdrawal with %s',
   async (results) => {
-    const { league, futureMatch, changeTeam } = await createSeasonFixture();
-    const pastRound = { round: 3, kickoffAt: '2020-03-01T10:00:00Z' };
-    const match = await scheduleMatch(league, futureMatch.home, futureMatch.away, pastRound);
-    await changeMatch(match, postponeMatchEndpoint);
+    const { futureMatch, changeTeam } = await createSeasonFixture();
+    const match = await schedulePostponedMatch(futureMatch);
     await changeTeam(withdrawTeamEndpoint, { results });
 
     await changeTeam(replaceTeamEndpoint, { name: 'E' });
@@ -131,6 +138,26 @@ test.each(['keep', 'annul'])(
     expect(await getMatch(match)).toMatchObject({ status: 'postponed', awayTeam: { name: 'E' } });
   },
 );
+
+test('gives a replacement no annulled match that was postponed and then played', async () => {
+  const { futureMatch, changeTeam } = await createSeasonFixture();
+  const match = await schedulePostponedMatch(futureMatch);
+  await enterAndConfirmResult(match, 1, 0);
+  await changeTeam(withdrawTeamEndpoint, { results: 'annul' });
+
+  await changeTeam(replaceTeamEndpoint, { name: 'E' });
+
+  expect(await getMatch(match)).toMatchObject({ status: 'cancelled', awayTeam: { name: 'D' } });
+});
+
+test('deletes a team after its entered results are annulled', async () => {
+  const { league, team, changeTeam } = await createSeasonFixture();
+  await changeTeam(withdrawTeamEndpoint, { results: 'annul' });
+
+  await league.organizer.api.request(deleteTeamEndpoint, { params: { id: team.id } });
+
+  await expect(getTeam(league.organizer, team)).rejects.toMatchObject({ status: 404 });
+});
 
 test('gives a replacement no match against another withdrawn team', async () => {
   const { league, futureMatch, changeTeam } = await createSeasonFixture();
