@@ -32,6 +32,12 @@ async function createBusyLeague(app) {
   return league;
 }
 
+async function createPostponedMatch(app) {
+  const match = await createMatchFixture(app);
+  await changeMatch(match, postponeMatchEndpoint);
+  return match;
+}
+
 const clickButton = (name) => (page) => page.getByRole('button', { name }).first().click();
 
 const describeRound = (user, options) => ({ user, path: '/round', ...options });
@@ -117,6 +123,14 @@ capturePhone(
     describeReview(await createAbandonedMatchFixture(app), clickButton(/Postpone match|Aplazar/)),
   WITH_VARIANTS,
 );
+capturePhone('match-actions', 'result of postponed', async ({ app }) =>
+  describeReview(await createPostponedMatch(app), clickButton(/walkover/)),
+);
+capturePhone('match-actions', 'reported', async ({ app }) =>
+  describeReview(await createAbandonedMatchFixture(app), (page) =>
+    page.getByRole('button', { name: 'Cancel match' }).scrollIntoViewIfNeeded(),
+  ),
+);
 capturePhone('match-actions', 'referee', async ({ app }) =>
   describeReview(await createMatchFixture(app), clickButton('Change referee')),
 );
@@ -182,6 +196,9 @@ captureWeb(
       await page.getByRole('menuitem', { name: /Postpone match|Aplazar/ }).click();
     }),
   WITH_VARIANTS,
+);
+captureWeb('result-match', 'result of postponed', async ({ app }) =>
+  describeMatchPage(await createPostponedMatch(app), clickButton(/walkover/)),
 );
 captureWeb(
   'result-conflict',

@@ -54,6 +54,7 @@ export const ERROR_STATUSES = {
 
   // Matches
   invalid_match_status: 409,
+  kickoff_in_future: 409,
   match_changed: 409,
   match_has_conflict: 409,
   referee_not_in_league: 400,

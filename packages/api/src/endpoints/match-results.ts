@@ -82,21 +82,21 @@ export const reopenMatchEndpoint = defineEndpoint({
 });
 
 const callOffBodySchema = reasonBodySchema.extend({
-  /** Also accepts an unconfirmed match that was abandoned or never started, and clears its record. */
+  /** Also accepts a finished or reported match, and removes its result, events and report. */
   shouldDiscardResult: z.boolean().default(false),
 });
 
 export const postponeMatchEndpoint = defineEndpoint({
   ...matchActionDefinition,
   path: '/matches/:id/postpone',
-  summary: "Postpone a scheduled match, and with `includesSameDay` the league's others on its date",
+  summary: "Postpone a match, and with `includesSameDay` the league's others on its date",
   body: callOffBodySchema.extend({ includesSameDay: z.boolean().default(false) }),
 });
 
 export const cancelMatchEndpoint = defineEndpoint({
   ...matchActionDefinition,
   path: '/matches/:id/cancel',
-  summary: 'Cancel an unplayed match',
+  summary: 'Cancel an unplayed match, or with `shouldDiscardResult` an unconfirmed one',
   body: callOffBodySchema,
 });
 

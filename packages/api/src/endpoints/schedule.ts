@@ -112,7 +112,8 @@ export const listClashesEndpoint = defineEndpoint({
 export const rescheduleMatchEndpoint = defineEndpoint({
   ...matchActionDefinition,
   path: '/matches/:id/reschedule',
-  summary: 'Move an unplayed match; a postponed or cancelled one returns to scheduled',
+  summary:
+    'Move a match; a postponed or cancelled one returns to scheduled, an ended one needs a past date',
   body: z.object({
     kickoffAt: instantSchema,
     /** A name. Null clears the venue, and an absent value keeps it. */

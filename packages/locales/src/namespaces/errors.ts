@@ -23,7 +23,8 @@ export const errors = defineNamespace<Record<ApiErrorCode, string>>({
 
     last_organizer: 'A league needs an organizer. Add another one first, or delete the league.',
     team_already_replaced: 'Another team has already replaced this one.',
-    team_has_matches: 'This team has already played or is in the playoffs. Withdraw it instead.',
+    team_has_matches:
+      'This team has already played or is in the playoffs. Withdraw it instead. If its results were imported by mistake, annul them there and then delete it.',
     team_name_taken: 'This league already has a team with that name.',
     team_not_in_league: 'That team isn’t in this league.',
     team_withdrawn: 'This team has withdrawn from the league.',
@@ -53,8 +54,9 @@ export const errors = defineNamespace<Record<ApiErrorCode, string>>({
     text_not_allowed: 'That includes offensive language. Reword it and try again.',
 
     invalid_match_status: 'That can’t be done at this point of the match.',
+    kickoff_in_future: 'This match has a result, so its date must be in the past.',
     match_changed: 'The match changed while you were looking. Check it again.',
-    match_has_conflict: 'Review the conflict before you confirm.',
+    match_has_conflict: 'Review this match’s conflict first.',
     referee_not_in_league: 'That person isn’t a referee in this league.',
     reminded_recently: 'The referee was reminded less than 10 minutes ago.',
 
@@ -112,7 +114,7 @@ export const errors = defineNamespace<Record<ApiErrorCode, string>>({
     last_organizer: 'La liga necesita un organizador. Añade otro antes o elimina la liga.',
     team_already_replaced: 'Otro equipo ya ha sustituido a este.',
     team_has_matches:
-      'Este equipo ya ha jugado o está en las eliminatorias. No se puede eliminar, pero sí retirar.',
+      'Este equipo ya ha jugado o está en las eliminatorias. Puedes retirarlo. Si sus resultados se importaron por error, anúlalos al retirarlo y luego elimínalo.',
     team_name_taken: 'Ya hay un equipo con ese nombre en esta liga.',
     team_not_in_league: 'Ese equipo no está en esta liga.',
     team_withdrawn: 'Este equipo se ha retirado de la liga.',
@@ -142,8 +144,9 @@ export const errors = defineNamespace<Record<ApiErrorCode, string>>({
     text_not_allowed: 'El texto incluye lenguaje ofensivo. Cámbialo y vuelve a probar.',
 
     invalid_match_status: 'No se puede hacer en este momento del partido.',
+    kickoff_in_future: 'Este partido tiene resultado, así que su fecha debe ser pasada.',
     match_changed: 'El partido ha cambiado mientras lo mirabas. Revísalo de nuevo.',
-    match_has_conflict: 'Revisa el conflicto antes de confirmar.',
+    match_has_conflict: 'Revisa antes el conflicto de este partido.',
     referee_not_in_league: 'Esa persona no arbitra en esta liga.',
     reminded_recently: 'Ya se envió un aviso hace menos de 10 minutos.',
 

@@ -83,6 +83,8 @@ export const results = defineNamespace({
       saveAndConfirm: 'Save and confirm',
       reopensMatch: 'This result is confirmed. After a change it counts once you confirm it again.',
       discardsResult: 'The result, the report and any goals and cards of this match are removed.',
+      keepsOldDate:
+        'This match still has its old date. If it was played on another day, set that date too: suspensions count from it.',
       sameDay: 'Postpone every match on {{date}}',
       sameDayHint: 'For a rained-off day.',
       reasonHint: 'Kept in the league’s audit log.',
@@ -192,6 +194,8 @@ export const results = defineNamespace({
       reopensMatch:
         'Este resultado está confirmado. Tras un cambio, contará cuando lo confirmes de nuevo.',
       discardsResult: 'Se quitan el resultado, el acta y los goles y tarjetas de este partido.',
+      keepsOldDate:
+        'Este partido conserva su fecha anterior. Si se jugó otro día, cambia también la fecha: las sanciones cuentan desde ella.',
       sameDay: 'Aplazar todos los partidos del {{date}}',
       sameDayHint: 'Para un día de lluvia.',
       reasonHint: 'Queda en el historial de cambios de la liga.',

@@ -171,6 +171,19 @@ describe('rescheduling', () => {
     expect(await screen.findByRole('button', { name: 'Set a new date' })).toBeOnTheScreen();
   });
 
+  test('corrects the date of a confirmed match', async () => {
+    const match = await createMatchFixture(app, {}, { kickoffAt: '2020-01-04T09:00:00.000Z' });
+    await playAndConfirmMatch(match);
+    await openReview(match);
+
+    await pressButton('Change date or pitch');
+    await fillField('Date', '2020-01-08');
+    await pressButton(/^Set for/);
+
+    await screen.findByText('Match moved');
+    expect(await getMatch(match)).toMatchObject({ kickoffAt: '2020-01-08T09:00:00.000Z' });
+  });
+
   test('warns when a match is moved to an occupied venue', async () => {
     const match = await createMatchFixture(app, {}, SATURDAY);
     await scheduleMatch(match.league, match.away, match.home, { ...SATURDAY, venue: 'El Soto' });

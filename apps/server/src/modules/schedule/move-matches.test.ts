@@ -63,6 +63,25 @@ test('returns 409 for moving a started match', async () => {
   });
 });
 
+test('corrects the date of a confirmed match and keeps it confirmed', async () => {
+  const match = await createMatchFixture(app);
+  const playedAt = '2020-05-05T10:00:00.000Z';
+  await enterAndConfirmResult(match, 1, 0);
+
+  await changeMatch(match, rescheduleMatchEndpoint, { kickoffAt: playedAt });
+
+  expect(await getMatch(match)).toMatchObject({ status: 'confirmed', kickoffAt: playedAt });
+});
+
+test('returns 409 for moving an ended match to the future', async () => {
+  const match = await createMatchFixture(app);
+  await enterAndConfirmResult(match, 1, 0);
+
+  await expect(changeMatch(match, rescheduleMatchEndpoint, { kickoffAt })).rejects.toMatchObject({
+    code: 'kickoff_in_future',
+  });
+});
+
 test('swaps home and away', async () => {
   const match = await createMatchFixture(app);
 

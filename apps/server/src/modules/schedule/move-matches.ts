@@ -1,5 +1,5 @@
 import type { EndpointBody, rescheduleMatchEndpoint } from '@league/api';
-import { swapSides } from '@league/domain';
+import { getTeamIds, hasMatchEnded, swapSides } from '@league/domain';
 import type { Context } from '../../context';
 import { RequestError } from '../../http/request-error';
 import {
@@ -21,6 +21,16 @@ function requireUnplayed(match: LockedMatch): void {
   }
 }
 
+function requirePastKickoff(kickoffAt: string, now: Date): void {
+  if (new Date(kickoffAt) > now) {
+    throw new RequestError(
+      'kickoff_in_future',
+      `kickoffAt ${kickoffAt} of an ended match is in the future`,
+    );
+  }
+}
+
+/** An ended match keeps its status. Its date still matters, because sanctions follow kickoff order. */
 export function createRescheduleChange({
   kickoffAt,
   venue,
@@ -30,10 +40,14 @@ export function createRescheduleChange({
   return {
     action: 'match_rescheduled',
     reason,
-    async getNextMatch(match, { transaction }) {
-      requireUnplayed(match);
-      await requireTeamNotWithdrawn(transaction, match.homeTeamId);
-      await requireTeamNotWithdrawn(transaction, match.awayTeamId);
+    async getNextMatch(match, { transaction, now }) {
+      const hasEnded = hasMatchEnded(match.status);
+      if (hasEnded) {
+        requirePastKickoff(kickoffAt, now);
+      } else {
+        requireUnplayed(match);
+        for (const teamId of getTeamIds(match)) await requireTeamNotWithdrawn(transaction, teamId);
+      }
       if (match.knockoutTieId && round && round !== match.round) {
         throw new RequestError(
           'invalid_input',
@@ -43,7 +57,7 @@ export function createRescheduleChange({
       const venueId =
         venue === undefined ? match.venueId : await upsertVenue(transaction, match.leagueId, venue);
       return {
-        ...applyMatchAction(match, 'reschedule'),
+        ...(hasEnded ? match : applyMatchAction(match, 'reschedule')),
         kickoffAt,
         venueId,
         round: round ?? match.round,

@@ -15,7 +15,7 @@ import {
 } from './schedule-matches';
 import { findSchedulePlan } from './schedule-plans';
 
-type Fixture = ScheduleMatch | PlannedLeg;
+type MatchOrLeg = ScheduleMatch | PlannedLeg;
 
 /** A knockout match is cancelled only until its tie has both teams again. */
 function isAwaitingTeams(match: ScheduleMatch): boolean {
@@ -26,14 +26,14 @@ async function saveMoves(
   context: Context,
   transaction: Transaction,
   userId: string,
-  moves: { match: Fixture; kickoffAt: string }[],
+  moves: { match: MatchOrLeg; kickoffAt: string }[],
 ): Promise<void> {
   const updates: ScheduleUpdate[] = [];
   const legs: PlannedLeg[] = [];
-  for (const { match, kickoffAt } of moves) {
-    if ('tieId' in match) legs.push({ ...match, kickoffAt });
-    else if (isAwaitingTeams(match)) updates.push({ match, fields: { kickoffAt } });
-    else updates.push({ match, fields: { kickoffAt, status: 'scheduled' } });
+  for (const { match: item, kickoffAt } of moves) {
+    if ('tieId' in item) legs.push({ ...item, kickoffAt });
+    else if (isAwaitingTeams(item)) updates.push({ match: item, fields: { kickoffAt } });
+    else updates.push({ match: item, fields: { kickoffAt, status: 'scheduled' } });
   }
   await saveScheduleUpdates(context, transaction, userId, updates);
   await savePlannedKickoffs(transaction, legs);
@@ -56,18 +56,18 @@ export async function shiftRound(
     if (roundMatches.length === 0) {
       throw new RequestError('nothing_to_schedule', `round ${round} has no unplayed match`);
     }
-    const isLater = (fixture: Fixture): boolean => includesLaterRounds && fixture.round > round;
+    const isLater = (item: MatchOrLeg): boolean => includesLaterRounds && item.round > round;
     const laterMatches = matches.filter((match) => isLater(match) && match.status === 'scheduled');
-    const unpairedFixtures = [
+    const unpairedItems = [
       ...matches.filter(isAwaitingTeams),
       ...(await listPlannedLegs(transaction, leagueId)),
-    ].filter((fixture) => fixture.round === round || isLater(fixture));
-    const fixtures = [...roundMatches, ...laterMatches, ...unpairedFixtures].sort(
+    ].filter((item) => item.round === round || isLater(item));
+    const items = [...roundMatches, ...laterMatches, ...unpairedItems].sort(
       (first, second) => first.round - second.round,
     );
     const plan = await findSchedulePlan(transaction, leagueId);
     const [roundMoves = [], ...laterMoves] = shiftRounds(
-      [...groupBy(fixtures, (fixture) => fixture.round).values()],
+      [...groupBy(items, (item) => item.round).values()],
       { dayCount, timeZone, blackoutDates: plan?.blackoutDates ?? [] },
     );
     // Saved apart, so that the round itself reaches the change handlers however many follow it.

@@ -74,6 +74,9 @@ export function ResultSheet(props: OrganizerForm<ResultAction>): ReactNode {
       onSubmit={canConfirm ? handleSubmit(submission.submitAndConfirm) : saveOnly.onSubmit}
       onClose={onClose}
     >
+      {match.status === 'postponed' && (
+        <Banner tone="warning" icon={Info} message={t('form.keepsOldDate')} />
+      )}
       {action === 'enter_result' && (
         <Column>
           <OutcomeOptions

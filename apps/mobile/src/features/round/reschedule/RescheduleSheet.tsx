@@ -1,6 +1,12 @@
 import { rescheduleMatchEndpoint, type MatchSummary } from '@league/api';
 import { useApiMutation, useNow } from '@league/api/react';
-import { convertInstantToLocalTime, convertLocalTimeToInstant, MINUTE_MS } from '@league/domain';
+import {
+  convertInstantToLocalTime,
+  convertLocalTimeToInstant,
+  hasMatchEnded,
+  isMatchCalledOff,
+  MINUTE_MS,
+} from '@league/domain';
 import { formatDateAndTime, getCalendarDate } from '@league/locales';
 import type { i18n } from 'i18next';
 import { useState, type ReactNode } from 'react';
@@ -12,7 +18,7 @@ import { FormSheet } from '../actions/FormSheet';
 import { VenueOptions } from './VenueOptions';
 
 export function formatRescheduleAction({ t }: i18n, { status }: MatchSummary): string {
-  return t(status === 'scheduled' ? 'schedule:actions.move' : 'schedule:actions.reschedule');
+  return t(isMatchCalledOff(status) ? 'schedule:actions.reschedule' : 'schedule:actions.move');
 }
 
 function PickerRow(props: DateTimePickerProps): ReactNode {
@@ -32,7 +38,7 @@ interface RescheduleSheetProps {
   onClose(): void;
 }
 
-/** Sets the date, time and venue of an unplayed match, in the league's time zone. */
+/** Sets the date, time and venue of a match, in the league's time zone. */
 export function RescheduleSheet({ match, onClose }: RescheduleSheetProps): ReactNode {
   const { t, i18n } = useTranslation(['results', 'schedule']);
   const device = useDevice();
@@ -40,7 +46,8 @@ export function RescheduleSheet({ match, onClose }: RescheduleSheetProps): React
   const { timeZone } = match.league;
   const today = getCalendarDate(useNow(MINUTE_MS), timeZone);
   const current = convertInstantToLocalTime(match.kickoffAt, timeZone);
-  const [date, setDate] = useState(current.date < today ? today : current.date);
+  const isOverdue = current.date < today && !hasMatchEnded(match.status);
+  const [date, setDate] = useState(isOverdue ? today : current.date);
   const [time, setTime] = useState(current.time);
   const [venue, setVenue] = useState(match.venue?.name);
   const mutation = useApiMutation(rescheduleMatchEndpoint, {
@@ -54,7 +61,7 @@ export function RescheduleSheet({ match, onClose }: RescheduleSheetProps): React
   const kickoffAt = convertLocalTimeToInstant({ date, time, timeZone });
   const isChanged = date !== current.date || time !== current.time || venue !== match.venue?.name;
   // An unchanged slot is valid for a postponed or cancelled match, which it schedules again.
-  const canSubmit = isChanged || match.status !== 'scheduled';
+  const canSubmit = isChanged || isMatchCalledOff(match.status);
   const request = { params: { id: match.id }, body: { kickoffAt, venue } };
   return (
     <FormSheet

@@ -1,5 +1,5 @@
 import type { MatchReview } from '@league/api';
-import { listOrganizerActions } from '@league/domain';
+import { isMatchInPlay, listOrganizerActions } from '@league/domain';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -39,7 +39,7 @@ export function ActionList({ review, actions, onReschedule }: ActionListProps): 
   return (
     <Section title={t('actions')}>
       <RowCard>
-        {(review.status === 'scheduled' || review.status === 'cancelled') && (
+        {review.status !== 'postponed' && !isMatchInPlay(review.status) && (
           <ListRow
             icon={CalendarDays}
             title={formatRescheduleAction(i18n, review)}

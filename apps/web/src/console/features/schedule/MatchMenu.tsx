@@ -1,6 +1,6 @@
 import { swapMatchSidesEndpoint, type MatchSummary } from '@league/api';
 import { useApiMutation } from '@league/api/react';
-import { hasMatchStarted } from '@league/domain';
+import { hasMatchStarted, isMatchCalledOff, isMatchInPlay } from '@league/domain';
 import { formatMatchName } from '@league/locales';
 import { Menu } from '@mantine/core';
 import { useNavigate } from '@tanstack/react-router';
@@ -38,18 +38,18 @@ export function MatchMenu({ match }: { match: MatchSummary }): ReactNode {
         <Menu.Item leftSection={<ClipboardList size={16} />} onClick={openMatch}>
           {t('actions.open')}
         </Menu.Item>
+        {!isMatchInPlay(match.status) && (
+          <Menu.Item leftSection={<CalendarClock size={16} />} onClick={() => setDialog('move')}>
+            {t(isMatchCalledOff(match.status) ? 'actions.reschedule' : 'actions.move')}
+          </Menu.Item>
+        )}
         {isUnplayed && (
-          <>
-            <Menu.Item leftSection={<CalendarClock size={16} />} onClick={() => setDialog('move')}>
-              {t(isScheduled ? 'actions.move' : 'actions.reschedule')}
-            </Menu.Item>
-            <Menu.Item
-              leftSection={<ArrowLeftRight size={16} />}
-              onClick={() => swapSides.mutate({ params: { id: match.id } })}
-            >
-              {t('actions.swapSides')}
-            </Menu.Item>
-          </>
+          <Menu.Item
+            leftSection={<ArrowLeftRight size={16} />}
+            onClick={() => swapSides.mutate({ params: { id: match.id } })}
+          >
+            {t('actions.swapSides')}
+          </Menu.Item>
         )}
         {isScheduled && (
           <>

@@ -1,6 +1,6 @@
 import { rescheduleMatchEndpoint, type MatchSummary } from '@league/api';
 import { useApiMutation } from '@league/api/react';
-import { convertInstantToLocalTime } from '@league/domain';
+import { convertInstantToLocalTime, isMatchCalledOff } from '@league/domain';
 import { formatMatchName } from '@league/locales';
 import { useForm } from '@mantine/form';
 import type { ReactNode } from 'react';
@@ -34,7 +34,7 @@ export function MoveMatchModal({ match, onClose }: MoveMatchModalProps): ReactNo
   });
   return (
     <FormModal
-      title={t(match.status === 'scheduled' ? 'actions.move' : 'actions.reschedule')}
+      title={t(isMatchCalledOff(match.status) ? 'actions.reschedule' : 'actions.move')}
       description={formatMatchName(i18n, match)}
       submitLabel={t('common:save')}
       mutation={mutation}

@@ -88,6 +88,11 @@ export function ResultModal(props: OrganizerForm<ResultAction>): ReactNode {
       onClose={onClose}
     >
       {match.status === 'confirmed' && <ReopenNotice />}
+      {match.status === 'postponed' && (
+        <Banner color="yellow" icon={Info}>
+          {t('form.keepsOldDate')}
+        </Banner>
+      )}
       {action === 'enter_result' && (
         <NativeSelect
           label={t('form.outcome')}
