@@ -2,18 +2,28 @@ import { postponeMatchEndpoint, removeLeagueRoleEndpoint } from '@league/api';
 import { DAY_MS } from '@league/domain';
 import { findMatchInPlay } from '@league/mobile/src/features/referee/agenda/agenda-sections';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { buildEvent, changeMatch, submitReport } from '../support/match-fixtures';
+import {
+  buildEvent,
+  changeMatch,
+  finishMatch,
+  startMatch,
+  submitReport,
+} from '../support/match-fixtures';
 import { createPhoneFixture } from '../support/phone/outbox-fixtures';
 import { requestAsOrganizer } from '../support/schedule-fixtures';
 import { createTestApp } from '../support/test-app';
 
 const app = await createTestApp();
 
-test("removes the report's draft when an organizer discards the result", async () => {
+test.each([
+  ['in play', startMatch],
+  ['finished', finishMatch],
+])('removes the draft of a discarded match that it last saw %s', async (_state, playMatch) => {
   const { match, phone } = await createPhoneFixture(app);
   await phone.outbox.saveDraft(match.id, { notes: 'Waterlogged pitch' });
-  await submitReport(match, { outcome: 'abandoned' });
+  await playMatch(match);
   await phone.outbox.loadMatch(match.id);
+  await submitReport(match, { outcome: 'abandoned' });
   await changeMatch(match, postponeMatchEndpoint, { shouldDiscardResult: true });
 
   await phone.outbox.loadMatch(match.id);
@@ -39,7 +49,7 @@ describe('for a referee who was removed from a private league', () => {
     return phone.restartApp();
   }
 
-  test('a launch does not reopen the match', async () => {
+  test('findMatchInPlay ignores the match', async () => {
     const { phone } = await startMatchAfterRemoval();
 
     expect(findMatchInPlay(phone.outbox.matches.getState())).toBeUndefined();

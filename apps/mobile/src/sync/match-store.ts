@@ -1,5 +1,11 @@
 import type { RefereeMatch } from '@league/api';
-import { hasMatchEnded, hasMatchStarted, isReportExpected } from '@league/domain';
+import {
+  hasMatchEnded,
+  hasMatchStarted,
+  isMatchCalledOff,
+  isMatchInPlay,
+  isReportExpected,
+} from '@league/domain';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
 import type { SqlDatabase } from '../device/device';
@@ -17,6 +23,12 @@ export interface MatchStore {
   deleteMatches(): Promise<void>;
 }
 
+/** From play straight to scheduled is the referee's own undo of the kickoff. */
+function isResultDiscarded(previous: RefereeMatch, current: RefereeMatch): boolean {
+  if (isMatchInPlay(previous.status)) return isMatchCalledOff(current.status);
+  return hasMatchEnded(previous.status) && !hasMatchStarted(current.status);
+}
+
 function mergeServerMatch(
   stored: StoredMatch | undefined,
   match: RefereeMatch,
@@ -27,10 +39,9 @@ function mergeServerMatch(
   if (match.version < stored.match.version) return stored;
   // Unchanged parts keep their identity, which saves writes and renders.
   const sharedMatch = replaceEqualDeep(stored.match, match);
-  // The draft belongs to a result that an organizer has discarded.
-  const isDraftObsolete = hasMatchEnded(stored.match.status) && !hasMatchStarted(match.status);
-  const draft = isDraftObsolete ? {} : stored.draft;
-  return removeSettledItems({ ...stored, match: sharedMatch, isInAgenda, draft });
+  const merged = removeSettledItems({ ...stored, match: sharedMatch, isInAgenda });
+  const isDraftObsolete = merged.items.length === 0 && isResultDiscarded(stored.match, match);
+  return isDraftObsolete ? { ...merged, draft: {} } : merged;
 }
 
 export function createMatchStore(

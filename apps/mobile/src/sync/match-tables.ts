@@ -85,7 +85,7 @@ export async function saveStoredMatch(
 
 /**
  * Deletes matches from before `kickoffAt` that have left the agenda, if the server holds all their
- * items. Those never settle on the phone of a referee who can no longer see the league.
+ * items. An item in review would otherwise stay for good once its referee cannot see the league.
  */
 export async function deleteObsoleteMatches(execute: ExecuteSql, kickoffAt: string): Promise<void> {
   await execute(

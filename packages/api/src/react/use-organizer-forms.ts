@@ -1,4 +1,4 @@
-import { canConfirmOnSave, canDiscardResult } from '@league/domain';
+import { canConfirmOnSave, hasMatchEnded } from '@league/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { ApiError } from '../client/api-error';
@@ -95,7 +95,7 @@ export function useStatusChangeSubmission({
   });
   const shouldReopen = match.status === 'confirmed';
   const shouldDiscardResult =
-    (action === 'postpone' || action === 'cancel') && canDiscardResult(match);
+    (action === 'postpone' || action === 'cancel') && hasMatchEnded(match.status);
   const options = { shouldReopen, includesSameDay, shouldDiscardResult };
   return {
     submit: ({ reason }) => mutate({ params: { id: match.id }, body: { reason, ...options } }),

@@ -55,28 +55,19 @@ const ORGANIZER_ACTIONS = [
 ] as const;
 export type OrganizerAction = (typeof ORGANIZER_ACTIONS)[number];
 
-interface ResultMatch {
+interface ActionMatch {
   status: MatchStatus;
-  outcome: MatchOutcome;
-  periodStartedAt: string | null;
-}
-
-/** An unconfirmed match can still be postponed or cancelled if it was abandoned or never started. */
-export function canDiscardResult({ status, outcome, periodStartedAt }: ResultMatch): boolean {
-  const isIncomplete = outcome === 'abandoned' || periodStartedAt === null;
-  return isIncomplete && getNextMatchStatus(status, 'discard_result') !== null;
-}
-
-function canCallOff(match: ResultMatch, action: 'postpone' | 'cancel'): boolean {
-  return canDiscardResult(match) || getNextMatchStatus(match.status, action) !== null;
-}
-
-interface ActionMatch extends ResultMatch {
   hasConflict: boolean;
   hasScoreOverride: boolean;
   referee: object | null;
   knockout: object | null;
   attentionReason: AttentionReason | null;
+}
+
+/** Postponing or cancelling an ended match discards its result, so a conflict is resolved first. */
+function canCallOff({ status, hasConflict }: ActionMatch, action: 'postpone' | 'cancel'): boolean {
+  if (getNextMatchStatus(status, 'discard_result') !== null) return !hasConflict;
+  return getNextMatchStatus(status, action) !== null;
 }
 
 /** What the phone and the console offer an organizer for `match`, in menu order. */
@@ -110,6 +101,7 @@ export interface RowAction {
 }
 
 interface RowMatch extends ActionMatch {
+  outcome: MatchOutcome;
   redCardCount: number;
   report: { notes: string; reopenReason: string | null };
   flags: readonly unknown[];

@@ -18,10 +18,14 @@ import {
 
 type SanctionCause = Omit<Sanction, 'adjustments' | 'servedMatches'>;
 
+export function getCardSanctionKeyPrefix(matchId: string): string {
+  return `${matchId}-`;
+}
+
 function createCardCause(cards: PlayerMatchCards, reason: SanctionReason): SanctionCause {
   const { id: matchId, kickoffAt } = cards.match;
   // Both dismissals share a key, so that correcting one into the other keeps its adjustments.
-  const key = `${matchId}-${reason === 'second_yellow' ? 'red' : reason}`;
+  const key = getCardSanctionKeyPrefix(matchId) + (reason === 'second_yellow' ? 'red' : reason);
   return { key, playerId: cards.playerId, matchId, reason, effectiveAt: kickoffAt };
 }
 

@@ -4,7 +4,9 @@ import {
   getDisciplineEndpoint,
   liftSanctionEndpoint,
   listSuspensionsEndpoint,
+  postponeMatchEndpoint,
   reopenMatchEndpoint,
+  rescheduleMatchEndpoint,
 } from '@league/api';
 import {
   buildPlayerEvent,
@@ -13,6 +15,7 @@ import {
   createMatchFixture,
   finishMatch,
   playAndConfirmMatch,
+  scheduleMatch,
 } from '@league/test-support/match-fixtures';
 import {
   getPlayerCard,
@@ -127,6 +130,44 @@ describe('adjustments', () => {
     await addSanction(match, { matchId: match.id });
 
     expect(await listSanctions(match)).toMatchObject([{ matchId: match.id, matchesRemaining: 1 }]);
+  });
+
+  async function discardAndReschedule(match) {
+    await changeMatch(match, reopenMatchEndpoint);
+    await changeMatch(match, postponeMatchEndpoint, { shouldDiscardResult: true });
+    await changeMatch(match, rescheduleMatchEndpoint, { kickoffAt: '2047-03-03T10:00:00Z' });
+  }
+
+  test('a manual sanction keeps its start when its match is to be replayed', async () => {
+    const match = await createRedCardMatch();
+    await addSanction(match, { matchId: match.id });
+    await discardAndReschedule(match);
+
+    await playAndConfirmMatch(await scheduleRematch(match, 2));
+
+    expect(await listSanctions(match)).toMatchObject([{ reason: 'manual', matchesRemaining: 1 }]);
+  });
+
+  test('a lift does not apply to a red card in the replay of its match', async () => {
+    const match = await createRedCardMatch();
+    await changeFirstSanction(match, liftSanctionEndpoint);
+    await discardAndReschedule(match);
+
+    await playAndConfirmMatch(match, [buildPlayerEvent('red', match.home, 9)]);
+
+    expect(await listSanctions(match)).toMatchObject([{ matchesRemaining: 1 }]);
+  });
+
+  test('a sanction follows the corrected date of its match', async () => {
+    const match = await createMatchFixture(app, {}, { kickoffAt: '2020-01-05T10:00:00Z' });
+    const { league, home, away } = match;
+    const nextRound = { round: 2, kickoffAt: '2020-01-12T10:00:00Z' };
+    await playAndConfirmMatch(await scheduleMatch(league, away, home, nextRound));
+    await playAndConfirmMatch(match, [buildPlayerEvent('red', home, 9)]);
+
+    await changeMatch(match, rescheduleMatchEndpoint, { kickoffAt: '2020-01-15T19:00:00Z' });
+
+    expect(await listSanctions(match)).toMatchObject([{ matchesRemaining: 1 }]);
   });
 
   test('refuses a causing match of another league', async () => {

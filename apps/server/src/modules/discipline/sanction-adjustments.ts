@@ -3,6 +3,7 @@ import type { addSanctionEndpoint, EndpointBody } from '@league/api';
 import {
   computeSanctions,
   countMatchesRemaining,
+  getCardSanctionKeyPrefix,
   isSanctionLifted,
   type SanctionAdjustment,
 } from '@league/domain';
@@ -112,4 +113,24 @@ export async function changeSanction(
       createdAt,
     });
   });
+}
+
+/**
+ * For a match whose result is discarded. Its manual sanctions keep their start when the match gets
+ * a new kickoff, and the decisions about its cards do not pass to the cards of a replay.
+ */
+export async function detachSanctionAdjustments(
+  transaction: Transaction,
+  match: { id: string; leagueId: string; kickoffAt: string },
+): Promise<void> {
+  await transaction
+    .updateTable('sanctionAdjustments')
+    .set({ matchId: null, effectiveAt: match.kickoffAt })
+    .where('matchId', '=', match.id)
+    .execute();
+  await transaction
+    .deleteFrom('sanctionAdjustments')
+    .where('leagueId', '=', match.leagueId)
+    .where('sanctionKey', 'like', `${getCardSanctionKeyPrefix(match.id)}%`)
+    .execute();
 }

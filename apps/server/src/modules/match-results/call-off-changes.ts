@@ -1,20 +1,19 @@
 import type { cancelMatchEndpoint, EndpointBody } from '@league/api';
-import { canDiscardResult, hasMatchStarted } from '@league/domain';
+import { getTeamIds, hasMatchEnded } from '@league/domain';
 import type { Transaction } from '../../database/database';
-import { RequestError } from '../../http/request-error';
+import { detachSanctionAdjustments } from '../discipline/sanction-adjustments';
 import type { LockedMatch } from '../matches/locked-match';
+import { requireTeamNotWithdrawn } from '../teams/team-queries';
 import { applyMatchAction, type OrganizerChange } from './organizer-change';
+import { requireNoConflict } from './status-changes';
 
 type CallOffInput = EndpointBody<typeof cancelMatchEndpoint>;
 
 /** Returns the match as it was before kickoff. Its events and reports stay stored. */
 async function discardResult(transaction: Transaction, match: LockedMatch): Promise<LockedMatch> {
-  if (!canDiscardResult(match)) {
-    throw new RequestError(
-      'invalid_match_status',
-      `shouldDiscardResult needs an unconfirmed match that was abandoned or never started; status is ${match.status} and outcome is ${match.outcome}`,
-    );
-  }
+  const scheduledMatch = applyMatchAction(match, 'discard_result');
+  requireNoConflict(match);
+  await detachSanctionAdjustments(transaction, match);
   await transaction
     .updateTable('matchReports')
     .set({ isDiscarded: true })
@@ -22,7 +21,7 @@ async function discardResult(transaction: Transaction, match: LockedMatch): Prom
     .execute();
   await transaction.deleteFrom('matchAppearances').where('matchId', '=', match.id).execute();
   return {
-    ...applyMatchAction(match, 'discard_result'),
+    ...scheduledMatch,
     events: [],
     outcome: 'played',
     homeShootoutScore: null,
@@ -40,9 +39,12 @@ export function createCallOffChange(
     action: action === 'postpone' ? 'match_postponed' : 'match_cancelled',
     reason,
     async getNextMatch(match, { transaction }) {
-      const isDiscarding = shouldDiscardResult && hasMatchStarted(match.status);
-      const unplayedMatch = isDiscarding ? await discardResult(transaction, match) : match;
-      return applyMatchAction(unplayedMatch, action);
+      if (!shouldDiscardResult || !hasMatchEnded(match.status))
+        return applyMatchAction(match, action);
+      if (action === 'postpone') {
+        for (const teamId of getTeamIds(match)) await requireTeamNotWithdrawn(transaction, teamId);
+      }
+      return applyMatchAction(await discardResult(transaction, match), action);
     },
   };
 }

@@ -18,10 +18,14 @@ export function revokeConfirmation(match: LockedMatch): LockedMatch {
   return applyMatchAction(applyMatchAction(match, 'reopen'), 'enter_result');
 }
 
-function confirmMatch(match: LockedMatch): LockedMatch {
+export function requireNoConflict(match: LockedMatch): void {
   if (match.hasConflict) {
     throw new RequestError('match_has_conflict', `match ${match.id} has an unresolved conflict`);
   }
+}
+
+function confirmMatch(match: LockedMatch): LockedMatch {
+  requireNoConflict(match);
   return { ...applyMatchAction(match, 'confirm'), reopenReason: null };
 }
 
