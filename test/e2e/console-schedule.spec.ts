@@ -6,6 +6,7 @@ import {
   getRow,
   openLeaguePage,
 } from '../support/browser/console-page';
+import { createMatchFixture, enterAndConfirmResult } from '../support/match-fixtures';
 import {
   createLeagueWithTeams,
   createRoundFixture,
@@ -85,6 +86,18 @@ test('gives a postponed match a new date', async ({ app, openWeb }) => {
 
   await expect(getRow(page, 'Team 1')).toContainText('10:00 Wed 6 Mar');
   await expect(getRow(page, 'Postponed')).toHaveCount(0);
+});
+
+test('corrects the date of a confirmed match', async ({ app, openWeb }) => {
+  const match = await createMatchFixture(app, {}, { kickoffAt: '2020-01-04T09:00:00Z' });
+  await enterAndConfirmResult(match, 1, 0);
+  const page = await openPage(openWeb, match.league);
+
+  await chooseRowAction(page, 'Atlético Ribera', 'Change date or pitch');
+  await page.getByLabel('Date', { exact: true }).fill('2020-01-08');
+  await clickDialogButton(page, 'Save');
+
+  await expect(getRow(page, 'Atlético Ribera')).toContainText('Wed 8 Jan');
 });
 
 test('cancels a match', async ({ app, openWeb }) => {

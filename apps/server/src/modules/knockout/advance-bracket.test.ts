@@ -21,6 +21,7 @@ import {
   confirmMatch,
   enterAndConfirmResult,
   startMatch,
+  submitReport,
 } from '@league/test-support/match-fixtures';
 import { resolveMatchConflict } from '@league/test-support/review-fixtures';
 import { createTestApp } from '@league/test-support/test-app';
@@ -177,6 +178,19 @@ test("keeps the winner of a tie when the league's walkover score changes", async
   await changeLeague(league, updateLeagueEndpoint, { walkoverWinnerScore: 1 });
 
   expect((await getBracket(league)).champion.name).toBe('B');
+});
+
+test("keeps a reported walkover's score when its date is corrected after a rule change", async () => {
+  const { league } = await createCupFixture(app, ['A', 'B']);
+  const [final] = await listRoundMatches(league, 1);
+  await changeMatch(final, setMatchRefereeEndpoint, { refereeId: league.referee.id });
+  await submitReport(final, { outcome: 'home_walkover' });
+  await confirmMatch(final);
+  await changeLeague(league, updateLeagueEndpoint, { walkoverWinnerScore: 1 });
+
+  await changeMatch(final, rescheduleMatchEndpoint, { kickoffAt: '2020-03-01T10:00:00Z' });
+
+  expect(await listRoundMatches(league, 1)).toMatchObject([{ homeScore: 3, awayScore: 0 }]);
 });
 
 test('eliminates a team that withdraws with a first-leg lead', async () => {

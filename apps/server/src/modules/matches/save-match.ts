@@ -1,4 +1,4 @@
-import { computeMatchState, isPlayerEventType } from '@league/domain';
+import { computeMatchState, isPlayerEventType, type WalkoverRules } from '@league/domain';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../context';
 import { anyOfIds } from '../../database/any-of-ids';
@@ -25,6 +25,17 @@ function subtractEvents(
   return events.filter((event) => !otherIds.has(event.id));
 }
 
+/** A knockout walkover keeps its score when the league's rule changes, because it decided a tie. */
+function getWalkoverRules(match: LockedMatch): WalkoverRules {
+  const { outcome, homeScore, awayScore } = match;
+  const isWalkover = outcome === 'home_walkover' || outcome === 'away_walkover';
+  if (match.knockoutTieId === null || !isWalkover || match.hasScoreOverride) return match;
+  return {
+    walkoverWinnerScore: Math.max(homeScore, awayScore),
+    walkoverLoserScore: Math.min(homeScore, awayScore),
+  };
+}
+
 function computeMatchChange({ previous, next, actor }: MatchUpdate): MatchChange {
   const addedEvents = subtractEvents(next.events, previous.events);
   const removedEvents = subtractEvents(previous.events, next.events);
@@ -36,7 +47,7 @@ function computeMatchChange({ previous, next, actor }: MatchUpdate): MatchChange
   const version = previous.version + 1;
   const organizerVersion =
     actor.role === 'organizer' && changesRecord ? version : previous.organizerVersion;
-  const { timeline, ...state } = computeMatchState(next, next);
+  const { timeline, ...state } = computeMatchState(next, getWalkoverRules(previous));
   const current = { ...next, ...state, events: timeline, version, organizerVersion };
   return { previous, current, addedEvents, removedEvents, actor };
 }
