@@ -62,7 +62,27 @@ captureWeb(
   describeList({ act: selectAction('El Faro', /^Edit/) }),
   WITH_VARIANTS,
 );
-captureWeb('team-dialogs', 'withdraw', describeList({ act: selectAction('El Faro', 'Withdraw') }));
+captureWeb(
+  'team-dialogs',
+  'withdraw',
+  describeList({ act: selectAction('El Faro', /^(Withdraw|Retirar)/) }),
+  WITH_VARIANTS,
+);
+captureWeb(
+  'team-dialogs',
+  'delete refused',
+  describeList({
+    async act(page) {
+      await selectAction('El Faro', /^(Delete|Eliminar)/)(page);
+      await page
+        .getByRole('dialog')
+        .getByRole('button', { name: /^(Delete|Eliminar)/ })
+        .click();
+      await page.getByRole('alert').waitFor();
+    },
+  }),
+  WITH_VARIANTS,
+);
 captureWeb('team-dialogs', 'replace', describeList({ act: selectAction('El Faro', 'Replace') }));
 
 captureWeb('team', 'squad', describeTeam(), WITH_VARIANTS);

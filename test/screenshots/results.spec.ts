@@ -123,8 +123,12 @@ capturePhone(
     describeReview(await createAbandonedMatchFixture(app), clickButton(/Postpone match|Aplazar/)),
   WITH_VARIANTS,
 );
-capturePhone('match-actions', 'result of postponed', async ({ app }) =>
-  describeReview(await createPostponedMatch(app), clickButton(/walkover/)),
+capturePhone(
+  'match-actions',
+  'result of postponed',
+  async ({ app }) =>
+    describeReview(await createPostponedMatch(app), clickButton(/walkover|incomparecencia/)),
+  WITH_VARIANTS,
 );
 capturePhone('match-actions', 'reported', async ({ app }) =>
   describeReview(await createAbandonedMatchFixture(app), (page) =>
@@ -197,8 +201,12 @@ captureWeb(
     }),
   WITH_VARIANTS,
 );
-captureWeb('result-match', 'result of postponed', async ({ app }) =>
-  describeMatchPage(await createPostponedMatch(app), clickButton(/walkover/)),
+captureWeb(
+  'result-match',
+  'result of postponed',
+  async ({ app }) =>
+    describeMatchPage(await createPostponedMatch(app), clickButton(/walkover|incomparecencia/)),
+  WITH_VARIANTS,
 );
 captureWeb(
   'result-conflict',
