@@ -85,7 +85,7 @@ export async function saveStoredMatch(
 
 /**
  * Deletes matches from before `kickoffAt` that have left the agenda, if the server holds all their
- * items. An item in review would otherwise stay for good once its referee cannot see the league.
+ * items. An item in review never settles once its referee has lost access to the league.
  */
 export async function deleteObsoleteMatches(execute: ExecuteSql, kickoffAt: string): Promise<void> {
   await execute(

@@ -25,7 +25,7 @@ export function updateTeam(
   });
 }
 
-/** An annulled match can still have recorded play, and a conflict holds a referee's unreviewed ones. */
+/** An annulled match keeps its events, and a conflict holds a referee's unreviewed ones. */
 function isMatchDeletable(match: LockedMatch): boolean {
   return !hasMatchStarted(match.status) && !hasRecordedPlay(match) && !match.hasConflict;
 }

@@ -185,7 +185,13 @@ describe('annulling a confirmed match', () => {
     expect(await getTeamAmountDue(league, home)).toBe(0);
   });
 
-  test("keeps the referee's pay, also after the team is deleted", async () => {
+  test("keeps the referee's pay", async () => {
+    const { league } = await annulPricedMatch();
+
+    expect(await getRefereeAmountDue(league)).toBe(MATCH_PRICES.refereePayMinorUnits);
+  });
+
+  test("keeps the referee's pay when the team is then deleted", async () => {
     const { league, away } = await annulPricedMatch();
 
     await requestAsOrganizer(league, deleteTeamEndpoint, { params: { id: away.id } });
